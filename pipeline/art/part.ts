@@ -1,0 +1,42 @@
+import type { Point } from './svg';
+
+/** The height of a standing adult, in part units. Every part is drawn to this scale. */
+export const ADULT_HEIGHT = 400;
+
+export interface PartContext {
+  /** The chosen value of each of the part's `options`. */
+  options: Readonly<Record<string, string>>;
+  /** The `#rrggbb` value of `color:`, where the author gave one. */
+  color?: string;
+  /** The part named by `holding:`, drawn with its `grip` at the origin. */
+  heldItem?: { markup: string; width: number; height: number };
+  /** The part named by `on:`, whose `seat` is at this part's origin. */
+  support?: Part;
+  /** Returns the next value in [0, 1) of a sequence seeded by the picture. */
+  getRandom: () => number;
+}
+
+/**
+ * A person, animal, object, structure or effect. The origin is the center of its base, y is negative
+ * upwards, and it faces right. The composer positions, scales and flips it and adds its ground shadow.
+ */
+export interface Part {
+  width: number;
+  height: number;
+  /** `ground` (the default) stands on a row; `air` floats and casts no shadow; `water` sits on a water surface. */
+  anchor?: 'ground' | 'air' | 'water';
+  /** True for fire, lamps and angels, which the hour's light does not darken. */
+  isLuminous?: boolean;
+  /** The point that a hand holds. Defaults to the part's center. */
+  grip?: Point;
+  /** The point on which another part rests: a saddle, a throne's seat, a table top. Defaults to the top center. */
+  seat?: Point;
+  /** Keywords that an author may add, by option name. The first value is the default. */
+  options?: Readonly<Record<string, readonly string[]>>;
+  /** The bounding size for the chosen options, where a pose or variant changes it. */
+  getSize?: (options: PartContext['options']) => { width: number; height: number };
+  draw: (context: PartContext) => string;
+}
+
+/** Parts by the kebab-case name that a picture uses. */
+export type PartTable = Readonly<Record<string, Part>>;
