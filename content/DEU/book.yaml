@@ -1,0 +1,6 @@
+title: Deuteronomy
+canonOrder: 5
+version: 1
+source: npm
+summary: At the edge of the promised land, Moses says goodbye.
+cover: '1:1'

@@ -1,0 +1,7 @@
+title: Genesis
+canonOrder: 1
+version: 1
+source: npm
+summary: The world begins, and God calls one family to bless it.
+cover: '1:1'
+bundled: true

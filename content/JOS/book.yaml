@@ -1,0 +1,6 @@
+title: Joshua
+canonOrder: 6
+version: 1
+source: npm
+summary: Israel crosses the Jordan and finds a home.
+cover: '1:1'

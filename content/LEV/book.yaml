@@ -1,0 +1,6 @@
+title: Leviticus
+canonOrder: 3
+version: 1
+source: npm
+summary: A rescued people learns to worship God and love its neighbors.
+cover: '1:1'

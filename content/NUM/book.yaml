@@ -1,0 +1,6 @@
+title: Numbers
+canonOrder: 4
+version: 1
+source: npm
+summary: Forty years of marching, grumbling and learning to trust.
+cover: '1:1'

@@ -1,0 +1,7 @@
+title: Ruth
+canonOrder: 8
+version: 1
+source: npm
+summary: A stranger’s loyal love fills an empty home in Bethlehem.
+cover: '1:1'
+bundled: true

@@ -1,0 +1,6 @@
+title: Tobit
+canonOrder: 17
+version: 1
+source: sword
+summary: A young man, his dog and an angel in disguise set out on a journey.
+cover: '1:1'
