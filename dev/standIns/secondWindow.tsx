@@ -1,0 +1,69 @@
+import type { ComponentType } from 'react';
+import { createRoot, type Root } from 'react-dom/client';
+import { createStore } from 'zustand/vanilla';
+
+import type { DisplayAdapter } from '../../types/display';
+import { mirrorStyleSheets } from './mirrorStyleSheets';
+
+const WINDOW_FEATURES = 'popup,width=1280,height=720';
+
+interface Connection {
+  displayWindow: Window;
+  reactRoot: Root;
+}
+
+function createContainer(displayWindow: Window): HTMLElement {
+  const displayDocument = displayWindow.document;
+  displayDocument.title = 'Tentlight TV';
+  displayDocument.documentElement.lang = document.documentElement.lang;
+  const container = displayDocument.createElement('main');
+  container.style.cssText = 'position: fixed; inset: 0; display: flex; flex-direction: column';
+  displayDocument.body.append(container);
+  return container;
+}
+
+/** A browser window as the external display: opening it is a connect, and closing it a disconnect. */
+export function createSecondWindowDisplay(): DisplayAdapter {
+  const connectionStore = createStore<Connection | null>(() => null);
+  let RootComponent: ComponentType | null = null;
+
+  function renderRoot(): void {
+    connectionStore.getState()?.reactRoot.render(RootComponent && <RootComponent />);
+  }
+
+  function closeDisplay(): void {
+    const connection = connectionStore.getState();
+    if (!connection) return;
+    connectionStore.setState(null);
+    connection.reactRoot.unmount();
+    connection.displayWindow.close();
+  }
+
+  function openDisplay(): void {
+    const connection = connectionStore.getState();
+    if (connection) {
+      connection.displayWindow.focus();
+      return;
+    }
+    const displayWindow = window.open('', '_blank', WINDOW_FEATURES);
+    // The browser tells the user itself when it blocks a pop-up.
+    if (!displayWindow) return;
+    const reactRoot = createRoot(createContainer(displayWindow));
+    mirrorStyleSheets(displayWindow);
+    displayWindow.addEventListener('pagehide', closeDisplay);
+    connectionStore.setState({ displayWindow, reactRoot });
+    renderRoot();
+  }
+
+  window.addEventListener('pagehide', closeDisplay);
+
+  return {
+    isConnected: () => connectionStore.getState() !== null,
+    subscribe: connectionStore.subscribe,
+    registerRoot(component): void {
+      RootComponent = component;
+      renderRoot();
+    },
+    openDisplay,
+  };
+}
