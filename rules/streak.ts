@@ -1,0 +1,44 @@
+import { differenceInCalendarDays, getDay, parseISO } from 'date-fns';
+import type { LocalDate, StreakState } from '../types/records';
+
+export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
+/** Time zones span 26 hours, so travel can put the last-read date up to two calendar days ahead. */
+const MAX_TRAVEL_DAYS = 2;
+
+function countDaysSince(lastReadDate: LocalDate, today: LocalDate): number {
+  return differenceInCalendarDays(parseISO(today), parseISO(lastReadDate));
+}
+
+/** True when a meeting day lies strictly between `lastReadDate` and `today`. */
+function hasMissedMeetingDay(lastReadDate: LocalDate, meetingDays: readonly number[], today: LocalDate): boolean {
+  const lastWeekday = getDay(parseISO(lastReadDate));
+  const elapsedDays = countDaysSince(lastReadDate, today);
+  return meetingDays.some((weekday) => {
+    const daysUntilMeeting = (weekday - lastWeekday + 7) % 7 || 7;
+    return daysUntilMeeting < elapsedDays;
+  });
+}
+
+export function hasReadToday({ lastReadDate }: StreakState, today: LocalDate): boolean {
+  if (lastReadDate === null) return false;
+  const elapsedDays = countDaysSince(lastReadDate, today);
+  return elapsedDays <= 0 && elapsedDays >= -MAX_TRAVEL_DAYS;
+}
+
+export function isMeetingDay({ meetingDays }: StreakState, date: LocalDate): boolean {
+  return meetingDays.includes(getDay(parseISO(date)));
+}
+
+/** The streak to show on `today`: zero once a meeting day has been missed. */
+export function getVisibleStreak({ streakCurrent, lastReadDate, meetingDays }: StreakState, today: LocalDate): number {
+  return lastReadDate === null || hasMissedMeetingDay(lastReadDate, meetingDays, today) ? 0 : streakCurrent;
+}
+
+/** The state after a reading that counts for `today`. */
+export function applyDayRead<State extends StreakState>(state: State, today: LocalDate): State {
+  if (hasReadToday(state, today)) return state;
+  const isLastReadInFuture = state.lastReadDate !== null && state.lastReadDate > today;
+  const streakCurrent = isLastReadInFuture ? 1 : getVisibleStreak(state, today) + 1;
+  return { ...state, streakCurrent, streakLongest: Math.max(state.streakLongest, streakCurrent), lastReadDate: today };
+}

@@ -1,0 +1,41 @@
+import type { NameErrorReason } from '../rules/names';
+
+export type ServiceErrorCode =
+  /** The database could not be opened; in a browser, usually because another tab holds it. */
+  | 'databaseUnavailable'
+  /** A later release wrote the database. It is left untouched. */
+  | 'databaseTooNew'
+  | 'notFound'
+  | 'invalidInput'
+  | 'invalidName'
+  | 'lastActiveMember'
+  | 'tooManyMembers'
+  | 'bookNotInstalled'
+  | 'openSessionExists'
+  | 'sessionAbandoned'
+  | 'castIncomplete';
+
+/** A refusal that a screen can explain by its `code`. `message` is for developers. */
+export class ServiceError extends Error {
+  constructor(
+    readonly code: ServiceErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'ServiceError';
+  }
+}
+
+export class NameError extends ServiceError {
+  constructor(
+    readonly field: 'familyName' | 'memberName',
+    readonly reason: NameErrorReason,
+  ) {
+    super('invalidName', `${field} is invalid: ${reason}`);
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ServiceErrorCode): boolean {
+  return error instanceof ServiceError && error.code === code;
+}

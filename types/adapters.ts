@@ -1,0 +1,126 @@
+// Everything that the app needs from its platform. Each entry point builds one `Adapters` object.
+import type { DisplayAdapter } from './display';
+import type { BundledContent } from './pack';
+
+export type SqlValue = string | number | null;
+
+export interface SqlExecutor {
+  /** Runs one or more statements that take no parameters. */
+  execute(sql: string): Promise<void>;
+  /** Runs one statement and resolves to the number of rows that it changed. */
+  run(sql: string, parameters?: SqlValue[]): Promise<number>;
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface DatabaseConnection extends SqlExecutor {
+  close(): Promise<void>;
+}
+
+export interface DatabaseAdapter {
+  openConnection(): Promise<DatabaseConnection>;
+}
+
+/** Every `path` is relative to the app's storage root, which the system can move between launches. */
+export interface FileAdapter {
+  /** The URI for an image component. It is valid for this launch only and must not be stored. */
+  getUri(path: string): string;
+  readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
+  readText(path: string): Promise<string>;
+  /** Creates missing parents too. Succeeds when `path` exists. */
+  createDirectory(path: string): Promise<void>;
+  /** The names of the direct children; empty when `path` does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Deletes recursively. Succeeds when `path` does not exist. */
+  deleteDirectory(path: string): Promise<void>;
+}
+
+export interface ArchiveEntry {
+  path: string;
+  uncompressedBytes: number;
+}
+
+export interface UnzipAdapter {
+  /** Reads the central directory without inflating any entry. */
+  listEntries(archivePath: string): Promise<ArchiveEntry[]>;
+  /** Extracts `entryPaths`, which must not be empty, or every entry when it is omitted. */
+  extractArchive(archivePath: string, outputDirectory: string, entryPaths?: string[]): Promise<void>;
+}
+
+export interface DownloadOptions {
+  signal: AbortSignal;
+  onProgress(receivedBytes: number): void;
+}
+
+/** Both methods reject on a network error, on a status outside 2xx, and when `signal` aborts. */
+export interface PackServiceAdapter {
+  downloadIndex(outputPath: string, options: DownloadOptions): Promise<void>;
+  /** `url` comes from an index entry and is resolved against the URL of the index. */
+  downloadPack(url: string, outputPath: string, options: DownloadOptions): Promise<void>;
+}
+
+export interface NetworkAdapter {
+  /** True only when the device reports no connection at all. */
+  isOffline(): Promise<boolean>;
+}
+
+export interface CryptoAdapter {
+  /** 16 random hexadecimal digits. */
+  createId(): string;
+  /** Resolves to lowercase hexadecimal. */
+  computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface SettingsStoreAdapter {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface ClockAdapter {
+  getNow(): Date;
+  /** The device's calendar date, as `yyyy-MM-dd`. */
+  getLocalDate(): string;
+  /** An IANA time zone name. */
+  getTimeZone(): string;
+}
+
+export interface BundledAssetAdapter {
+  content: BundledContent;
+  /** Copies one of `content.packs` into the app's storage. */
+  copyAsset(assetModule: number, outputPath: string): Promise<void>;
+}
+
+/** Best effort: a platform that refuses the request is not an error. */
+export interface KeepAwakeAdapter {
+  activate(): void;
+  deactivate(): void;
+}
+
+/** Best effort: a browser, or an iPad in split view, refuses the lock. */
+export interface OrientationAdapter {
+  lockLandscape(): void;
+  unlock(): void;
+}
+
+export type HapticEffect = 'selection' | 'light' | 'success';
+
+/** Best effort. Screens call `services.playHaptic`, which applies the haptics setting. */
+export interface HapticsAdapter {
+  playEffect(effect: HapticEffect): void;
+}
+
+export interface Adapters {
+  database: DatabaseAdapter;
+  files: FileAdapter;
+  unzip: UnzipAdapter;
+  packService: PackServiceAdapter;
+  network: NetworkAdapter;
+  crypto: CryptoAdapter;
+  settingsStore: SettingsStoreAdapter;
+  clock: ClockAdapter;
+  bundledAssets: BundledAssetAdapter;
+  keepAwake: KeepAwakeAdapter;
+  orientation: OrientationAdapter;
+  haptics: HapticsAdapter;
+  display: DisplayAdapter;
+}
