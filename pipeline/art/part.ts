@@ -3,6 +3,9 @@ import type { Point } from './svg';
 /** The height of a standing adult, in part units. Every part is drawn to this scale. */
 export const ADULT_HEIGHT = 400;
 
+/** The width and height of a picture, in pixels. */
+export const CANVAS_SIZE = 1200;
+
 export interface PartContext {
   /** The chosen value of each of the part's `options`. */
   options: Readonly<Record<string, string>>;
@@ -27,6 +30,15 @@ export interface Part {
   anchor?: 'ground' | 'air' | 'water';
   /** True for fire, lamps and angels, which the hour's light does not darken. */
   isLuminous?: boolean;
+  /**
+   * `sky` is positioned like an `air` part and drawn behind the land. `backdrop` (behind the other parts) and
+   * `overlay` (in front of them) draw in canvas coordinates, 0 to `CANVAS_SIZE` from the top left.
+   */
+  layer?: 'sky' | 'backdrop' | 'overlay';
+  /** True for light and smoke, which cast no shadow, hide nothing and may run off the canvas. */
+  isTranslucent?: boolean;
+  /** The area in which `in:` lays out other parts, which stand on `baseY`. */
+  interior?: { width: number; height: number; baseY: number };
   /** The point that a hand holds. Defaults to the part's center. */
   grip?: Point;
   /** The point on which another part rests: a saddle, a throne's seat, a table top. Defaults to the top center. */

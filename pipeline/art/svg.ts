@@ -1,5 +1,6 @@
 // SVG primitives. Every drawing function returns a markup string.
 import { createHash } from 'node:crypto';
+import { parseColor } from './color';
 
 export type Point = readonly [x: number, y: number];
 
@@ -83,3 +84,20 @@ export function createSvgDocument(width: number, height: number, body: string): 
   const definitions = [...ids].map((id) => definitionsById.get(id)).join('');
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"><defs>${definitions}</defs>${body}</svg>`;
 }
+
+/** Replaces every `#rrggbb` color in `markup` and in the definitions that it references. */
+export function mapColors(markup: string, mapColor: (color: string) => string): string {
+  const replacements = new Map<string, string>();
+  const mapDefinition = (id: string): string => {
+    const definition = mapColors(definitionsById.get(id) ?? '', mapColor);
+    return registerDefinition((newId) => definition.replace(id, newId));
+  };
+  return markup.replace(/url\(#(\w+)\)|#[0-9a-f]{6}\b/gi, (match, id?: string) => {
+    const replacement = replacements.get(match) ?? (id ? mapDefinition(id) : mapColor(match));
+    replacements.set(match, replacement);
+    return replacement;
+  });
+}
+
+/** Exempts a flame or a lit window from the hour's light, by using the `rgb()` notation that `mapColors` skips. */
+export const markLuminous = (markup: string): string => mapColors(markup, (color) => `rgb(${parseColor(color)})`);

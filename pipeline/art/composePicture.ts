@@ -1,0 +1,66 @@
+import { createSeededRandom } from '../random';
+import { getBounds } from './composer/bounds';
+import { applyZoom } from './composer/camera';
+import { drawPlacement } from './composer/drawPlacement';
+import { findFocusLine, isFullCanvas, layoutPicture } from './composer/layoutPicture';
+import type { Placement } from './composer/layoutPicture';
+import { applySettingLight, getLighting } from './composer/lighting';
+import { parsePicture } from './composer/parsePicture';
+import { CANVAS_SIZE } from './part';
+import type { Part } from './part';
+import { drawSky } from './settings/sky';
+import { applyDrought, drawMist, drawWeatherOverlay } from './settings/weather';
+import { createSvgDocument } from './svg';
+
+export { findPictureProblems } from './composer/findPictureProblems';
+
+export interface ComposedPicture {
+  svg: string;
+  /** The point that every crop keeps in view, as fractions of the width and height. */
+  focus: [number, number];
+}
+
+const DEFAULT_WATER_COLOR = '#2f8fae';
+
+function getFocusPoint(subject: Placement | undefined): [number, number] {
+  if (!subject || isFullCanvas(subject.line.part)) return [0.5, 0.5];
+  const { left, top, right, bottom } = getBounds(subject);
+  const isUpright = bottom - top > right - left;
+  const normalize = (pixels: number): number => Number(Math.min(1, Math.max(0, pixels / CANVAS_SIZE)).toFixed(2));
+  return [normalize((left + right) / 2), normalize(top + (bottom - top) * (isUpright ? 0.22 : 0.42))];
+}
+
+/** Draws the picture that `source` describes (see docs/pictures.md). Equal arguments give equal results. */
+export function composePicture(source: string, seed: string): ComposedPicture {
+  const picture = parsePicture(source);
+  const { setting, hour, weather, shot, waterColor = DEFAULT_WATER_COLOR } = picture;
+  const lighting = getLighting(hour, weather, setting.isIndoor);
+  const placements = layoutPicture(picture, seed);
+  const context = { hour, weather, lighting, waterColor, getRandom: createSeededRandom(seed) };
+
+  const drawLayer = (layer: Part['layer']): string =>
+    placements
+      .filter(({ line, isInBubble }) => (isInBubble ? undefined : line.part.layer) === layer)
+      .map((placement) => drawPlacement(placement, lighting, seed))
+      .join('');
+  const finishScenery = (markup: string): string =>
+    applyZoom(shot, applySettingLight(lighting, weather === 'drought' ? applyDrought(markup) : markup));
+
+  const background = finishScenery(setting.drawBackground(context));
+  const foreground = finishScenery(setting.drawForeground?.(context) ?? '');
+  const isSkyOccupied = placements.some(({ line, contact }) => contact === 'air' || line.part.isTranslucent);
+  const body = [
+    drawSky(context, isSkyOccupied),
+    setting.isIndoor ? background + drawLayer('sky') : drawLayer('sky') + background,
+    drawLayer('backdrop'),
+    weather === 'mist' ? drawMist(context) : '',
+    drawLayer(undefined),
+    picture.lines.some((line) => line.part.layer === 'backdrop') ? '' : foreground,
+    setting.isIndoor ? '' : drawWeatherOverlay(context),
+    drawLayer('overlay'),
+  ];
+  return {
+    svg: createSvgDocument(CANVAS_SIZE, CANVAS_SIZE, body.join('')),
+    focus: getFocusPoint(placements.find(({ line }) => line === findFocusLine(picture))),
+  };
+}

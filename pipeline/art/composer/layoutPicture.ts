@@ -1,0 +1,188 @@
+import { createSeededRandom } from '../../random';
+import { CANVAS_SIZE } from '../part';
+import type { Part } from '../part';
+import { arrangeHeap, arrangeHerd, arrangeSwarm } from './arrangeCopies';
+import type { Copy } from './arrangeCopies';
+import { getRowBaseline, getRowScale, ROW_SCALES } from './camera';
+import type { PartLine, PartVariant, Picture } from './parsePicture';
+import type { Row } from './vocabulary';
+
+interface Position {
+  /** The part's origin, in canvas pixels. */
+  x: number;
+  y: number;
+  scale: number;
+  row: Row;
+  /** Parts are drawn in ascending order of depth, then in source order. */
+  depth: number;
+  isFlipped: boolean;
+  contact: 'ground' | 'air' | 'floating' | 'wading' | 'supported';
+  isInBubble: boolean;
+}
+
+export interface Placement extends Position {
+  line: PartLine;
+  copies: Copy[];
+}
+
+const MARGIN = 36;
+/** The least length of a part's longer side in the front row, in pixels. */
+const MIN_LEGIBLE_SIZE = 150;
+const STILL_LIFE_SIZE = 800;
+const MAX_HEAP_ITEM_SIZE = 90;
+const DEFAULT_AIR_Y_PERCENT = 23;
+const SUBMERGED_RATIO = 0.36;
+const MAX_BUBBLE_CONTENT_SCALE = 3;
+
+const convertPercent = (percent: number): number => (percent / 100) * CANVAS_SIZE;
+
+export const getPartSize = ({ part, options }: PartVariant): { width: number; height: number } =>
+  part.getSize?.(options) ?? { width: part.width, height: part.height };
+
+export const isFullCanvas = (part: Part): boolean => part.layer === 'backdrop' || part.layer === 'overlay';
+
+export const findFocusLine = ({ lines }: Picture): PartLine | undefined =>
+  lines.find((line) => line.isFocus) ?? lines.find((line) => !isFullCanvas(line.part));
+
+function getLongerSide(line: PartLine): number {
+  const { width, height } = getPartSize(line);
+  return Math.max(width, height);
+}
+
+function getLegibleScale(line: PartLine, row: Row): number {
+  const groupRatio = line.count > 3 ? 0.7 : 1;
+  return (MIN_LEGIBLE_SIZE * ROW_SCALES[row] * groupRatio) / getLongerSide(line);
+}
+
+function getStillLifeScale(line: PartLine, picture: Picture): number {
+  const subjectCount = picture.lines
+    .filter((other) => isStillLifeSubject(other))
+    .reduce((total, other) => total + Math.sqrt(other.count), 0);
+  const { width, height } = getPartSize(line);
+  const isSupport = picture.lines.some((other) => other.support === line);
+  const maxWidth = Math.min(STILL_LIFE_SIZE * 1.1, (CANVAS_SIZE - 4 * MARGIN) / subjectCount);
+  return Math.min(maxWidth / width, (STILL_LIFE_SIZE * (isSupport ? 0.6 : 1)) / height);
+}
+
+const isStillLifeSubject = ({ part, row = 'front', support, container }: PartLine): boolean =>
+  (row === 'front' || row === 'water') &&
+  !support &&
+  !container &&
+  !part.layer &&
+  !part.isTranslucent &&
+  !part.interior;
+
+function getNaturalScale(line: PartLine, row: Row, picture: Picture): number {
+  if (line.part.layer || line.part.interior) return 1;
+  if (picture.shot === 'still-life' && isStillLifeSubject(line)) return getStillLifeScale(line, picture);
+  return Math.max(getRowScale(picture.shot, row), getLegibleScale(line, row));
+}
+
+function getContact({ part, options, row }: PartLine, { setting }: Picture): Position['contact'] {
+  if (part.anchor === 'air' || part.layer || Object.values(options).includes('flying')) return 'air';
+  if (part.anchor === 'water' && setting.isUnderwater) return 'air';
+  if (part.anchor === 'water' && setting.waterRows?.includes(row ?? 'water')) return 'floating';
+  return row === 'water' ? 'wading' : 'ground';
+}
+
+function positionInRow(line: PartLine, picture: Picture): Position {
+  const contact = getContact(line, picture);
+  const row = line.row ?? (contact === 'floating' ? 'water' : 'front');
+  const { width, height } = getPartSize(line);
+  const baseline = getRowBaseline(picture.setting, picture.shot, row);
+  const fittingScale = Math.min((CANVAS_SIZE - 2 * MARGIN) / width, (baseline - MARGIN) / height);
+  const scale = Math.min(getNaturalScale(line, row, picture), fittingScale) * line.size;
+  const x = convertPercent(line.xPercent ?? 50);
+  const position = { x, scale, row, contact, isFlipped: line.isFlipped ?? false, isInBubble: false };
+  if (contact === 'air') {
+    const halfHeight = (height * scale) / 2;
+    const defaultCenterY = Math.max(convertPercent(DEFAULT_AIR_Y_PERCENT), halfHeight + MARGIN);
+    const centerY = line.yPercent === undefined ? defaultCenterY : convertPercent(line.yPercent);
+    return { ...position, y: centerY + halfHeight, depth: line.part.interior ? baseline - 1 : baseline };
+  }
+  const surfaceY = line.yPercent === undefined ? baseline : convertPercent(line.yPercent);
+  const submergedHeight = contact === 'wading' ? height * scale * SUBMERGED_RATIO : 0;
+  const depth = line.row ? baseline : surfaceY;
+  return { ...position, y: surfaceY + submergedHeight, depth: line.part.isTranslucent ? depth - 2 : depth };
+}
+
+export const getWaterlineY = ({ line, y, scale, contact }: Placement): number =>
+  contact === 'wading' ? y - getPartSize(line).height * scale * SUBMERGED_RATIO : y;
+
+function positionOnSupport(line: PartLine, support: Placement): Position {
+  const [seatX, seatY] = support.line.part.seat ?? [0, -getPartSize(support.line).height];
+  const frontCopy = support.copies[support.copies.length - 1];
+  const supportScale = support.scale * frontCopy.scale;
+  const seatCanvasX = support.x + frontCopy.x + seatX * supportScale * (support.isFlipped ? -1 : 1);
+  return {
+    x: line.xPercent === undefined || support.isInBubble ? seatCanvasX : convertPercent(line.xPercent),
+    y: support.y + frontCopy.y + seatY * supportScale,
+    scale: Math.max(supportScale, getLegibleScale(line, support.row) * 0.7) * line.size,
+    row: support.row,
+    depth: support.depth,
+    isFlipped: line.isFlipped ?? support.isFlipped,
+    contact: 'supported',
+    isInBubble: support.isInBubble,
+  };
+}
+
+function positionInBubble(line: PartLine, bubble: Placement, picture: Picture): Position {
+  const interior = bubble.line.part.interior ?? { ...getPartSize(bubble.line), baseY: 0 };
+  const contents = picture.lines.filter((other) => other.container === bubble.line);
+  const { width, height } = getPartSize(line);
+  const slotWidth = interior.width / contents.length / Math.sqrt(line.count);
+  const tallestHeight = Math.max(...contents.map((other) => getPartSize(other).height));
+  // The geometric mean keeps small parts legible beside large ones and preserves their order of size.
+  const heightScale = interior.height / Math.sqrt(tallestHeight * height);
+  const scale = Math.min(heightScale, (slotWidth * 1.1) / width, MAX_BUBBLE_CONTENT_SCALE) * line.size;
+  const xRatio = line.xPercent === undefined ? (contents.indexOf(line) + 0.5) / contents.length : line.xPercent / 100;
+  const isAirborne = getContact(line, picture) === 'air';
+  const yRatio = (line.yPercent ?? (isAirborne ? 45 : 100)) / 100;
+  const localY = interior.baseY - (1 - yRatio) * interior.height + (isAirborne ? (height * scale) / 2 : 0);
+  return {
+    x: bubble.x + (xRatio - 0.5) * interior.width * bubble.scale,
+    y: bubble.y + localY * bubble.scale,
+    scale: scale * bubble.scale,
+    row: 'front',
+    depth: bubble.depth,
+    isFlipped: line.isFlipped ?? false,
+    contact: isAirborne ? 'air' : 'supported',
+    isInBubble: true,
+  };
+}
+
+function arrangeCopies(line: PartLine, position: Position, maxWidth: number, seed: string): Copy[] {
+  if (line.count === 1) return [{ x: 0, y: 0, scale: 1 }];
+  const width = getPartSize(line).width * position.scale;
+  const height = getPartSize(line).height * position.scale;
+  const naturalSpread = width * (position.contact === 'air' ? Math.sqrt(line.count) * 1.7 : (line.count - 1) * 0.7);
+  const defaultSpread = Math.min(naturalSpread, Math.max(maxWidth - width, width / 2));
+  const spread = line.spreadPercent === undefined ? defaultSpread : convertPercent(line.spreadPercent);
+  const group = {
+    count: line.count,
+    width,
+    height,
+    spread,
+    getRandom: createSeededRandom(`${seed}/${line.lineNumber}`),
+  };
+  if (position.contact === 'air') return arrangeSwarm(group);
+  const isHeap = getLongerSide(line) <= MAX_HEAP_ITEM_SIZE && line.spreadPercent === undefined;
+  return isHeap ? arrangeHeap(group) : arrangeHerd(group);
+}
+
+/** Returns a placement for each line of `picture`, in drawing order. */
+export function layoutPicture(picture: Picture, seed: string): Placement[] {
+  const placements: Placement[] = [];
+  for (const line of picture.lines) {
+    const parent = placements.find((placement) => placement.line === (line.support ?? line.container));
+    let position: Position;
+    if (!parent) position = positionInRow(line, picture);
+    else if (line.support) position = positionOnSupport(line, parent);
+    else position = positionInBubble(line, parent, picture);
+    const maxGroupWidth = parent
+      ? getPartSize(parent.line).width * parent.scale * 0.8 - 2 * Math.abs(position.x - parent.x)
+      : 2 * Math.min(position.x, CANVAS_SIZE - position.x);
+    placements.push({ ...position, line, copies: arrangeCopies(line, position, maxGroupWidth, seed) });
+  }
+  return placements.sort((first, second) => first.depth - second.depth);
+}
