@@ -1,19 +1,3 @@
-// Exported by rules/casting (all pure):
-//   getChapterScript(pack: Pick<Pack, 'lines' | 'roles' | 'notes'>, chapter): ChapterScript
-//   listRoleParts(script, options): RolePart[]                 the roles to cast, Narrator first
-//   autoAssignCast(input: CastingInput): Cast
-//   listUnassignedRoleIds(input, cast): string[]               Start is enabled when empty
-//   needsPassageDecision(input): boolean                       Start must ask who reads the passages, or skip
-//   buildReadingPlan(input, cast): ReadingPlan
-//   recastFromLine(input, cast, plan, lineIndex): { cast; plan }   input.readers = who is present now
-//   getLineReaderIds(plan, lineIndex): string[]                who earns the point: includes Everyone and echoes
-//   listCoveredLineIndexes(plan, lineIndex): number[]          lines whose unlockIds count with this line
-//   findFirstLineIndex(plan), findLastLineIndex(plan): number
-//   findNextLineIndex(plan, lineIndex), findPreviousLineIndex(plan, lineIndex): number | null
-//   resolveLineIndex(plan, lineIndex): number                  the performed line to show for any index
-//   computeReaderShares(script, plan): ReaderShare[]
-//   updateCastingHistory(history, script, plan, readAt: string): CastingHistory
-//   DEFAULT_CASTING_OPTIONS
 import type { PassageNote, Role, ScriptLine } from './pack';
 
 export type ReadingLevel = 'nonReader' | 'beginner' | 'confident' | 'adult';
@@ -95,6 +79,8 @@ export type PlannedLine =
 export interface ReadingPlan {
   /** Everyone present. */
   readerIds: string[];
+  /** By role id, the first reader of its assignment. Only that reader counts as having held the role. */
+  principalReaderIds: Record<string, string>;
   /** One entry per script line, at the same index. */
   lines: PlannedLine[];
 }
@@ -105,4 +91,15 @@ export interface ReaderShare {
   wordCount: number;
   /** 0-1: `wordCount` over the sum for all readers. */
   fraction: number;
+}
+
+/** Words read alone or on joint lines, as multiples of an even share. */
+export interface Fairness {
+  minShareRatio: number;
+  maxShareRatio: number;
+  /** 0-1: the largest reader's fraction of the words. */
+  largestFraction: number;
+  silentReaderCount: number;
+  /** The lines measured: crowd lines, sensitive passages and summaries are excluded. */
+  lineCount: number;
 }

@@ -1,0 +1,22 @@
+import type { Reader, ReadingLevel } from '../../types/casting';
+import { findMinBy } from './collections';
+
+const LEVELS_BY_FLUENCY: ReadingLevel[] = ['adult', 'confident', 'beginner', 'nonReader'];
+
+export function listIds(readers: Reader[]): string[] {
+  return readers.map((reader) => reader.id);
+}
+
+export function filterByLevel(readers: Reader[], ...levels: ReadingLevel[]): Reader[] {
+  return readers.filter((reader) => levels.includes(reader.level));
+}
+
+export function findMostFluentReader(readers: Reader[]): Reader {
+  return findMinBy(readers, (reader) => [LEVELS_BY_FLUENCY.indexOf(reader.level)]);
+}
+
+/** The readers who divide the text evenly: adults and confident readers, or else the highest level present. */
+export function listPrimaryReaders(readers: Reader[]): Reader[] {
+  const { level } = findMostFluentReader(readers);
+  return filterByLevel(readers, level, 'confident');
+}
