@@ -14,12 +14,24 @@ interface Connection {
 
 function createContainer(displayWindow: Window): HTMLElement {
   const displayDocument = displayWindow.document;
-  displayDocument.title = 'Tentlight TV';
+  // A blank window is in quirks mode until a doctype is parsed.
+  displayDocument.write('<!doctype html><title>Tentlight TV</title><body>');
+  displayDocument.close();
   displayDocument.documentElement.lang = document.documentElement.lang;
   const container = displayDocument.createElement('main');
   container.style.cssText = 'position: fixed; inset: 0; display: flex; flex-direction: column';
   displayDocument.body.append(container);
   return container;
+}
+
+/**
+ * `onLayout` depends on the opener's ResizeObserver, which delivers entries only when the opener renders a
+ * frame. Keeps requesting opener frames until `displayWindow` closes.
+ */
+function requestOpenerFrames(displayWindow: Window): void {
+  window.requestAnimationFrame(() => {
+    displayWindow.requestAnimationFrame(() => requestOpenerFrames(displayWindow));
+  });
 }
 
 /** A browser window as the external display: opening it is a connect, and closing it a disconnect. */
@@ -50,6 +62,7 @@ export function createSecondWindowDisplay(): DisplayAdapter {
     if (!displayWindow) return;
     const reactRoot = createRoot(createContainer(displayWindow));
     mirrorStyleSheets(displayWindow);
+    requestOpenerFrames(displayWindow);
     displayWindow.addEventListener('pagehide', closeDisplay);
     connectionStore.setState({ displayWindow, reactRoot });
     renderRoot();
