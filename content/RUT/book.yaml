@@ -3,5 +3,5 @@ canonOrder: 8
 version: 1
 source: npm
 summary: A stranger’s loyal love fills an empty home in Bethlehem.
-cover: '1:1'
+cover: '2:8'
 bundled: true

@@ -11,6 +11,8 @@ const BookFileSchema = Type.Object(
     canonOrder: Type.Integer(),
     version: Type.Integer(),
     source: Type.Union([Type.Literal('npm'), Type.Literal('sword')]),
+    /** For a SWORD source: the first 16 hexadecimal digits of the SHA-256 of the annotated text. */
+    edition: Type.Optional(Type.String()),
     summary: Type.String(),
     /** A verse whose scene is the book's cover. */
     cover: Type.String({ pattern: '^\\d+:\\d+$' }),

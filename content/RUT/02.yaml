@@ -1,0 +1,58 @@
+title: In the field of Boaz
+story: Ruth
+intro: Naomi and Ruth are back in Bethlehem with nothing to eat. It is harvest time, and the poor may pick up what the reapers drop.
+talk: Boaz told his workers to drop extra grain on purpose. How could we help someone this week without making a show of it?
+
+speeches: |
+  2 Let me now | ruth | hopefully
+  2 Go, my daughter | naomi
+  4 May the LORD be | boaz | greeting them
+  4 May the LORD bless | reapers | calling back
+  5 Whose young | boaz | curious
+  6 It is the | boaz-foreman
+  8 Listen, my | boaz | kindly
+  10 Why have I | ruth | bowing low
+  11 I have been | boaz | warmly
+  13 Let me find | ruth | gratefully
+  14 Come here | boaz | inviting her
+  15 Let her glean | boaz | giving orders
+  19 Where have you | naomi | amazed
+  19 The man’s name | ruth
+  20 May he be | naomi | joyfully
+  20 The man is | naomi
+  21 Yes, he said | ruth
+  22 It is good | naomi | like a mother
+
+scenes:
+  - from: 1
+    title: Ruth goes gleaning
+    event: true
+    alt: Ruth bends to pick up barley behind the reapers, while Boaz asks his foreman who she is.
+  - from: 8
+    title: A kind welcome
+    event: true
+    alt: Boaz speaks kindly to Ruth, who kneels in the golden field with a sheaf in her arms, beside the water jars.
+  - from: 17
+    title: A basket full of barley
+    event: true
+    alt: By lamplight, Ruth shows a delighted Naomi the great heap of barley that she has gathered.
+
+echoes: |
+  4 May the LORD bless you
+  14 eat some bread
+  22 It is good
+
+questions: |
+  100 | 2-3 | What did Ruth go to the field to pick up? | Grain | Stones | Flowers | Firewood
+  200 | 3 | Whose field did Ruth happen to glean in? | Boaz’s | Jesse’s | Laban’s | Caleb’s
+  300 | 16 | What did Boaz tell his young men to do for Ruth? | Pull some grain from the bundles and leave it | Carry her basket home | Lend her a donkey | Build her a shelter
+  400 | 14 | What did Boaz invite Ruth to dip her bread in? | Vinegar | Honey | Oil | Milk
+  500 | 17 | How much barley did Ruth beat out after her first day of gleaning? | About an ephah | An omer | Six measures | Ten homers
+
+quotations: |
+  8 Don’t go to glean ... my maidens
+  19 Where have you gleaned ... worked
+
+puzzleWords: |
+  1 Boaz | He owned the barley field
+  2 Ruth | She gleaned from morning until evening

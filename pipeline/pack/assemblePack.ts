@@ -1,0 +1,82 @@
+import type { GlossaryEntry, Pack, Scene, ScriptLine } from '../../types/pack';
+import { compileBookChapter } from '../chapter/compileBookChapter';
+import { listSpeakerIds } from '../chapter/compileChapter';
+import type { Book } from '../content/books';
+import { loadRoles } from '../content/cast';
+import { listAuthoredChapters } from '../content/chapterFile';
+import { ContentError } from '../content/contentError';
+import { loadGlossary } from './glossary';
+import type { ArtSource } from './rasterize';
+import { composeScenePicture } from './scenePicture';
+
+export interface AssembledPack {
+  pack: Pack;
+  artSources: ArtSource[];
+}
+
+/** Returns the glossary entries that `lines` use, and sets `words` on each line that has any. */
+function assignGlossaryWords(lines: ScriptLine[]): GlossaryEntry[] {
+  const glossary = loadGlossary();
+  const usedEntries = new Set<GlossaryEntry>();
+  for (const line of lines) {
+    const entries = glossary.findEntries(line.text);
+    if (entries.length > 0) line.words = entries.map((entry) => entry.word);
+    for (const entry of entries) usedEntries.add(entry);
+  }
+  return [...usedEntries];
+}
+
+function getCoverId(book: Book, lines: ScriptLine[]): string {
+  const verseRef = `${book.bookId} ${book.cover}`;
+  const coverId = lines.find((line) => line.verseRef === verseRef)?.illustrationId;
+  if (!coverId) throw new ContentError(verseRef, 'the cover verse is in no scene');
+  return coverId;
+}
+
+/** Builds a book's `pack.json` and the SVG of its art, in memory. `allBooks` supplies the shared cast. */
+export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
+  const rolesById = loadRoles(allBooks);
+  const chapters = listAuthoredChapters(book).map((chapter) => compileBookChapter(book, chapter, rolesById));
+  const lines = chapters.flatMap((chapter) => chapter.lines);
+  const speakerIds = new Set(lines.flatMap(listSpeakerIds));
+  const words = assignGlossaryWords(lines);
+
+  const scenes: Scene[] = [];
+  const artSources: ArtSource[] = [];
+  for (const scene of chapters.flatMap((chapter) => chapter.scenes)) {
+    const { svg, focus } = composeScenePicture(scene);
+    scenes.push({
+      id: scene.id,
+      chapter: scene.chapter,
+      title: scene.title,
+      alt: scene.alt,
+      focus,
+      event: scene.event,
+    });
+    artSources.push({ id: scene.id, kind: 'scene', svg });
+  }
+
+  const pack: Pack = {
+    format: 1,
+    bookId: book.bookId,
+    title: book.title,
+    canonOrder: book.canonOrder,
+    version: book.version,
+    chapterCount: chapters.length,
+    summary: book.summary,
+    coverId: getCoverId(book, lines),
+    hasArtVariants: true,
+    roles: [...rolesById.values()].filter((role) => speakerIds.has(role.id)),
+    chapters: chapters.map((chapter) => chapter.chapter),
+    lines,
+    scenes,
+    notes: chapters.flatMap((chapter) => chapter.notes),
+    words,
+    places: [],
+    treasures: [],
+    questions: chapters.flatMap((chapter) => chapter.questions),
+    quotations: chapters.flatMap((chapter) => chapter.quotations),
+    puzzleWords: chapters.flatMap((chapter) => chapter.puzzleWords),
+  };
+  return { pack, artSources };
+}
