@@ -5,8 +5,11 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
  * step of Xcode, Gradle and EAS. The EAS profile and the Xcode configuration identify a release earlier.
  */
 function isReleaseBuild(): boolean {
-  const { NODE_ENV, EAS_BUILD_PROFILE, CONFIGURATION } = process.env;
-  return NODE_ENV === 'production' || EAS_BUILD_PROFILE === 'production' || CONFIGURATION === 'Release';
+  return (
+    process.env.NODE_ENV === 'production' ||
+    process.env.EAS_BUILD_PROFILE === 'production' ||
+    process.env.CONFIGURATION === 'Release'
+  );
 }
 
 /** Returns TENTLIGHT_PACK_HOST without a trailing slash. */

@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -6,7 +6,13 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { CHECKOUT_DIRECTORY, runTool } from './runTool';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tentlight-export-'));
-afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
+const expoStateDirectory = path.join(CHECKOUT_DIRECTORY, '.expo');
+const hadExpoState = existsSync(expoStateDirectory);
+
+afterAll(() => {
+  rmSync(outputDirectory, { recursive: true, force: true });
+  if (!hadExpoState) rmSync(expoStateDirectory, { recursive: true, force: true });
+});
 
 function exportBundles(settings: Record<string, string>) {
   // Neither bytecode nor minification changes which files a bundle contains.
