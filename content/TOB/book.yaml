@@ -4,4 +4,4 @@ version: 1
 source: sword
 edition: 'f89717248efb70b9'
 summary: A young man, his dog and an angel in disguise set out on a journey.
-cover: '1:1'
+cover: '6:1'

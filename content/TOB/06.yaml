@@ -1,0 +1,45 @@
+title: Grab the fish!
+story: Tobias and the angel
+intro: Tobias, his dog and his guide are on the road to Media. Evening comes, and they stop beside a great river.
+talk: The fish that frightened Tobias turned out to be just what he needed. Has something scary ever turned out to be good for you?
+
+speeches: |
+  3 Grab the fish | raphael | calling out
+  4 Cut the fish | raphael | calmly
+  6 Brother Azarias | tobias | curious
+  7 About the heart | raphael | explaining
+  10 Brother, today | raphael | sharing a plan
+  13 Brother Azarias | tobias | afraid
+  15 Don’t you remember | raphael | reassuring him
+
+scenes:
+  - from: 1
+    title: The fish in the Tigris
+    event: true
+    alt: A huge fish leaps out of the river at Tobias, while the angel points and the dog barks.
+  - from: 5
+    title: Supper by the river
+    event: true
+    alt: Tobias and his guide sit by a campfire under the stars, roasting the fish, with a small jar beside them.
+  - from: 9
+    title: News of Sarah
+    event: true
+    alt: On a mountain road the guide points toward a city, and a worried Tobias pictures Sarah.
+
+echoes: |
+  3 Grab the fish
+  8 he will be healed
+  17 Don’t be afraid
+
+questions: |
+  100 | 2 | What leaped out of the river at Tobias? | A fish | A frog | A crocodile | A duck
+  200 | 2 | Why did Tobias go down to the river? | To wash himself | To fill a jar | To find a boat | To water the camels
+  300 | 1 | Beside which river did Tobias and the angel spend the night? | The Tigris | The Jordan | The Nile | The Euphrates
+  400 | 4 | Which three things did the angel tell Tobias to keep from his catch? | The heart, the liver and the bile | The scales, the fins and the tail | The eyes, the teeth and the bones | The skin, the fat and the gills
+  500 | 16 | On what was Tobias told to lay the things that would make the healing smoke? | The ashes of incense | A bed of cedar twigs | The flame of a lamp | A heated stone
+
+quotations: |
+  3 Grab the fish ... fish
+
+puzzleWords: |
+  1 Tigris | The river of the leaping fish

@@ -1,0 +1,34 @@
+title: Two camels to Rages
+story: Tobias and the angel
+intro: The wedding feast will last two weeks, and Tobias may not leave it. But the silver that he came for is still in another city.
+talk: Even at his own party, Tobias thought of his father waiting. How can you show someone far away that you are thinking of them?
+
+speeches: |
+  2-4 Brother Azarias ... | tobias | asking a favor
+
+scenes:
+  - from: 1
+    title: An errand for Azarias
+    event: true
+    alt: Tobias waves as his guide and a servant ride away on two camels.
+  - from: 5
+    title: The sealed bags
+    event: true
+    alt: Gabael brings out sealed bags of silver to the guide, who holds up the note.
+
+echoes: |
+  2 two camels
+  6 early in the morning
+
+questions: |
+  100 | 2 | Which animals did Raphael take to fetch Tobit’s money? | Two camels | Two horses | Two elephants | Two oxen
+  200 | 2 | To what did Tobias invite Gabael? | The wedding feast | The barley harvest | The sheep shearing | The king’s palace
+  300 | 4 | Who did Tobias say was counting the days until he came home? | His father | His uncle | His sister | The king
+  400 | 3 | Why could Tobias not go for the money himself? | Raguel had sworn that he must not depart | He had hurt his foot | The roads were closed | Sarah had fallen ill
+  500 | 5 | What did Raphael hand to Gabael before he received the bags? | The handwriting | A signet ring | A staff | Half of a coin
+
+quotations: |
+  4 My father counts ...
+
+puzzleWords: |
+  2 Azarias | The name that the angel used on the road
