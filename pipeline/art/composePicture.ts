@@ -20,6 +20,7 @@ export interface ComposedPicture {
   focus: [number, number];
 }
 
+const OPEN_SKY_HEIGHT = 160;
 const DEFAULT_WATER_COLOR = '#2f8fae';
 
 function getFocusPoint(subject: Placement | undefined): [number, number] {
@@ -36,7 +37,10 @@ export function composePicture(source: string, seed: string): ComposedPicture {
   const { setting, hour, weather, shot, waterColor = DEFAULT_WATER_COLOR } = picture;
   const lighting = getLighting(hour, weather, setting.isIndoor);
   const placements = layoutPicture(picture, seed);
-  const context = { hour, weather, lighting, waterColor, getRandom: createSeededRandom(seed) };
+  const isSkyOccupied = placements.some(
+    (placement) => placement.contact === 'air' || getBounds(placement).top < OPEN_SKY_HEIGHT,
+  );
+  const context = { hour, weather, lighting, waterColor, isSkyOccupied, getRandom: createSeededRandom(seed) };
 
   const drawLayer = (layer: Part['layer']): string =>
     placements
@@ -48,9 +52,8 @@ export function composePicture(source: string, seed: string): ComposedPicture {
 
   const background = finishScenery(setting.drawBackground(context));
   const foreground = finishScenery(setting.drawForeground?.(context) ?? '');
-  const isSkyOccupied = placements.some(({ line, contact }) => contact === 'air' || line.part.isTranslucent);
   const body = [
-    drawSky(context, isSkyOccupied),
+    drawSky(context),
     setting.isIndoor ? background + drawLayer('sky') : drawLayer('sky') + background,
     drawLayer('backdrop'),
     weather === 'mist' ? drawMist(context) : '',

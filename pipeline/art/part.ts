@@ -37,6 +37,12 @@ export interface Part {
   layer?: 'sky' | 'backdrop' | 'overlay';
   /** True for light and smoke, which cast no shadow, hide nothing and may run off the canvas. */
   isTranslucent?: boolean;
+  /** True for trees and reeds, through which the parts behind them stay visible. */
+  isOpenwork?: boolean;
+  /** True where one part unit is one canvas pixel in every shot and row. Implied by `layer`. */
+  hasCanvasScale?: boolean;
+  /** The vertical center of an `air` part that has no `y:`, as a percentage of the canvas. */
+  defaultYPercent?: number;
   /** The area in which `in:` lays out other parts, which stand on `baseY`. */
   interior?: { width: number; height: number; baseY: number };
   /** The point that a hand holds. Defaults to the part's center. */

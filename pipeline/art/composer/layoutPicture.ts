@@ -73,7 +73,7 @@ const isStillLifeSubject = ({ part, row = 'front', support, container }: PartLin
   !part.interior;
 
 function getNaturalScale(line: PartLine, row: Row, picture: Picture): number {
-  if (line.part.layer || line.part.interior) return 1;
+  if (line.part.layer || line.part.hasCanvasScale) return 1;
   if (picture.shot === 'still-life' && isStillLifeSubject(line)) return getStillLifeScale(line, picture);
   return Math.max(getRowScale(picture.shot, row), getLegibleScale(line, row));
 }
@@ -96,7 +96,10 @@ function positionInRow(line: PartLine, picture: Picture): Position {
   const position = { x, scale, row, contact, isFlipped: line.isFlipped ?? false, isInBubble: false };
   if (contact === 'air') {
     const halfHeight = (height * scale) / 2;
-    const defaultCenterY = Math.max(convertPercent(DEFAULT_AIR_Y_PERCENT), halfHeight + MARGIN);
+    const defaultCenterY = Math.max(
+      convertPercent(line.part.defaultYPercent ?? DEFAULT_AIR_Y_PERCENT),
+      halfHeight + MARGIN,
+    );
     const centerY = line.yPercent === undefined ? defaultCenterY : convertPercent(line.yPercent);
     return { ...position, y: centerY + halfHeight, depth: line.part.interior ? baseline - 1 : baseline };
   }

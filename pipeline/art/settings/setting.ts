@@ -4,11 +4,18 @@ import type { Hour, Row, Weather } from '../composer/vocabulary';
 /** The y at which level ground meets the sky, in canvas pixels. */
 export const HORIZON_Y = 680;
 
+/** The y at which the floor of an interior meets its back wall. */
+export const FLOOR_Y = 800;
+
+export const INDOOR = { isIndoor: true, baselines: { far: 825, back: 885, middle: 990 } } as const;
+
 export interface SettingContext {
   hour: Hour;
   weather: Weather;
   lighting: Lighting;
   waterColor: string;
+  /** True where the picture has parts in the sky, for which the sun, clouds and branches leave room. */
+  isSkyOccupied: boolean;
   getRandom: () => number;
 }
 

@@ -62,18 +62,18 @@ function drawBirds(x: number, color: string, getRandom: () => number): string {
   );
 }
 
-function drawFairSky(context: SettingContext, isOccupied: boolean): string {
-  const { hour, weather, lighting, getRandom } = context;
+function drawFairSky(context: SettingContext): string {
+  const { hour, weather, lighting, isSkyOccupied, getRandom } = context;
   const side = getRandom() < 0.5 ? -1 : 1;
   const sunX = 600 + side * (200 + getRandom() * 200);
   const sun = SUNS[hour];
-  if (weather === 'drought' && sun) return isOccupied ? '' : drawSun(sunX, 210, 110, '#fff6d0');
+  if (weather === 'drought' && sun) return isSkyOccupied ? '' : drawSun(sunX, 210, 110, '#fff6d0');
   const starCount = weather === 'starry' ? 260 : hour === 'night' ? 70 : 24;
   const stars = isDark(context) ? drawStarField(starCount, HORIZON_Y - 100, getRandom) : '';
   if (weather === 'starry') return stars;
   const bankFill = createGradient([mixColors(lighting.skyColors[2], lighting.cloudColor, 0.65), lighting.skyColors[3]]);
   const bank = drawCloudBank(450, HORIZON_Y + 20, bankFill, getRandom);
-  if (isOccupied) return stars + bank;
+  if (isSkyOccupied) return stars + bank;
   const drawCloudAt = (x: number, y: number, scale: number): string =>
     applyTransform({ x, y: y + getRandom() * 60, scale, isFlipped: getRandom() < 0.5 }, drawCloud(lighting.cloudColor));
   if (!sun) return stars + bank + drawCrescent(sunX, 170, 56);
@@ -86,12 +86,11 @@ function drawFairSky(context: SettingContext, isOccupied: boolean): string {
   );
 }
 
-/** Draws the sky. `isOccupied` omits the sun, moon and loose clouds, to leave room for the picture's own parts. */
-export function drawSky(context: SettingContext, isOccupied: boolean): string {
+export function drawSky(context: SettingContext): string {
   const { skyColors } = context.lighting;
   return (
     drawRect(0, HORIZON_Y - 1, CANVAS_SIZE, CANVAS_SIZE, skyColors[3]) +
     drawRect(0, 0, CANVAS_SIZE, HORIZON_Y, createGradient(skyColors)) +
-    (OVERCAST_WEATHERS.includes(context.weather) ? drawOvercast(context) : drawFairSky(context, isOccupied))
+    (OVERCAST_WEATHERS.includes(context.weather) ? drawOvercast(context) : drawFairSky(context))
   );
 }
