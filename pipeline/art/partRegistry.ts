@@ -1,4 +1,7 @@
 import type { Part, PartTable } from './part';
+import { NATURE_PARTS } from './nature';
+import { OBJECT_PARTS } from './objects';
+import { STRUCTURE_PARTS } from './structures';
 import { GENESIS_PARTS } from './showpieces/genesis';
 import { EXODUS_PARTS } from './showpieces/exodus';
 import { LEVITICUS_PARTS } from './showpieces/leviticus';
@@ -10,6 +13,9 @@ import { RUTH_PARTS } from './showpieces/ruth';
 import { TOBIT_PARTS } from './showpieces/tobit';
 
 export const PART_TABLES: Readonly<Record<string, PartTable>> = {
+  nature: NATURE_PARTS,
+  objects: OBJECT_PARTS,
+  structures: STRUCTURE_PARTS,
   genesis: GENESIS_PARTS,
   exodus: EXODUS_PARTS,
   leviticus: LEVITICUS_PARTS,

@@ -46,7 +46,7 @@ export const LAND_PARTS: PartTable = {
     seat: [0, -30],
     draw: ({ getRandom, color = '#5a9450' }) => drawBush(color, getRandom),
   },
-  thorns: { width: 340, height: 195, isOpenwork: true, draw: ({ color = '#654532' }) => drawThorns(color) },
+  thornbush: { width: 340, height: 195, isOpenwork: true, draw: ({ color = '#654532' }) => drawThorns(color) },
   reeds: {
     width: 240,
     height: 300,
@@ -61,7 +61,7 @@ export const LAND_PARTS: PartTable = {
     draw: ({ color = '#4c8a4f' }) =>
       drawRepeated(4, (index) => applyTransform({ x: index * 36 - 54, scale: 1 + (index % 2) * 0.3 }, drawTuft(color))),
   },
-  flowers: {
+  wildflowers: {
     width: 170,
     height: 100,
     isOpenwork: true,

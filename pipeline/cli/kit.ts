@@ -1,0 +1,4 @@
+// Usage: npm run kit
+import { describeKit } from '../art/describeKit';
+
+console.log(describeKit());
