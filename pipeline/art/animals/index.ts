@@ -1,0 +1,3 @@
+import type { PartTable } from '../part';
+
+export const ANIMAL_PARTS: PartTable = {};

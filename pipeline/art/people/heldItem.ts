@@ -1,0 +1,80 @@
+import type { PartContext } from '../part';
+import { applyTransform, drawStroke, type Point } from '../svg';
+import { BABY_SIZE, drawBaby } from './baby';
+import { drawCutout } from './cutout';
+import { addPoints, interpolatePoints, rotatePoint } from './geometry';
+import { getPalm } from './limbs';
+import { DYES, type Look } from './look';
+import type { Pose } from './poses';
+import type { Skeleton } from './skeleton';
+
+export type HeldItem = NonNullable<PartContext['heldItem']>;
+
+const MIN_ITEM_SIZE = 68;
+const MAX_ITEM_SIZE = 145;
+const MIN_POLE_LENGTH = 180;
+const MAX_POLE_LENGTH = 420;
+
+export const DEFAULT_PROPS: Record<NonNullable<Pose['defaultProp']>, (look: Look) => HeldItem> = {
+  baby: (look) => ({
+    ...BABY_SIZE,
+    markup: applyTransform({ y: 34, rotation: -12, scale: 0.92 }, drawBaby(look, 'asleep')),
+  }),
+  sack: () => ({
+    width: 110,
+    height: 110,
+    markup:
+      drawCutout('M30-36L50-54L56-30L42-24C60 30 20 58-22 52C-76 40-60-46 30-36', DYES.sand) +
+      drawStroke('M28-39L44-21', DYES.brown, 6),
+  }),
+  jar: () => ({
+    width: 70,
+    height: 84,
+    markup:
+      drawCutout('M-18-42H18L13-28C48-14 36 30 16 42H-16C-36 30-48-14-13-28Z', '#c46f42') +
+      drawStroke('M-31-4Q0 4 31-4M-30 8Q0 16 30 8', DYES.cream, 3.5),
+  }),
+  staff: () => ({ width: 44, height: 300, markup: drawStroke('M0 170V-92C-4-136 44-136 38-102', DYES.brown, 9) }),
+  hoe: () => ({
+    width: 50,
+    height: 260,
+    markup: drawStroke('M0 100V-150', DYES.brown, 8) + drawCutout('M-6-156L46-160L44-130L-6-142Z', DYES.gray),
+  }),
+  horn: () => ({
+    width: 110,
+    height: 70,
+    markup:
+      drawCutout('M-44 8Q24 8 42-52L74-32Q44 34-44 16Z', DYES.cream) +
+      drawStroke('M43-52L73-33', DYES.brown, 7) +
+      drawStroke('M16-10L28 8M32-28L50-10', DYES.camel, 3),
+  }),
+};
+
+function getItemPosition(pose: Pose, skeleton: Skeleton, width: number, height: number): Point {
+  const { chest, head, headScale, headRotation, nearArm, farArm } = skeleton;
+  switch (pose.itemSlot) {
+    case 'nearHand':
+      return getPalm(nearArm);
+    case 'palms':
+      return addPoints(interpolatePoints(getPalm(nearArm), getPalm(farArm), 0.6), [0, -height * 0.4]);
+    case 'arms':
+      return addPoints(chest, [26, 60]);
+    case 'shoulder':
+      return addPoints(chest, [-44 - width * 0.25, -24]);
+    case 'head':
+      return addPoints(head, [-4, -52 * headScale - height * 0.45]);
+    case 'mouth':
+      return addPoints(head, rotatePoint([18 * headScale + width * 0.4, 28 * headScale], headRotation));
+    default:
+      return getPalm(farArm);
+  }
+}
+
+/** Draws `item` in the pose's slot, scaled so that it is legible and light enough to carry. */
+export function drawHeldItem(item: HeldItem, pose: Pose, skeleton: Skeleton): string {
+  const size = Math.max(item.width, item.height);
+  const isPole = item.height >= MIN_POLE_LENGTH && item.height > item.width * 2.2;
+  const scale = Math.min(Math.max(size, MIN_ITEM_SIZE), isPole ? MAX_POLE_LENGTH : MAX_ITEM_SIZE) / size;
+  const [x, y] = getItemPosition(pose, skeleton, item.width * scale, isPole ? 0 : item.height * scale);
+  return applyTransform({ x, y, scale, rotation: isPole ? pose.poleRotation : pose.itemRotation }, item.markup);
+}

@@ -1,0 +1,10 @@
+import { createMan, createWoman, type LookTable } from '../look';
+
+export const JOSHUA_LOOKS: LookTable = {
+  rahab: createWoman('red', 'plum', 'gold', 'kerchief', 'necklace', 'blackHair'),
+  achan: createMan('umber', 'saffron', 'gray', 'cap', 'shortBeard', 'striped'),
+  'king-of-jericho': createMan('purple', 'orange', 'gold', 'crown', 'mantle'),
+  'king-of-ai': createMan('olive', 'crimson', 'gold', 'crown', 'sash', 'squareBeard'),
+  'adoni-zedek': createMan('indigo', 'saffron', 'gold', 'crown', 'mantle', 'longBeard', 'blackHair'),
+  achsah: createWoman('orange', 'sky', 'white', 'dotted', 'necklace'),
+};

@@ -1,0 +1,52 @@
+import type { Part, PartContext } from '../part';
+import { type FeelingName, FEELINGS } from './face';
+import { drawFigure, measureFigure } from './figure';
+import { type Age, AGES, type Look } from './look';
+import { type Pose, type PoseName, POSES } from './poses';
+import { createPicker, type LookFactory } from './unnamedLooks';
+
+const GRAY_HAIR_COLOR = '#e9e6e2';
+const DEFAULT_FEELING = 'natural';
+
+/** The default, `natural`, takes the feeling that suits the pose. */
+export const FEELING_KEYWORDS = [DEFAULT_FEELING, ...Object.keys(FEELINGS)];
+
+export const resolveFeeling = (keyword: string, pose: Pose): FeelingName =>
+  keyword === DEFAULT_FEELING ? (pose.feeling ?? 'calm') : (keyword as FeelingName);
+
+export function applyAge(look: Look, age: Age): Look {
+  if (age === 'old')
+    return { ...look, age, hairColor: GRAY_HAIR_COLOR, beard: look.beard === 'short' ? 'full' : look.beard };
+  const hairStyle = look.hairStyle === 'balding' && age !== look.age ? 'short' : look.hairStyle;
+  if (age !== 'adult') return { ...look, age, hairStyle, beard: undefined };
+  return { ...look, age, hairStyle, beard: look.age === 'old' && look.beard === 'long' ? 'full' : look.beard };
+}
+
+const applyOptions = (look: Look, options: PartContext['options']): Look =>
+  applyAge({ ...look, ...look.outfits?.[options.outfit] }, options.age as Age);
+
+export function createPersonPart(createLook: LookFactory): Part {
+  const typicalLook = createLook(createPicker(() => 0));
+  return {
+    ...measureFigure(typicalLook, POSES.standing),
+    isLuminous: typicalLook.hasWings,
+    options: {
+      pose: Object.keys(POSES),
+      feeling: FEELING_KEYWORDS,
+      age: [typicalLook.age, ...AGES.filter((age) => age !== typicalLook.age)],
+      ...(typicalLook.outfits && { outfit: Object.keys(typicalLook.outfits) }),
+    },
+    getSize: (options) => measureFigure(applyOptions(typicalLook, options), POSES[options.pose as PoseName]),
+    draw: ({ options, color, heldItem, support, getRandom }) => {
+      const look = applyOptions(createLook(createPicker(getRandom)), options);
+      const pose = POSES[options.pose as PoseName];
+      return drawFigure({
+        look: { ...look, robeColor: color ?? look.robeColor },
+        pose,
+        feeling: resolveFeeling(options.feeling, pose),
+        heldItem,
+        hasSupport: support !== undefined,
+      });
+    },
+  };
+}
