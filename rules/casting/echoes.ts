@@ -5,6 +5,7 @@ import type { Allocation } from './allocation';
 import { findMinBy } from './collections';
 import { filterByLevel, listIds, listPrimaryReaders } from './readers';
 import type { MeasuredLine } from './script';
+import { isSentenceEnd } from './turns';
 
 const MAX_ECHO_WORDS = 5;
 const CLAUSE_BOUNDARY_PATTERN = /[,;:.!?—“”‘"()\n]+’?/;
@@ -19,11 +20,17 @@ export function getEchoText(line: MeasuredLine): string {
   return line.echo ?? getLastClause(line).split(' ').slice(-MAX_ECHO_WORDS).join(' ');
 }
 
-/** The lines with an `echo`, or else the easiest line, preferably one that ends in a short clause. */
+/** The lines with an `echo`, or else the easiest line, preferably one that ends a sentence with a short clause. */
 function listEchoLines(lines: MeasuredLine[]): MeasuredLine[] {
   const echoLines = lines.filter((line) => line.echo);
   if (echoLines.length > 0 || lines.length === 0) return echoLines;
-  return [findMinBy(lines, (line) => [Number(countWords(getLastClause(line)) > MAX_ECHO_WORDS), line.difficulty])];
+  return [
+    findMinBy(lines, (line) => [
+      Number(!isSentenceEnd(line)),
+      Number(countWords(getLastClause(line)) > MAX_ECHO_WORDS),
+      line.difficulty,
+    ]),
+  ];
 }
 
 /** Returns, by line index, the children who repeat a few words: non-readers, and beginners left without a line. */

@@ -29,12 +29,11 @@ export function getRotationFields(parts: RolePart[]): Map<string, RotationField>
 /** A sort key that is lowest for the reader who is next in the rotation of `field`. */
 export function getRotationKey(history: CastingHistory, reader: Reader, field: RotationField): number[] {
   // A guest never has history, and would otherwise always come first.
-  // A tie goes to whoever last held a role that is cast later, so that they do not get that role again.
-  const laterFields = ROTATION_FIELDS.slice(ROTATION_FIELDS.indexOf(field) + 1);
+  // A tie goes to whoever is next as Narrator, which keeps the rotations from colliding.
   return [
     Number(reader.isGuest === true),
     getTimestamp(history, reader, field),
-    ...laterFields.map((laterField) => -getTimestamp(history, reader, laterField)),
+    getTimestamp(history, reader, 'lastNarratorAt'),
   ];
 }
 

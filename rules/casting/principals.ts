@@ -7,6 +7,8 @@ import { filterByRole, type MeasuredLine } from './script';
 
 /** A character stays in one voice up to this many even shares. */
 const MAX_SINGLE_VOICE_SHARES = 1.4;
+/** A part above this length, about two minutes, is shared as soon as it exceeds one even share, like the Narrator. */
+const MONOLOGUE_WORDS = 260;
 
 /** What Auto-assign divides, and among whom. Crowd lines and sensitive lines are excluded. */
 export interface CastingScope {
@@ -25,7 +27,7 @@ export interface CastingScope {
 export type DraftCast = Record<string, string[]>;
 
 export function isLongPart({ input, evenShare }: CastingScope, part: RolePart): boolean {
-  const maxShares = part.role.kind === 'narrator' ? 1 : MAX_SINGLE_VOICE_SHARES;
+  const maxShares = part.role.kind === 'narrator' || part.wordCount > MONOLOGUE_WORDS ? 1 : MAX_SINGLE_VOICE_SHARES;
   return input.options.shareLongParts && part.lineCount > 1 && part.wordCount > maxShares * evenShare;
 }
 
@@ -45,7 +47,9 @@ export function assignPrincipals(scope: CastingScope, pinnedIds: Record<string, 
   function chooseReader(roleId: string, wordCount: number): Reader {
     const isEasyPart = filterByRole(lines, roleId).every(isEasyLine);
     const field = rotationFields.get(roleId);
-    return findMinBy(isEasyPart ? [...beginners, ...primaryReaders] : primaryReaders, (reader) => {
+    // A rotation needs a fixed order for ties, and the order by waiting time changes with every reading.
+    const candidates = field ? input.readers.filter((reader) => primaryReaders.includes(reader)) : primaryReaders;
+    return findMinBy(isEasyPart ? [...beginners, ...candidates] : candidates, (reader) => {
       const assignedWords = wordCounts.get(reader.id);
       return [
         countConflicts(jointRoleIds, roleId, reader),

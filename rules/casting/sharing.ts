@@ -6,7 +6,7 @@ import { Counter, findMinBy, sortBy, sumBy } from './collections';
 import { isLongPart, type CastingScope, type DraftCast } from './principals';
 import { listIds } from './readers';
 import { createCostFunction, MAX_BOUNDED_READER_COUNT, REPAIR_TOLERANCE } from './rebalance';
-import { filterByRole, type MeasuredLine } from './script';
+import { filterByRole, sumWords, type MeasuredLine } from './script';
 
 /** A reader joins a long part only for at least this fraction of an even share. */
 const MIN_JOIN_SHARE = 0.15;
@@ -52,8 +52,10 @@ function addLongPartReaders(scope: CastingScope, cast: DraftCast): void {
 
 /** Adds beginners to the shareable parts that have lines for them. */
 function addBeginners(scope: CastingScope, cast: DraftCast): void {
+  // Counts the beginners too: beside a single adult, no part exceeds `scope.evenShare`.
+  const evenShare = sumWords(scope.parts) / (scope.primaryReaders.length + scope.beginners.length);
   const lines = scope.parts
-    .filter((part) => isShareable(scope, part))
+    .filter((part) => isShareable({ ...scope, evenShare }, part))
     .flatMap((part) => filterByRole(scope.lines, part.role.id))
     .filter((line) => line.roleIds.length === 1);
   const easyLines = listEasySentences(lines, scope.input.script.lines);
