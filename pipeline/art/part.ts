@@ -49,6 +49,8 @@ export interface Part {
   grip?: Point;
   /** The point on which another part rests: a saddle, a throne's seat, a table top. Defaults to the top center. */
   seat?: Point;
+  /** The seat for the chosen options, where a posture moves it. */
+  getSeat?: (options: PartContext['options']) => Point;
   /** Keywords that an author may add, by option name. The first value is the default. */
   options?: Readonly<Record<string, readonly string[]>>;
   /** The bounding size for the chosen options, where a pose or variant changes it. */

@@ -1,4 +1,6 @@
 import type { Part, PartTable } from './part';
+import { PEOPLE_PARTS } from './people';
+import { ANIMAL_PARTS } from './animals';
 import { NATURE_PARTS } from './nature';
 import { OBJECT_PARTS } from './objects';
 import { STRUCTURE_PARTS } from './structures';
@@ -16,6 +18,8 @@ export const PART_TABLES: Readonly<Record<string, PartTable>> = {
   nature: NATURE_PARTS,
   objects: OBJECT_PARTS,
   structures: STRUCTURE_PARTS,
+  animals: ANIMAL_PARTS,
+  people: PEOPLE_PARTS,
   genesis: GENESIS_PARTS,
   exodus: EXODUS_PARTS,
   leviticus: LEVITICUS_PARTS,

@@ -113,7 +113,8 @@ export const getWaterlineY = ({ line, y, scale, contact }: Placement): number =>
   contact === 'wading' ? y - getPartSize(line).height * scale * SUBMERGED_RATIO : y;
 
 function positionOnSupport(line: PartLine, support: Placement): Position {
-  const [seatX, seatY] = support.line.part.seat ?? [0, -getPartSize(support.line).height];
+  const { part, options } = support.line;
+  const [seatX, seatY] = part.getSeat?.(options) ?? part.seat ?? [0, -getPartSize(support.line).height];
   const frontCopy = support.copies[support.copies.length - 1];
   const supportScale = support.scale * frontCopy.scale;
   const seatCanvasX = support.x + frontCopy.x + seatX * supportScale * (support.isFlipped ? -1 : 1);
