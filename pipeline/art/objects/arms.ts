@@ -8,6 +8,7 @@ import {
   drawRadial,
   drawRosette,
   drawScattered,
+  drawTassel,
   drawZigzag,
 } from '../materials/ornaments';
 import {
@@ -78,17 +79,21 @@ const drawArrow = (): string =>
   drawMirrored(drawPanel('M1-24L8-16V0L1-7Z', SCARLET));
 
 const drawQuiver = (): string =>
-  drawRepeated(3, (index) =>
-    applyTransform(
-      { x: index * 11 - 11, y: -104 + (index % 2) * -5, scale: 0.8, rotation: 174 + index * 6 },
-      drawArrow(),
-    ),
-  ) +
-  drawRod('M12-64C40-58 34-20 10-16', DARK_WOOD, 3) +
-  drawSolid(
-    'M-15-74H15L12-6Q0 4-12-6Z',
-    LEATHER,
-    drawStroke('M-16-69H16M-16-14H16', GOLD, 4) + drawZigzag(-16, -54, 32, LINEN) + drawRosette(0, -36, 8, TEAL),
+  applyTransform(
+    { x: -8, rotation: 12 },
+    drawRepeated(3, (index) =>
+      applyTransform(
+        { x: index * 10 - 10, y: -108 - (index % 2) * 6, scale: 0.8, rotation: 174 + index * 6 },
+        drawArrow(),
+      ),
+    ) +
+      drawSolid(
+        'M-13-80H13L8-5Q0 4-8-5Z',
+        LEATHER,
+        drawStroke('M-16-75H16M-16-12H16', GOLD, 4) + drawZigzag(-16, -62, 32, LINEN) + drawRosette(0, -40, 7, TEAL),
+      ) +
+      drawRod('M-12-70Q-34-30-9-18', DARK_WOOD, 2) +
+      drawTassel(14, -72, 18, TEAL),
   );
 
 const drawSling = (): string =>
@@ -129,7 +134,7 @@ export const ARMS_PARTS: PartTable = {
   shield: definePart({ size: [90, 90], scale: 1.5, grip: [0, -45] }, ({ color }) => drawShield(color)),
   bow: definePart({ size: [36, 110], scale: 2, grip: [14, -55] }, drawBow),
   arrow: definePart({ size: [16, 101], scale: 1.4, grip: [0, -44] }, drawArrow),
-  quiver: definePart({ size: [64, 109], scale: 1.4, grip: [0, -46] }, drawQuiver),
+  quiver: definePart({ size: [62, 113], scale: 1.4, grip: [0, -46] }, drawQuiver),
   sling: definePart({ size: [40, 96], scale: 1.1, grip: [0, -88] }, drawSling),
   helmet: definePart({ size: [64, 88], scale: 0.85, grip: [0, -24] }, drawHelmet),
   club: definePart({ size: [26, 86], scale: 1.4, grip: [0, -14] }, drawClub),

@@ -22,10 +22,10 @@ import {
 import { drawOval, drawPanel, drawRod, drawSolid } from '../materials/surfaces';
 import type { PartTable } from '../part';
 import { applyTransform, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
-import { drawOlives } from './food';
 import { drawSheaf } from './harvest';
-import { drawBreastplate } from './sanctuary';
+import { drawOlives } from './produce';
 import { drawBoat } from './vehicles';
+import { drawBreastplate } from './vestments';
 
 interface TribalEmblem {
   color: string;

@@ -103,13 +103,14 @@ const drawCloth = (color = BLUE): string =>
 
 const drawShawl = (color = WHITE): string =>
   drawPanel(
-    'M-38-76Q0-66 38-76L42-20H12L6-54H-6L-12-20H-42Z',
+    'M-42-76Q0-68 42-76L40-22Q0-15-40-22Z',
     color,
-    drawStroke('M-44-30H44M-44-42H44', BLUE, 2) +
-      drawStroke('M-44-36H44', BLUE, 5) +
-      drawStroke('M-38-73Q0-63 38-73', GOLD, 4) +
-      drawMirrored(drawStroke('M22-64L26-46', shadeColor(color), 1)),
-  ) + drawMirrored(drawTassel(40, -21, 20, BLUE) + drawTassel(14, -21, 20, WHITE) + drawFringe(18, -20, 18, color));
+    drawMirrored(drawStroke('M32-76V-16M20-76V-16', BLUE, 1.6) + drawStroke('M26-76V-16', BLUE, 5)) +
+      drawStroke('M-42-73Q0-65 42-73', GOLD, 4) +
+      drawStroke('M-36-62Q0-44 36-62M-34-46Q0-28 34-46', shadeColor(color, 0.3), 1, 0.4),
+  ) +
+  drawMirrored(drawTassel(40, -23, 23, BLUE) + drawTassel(46, -77, 23, BLUE)) +
+  drawFringe(-30, -19, 60, color);
 
 const drawSandal = (): string =>
   drawSolid('M0 0C-16 0-13-18-13-30C-24-62-14-84 2-84C22-84 20-54 13-32C12-18 16 0 0 0Z', LEATHER) +
@@ -123,9 +124,10 @@ const drawSandal = (): string =>
 const drawSandals = (): string => drawMirrored(applyTransform({ x: 17, scale: 0.9, rotation: 10 }, drawSandal()));
 
 const drawSash = (color = SCARLET): string =>
-  drawRod(createOvalPath(0, -60, 36, 9), color, 10) +
-  drawMirrored(drawPanel('M0-52L8-6L22-10L6-54Z', color, drawStroke('M4-16L24-21M4-22L22-27', GOLD, 2))) +
-  drawOval(0, -51, 8, 8, color);
+  drawEllipse(0, -68, 36, 6, shadeColor(color, 0.45)) +
+  drawMirrored(drawPanel('M0-54L8-8L22-12L6-56Z', color, drawStroke('M4-18L24-23M4-24L22-29', GOLD, 2))) +
+  drawPanel('M-36-68Q0-58 36-68V-54Q0-44-36-54Z', color, drawStroke('M-36-61Q0-51 36-61', GOLD, 3)) +
+  drawOval(0, -55, 7, 9, color);
 
 const drawCrown = (): string =>
   drawEllipse(0, -26, 36, 8, shadeColor(GOLD, 0.45)) +
@@ -166,11 +168,15 @@ const drawBracelets = (): string =>
   );
 
 const drawEarrings = (): string =>
-  drawMirrored(
-    drawRod('M24-50V-62C24-76 8-74 10-64', GOLD, 2.6) +
-      drawMetal('M10-48C-6-12 54-12 38-48C38-30 10-30 10-48Z', GOLD) +
-      drawRod('M10-47Q24-56 38-47', GOLD, 2) +
-      drawRepeated(3, (index) => drawDroplet(12 + index * 12, -10 + (index % 2) * 5, 4.4, TEAL)),
+  drawRepeated(2, (index) =>
+    applyTransform(
+      { x: index * 44 - 22, y: -index * 12 },
+      drawRod('M0-52V-62C0-76-14-74-12-64', GOLD, 2.6) +
+        drawRod(createOvalPath(0, -34, 14, 14), GOLD, 5) +
+        drawSphere(0, -51, 5, SCARLET) +
+        drawDroplet(0, -7, 7, TEAL) +
+        drawMirrored(drawSphere(14, -21, 3.4, WHITE)),
+    ),
   );
 
 const drawJewels = (): string =>
@@ -210,14 +216,14 @@ const drawCoins = (color = SILVER): string =>
   applyTransform({ x: 36, y: -11, scale: 0.8 }, drawCoin(color));
 
 const drawMoneyBag = (color = WINE): string =>
-  drawSolid(
-    'M-24 0C-46-8-34-44-11-56L-20-74Q0-66 20-74L11-56C34-44 46-8 24 0Z',
-    color,
-    drawZigzag(-40, -22, 80, GOLD),
-  ) +
-  drawCord('M-12-56H12l10 14', GOLD, 3.4) +
-  applyTransform({ x: 28, y: -11, scale: 0.8 }, drawCoin(SILVER)) +
-  applyTransform({ x: -30, y: -9, scale: 0.65 }, drawCoin(SILVER));
+  applyTransform(
+    { x: -10 },
+    drawSolid(
+      'M-20 0C-46-8-34-44-11-56L-20-74Q-8-68 0-74Q8-68 20-74L11-56C34-44 46-8 20 0Z',
+      color,
+      drawZigzag(-40, -22, 80, GOLD),
+    ) + drawCord('M-12-56H12l10 14', GOLD, 3.4),
+  ) + applyTransform({ x: 20, scale: 0.62 }, drawCoins());
 
 const drawGoldBars = (color = GOLD): string =>
   drawStacked(0, 0, 36, 15, 3, drawMetal('M-18 0L-13-15H13L18 0Z', color) + drawHighlight('M-11-13H11', 1.4)) +
@@ -228,18 +234,18 @@ export const CLOTHING_PARTS: PartTable = {
   'colorful-coat': definePart({ size: [108, 100], scale: 2.1, grip: [0, -84] }, drawColorfulCoat),
   cloak: definePart({ size: [84, 100], scale: 1.9, grip: [0, -88] }, ({ color }) => drawCloak(color)),
   cloth: definePart({ size: [96, 41], scale: 1, grip: [0, -8] }, ({ color }) => drawCloth(color)),
-  shawl: definePart({ size: [92, 76], scale: 1.5, grip: [0, -72] }, ({ color }) => drawShawl(color)),
+  shawl: definePart({ size: [106, 77], scale: 1.5, grip: [0, -72] }, ({ color }) => drawShawl(color)),
   sandal: definePart({ size: [38, 84], scale: 0.75, grip: [0, -14] }, drawSandal),
   sandals: definePart({ size: [86, 74], scale: 0.7, grip: [0, -30] }, drawSandals),
-  sash: definePart({ size: [82, 74], scale: 1, grip: [0, -56] }, ({ color }) => drawSash(color)),
+  sash: definePart({ size: [72, 74], scale: 1, grip: [0, -56] }, ({ color }) => drawSash(color)),
   crown: definePart({ size: [102, 69], scale: 0.7, grip: [0, -6] }, drawCrown),
   ring: definePart({ size: [62, 86], scale: 0.45, grip: [0, -8] }, ({ color }) => drawRing(color)),
   necklace: definePart({ size: [90, 84], scale: 0.8, grip: [0, -80] }, drawNecklace),
   bracelets: definePart({ size: [96, 60], scale: 0.6, grip: [0, -24] }, drawBracelets),
-  earrings: definePart({ size: [82, 73], scale: 0.55, grip: [0, -60] }, drawEarrings),
+  earrings: definePart({ size: [80, 85], scale: 0.55, grip: [0, -60] }, drawEarrings),
   jewels: definePart({ size: [112, 55], scale: 0.9, grip: [0, -6] }, drawJewels),
   mirror: definePart({ size: [58, 96], scale: 0.9, grip: [0, -16] }, drawMirror),
   coins: definePart({ size: [96, 52], scale: 0.7, grip: [0, -6] }, ({ color }) => drawCoins(color)),
-  'money-bag': definePart({ size: [80, 74], scale: 0.75, grip: [0, -58] }, ({ color }) => drawMoneyBag(color)),
+  'money-bag': definePart({ size: [100, 74], scale: 0.75, grip: [0, -58] }, ({ color }) => drawMoneyBag(color)),
   'gold-bars': definePart({ size: [108, 48], scale: 0.9, grip: [0, -8] }, ({ color }) => drawGoldBars(color)),
 };

@@ -96,7 +96,7 @@ const drawBed = (color = BLUE): string =>
   drawSphere(-72, -54, 4.4, PALE_WOOD) +
   drawSphere(72, -38, 4.4, PALE_WOOD);
 
-const drawMat = (color = SCARLET): string =>
+export const drawMat = (color = SCARLET): string =>
   drawMirrored(drawRepeated(5, (index) => drawStroke(`M${60 + index * 2.6} ${index * 3 - 14}h6`, LINEN, 1))) +
   drawPanel(
     'M-60-15H60L73 0H-73Z',
@@ -231,7 +231,13 @@ export const FURNITURE_PARTS: PartTable = {
   throne: definePart({ size: [100, 117], scale: 2.7, seat: [0, -42] }, ({ color }) => drawThrone(color)),
   cradle: definePart({ size: [98, 62], scale: 1.7, seat: [0, -34] }, drawCradle),
   chest: definePart(
-    { size: [96, 64], scale: 1.4, seat: [0, -64], options: { state: ['closed', 'open'] } },
+    {
+      size: [96, 64],
+      scale: 1.4,
+      seat: [0, -64],
+      options: { state: ['closed', 'open'] },
+      variantSizes: { open: [96, 78] },
+    },
     ({ options }) => drawChest(options.state),
   ),
   lamp: definePart({ size: [102, 67], scale: 0.72, grip: [0, -4], isLuminous: true }, ({ color }) => drawLamp(color)),

@@ -1,4 +1,4 @@
-import { shadeColor } from '../color';
+import { shadeColor, tintColor } from '../color';
 import { definePart } from '../materials/definePart';
 import { drawDroplet, drawGrainEar, drawLeaf, drawMirrored, drawRosette, drawScattered } from '../materials/ornaments';
 import {
@@ -25,7 +25,7 @@ import {
 import { drawCord, drawOval, drawPanel, drawRod, drawSolid, drawSphere } from '../materials/surfaces';
 import type { PartTable } from '../part';
 import { applyTransform, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
-import { drawSack } from './vessels';
+import { drawSack } from './containers';
 
 export const drawSheaf = (posture = 'upright', color = WHEAT): string =>
   drawPanel(
@@ -66,12 +66,10 @@ export const drawGrainHeap = (): string =>
   );
 
 const drawStraw = (): string =>
-  drawRepeated(15, (index) =>
-    applyTransform(
-      { y: -19, rotation: index * 3.2 - 22 },
-      drawRod(`M${-46 + (index % 3) * 3} 0H${46 - (index % 4) * 3}`, index % 2 ? STRAW : WHEAT, 3),
-    ),
-  ) + drawCord('M-2-25V-13M2-25V-13', LEATHER, 3.4);
+  drawSolid('M-50 0C-44-56 44-56 50 0Z', STRAW) +
+  drawScattered(0, -19, 36, 15, 26, drawStroke('M-9 4L8-5', WHEAT, 1.6)) +
+  drawScattered(0, -21, 40, 19, 19, drawStroke('M-8-5L10 3', tintColor(WHEAT, 0.4), 1.3)) +
+  drawMirrored(drawStroke('M44-4l14-5M36-22l14-9M14-38l6-12', WHEAT, 1.5));
 
 const drawFirewood = (): string =>
   drawRepeated(4, (index) =>
@@ -88,7 +86,7 @@ const drawBranch = (color = LEAF): string =>
   drawRepeated(5, (index) => drawMirrored(drawLeaf(1, -26 - index * 12, 27 - index, 58 - index * 5, color))) +
   drawLeaf(2, -76, 24, 4, color);
 
-const drawPalmBranch = (): string =>
+export const drawPalmBranch = (): string =>
   drawRepeated(13, (index) =>
     drawMirrored(
       drawPath(
@@ -98,7 +96,7 @@ const drawPalmBranch = (): string =>
     ),
   ) + drawRod('M0 0V-100', OLIVE, 2.2);
 
-const drawFlowers = (): string =>
+export const drawFlowers = (): string =>
   [SCARLET, WHITE, PURPLE, YELLOW, PINK]
     .map((color, index) =>
       applyTransform(
@@ -124,9 +122,10 @@ const drawThorns = (): string =>
   ) + drawRosette(36, -55, 6, PURPLE);
 
 const drawFleece = (state: string): string =>
-  drawMirrored(drawOval(42, -7, 13, 6, LINEN) + drawOval(38, -34, 12, 6, LINEN)) +
-  drawScattered(0, -21, 40, 13, 30, drawOval(0, 0, 9, 8, WHITE) + drawStroke('M-3 1a3 3 0 1 1 4 2', SANDSTONE, 0.9)) +
-  (state === 'wet' ? drawScattered(0, -22, 38, 14, 9, drawDroplet(0, 0, 3, WATER)) : '');
+  drawMirrored(drawSolid('M26-44L54-56Q58-44 44-32L44-24Q60-12 56 0L26-10Z', SANDSTONE)) +
+  drawOval(0, -28, 44, 22, LINEN) +
+  drawScattered(0, -28, 40, 19, 34, drawOval(0, 0, 8, 7.5, WHITE) + drawStroke('M-3 1a3 3 0 1 1 4 2', SANDSTONE, 0.9)) +
+  (state === 'wet' ? drawScattered(0, -27, 38, 18, 9, drawDroplet(0, 0, 3.2, WATER)) : '');
 
 const drawManger = (): string =>
   drawMirrored(drawRod('M20 0L40-40M42 0L18-40', DARK_WOOD, 5)) +
@@ -158,21 +157,27 @@ const drawNet = (): string =>
 
 export const HARVEST_PARTS: PartTable = {
   sheaf: definePart(
-    { size: [78, 105], scale: 1.7, grip: [0, -36], options: { posture: ['upright', 'bowing'] } },
+    {
+      size: [78, 105],
+      scale: 1.7,
+      grip: [0, -36],
+      options: { posture: ['upright', 'bowing'] },
+      variantSizes: { bowing: [142, 100] },
+    },
     ({ color, options }) => drawSheaf(options.posture, color),
   ),
   wheat: definePart({ size: [52, 92], scale: 1.1, grip: [0, -18] }, ({ color }) => drawWheat(color)),
   'withered-grain': definePart({ size: [86, 63], scale: 1.1, grip: [0, -18] }, drawWitheredGrain),
   'grain-heap': definePart({ size: [126, 52], scale: 1.9 }, drawGrainHeap),
-  straw: definePart({ size: [94, 38], scale: 1.5, grip: [0, -18] }, drawStraw),
+  straw: definePart({ size: [116, 50], scale: 1.5, grip: [0, -18] }, drawStraw),
   firewood: definePart({ size: [100, 41], scale: 1.3, grip: [0, -18] }, drawFirewood),
   branch: definePart({ size: [48, 100], scale: 1.2, grip: [0, -14] }, ({ color }) => drawBranch(color)),
   'palm-branch': definePart({ size: [52, 101], scale: 1.6, grip: [0, -12] }, drawPalmBranch),
   flowers: definePart({ size: [78, 90], scale: 0.8, grip: [0, -14] }, drawFlowers),
-  seeds: definePart({ size: [98, 62], scale: 0.7, grip: [0, -20] }, drawSeeds),
+  seeds: definePart({ size: [98, 61], scale: 0.7, grip: [0, -20] }, drawSeeds),
   thorns: definePart({ size: [102, 64], scale: 1.3 }, drawThorns),
   fleece: definePart(
-    { size: [110, 41], scale: 1.4, grip: [0, -20], options: { state: ['dry', 'wet'] } },
+    { size: [114, 56], scale: 1.4, grip: [0, -20], options: { state: ['dry', 'wet'] } },
     ({ options }) => drawFleece(options.state),
   ),
   manger: definePart({ size: [96, 58], scale: 1.7, seat: [0, -48] }, drawManger),

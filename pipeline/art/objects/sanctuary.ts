@@ -1,21 +1,16 @@
 import { shadeColor, tintColor } from '../color';
 import { definePart } from '../materials/definePart';
 import {
-  drawBell,
   drawBlaze,
   drawDots,
   drawFlame,
-  drawFringe,
   drawGem,
   drawHighlight,
-  drawLeaf,
   drawMirrored,
   drawRosette,
-  drawSparkle,
   drawStacked,
   drawSteam,
   drawStripes,
-  drawWriting,
   drawZigzag,
 } from '../materials/ornaments';
 import {
@@ -25,20 +20,13 @@ import {
   DARK_WOOD,
   GOLD,
   INK,
-  IRON,
-  LEAF,
   LINEN,
-  OLIVE,
   ORANGE,
-  PINK,
   PURPLE,
-  SANDSTONE,
   SCARLET,
   SILVER,
-  TEAL,
   WATER,
   WHITE,
-  WINE,
   WOOD,
   YELLOW,
 } from '../materials/palette';
@@ -51,21 +39,27 @@ import {
   drawOval,
   drawPanel,
   drawRod,
-  drawSolid,
   drawSphere,
 } from '../materials/surfaces';
 import type { PartTable } from '../part';
 import { applyTransform, drawEllipse, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
-import { TUNIC_PATH } from './clothing';
 import { drawBowl } from './vessels';
 
 const drawCherub = (): string =>
-  drawRepeated(5, (index) =>
-    drawLeaf(28, -20, 38 - index * 3, -48 + index * 15, index % 2 ? GOLD : tintColor(GOLD, 0.3)),
+  drawMetal('M31-20C42-40 26-54 3-54Q6-49 13-47L9-46Q13-41 20-41L17-39Q26-36 31-20Z', shadeColor(GOLD, 0.1)) +
+  drawMetal(
+    'M17 0Q15-7 24-9L21-19Q27-25 33-19Q38-11 37-5L43-3V0Z',
+    GOLD,
+    drawStroke('M29-16Q32-8 26-2', shadeColor(GOLD, 0.3), 0.8),
   ) +
-  drawMetal('M16 0Q16-8 23-10L20-22Q26-28 32-20Q38-10 36-5L44-3V0Z', GOLD) +
-  drawSphere(19, -27, 5.4, GOLD) +
-  drawLeaf(29, -16, 28, -78, tintColor(GOLD, 0.2));
+  drawMetal(
+    'M31-16C41-34 24-45 1-42Q4-38 10-38L8-36Q12-33 18-34L17-32Q26-32 31-16Z',
+    tintColor(GOLD, 0.15),
+    drawStroke('M32-24Q28-39 10-40', shadeColor(GOLD, 0.3), 0.7),
+  ) +
+  drawSphere(20, -24, 5.2, GOLD) +
+  drawStroke('M17-23q1 1 2.4 0', DARK_WOOD, 0.6) +
+  drawRod('M26-17L20-12L14-16', GOLD, 3);
 
 const drawCarryingPole = (y: number, halfLength: number, ringX: number, color = GOLD): string =>
   drawRod(`M${-halfLength} ${y}H${halfLength}`, color, 3.6) +
@@ -73,7 +67,7 @@ const drawCarryingPole = (y: number, halfLength: number, ringX: number, color = 
     drawRod(createOvalPath(ringX, y, 2.6, 5), tintColor(color, 0.3), 2) + drawSphere(halfLength, y, 2.8, color),
   );
 
-const drawCrownMolding = (y: number, halfWidth: number): string =>
+export const drawCrownMolding = (y: number, halfWidth: number): string =>
   drawPanel(`M${-halfWidth} ${y}${'l3-5l3 5'.repeat(halfWidth / 3)}Z`, GOLD) +
   drawMetalBlock(-halfWidth, y, halfWidth * 2, 4, GOLD);
 
@@ -175,8 +169,9 @@ const drawBasin = (color = BRONZE): string =>
   drawHighlight('M-28-65q8-3 16 0M4-62q10-3 22-1', 1.4);
 
 const drawWovenCherub = (): string =>
-  drawMirrored(drawRepeated(4, (index) => drawLeaf(2, 0, 22 - index * 2, 36 + index * 22, GOLD))) +
-  drawPath('M0-6L-6 20H6Z', YELLOW) +
+  drawMirrored(drawPath('M2 2Q8-16 22-22Q23-14 19-11L21-10Q19-4 14-3L16-1Q10 6 2 6Z', LINEN)) +
+  drawPath('M-3-5L-8 22Q0 25 8 22L3-5Z', GOLD) +
+  drawStroke(createOvalPath(0, -11, 6.5, 6.5), YELLOW, 1) +
   drawSphere(0, -10, 4.4, GOLD);
 
 const drawVeil = (): string =>
@@ -253,72 +248,22 @@ const drawCenser = (color = GOLD): string =>
   drawSphere(0, -60, 3, color) +
   drawGem(0, -18, 5, SCARLET);
 
-const BREASTPLATE_GEM_COLORS = [SCARLET, YELLOW, LEAF, TEAL, BLUE, WHITE, ORANGE, PINK, PURPLE, OLIVE, IRON, WINE];
-
-export const drawBreastplate = (): string =>
-  drawMirrored(
-    drawCord('M27-74Q40-86 32-100', GOLD, 3.4) +
-      drawRod('M30-8Q42-8 44 0', BLUE, 3) +
-      drawRod(createOvalPath(28, -75, 4, 4), GOLD, 2),
-  ) +
-  drawBlock(-33, -76, 66, 74, PURPLE, drawStripes(-33, -76, 3, 76, 22, [BLUE, GOLD, SCARLET])) +
-  drawMetalBlock(-29, -72, 58, 66, GOLD) +
-  BREASTPLATE_GEM_COLORS.map((color, index) =>
-    drawGem((index % 3) * 18 - 18, Math.floor(index / 3) * 15.6 - 62.4, 7, color),
-  ).join('');
-
-const drawEphod = (): string =>
-  drawPanel(
-    'M-24-94H-12Q0-76 12-94H24L22-54L30-5H-30L-22-54Z',
-    GOLD,
-    drawStripes(-32, -96, 4, 92, 16, [GOLD, BLUE, PURPLE, SCARLET]) + drawZigzag(-32, -10, 64, WHITE),
-  ) +
-  drawFringe(-30, -5, 60, GOLD) +
-  drawRod('M-23-46H23M-2-46l-5 22M2-46l5 22', LINEN, 4.4) +
-  applyTransform({ y: -50, scale: 0.4 }, drawBreastplate()) +
-  drawMirrored(drawSphere(18, -93, 6, GOLD) + drawGem(18, -93, 4, INK));
-
-const drawTurban = (): string =>
-  drawSolid(
-    'M-36-4C-54-34-34-66 0-68C34-66 54-34 36-4Q0 3-36-4Z',
-    WHITE,
-    drawStroke('M-42-24Q0-32 30-60M-42-40Q-10-44 12-68M42-24Q20-28 2-38M42-40Q28-42 18-48', SANDSTONE, 1.6) +
-      drawStroke('M-42-15Q0-8 42-15', BLUE, 6),
-  ) + drawMetalBlock(-22, -22, 44, 17, GOLD, drawWriting(-16, -15.5, 6, 1, DARK_WOOD));
-
-const drawPriestRobe = (): string =>
-  applyTransform(
-    { y: -9 },
-    drawEllipse(0, -95, 11, 5, INK) +
-      drawPanel(
-        TUNIC_PATH,
-        BLUE,
-        drawMirrored(
-          drawPath('M25-96L58-68L42-48L25-66Z', WHITE) + drawStroke('M10-70L17-10', shadeColor(BLUE, 0.25), 1.4),
-        ) +
-          drawStroke('M-12-97Q0-80 12-97M-34-5Q0 0 34-5', GOLD, 4) +
-          drawZigzag(-32, -10, 64, YELLOW, 2),
-      ),
-  ) +
-  drawRepeated(5, (index) => drawBell(index * 15 - 30, -10, 10)) +
-  drawRepeated(4, (index) => drawSphere(index * 15 - 22.5, -5, 3.4, index % 2 ? PURPLE : SCARLET));
-
-const drawLots = (): string =>
-  drawOval(-21, -22, 21, 22, WHITE) +
-  applyTransform({ x: -26, y: -29, scale: 3.4 }, drawWriting(0, 0, 1, 1, GOLD)) +
-  drawOval(21, -19, 22, 19, shadeColor(IRON, 0.4)) +
-  drawSparkle(21, -19, 11, GOLD);
-
 const drawIncense = (): string =>
   drawBowl(GOLD) + drawStacked(0, -39, 11, 6, 5, drawOval(0, 0, 6.5, 5, LINEN)) + drawSteam(0, -68, 40);
 
 export const SANCTUARY_PARTS: PartTable = {
-  'ark-of-covenant': definePart({ size: [150, 105], scale: 2.2, grip: [0, -16] }, drawArkOfCovenant),
+  'ark-of-covenant': definePart({ size: [150, 109], scale: 2.2, grip: [0, -16] }, drawArkOfCovenant),
   lampstand: definePart({ size: [104, 106], scale: 2.5, isLuminous: true }, drawLampstand),
   'showbread-table': definePart({ size: [134, 97], scale: 2.1, seat: [0, -52] }, drawShowbreadTable),
   'incense-altar': definePart({ size: [94, 112], scale: 2, seat: [0, -70] }, drawIncenseAltar),
   'bronze-altar': definePart(
-    { size: [138, 103], scale: 3, seat: [0, -52], options: { fire: ['burning', 'unlit'] } },
+    {
+      size: [138, 103],
+      scale: 3,
+      seat: [0, -52],
+      options: { fire: ['burning', 'unlit'] },
+      variantSizes: { unlit: [138, 63] },
+    },
     ({ options }) => drawBronzeAltar(options.fire),
   ),
   basin: definePart({ size: [100, 74], scale: 2.2, seat: [0, -62] }, ({ color }) => drawBasin(color)),
@@ -326,10 +271,5 @@ export const SANCTUARY_PARTS: PartTable = {
   curtains: definePart({ size: [134, 85], scale: 3.8 }, ({ color }) => drawCurtains(color)),
   boards: definePart({ size: [106, 96], scale: 3.8 }, drawBoards),
   censer: definePart({ size: [86, 104], scale: 1.05, grip: [0, -98] }, ({ color }) => drawCenser(color)),
-  breastplate: definePart({ size: [90, 102], scale: 1.05, grip: [0, -30] }, drawBreastplate),
-  ephod: definePart({ size: [62, 99], scale: 1.8, grip: [0, -80] }, drawEphod),
-  turban: definePart({ size: [86, 68], scale: 0.85, grip: [0, -8] }, drawTurban),
-  'priest-robe': definePart({ size: [108, 109], scale: 2, grip: [0, -90] }, drawPriestRobe),
-  lots: definePart({ size: [86, 44], scale: 0.6, grip: [0, -12] }, drawLots),
   incense: definePart({ size: [96, 106], scale: 0.8, grip: [0, -6] }, drawIncense),
 };

@@ -6,10 +6,7 @@ import {
   drawHighlight,
   drawLeaf,
   drawMirrored,
-  drawRosette,
-  drawScattered,
   drawStacked,
-  drawWriting,
   drawZigzag,
 } from '../materials/ornaments';
 import {
@@ -46,17 +43,7 @@ import {
   drawSphere,
 } from '../materials/surfaces';
 import type { PartTable } from '../part';
-import { applyTransform, drawCircle, drawEllipse, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
-
-const drawStaff = (): string =>
-  drawRod('M0 0L1-60Q-2-100 1-142', WOOD, 4.4) +
-  drawOval(1, -145, 4.6, 6.5, WOOD) +
-  drawStroke('M-2-124l5-2M-2-120l5-2M-2-116l5-2', LINEN, 1.2) +
-  drawEllipse(1, -56, 1, 2.4, DARK_WOOD);
-
-const drawCrook = (): string =>
-  drawRod('M0 0V-128C0-138-7-141-6-151C-4-168 22-168 22-150Q22-143 17-139', WOOD, 4.4) +
-  drawStroke('M-2-112l4-2M-2-108l4-2M-2-104l4-2', LINEN, 1.2);
+import { applyTransform, drawCircle, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
 
 const drawScepter = (): string =>
   drawRod('M0-3V-84', GOLD, 5) +
@@ -65,31 +52,6 @@ const drawScepter = (): string =>
   drawSphere(0, -98, 9, GOLD) +
   drawGem(0, -98, 6, SCARLET) +
   drawSphere(0, -4, 4.4, GOLD);
-
-const drawGoad = (): string =>
-  drawRod('M0-8V-130', WOOD, 4) +
-  drawMetal('M-3-128L0-154L3-128Z', IRON) +
-  drawMetal('M-3-16L-7 0H7L3-16Z', IRON) +
-  drawCord('M0-120V-128', LEATHER, 5.5);
-
-const drawSickle = (): string =>
-  drawMetal('M-11-30C-50-62-14-112 36-82C0-92-26-66-4-34Z', SILVER) +
-  drawRod('M-8-4V-30', WOOD, 9) +
-  drawMetalBlock(-14, -36, 12, 6, BRONZE);
-
-const drawPlow = (): string =>
-  drawRod('M-30-14Q10-50 66-54', WOOD, 5.5) +
-  drawRod('M-24-8L-48-62L-60-70', WOOD, 5.5) +
-  drawRod('M-38-7H0', DARK_WOOD, 8) +
-  drawMetal('M-6-15Q12-12 24 0H-6Z', IRON) +
-  drawCord('M-32-21L-22-12M-26-24L-18-16', STRAW, 2.4) +
-  drawRod('M58-64V-44', DARK_WOOD, 4);
-
-const drawYoke = (): string =>
-  drawMirrored(drawRod('M20-54V-20C20 3 50 3 50-20V-54', PALE_WOOD, 4)) +
-  drawSolid('M-66-42Q-36-58-14-46Q0-42 14-46Q36-58 66-42V-33Q36-46 16-35Q0-29-16-35Q-36-46-66-33Z', WOOD) +
-  drawRod(createOvalPath(0, -24, 6, 7), IRON, 2.4) +
-  drawCord('M-2-45V-31M2-45V-31', STRAW, 2.6);
 
 const drawHammer = (): string =>
   drawRod('M0-4V-84', PALE_WOOD, 8) +
@@ -104,19 +66,6 @@ const drawAxe = (): string =>
     drawStroke('M30-100Q42-78 30-58', WHITE, 5, 0.7),
   ) +
   drawCord('M-4-91L4-72M4-91L-4-72', STRAW, 2);
-
-const drawHoe = (): string =>
-  drawRod('M0-2V-108', WOOD, 4) + drawMetal('M-4-110Q18-112 28-88L16-82Q12-100-4-102Z', IRON);
-
-const drawShovel = (color = BRONZE): string =>
-  drawRod('M0-30V-96', WOOD, 4.4) +
-  drawRod(createOvalPath(0, -102, 6, 6), color, 3) +
-  drawMetal('M-4-40L-15-32L-17 0H17L15-32L4-40Z', color, drawStroke('M-11-4V-28H11V-4', shadeColor(color, 0.3), 1));
-
-const drawWinnowingFork = (): string =>
-  drawRod('M0-2V-136', PALE_WOOD, 3.4) +
-  drawMirrored(drawRod('M0-100Q16-104 16-134M0-100Q8-108 8-136', PALE_WOOD, 2.6)) +
-  drawCord('M0-94V-102', LEATHER, 5);
 
 const drawAnvil = (): string =>
   drawSolid('M-30 0L-26-34H26L30 0Z', WOOD, drawStroke('M-16-30V-4M0-26V0M15-32V-8', DARK_WOOD, 1.4)) +
@@ -134,9 +83,6 @@ const drawKnife = (): string =>
   drawRod('M0-5V-28', DARK_WOOD, 10) +
   drawMetalBlock(-9, -33, 20, 5, BRONZE) +
   drawCircle(0, -14, 1.6, GOLD);
-
-const drawShears = (): string =>
-  drawRod('M-8-44L-13-16C-14 3 14 3 13-16L8-44', IRON, 4) + drawMirrored(drawMetal('M2-42L14-92Q24-62 13-42Z', SILVER));
 
 const drawLoom = (): string =>
   drawMirrored(drawRod('M38 0V-104', WOOD, 5)) +
@@ -190,20 +136,6 @@ const drawYarn = (): string =>
   applyTransform({ x: 20, y: -20, rotation: -30 }, drawYarnBall(SCARLET)) +
   drawStroke('M30-4Q50 2 46-12', SCARLET, 1.6);
 
-const drawMillstone = (): string =>
-  drawSolid('M-50-18V-6C-40 4 40 4 50-6V-18Z', shadeColor(STONE, 0.12)) +
-  drawOval(0, -18, 50, 9, STONE) +
-  drawSolid(
-    'M-40-40V-22C-30-12 30-12 40-22V-40Z',
-    STONE,
-    drawScattered(0, -24, 36, 8, 18, drawCircle(0, 0, 0.9, INK, 0.3)),
-  ) +
-  drawOval(0, -40, 40, 10, tintColor(STONE, 0.3)) +
-  drawEllipse(0, -41, 9, 3.4, INK) +
-  drawEllipse(0, -40, 6, 2, WHEAT) +
-  drawRod('M27-42V-66', WOOD, 6) +
-  drawSolid('M-58 0Q-44-20-30 0Z', WHITE);
-
 const drawScales = (): string =>
   drawMetal('M-22 0Q-18-8-3-11V-90H3V-11Q18-8 22 0Z', BRONZE) +
   drawMirrored(drawStroke('M40-78L24-36M40-78L56-36', GOLD, 1.2) + drawRod('M0-82Q22-90 42-79', BRONZE, 4)) +
@@ -254,15 +186,6 @@ const drawTentPeg = (): string =>
   drawBlock(-12, -77, 24, 9, WOOD) +
   drawCord('M-8-58H8M-8-53H8Q22-54 24-36', LINEN, 3.6);
 
-const drawBoundaryStone = (): string =>
-  drawSolid(
-    'M-28 0L-26-56Q-22-82 2-82Q26-78 27-54L30 0Z',
-    STONE,
-    drawStroke('M-28-46H28', shadeColor(STONE, 0.4), 1.2) +
-      drawWriting(-16, -38, 6, 3, shadeColor(STONE, 0.5)) +
-      drawRosette(0, -62, 10, LINEN),
-  ) + drawMirrored(drawLeaf(26, 0, 18, 24) + drawLeaf(26, 0, 14, 64));
-
 export const drawStone = (color = STONE): string =>
   drawSolid(
     'M-38-6L-42-24L-24-46L10-50L36-34L42-10L28 0H-26Z',
@@ -282,34 +205,22 @@ const drawKey = (): string =>
   drawRod(createOvalPath(0, -16, 13, 13), BRONZE, 6) + drawRod('M0-30V-90M0-86H18M0-74H14', BRONZE, 6);
 
 export const TOOL_PARTS: PartTable = {
-  staff: definePart({ size: [12, 151], scale: 2.6, grip: [0, -92] }, drawStaff),
-  crook: definePart({ size: [48, 166], scale: 2.6, grip: [0, -92] }, drawCrook),
   scepter: definePart({ size: [28, 107], scale: 1.5, grip: [0, -30] }, drawScepter),
-  goad: definePart({ size: [14, 152], scale: 2.5, grip: [0, -80] }, drawGoad),
-  sickle: definePart({ size: [68, 91], scale: 1, grip: [-8, -14] }, drawSickle),
-  plow: definePart({ size: [138, 73], scale: 2.3, grip: [-56, -68] }, drawPlow),
-  yoke: definePart({ size: [132, 56], scale: 1.7, grip: [0, -42] }, drawYoke),
   hammer: definePart({ size: [60, 88], scale: 1, grip: [0, -18] }, drawHammer),
   axe: definePart({ size: [72, 100], scale: 1.5, grip: [0, -22] }, drawAxe),
-  hoe: definePart({ size: [56, 110], scale: 2.3, grip: [0, -56] }, drawHoe),
-  shovel: definePart({ size: [34, 110], scale: 2, grip: [0, -66] }, ({ color }) => drawShovel(color)),
-  'winnowing-fork': definePart({ size: [34, 138], scale: 2.5, grip: [0, -60] }, drawWinnowingFork),
   anvil: definePart({ size: [108, 72], scale: 1.4, seat: [0, -72] }, drawAnvil),
   tongs: definePart({ size: [28, 94], scale: 1, grip: [0, -16] }, ({ color }) => drawTongs(color)),
   chisel: definePart({ size: [14, 82], scale: 0.75, grip: [0, -52] }, drawChisel),
   knife: definePart({ size: [22, 91], scale: 0.8, grip: [0, -14] }, drawKnife),
-  shears: definePart({ size: [38, 91], scale: 0.85, grip: [0, -20] }, drawShears),
   loom: definePart({ size: [96, 107], scale: 3 }, drawLoom),
   spindle: definePart({ size: [56, 96], scale: 0.9, grip: [0, -80] }, ({ color }) => drawSpindle(color)),
   yarn: definePart({ size: [94, 72], scale: 0.85, grip: [0, -16] }, drawYarn),
-  millstone: definePart({ size: [116, 69], scale: 1.3, grip: [0, -20] }, drawMillstone),
   scales: definePart({ size: [118, 96], scale: 1.4, grip: [0, -94] }, drawScales),
   weights: definePart({ size: [106, 55], scale: 0.8, grip: [0, -10] }, drawWeights),
   bricks: definePart({ size: [98, 47], scale: 1.3, grip: [0, -16] }, drawBricks),
   'brick-mold': definePart({ size: [118, 32], scale: 1.1, grip: [0, -12] }, drawBrickMold),
   rope: definePart({ size: [96, 49], scale: 0.9, grip: [0, -40] }, ({ color }) => drawRope(color)),
   'tent-peg': definePart({ size: [52, 77], scale: 0.8, grip: [0, -44] }, drawTentPeg),
-  'boundary-stone': definePart({ size: [76, 82], scale: 1.5 }, drawBoundaryStone),
   stone: definePart({ size: [84, 50], scale: 0.7, grip: [0, -20] }, ({ color }) => drawStone(color)),
   whip: definePart({ size: [58, 81], scale: 1.2, grip: [-20, -14] }, drawWhip),
   chains: definePart({ size: [122, 33], scale: 1, grip: [0, -26] }, drawChains),

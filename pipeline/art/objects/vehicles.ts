@@ -5,7 +5,8 @@ import { BLUE, BRONZE, DARK_WOOD, GOLD, LINEN, PALE_WOOD, SCARLET, TEAL, WOOD } 
 import { createOvalPath, drawBlock, drawMetal, drawPanel, drawRod, drawSolid, drawSphere } from '../materials/surfaces';
 import type { PartTable } from '../part';
 import { applyTransform, drawRepeated, drawStroke } from '../svg';
-import { drawJar, drawSack } from './vessels';
+import { drawSack } from './containers';
+import { drawJar } from './vessels';
 
 const drawWheel = (color = WOOD): string =>
   applyTransform({ y: -26 }, drawRadial(8, drawRod('M0 0V-22', tintColor(color), 2.8))) +
@@ -60,12 +61,25 @@ export const drawBoat = (rig: string): string =>
 export const VEHICLE_PARTS: PartTable = {
   wheel: definePart({ size: [52, 52], scale: 2.2 }, ({ color }) => drawWheel(color)),
   cart: definePart(
-    { size: [152, 64], scale: 2.8, seat: [-12, -50], options: { load: ['empty', 'loaded', 'covered'] } },
+    {
+      size: [152, 64],
+      scale: 2.8,
+      seat: [-12, -50],
+      options: { load: ['empty', 'loaded', 'covered'] },
+      variantSizes: { loaded: [152, 95], covered: [152, 102] },
+    },
     ({ options }) => drawCart(options.load),
   ),
   chariot: definePart({ size: [128, 76], scale: 2.9, seat: [-22, -30] }, ({ color }) => drawChariot(color)),
   boat: definePart(
-    { size: [136, 105], scale: 4, anchor: 'water', seat: [-22, -16], options: { rig: ['sail', 'oars'] } },
+    {
+      size: [136, 105],
+      scale: 4,
+      anchor: 'water',
+      seat: [-22, -16],
+      options: { rig: ['sail', 'oars'] },
+      variantSizes: { oars: [136, 41] },
+    },
     ({ options }) => drawBoat(options.rig),
   ),
 };

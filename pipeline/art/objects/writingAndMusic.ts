@@ -91,15 +91,12 @@ const drawTablets = (): string =>
 
 const drawBrokenTablets = (): string =>
   drawMirrored(
-    applyTransform(
-      { x: 26, scale: 0.9, rotation: 8 },
-      applyClip('M-26 0V-38L-10-30L0-42L10-30L26-36V0Z', drawTablet()),
-    ) +
+    applyTransform({ x: 25, rotation: 4 }, applyClip('M-26 2V-44L-10-34L0-50L10-36L26-44V2Z', drawTablet())) +
       applyTransform(
-        { x: 14, y: 4, scale: 0.8, rotation: 62 },
-        applyClip('M-26-92V-38L-10-30L0-42L10-30L26-36V-92Z', drawTablet()),
+        { x: 50, y: 26, scale: 0.9, rotation: 24 },
+        applyClip('M-26-92V-38L-10-34L0-46L10-38L26-44V-92Z', drawTablet()),
       ),
-  ) + applyTransform({ scale: 0.2 }, drawStone());
+  ) + applyTransform({ y: 2, scale: 0.2 }, drawStone());
 
 const drawClayTablet = (): string =>
   drawSolid('M-28-4Q-33-38-28-72Q0-78 28-72Q33-38 28-4Q0 3-28-4Z', MUD_BRICK, drawWriting(-20, -64, 7, 6, DARK_WOOD));
@@ -182,7 +179,7 @@ export const WRITING_AND_MUSIC_PARTS: PartTable = {
   scroll: definePart({ size: [106, 85], scale: 1, grip: [0, -24] }, drawScroll),
   letter: definePart({ size: [100, 34], scale: 0.75, grip: [0, -14] }, drawLetter),
   tablets: definePart({ size: [98, 84], scale: 1.35, grip: [0, -22] }, drawTablets),
-  'broken-tablets': definePart({ size: [152, 38], scale: 1.35 }, drawBrokenTablets),
+  'broken-tablets': definePart({ size: [188, 50], scale: 1.35 }, drawBrokenTablets),
   'clay-tablet': definePart({ size: [62, 75], scale: 0.85, grip: [0, -16] }, drawClayTablet),
   'pen-and-ink': definePart({ size: [56, 92], scale: 0.7, grip: [0, -14] }, drawPenAndInk),
   seal: definePart({ size: [54, 96], scale: 0.55, grip: [0, -40] }, drawSeal),
