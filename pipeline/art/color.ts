@@ -21,3 +21,6 @@ export const multiplyColors = (color: string, lightColor: string): string =>
 export const shadeColor = (color: string, ratio = 0.2): string => mixColors(color, SHADOW_COLOR, ratio);
 
 export const tintColor = (color: string, ratio = 0.2): string => mixColors(color, HIGHLIGHT_COLOR, ratio);
+
+/** Lightens toward aqua, because the warm highlight of `tintColor` turns blue water gray. */
+export const tintWater = (color: string, ratio: number): string => mixColors(color, '#c8fff6', ratio);

@@ -21,7 +21,8 @@ export interface ComposedPicture {
 }
 
 const OPEN_SKY_HEIGHT = 160;
-const DEFAULT_WATER_COLOR = '#2f8fae';
+const FRAME_SIDE_JITTER = 300;
+const DEFAULT_WATER_COLOR = '#2688b4';
 
 function getFocusPoint(subject: Placement | undefined): [number, number] {
   if (!subject || isFullCanvas(subject.line.part)) return [0.5, 0.5];
@@ -29,6 +30,13 @@ function getFocusPoint(subject: Placement | undefined): [number, number] {
   const isUpright = bottom - top > right - left;
   const normalize = (pixels: number): number => Number(Math.min(1, Math.max(0, pixels / CANVAS_SIZE)).toFixed(2));
   return [normalize((left + right) / 2), normalize(top + (bottom - top) * (isUpright ? 0.22 : 0.42))];
+}
+
+/** Returns the side with more free space beside the parts, or a seeded one where the two are about equal. */
+function chooseFrameSide(placements: Placement[], seed: string): 'left' | 'right' {
+  const offsets = placements.map(({ x }) => x - CANVAS_SIZE / 2);
+  const jitter = (createSeededRandom(`${seed}/frame`)() - 0.5) * FRAME_SIDE_JITTER;
+  return Math.min(0, ...offsets) + Math.max(0, ...offsets) + jitter > 0 ? 'left' : 'right';
 }
 
 /** Draws the picture that `source` describes (see docs/pictures.md). Equal arguments give equal results. */
@@ -40,7 +48,7 @@ export function composePicture(source: string, seed: string): ComposedPicture {
   const isSkyOccupied = placements.some(
     (placement) => placement.contact === 'air' || getBounds(placement).top < OPEN_SKY_HEIGHT,
   );
-  const context = { hour, weather, lighting, waterColor, isSkyOccupied, getRandom: createSeededRandom(seed) };
+  const context = { hour, weather, lighting, waterColor, isSkyOccupied, frameSide: chooseFrameSide(placements, seed), getRandom: createSeededRandom(seed) };
 
   const drawLayer = (layer: Part['layer']): string =>
     placements

@@ -1,8 +1,8 @@
 import type { Part, PartTable } from './part';
-import { PEOPLE_PARTS } from './people';
 import { ANIMAL_PARTS } from './animals';
 import { NATURE_PARTS } from './nature';
 import { OBJECT_PARTS } from './objects';
+import { PEOPLE_PARTS } from './people';
 import { STRUCTURE_PARTS } from './structures';
 import { GENESIS_PARTS } from './showpieces/genesis';
 import { EXODUS_PARTS } from './showpieces/exodus';
@@ -15,11 +15,11 @@ import { RUTH_PARTS } from './showpieces/ruth';
 import { TOBIT_PARTS } from './showpieces/tobit';
 
 export const PART_TABLES: Readonly<Record<string, PartTable>> = {
+  animals: ANIMAL_PARTS,
   nature: NATURE_PARTS,
   objects: OBJECT_PARTS,
-  structures: STRUCTURE_PARTS,
-  animals: ANIMAL_PARTS,
   people: PEOPLE_PARTS,
+  structures: STRUCTURE_PARTS,
   genesis: GENESIS_PARTS,
   exodus: EXODUS_PARTS,
   leviticus: LEVITICUS_PARTS,

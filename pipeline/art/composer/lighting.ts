@@ -22,19 +22,19 @@ const HOUR_LIGHTING: Record<Hour, Lighting> = {
   morning: {
     skyColors: ['#58a6d6', '#8fcae0', '#d3e9dc', '#fdf0c4'],
     lightColor: '#fffcf4',
-    hazeColor: '#b9d3dc',
+    hazeColor: '#c3cdec',
     cloudColor: '#fffaf0',
   },
   noon: {
     skyColors: ['#2f8bcf', '#5fb1e0', '#a2d6e8', '#e4f2e4'],
     lightColor: '#ffffff',
-    hazeColor: '#b1d0e4',
+    hazeColor: '#b7ccf0',
     cloudColor: '#ffffff',
   },
   afternoon: {
     skyColors: ['#4b9bb5', '#97c6bd', '#f0dfa8', '#fbcb82'],
     lightColor: '#ffefd0',
-    hazeColor: '#dcc6b4',
+    hazeColor: '#e0bfc4',
     cloudColor: '#fff1d2',
   },
   sunset: {

@@ -6,7 +6,7 @@ import type { SettingContext } from './setting';
 
 export type Box = readonly [x: number, y: number, width: number, height: number];
 
-export const STONE_COLOR = '#dcbf92';
+export const STONE_COLOR = '#cf9c68';
 export const CLOTH_COLORS = ['#a8483a', '#3f7480', '#c48f42', '#6d5080', '#6e5040'];
 
 export const formatArch = (x: number, baseY: number, width: number, height: number): string =>

@@ -16,7 +16,7 @@ import {
   drawPlantedRidge,
   drawRockyCorners,
   GRASS_COLOR,
-  mirrorRandomly,
+  mirrorRandomly, mirrorToFrameSide,
 } from './dressing';
 import type { SettingContext, SettingTable } from './setting';
 import { applyHaze, createRidge, drawGround, drawPaperLayer, scatterItems } from './terrain';
@@ -38,11 +38,11 @@ const drawDistantTown = (context: SettingContext): string =>
   applyDistance(
     context,
     0.24,
-    applyTransform({ x: 260 + context.getRandom() * 680, y: 730, scale: 0.24 }, drawTown(context, 5)),
+    applyTransform({ x: context.frameSide === 'left' ? 960 : 240, y: 730, scale: 0.2 }, drawTown(context, 5)),
   );
 
 const drawEdgeTree = (context: SettingContext, tree: string): string =>
-  mirrorRandomly(
+  mirrorToFrameSide(
     context,
     applyDistance(context, 0.1, applyTransform({ x: 70, y: 830, scale: context.isSkyOccupied ? 0.6 : 1.05 }, tree)),
   );
@@ -95,11 +95,10 @@ function drawGarden(context: SettingContext): string {
     drawOnBothSides(
       () =>
         applyTransform(
-          { x: 50 + getRandom() * 50, y: 820, scale: 0.95 + getRandom() * 0.25 },
+          { x: 50 + getRandom() * 50, y: 820, scale: 1.05 + getRandom() * 0.3 },
           drawTree('fruit', getRandom, { fruitColor: fruitColors[Math.floor(getRandom() * 3)] }),
         ) + applyTransform({ x: 130, y: 836, scale: 0.7 }, drawFern('#2f8a68')),
-    ) +
-    drawBough(context, '#3f8f52', '#f2b23e')
+    )
   );
 }
 

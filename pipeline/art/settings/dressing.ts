@@ -17,6 +17,10 @@ export const mirrorCanvas = (markup: string): string => applyTransform({ x: CANV
 export const mirrorRandomly = ({ getRandom }: SettingContext, markup: string): string =>
   getRandom() < 0.5 ? markup : mirrorCanvas(markup);
 
+/** Moves scenery that is drawn on the left to the picture's `frameSide`. */
+export const mirrorToFrameSide = ({ frameSide }: SettingContext, markup: string): string =>
+  frameSide === 'left' ? markup : mirrorCanvas(markup);
+
 export const drawOnBothSides = (drawLeftSide: () => string): string => drawLeftSide() + mirrorCanvas(drawLeftSide());
 
 export const applyDistance = (context: SettingContext, hazeRatio: number, markup: string): string =>
@@ -25,9 +29,9 @@ export const applyDistance = (context: SettingContext, hazeRatio: number, markup
 export function drawMountainRange(context: SettingContext, height: number, color: string): string {
   const { getRandom } = context;
   const peaks = [
-    [620, 0.66, 0.72],
-    [1080, 0.84, 0.58],
-    [170, 1, 0.44],
+    [620, 0.68, 0.66],
+    [1080, 0.78, 0.48],
+    [170, 1, 0.3],
   ].map(([x, heightRatio, hazeRatio]) => {
     const peak = drawMountain(
       820 + getRandom() * 260,
@@ -37,7 +41,7 @@ export function drawMountainRange(context: SettingContext, height: number, color
     );
     return applyTransform({ x: x + (getRandom() - 0.5) * 200, y: 740 }, peak);
   });
-  return mirrorRandomly(context, peaks.join(''));
+  return mirrorToFrameSide(context, peaks.join(''));
 }
 
 /** Draws `ridge` with `count` items standing along its edge. */
@@ -89,7 +93,7 @@ export function drawBough(context: SettingContext, leafColor: string, fruitColor
   ].map(([y, rotation, shade]) =>
     applyTransform({ x: -30, y, rotation: rotation + getRandom() * 8 }, drawSprig(shadeColor(leafColor, shade))),
   );
-  return mirrorRandomly(context, sprigs.join(''));
+  return mirrorToFrameSide(context, sprigs.join(''));
 }
 
 export function drawPalmGrove(context: SettingContext, y: number): string {
@@ -100,7 +104,7 @@ export function drawPalmGrove(context: SettingContext, y: number): string {
       applyTransform({ x: 190, y: y - 20, scale: 0.58, rotation: 7 }, drawPalm()) +
         applyTransform({ x: 1100, y: y - 20, scale: 0.62, isFlipped: true }, drawPalm()),
     ) + applyTransform({ x: 70 + context.getRandom() * 30, y, scale: 0.9, rotation: 3 }, drawPalm());
-  return mirrorRandomly(context, palms);
+  return mirrorToFrameSide(context, palms);
 }
 
 export const drawMeadow = (context: SettingContext, color = GRASS_COLOR, flowerCount = 12): string =>

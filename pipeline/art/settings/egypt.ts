@@ -5,11 +5,11 @@ import { applyTransform, drawCircle, drawEllipse, drawPath, drawRect, drawRepeat
 import { drawColumn, drawFrieze, drawMasonry, drawOpening, drawPavement, drawPyramid } from './buildings';
 import {
   applyDistance,
-  drawDryGround,
+  drawDryGround, drawLeafyCorners,
   drawOnBothSides,
   drawPalmGrove,
   drawPlantedRidge,
-  mirrorRandomly,
+  mirrorToFrameSide,
   SAND_COLOR,
 } from './dressing';
 import { FLOOR_Y, INDOOR } from './setting';
@@ -24,15 +24,15 @@ export function drawPyramids(context: SettingContext): string {
   const pyramids = [
     [470, 0.62, 0.42],
     [1040, 0.55, 0.42],
-    [770, 1.05, 0.2],
+    [800, 1.05, 0.12],
   ].map(([x, scale, hazeRatio]) =>
     applyTransform(
       { x: x + context.getRandom() * 60, y: 690, scale },
-      drawPyramid(applyHaze(context, '#e0a860', hazeRatio)),
+      drawPyramid(applyHaze(context, '#d9964e', hazeRatio)),
     ),
   );
   return (
-    mirrorRandomly(context, pyramids.join('')) +
+    mirrorToFrameSide(context, pyramids.join('')) +
     drawPlantedRidge(context, createRidge(context, 672, 8, applyHaze(context, SAND_COLOR, 0.25)), 7, 0.17, () =>
       drawPalm(),
     )
@@ -100,7 +100,7 @@ function drawBrickfield(context: SettingContext): string {
   return (
     drawPyramids(context) +
     drawDryGround(context, '#d2a068') +
-    mirrorRandomly(
+    mirrorToFrameSide(
       context,
       applyDistance(context, 0.12, wall + scaffold + dryingBricks) +
         drawEllipse(180, 930, 190, 34, '#7a5238') +
@@ -136,14 +136,9 @@ function drawPalace(context: SettingContext): string {
 
 export const EGYPT_SETTINGS: SettingTable = {
   egypt: {
-    drawBackground: (context) =>
-      drawPyramids(context) +
-      drawDryGround(context, '#e4bc7c') +
-      mirrorRandomly(
-        context,
-        applyDistance(context, 0.12, applyTransform({ x: 330, y: 755, scale: 0.74 }, drawTemple(context))),
-      ) +
-      drawPalmGrove(context, 830),
+    drawBackground: (context) => drawPyramids(context) + drawDryGround(context, '#dfae6c') +
+      mirrorToFrameSide(context, applyTransform({ x: 60, y: 740, scale: 0.85 }, drawPalm()) + applyTransform({ x: 290, y: 755, scale: 0.74 }, drawTemple(context))),
+    drawForeground: drawLeafyCorners,
   },
   brickfield: { drawBackground: drawBrickfield },
   palace: { ...INDOOR, drawBackground: drawPalace },

@@ -16,6 +16,8 @@ export interface SettingContext {
   waterColor: string;
   /** True where the picture has parts in the sky, for which the sun, clouds and branches leave room. */
   isSkyOccupied: boolean;
+  /** The side that takes the tall scenery. The sun or moon takes the other. */
+  frameSide: 'left' | 'right';
   getRandom: () => number;
 }
 

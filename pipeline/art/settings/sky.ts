@@ -7,11 +7,11 @@ import { HORIZON_Y, isDark } from './setting';
 import type { SettingContext } from './setting';
 
 const SUNS: Partial<Record<Hour, { y: number; radius: number; color: string }>> = {
-  dawn: { y: 400, radius: 78, color: '#fff0c0' },
+  dawn: { y: 370, radius: 78, color: '#fff0c0' },
   morning: { y: 200, radius: 62, color: '#fff6cf' },
   noon: { y: 110, radius: 62, color: '#fffbe2' },
   afternoon: { y: 250, radius: 70, color: '#fff0b4' },
-  sunset: { y: 400, radius: 96, color: '#ffe09a' },
+  sunset: { y: 370, radius: 96, color: '#ffe09a' },
 };
 const OVERCAST_WEATHERS: readonly Weather[] = ['cloudy', 'rain', 'storm', 'hail', 'darkness'];
 
@@ -64,7 +64,7 @@ function drawBirds(x: number, color: string, getRandom: () => number): string {
 
 function drawFairSky(context: SettingContext): string {
   const { hour, weather, lighting, isSkyOccupied, getRandom } = context;
-  const side = getRandom() < 0.5 ? -1 : 1;
+  const side = context.frameSide === 'left' ? 1 : -1;
   const sunX = 600 + side * (200 + getRandom() * 200);
   const sun = SUNS[hour];
   if (weather === 'drought' && sun) return isSkyOccupied ? '' : drawSun(sunX, 210, 110, '#fff6d0');

@@ -39,7 +39,8 @@ export function createRidge({ getRandom }: SettingContext, y: number, amplitude:
 export const drawGround = (context: SettingContext, color: string): string =>
   createRidge(context, 722, 14, applyHaze(context, tintColor(color, 0.2), 0.14)).markup +
   createRidge(context, 815, 20, tintColor(color, 0.1)).markup +
-  createRidge(context, 935, 22, color).markup;
+  createRidge(context, 935, 22, color).markup +
+  createRidge(context, 1150, 16, shadeColor(color, 0.2)).markup;
 
 /** Spreads `count` items across the canvas between `topY` and `bottomY`, larger toward the viewer. */
 export function scatterItems(

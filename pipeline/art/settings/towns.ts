@@ -106,10 +106,10 @@ export const TOWN_SETTINGS: SettingTable = {
   'city-gate': {
     baselines: TOWN_BASELINES,
     drawBackground: (context) =>
-      drawSkyline(context, 620, 0.56) +
+      drawSkyline(context, 660, 0.56) +
       drawDryGround(context, '#d6b680') +
-      drawBattlement(context, [0, 490, 1200, 310], shadeColor(STONE_COLOR, 0.1)) +
-      drawGateway(context, STONE_COLOR, '#b8946a') +
+      drawBattlement(context, [0, 490, 1200, 310], shadeColor(STONE_COLOR, 0.18)) +
+      drawGateway(context, STONE_COLOR, '#eed8ac') +
       drawOnBothSides(() =>
         applyTransform(
           { x: 80 + context.getRandom() * 90, y: 826, scale: 0.75 },
@@ -122,16 +122,16 @@ export const TOWN_SETTINGS: SettingTable = {
     baselines: { far: 795 },
     drawBackground: (context) =>
       drawMountainRange(context, 380, '#96688a') +
-      drawSkyline(context, 570, 0.42) +
+      drawSkyline(context, 610, 0.42) +
       drawDryGround(context) +
       applyDistance(
         context,
         0.1,
-        drawBattlement(context, [130, 540, 940, 225], '#c9a070') +
+        drawBattlement(context, [130, 540, 940, 225], '#b27c54') +
           drawRepeated(
             4,
             (index) =>
-              drawBattlement(context, [100 + index * 290, 440, 130, 335], '#dab684') +
+              drawBattlement(context, [100 + index * 290, 440, 130, 335], STONE_COLOR) +
               drawOpening(context, formatArch(165 + index * 290, 550, 28, 58)),
           ) +
           drawPath(formatArch(600, 765, 104, 160), '#6e4630'),

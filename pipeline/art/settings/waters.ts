@@ -1,4 +1,4 @@
-import { shadeColor, tintColor } from '../color';
+import { shadeColor, tintWater } from '../color';
 import { drawRock } from '../nature/landforms';
 import { drawLotus, drawPapyrus, drawReeds, drawTuft } from '../nature/plants';
 import { drawRays } from '../nature/skyShapes';
@@ -17,7 +17,7 @@ import {
 } from './dressing';
 import { drawPyramids } from './egypt';
 import type { Setting, SettingContext, SettingTable } from './setting';
-import { applyHaze, createRidge, drawPaperLayer, scatterItems } from './terrain';
+import { applyHaze, createRidge, scatterItems } from './terrain';
 
 const FOAM_COLOR = '#f0faf5';
 const OPEN_WATER: Pick<Setting, 'waterRows' | 'baselines'> = {
@@ -34,7 +34,9 @@ function drawWave({ getRandom }: SettingContext, y: number, length: number, stee
     Math.ceil(1300 / length) + 1,
     () => `c${length * 0.1} ${length * steepness} ${length * 0.7} ${length * steepness} ${length} 0`,
   );
-  return drawPaperLayer(`M${Math.round(-100 - getRandom() * length)} ${y}${crests}`, color, y + 260);
+  const edge = `M${Math.round(-100 - getRandom() * length)} ${y}${crests}`;
+  const fill = createGradient([tintWater(color, 0.14), shadeColor(color, 0.16), shadeColor(color, 0.3)]);
+  return drawPath(`${edge}V${y + 260}H-100Z`, fill) + drawStroke(edge, tintWater(color, 0.6), 2 + length / 50);
 }
 
 export function drawSea(
@@ -44,7 +46,7 @@ export function drawSea(
 ): string {
   const { waterColor } = context;
   const waves = drawRepeated(6, (index) => {
-    const color = shadeColor(tintColor(waterColor, Math.max(0, 0.3 - index * 0.1)), Math.max(0, index - 2) * 0.09);
+    const color = shadeColor(tintWater(waterColor, Math.max(0, 0.3 - index * 0.1)), Math.max(0, index - 2) * 0.09);
     return drawWave(
       context,
       topY + 20 + (1120 - topY) * (index / 5.4) ** 1.3,
@@ -53,17 +55,17 @@ export function drawSea(
       color,
     );
   });
-  return drawRect(0, topY, 1200, 200, tintColor(waterColor, 0.42)) + waves;
+  return drawRect(0, topY, 1200, 200, tintWater(waterColor, 0.42)) + waves;
 }
 
 function drawRiver(context: SettingContext, bankColor: string): string {
   const { waterColor } = context;
   return (
     createRidge(context, 700, 8, applyHaze(context, bankColor, 0.15)).markup +
-    createRidge(context, 768, 8, tintColor(waterColor, 0.34)).markup +
-    drawWave(context, 820, 110, 0.12, tintColor(waterColor, 0.16)) +
+    createRidge(context, 768, 8, tintWater(waterColor, 0.34)).markup +
+    drawWave(context, 820, 110, 0.12, tintWater(waterColor, 0.16)) +
     drawWave(context, 900, 150, 0.12, waterColor) +
-    scatterItems(context, 9, [790, 970], () => drawStroke('M-50 0H30M54 0H70', tintColor(waterColor, 0.65), 7)) +
+    scatterItems(context, 9, [790, 970], () => drawStroke('M-50 0H30M54 0H70', tintWater(waterColor, 0.65), 7)) +
     createRidge(context, 996, 14, '#e6cf98').markup +
     createRidge(context, 1024, 12, bankColor).markup +
     scatterItems(context, 12, [1060, 1190], () => drawTuft(shadeColor(GRASS_COLOR, 0.2)))
@@ -76,7 +78,7 @@ const drawSmallFish = (color: string): string =>
 /** A wall of water on the left of the canvas that recedes toward the horizon. */
 function drawWaterWall({ waterColor, getRandom }: SettingContext): string {
   return drawRepeated(5, (index) => {
-    const color = shadeColor(tintColor(waterColor, Math.max(0, 0.4 - index * 0.16)), Math.max(0, index - 2) * 0.16);
+    const color = shadeColor(tintWater(waterColor, Math.max(0, 0.4 - index * 0.16)), Math.max(0, index - 2) * 0.16);
     const foam = [
       [-250, -985, 30],
       [-200, -1004, 36],
@@ -93,9 +95,9 @@ function drawWaterWall({ waterColor, getRandom }: SettingContext): string {
     const wall =
       drawPath(
         'M-700 0V-900Q-300-960-140-1010C20-1030 90-930 50-870C0-920-70-860-70-700C-70-420-40-160 40 0Q-200 50-700 60Z',
-        createGradient([tintColor(color, 0.16), shadeColor(color, 0.14)]),
+        createGradient([tintWater(color, 0.16), shadeColor(color, 0.14)]),
       ) +
-      drawStroke('M-70-930C-170-860-140-420-70-120M-190-900C-230-760-210-560-190-420', tintColor(color, 0.3), 7) +
+      drawStroke('M-70-930C-170-860-140-420-70-120M-190-900C-230-760-210-560-190-420', tintWater(color, 0.3), 7) +
       foam.map(([x, y, radius]) => drawCircle(x, y, radius, FOAM_COLOR)).join('') +
       drawStroke('M40 0Q-200 50-700 60', FOAM_COLOR, 12) +
       applyTransform(
@@ -116,14 +118,14 @@ function drawUnderwater(context: SettingContext): string {
   const drawCoral = (color: string): string =>
     drawStroke('M0 0V-130M0-40Q-56-50-56-116M0-60Q52-66 54-140M-54-84L-90-104M48-96L86-110M0-100L-20-160', color, 20);
   return (
-    drawRect(0, 0, 1200, 1200, createGradient([tintColor(waterColor, 0.35), waterColor, shadeColor(waterColor, 0.5)])) +
+    drawRect(0, 0, 1200, 1200, createGradient([tintWater(waterColor, 0.35), waterColor, shadeColor(waterColor, 0.5)])) +
     applyTransform({ x: 500, y: -200 }, drawRays(6, 1200, 70, '#e6fbf4', 0.4)) +
     createRidge(context, 930, 50, shadeColor(waterColor, 0.4)).markup +
     createRidge(context, 1060, 24, '#c4b484').markup +
     drawRepeated(14, () =>
       applyTransform(
         { x: getRandom() * 1200, y: 200 + getRandom() * 600, scale: 0.6 },
-        drawSmallFish(tintColor(waterColor, 0.3)),
+        drawSmallFish(tintWater(waterColor, 0.3)),
       ),
     ) +
     drawRepeated(20, () => drawCircle(getRandom() * 1200, getRandom() * 900, 4 + getRandom() * 10, FOAM_COLOR, 0.3)) +
@@ -135,7 +137,7 @@ function drawUnderwater(context: SettingContext): string {
             drawKelp(shadeColor('#3fa078', index * 0.14)),
           ),
         ) +
-        applyTransform({ x: 240 + getRandom() * 80, y: 1150 }, drawCoral(getRandom() < 0.5 ? '#ee7f6c' : '#e9a84e')) +
+        applyTransform({ x: 240 + getRandom() * 80, y: 1170, scale: 1.2 }, drawCoral(getRandom() < 0.5 ? '#ee7f6c' : '#e9a84e')) +
         applyTransform({ x: 120, y: 1190 }, drawRock('#6a6a94')),
     )
   );
@@ -175,7 +177,7 @@ export const WATER_SETTINGS: SettingTable = {
   sea: { ...OPEN_WATER, drawBackground: (context) => drawSea(context, 600) },
   flood: {
     ...OPEN_WATER,
-    drawBackground: (context) => drawMountainRange(context, 300, '#4f5a78') + drawSea(context, 570, true),
+    drawBackground: (context) => drawMountainRange(context, 230, '#4f5a78') + drawSea(context, 570, true),
   },
   underwater: { isIndoor: true, isUnderwater: true, drawBackground: drawUnderwater },
   'parted-sea': {
