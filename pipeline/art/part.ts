@@ -12,7 +12,7 @@ export interface PartContext {
   /** The `#rrggbb` value of `color:`, where the author gave one. */
   color?: string;
   /** The part named by `holding:`, drawn with its `grip` at the origin. */
-  heldItem?: { markup: string; width: number; height: number };
+  heldItem?: { markup: string; width: number; height: number; grip?: Point };
   /** The part named by `on:`, whose `seat` is at this part's origin. */
   support?: Part;
   /** Returns the next value in [0, 1) of a sequence seeded by the picture. */
@@ -51,10 +51,12 @@ export interface Part {
   seat?: Point;
   /** The seat for the chosen options, where a posture moves it. */
   getSeat?: (options: PartContext['options']) => Point;
+  /** How a person on this part sits, whatever their gesture: `seated` on a chair, `astride` on a mount. */
+  seating?: 'seated' | 'astride';
   /** Keywords that an author may add, by option name. The first value is the default. */
   options?: Readonly<Record<string, readonly string[]>>;
   /** The bounding size for the chosen options, where a pose or variant changes it. */
-  getSize?: (options: PartContext['options']) => { width: number; height: number };
+  getSize?: (options: PartContext['options'], support?: Part) => { width: number; height: number };
   draw: (context: PartContext) => string;
 }
 

@@ -180,6 +180,7 @@ export function createQuadrupedPart(baseSpecies: Species): Part {
   return {
     ...getSize({}),
     seat: getSeat({}),
+    seating: baseSpecies.saddleY === undefined ? undefined : 'astride',
     options: {
       posture: POSTURES,
       voice: ['quiet', 'speaking', 'roaring'],

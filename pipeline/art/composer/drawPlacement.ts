@@ -20,7 +20,12 @@ function drawHeldItem(item: PartVariant, getRandom: () => number): PartContext['
   const scale = Math.max(1, MIN_HELD_SIZE / Math.max(width, height));
   const body = item.part.draw({ options: item.options, color: item.color, getRandom });
   const markup = applyTransform({ x: -gripX * scale, y: -gripY * scale, scale }, body);
-  return { markup: item.part.isLuminous ? markLuminous(markup) : markup, width: width * scale, height: height * scale };
+  return {
+    markup: item.part.isLuminous ? markLuminous(markup) : markup,
+    width: width * scale,
+    height: height * scale,
+    grip: [gripX * scale, gripY * scale],
+  };
 }
 
 function drawPart({ part, options, color, heldItem, support }: PartLine, getRandom: () => number): string {

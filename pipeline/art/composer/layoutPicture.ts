@@ -36,8 +36,12 @@ const MAX_BUBBLE_CONTENT_SCALE = 3;
 
 const convertPercent = (percent: number): number => (percent / 100) * CANVAS_SIZE;
 
-export const getPartSize = ({ part, options }: PartVariant): { width: number; height: number } =>
-  part.getSize?.(options) ?? { width: part.width, height: part.height };
+export const getPartSize = ({
+  part,
+  options,
+  support,
+}: PartVariant & Pick<PartLine, 'support'>): { width: number; height: number } =>
+  part.getSize?.(options, support?.part) ?? { width: part.width, height: part.height };
 
 export const isFullCanvas = (part: Part): boolean => part.layer === 'backdrop' || part.layer === 'overlay';
 

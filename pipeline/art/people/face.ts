@@ -5,6 +5,7 @@ import type { Look } from './look';
 
 const EYE_COLOR = '#2b1a1c';
 const MOUTH_COLOR = '#6e2429';
+const GRAY_BROW_COLOR = '#74655f';
 const WHITE = '#fffdf6';
 
 const OPEN_EYE =
@@ -94,7 +95,7 @@ export function drawFeatures(look: Look, feelingName: FeelingName): string {
   const { eyes, mouth, browTilt, browLift, hasTears }: Feeling = FEELINGS[feelingName];
   const brow = drawStroke(
     'M-7 1Q0-2.5 7 0',
-    shadeColor(look.hairColor, look.age === 'old' ? 0.4 : 0.15),
+    look.age === 'old' ? GRAY_BROW_COLOR : shadeColor(look.hairColor, 0.15),
     look.isFemale ? 2.4 : 3.8,
   );
   const lashes = look.isFemale ? drawStroke('M-8.5-1l-4-3M34.5-1l3.5-3', EYE_COLOR, 1.8) : '';

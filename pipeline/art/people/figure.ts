@@ -3,7 +3,7 @@ import { applyTransform, drawRect, drawRepeated, drawStroke, type Point } from '
 import { BABY_SIZE, drawBaby } from './baby';
 import { drawCutout } from './cutout';
 import type { FeelingName } from './face';
-import { drawHalo, drawHead } from './head';
+import { drawHead } from './head';
 import { DEFAULT_PROPS, drawHeldItem, type HeldItem } from './heldItem';
 import { drawArm, drawHand, drawLeg, getPalm } from './limbs';
 import { DYES, type Headwear, type Look } from './look';
@@ -21,9 +21,10 @@ export interface Figure {
 
 const STOOL_HEIGHT = 95;
 const FAR_SIDE_SHADE = 0.1;
-const RECLINING_TRANSFORM = { x: 200, y: -50, rotation: -90 };
+const RECLINING_TRANSFORM = { x: 196, y: -54, rotation: -90 };
 const RECLINING_SIZE = { width: 410, height: 165 };
 const HEAD_RADIUS = 57;
+const HALO_RADIUS = 74;
 const HAND_RADIUS = 22;
 const WING_REACH = 185;
 const HEADWEAR_HEIGHTS: Partial<Record<Headwear, number>> = {
@@ -70,25 +71,26 @@ function drawBody({ look, pose, feeling }: Figure, skeleton: Skeleton, item?: He
     rotation: skeleton.headRotation,
     scale: skeleton.headScale,
   };
+  const head = drawHead(look, feeling);
   const farSleeve = drawArm(farArm, look, FAR_SIDE_SHADE);
   const isGripping = item !== undefined && !pose.itemSlot;
   const farHand = drawHand(isGripping ? { ...farArm, hand: 'fist' } : farArm, look.skinColor);
-  const isFarHandInFront = isGripping || pose.isFarArmInFront || pose.itemSlot === 'mouth';
+  const isFarHandInFront = isGripping || pose.isFarHandInFront || pose.itemSlot === 'mouth';
   const itemMarkup = item ? drawHeldItem(item, pose, skeleton) : '';
   const isItemBehindHead = pose.itemSlot === 'shoulder';
   return [
     look.hasWings ? drawWings(skeleton) : '',
-    look.hasHalo ? applyTransform(headTransform, drawHalo()) : '',
-    pose.isReclining ? drawRect(-50, -392, 62, 122, DYES.sand, 28) : '',
-    pose.isFarArmInFront ? '' : farSleeve,
+    pose.isReclining ? drawRect(-54, -396, 70, 140, DYES.sand, 30) : '',
+    applyTransform(headTransform, head.back),
+    farSleeve,
     isFarHandInFront ? '' : farHand,
     drawLeg(stance.legs[0], look, FAR_SIDE_SHADE),
     drawLeg(stance.legs[1], look, 0),
     drawRobe(look, stance, skeleton.lean),
     pose.hasBlanket ? drawBlanket(look) : '',
     isItemBehindHead ? itemMarkup : '',
-    applyTransform(headTransform, drawHead(look, feeling)),
-    pose.isFarArmInFront ? farSleeve : '',
+    applyTransform(headTransform, head.front),
+
     isItemBehindHead ? '' : itemMarkup,
     isFarHandInFront ? farHand : '',
     drawArm(nearArm, look, 0),
@@ -107,8 +109,8 @@ export function drawFigure(figure: Figure): string {
   return applyTransform({ scale: skeleton.bodyScale }, markup);
 }
 
-/** Returns the size of a figure on the ground, without its held item. */
-export function measureFigure(look: Look, pose: Pose): { width: number; height: number } {
+/** Returns the box, centered on the origin, that contains the figure. A held item may extend past it. */
+export function measureFigure(look: Look, pose: Pose, hasSupport = false): { width: number; height: number } {
   if (look.age === 'baby') return BABY_SIZE;
   const { stance, chest, head, headScale, bodyScale, nearArm, farArm } = createSkeleton(look, pose, false);
   if (pose.isReclining) return { width: RECLINING_SIZE.width * bodyScale, height: RECLINING_SIZE.height * bodyScale };
@@ -118,11 +120,14 @@ export function measureFigure(look: Look, pose: Pose): { width: number; height: 
     [getPalm(farArm), HAND_RADIUS],
     [stance.backEdge[2], stance.isFolded ? 30 : 6],
     [stance.frontEdge[2], 12],
-    [chest, look.hasWings ? WING_REACH : 0],
+    [head, look.hasHalo ? HALO_RADIUS * headScale : 0],
   ];
-  const left = Math.min(...circles.map(([[x], radius]) => x - radius));
-  const right = Math.max(...circles.map(([[x], radius]) => x + radius));
+  const wingReach = look.hasWings ? Math.abs(chest[0]) + WING_REACH : 0;
+  const reach = Math.max(wingReach, ...circles.map(([[x], radius]) => Math.abs(x) + radius));
   const headwearHeight = (look.headwear && HEADWEAR_HEIGHTS[look.headwear]) ?? 0;
   const height = Math.max(headwearHeight * headScale - head[1], ...circles.map(([[, y], radius]) => radius - y));
-  return { width: (right - left) * bodyScale, height: (height + (stance.needsSeat ? STOOL_HEIGHT : 0)) * bodyScale };
+  return {
+    width: 2 * reach * bodyScale,
+    height: (height + (pose.headroom ?? 0) + (stance.needsSeat && !hasSupport ? STOOL_HEIGHT : 0)) * bodyScale,
+  };
 }

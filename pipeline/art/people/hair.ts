@@ -1,10 +1,11 @@
 // Hair and beards, in head coordinates.
 import { mixColors, shadeColor, tintColor } from '../color';
 import { drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
+import { drawCutout } from './cutout';
 import { rotatePoint } from './geometry';
 import { type Beard, DYES, type HairStyle, type Look } from './look';
 
-/** Markup drawn behind and in front of the face. */
+/** Markup drawn behind the body and in front of the face. */
 export interface HeadLayers {
   back?: string;
   front: string;
@@ -16,7 +17,7 @@ const PARTED_FRINGE = 'M-40 22C-58-10-44-52 2-52C34-52 52-30 45 0Q40-24 18-35Q2-
 const drawSheen = (color: string): string =>
   drawStroke('M-36-24Q-28-42-8-44M-24-30Q-16-37-6-38', tintColor(color, 0.2), 2.2);
 
-export const drawPartedFringe = (color: string): string => drawPath(PARTED_FRINGE, color) + drawSheen(color);
+export const drawPartedFringe = (color: string): string => drawCutout(PARTED_FRINGE, color) + drawSheen(color);
 
 function drawCurl(x: number, y: number, radius: number, color: string): string {
   return (
@@ -33,7 +34,7 @@ function drawBraid(x: number, drift: number, color: string): string {
 }
 
 export const HAIR_STYLES: Record<HairStyle, (look: Look) => HeadLayers> = {
-  short: ({ hairColor }) => ({ front: drawPath(SHORT_FRINGE, hairColor) + drawSheen(hairColor) }),
+  short: ({ hairColor }) => ({ front: drawCutout(SHORT_FRINGE, hairColor) + drawSheen(hairColor) }),
   curly: ({ hairColor }) => ({
     front:
       drawPath(SHORT_FRINGE, hairColor) +
@@ -48,7 +49,7 @@ export const HAIR_STYLES: Record<HairStyle, (look: Look) => HeadLayers> = {
     front: drawPartedFringe(hairColor),
   }),
   wavy: ({ hairColor }) => ({
-    back: drawPath('M-44-24Q-62-4-55 14Q-66 32-54 42Q-48 58-30 52L34 44Q56 44 51 24Q58 0 42-28Z', hairColor),
+    back: drawCutout('M-44-24Q-60-4-54 14Q-62 30-60 44L-50 40Q-48 56-30 56L34 50Q54 46 50 24Q56 0 42-28Z', hairColor),
     front: drawPartedFringe(hairColor),
   }),
   braids: ({ hairColor }) => ({
@@ -58,7 +59,7 @@ export const HAIR_STYLES: Record<HairStyle, (look: Look) => HeadLayers> = {
   balding: ({ hairColor, skinColor }) => ({
     back: drawEllipse(41, -14, 8, 13, hairColor),
     front:
-      drawPath('M-36 26Q-56 14-50-4Q-54-26-34-32Q-22-26-25-14L-28 6Z', hairColor) +
+      drawCutout('M-36 26Q-56 14-50-4Q-54-26-34-32Q-22-26-25-14L-28 6Z', hairColor) +
       drawEllipse(4, -36, 14, 4, tintColor(skinColor, 0.3)),
   }),
   shaved: ({ hairColor, skinColor }) => ({
@@ -99,11 +100,13 @@ export function drawBeard({ beard, hairColor, skinColor, age }: Look): string {
   const { outline, strands } = BEARD_SHAPES[beard];
   const strandColor = age === 'old' ? shadeColor(hairColor, 0.16) : tintColor(hairColor, 0.16);
   // The patch of skin keeps the mouth legible against a dark beard.
-  const mouthPatch = drawPath('M0 28Q4 22 15 23Q27 22 30 28Q29 40 15 40T0 28', tintColor(skinColor, 0.08));
+  const mouthPatch = drawPath('M-1 28Q4 22 15 22Q27 22 31 28Q28 41 15 41T-1 28', skinColor);
+  const mustache = drawCutout('M16 17Q0 14-9 31Q6 28 16 22Q25 28 39 30Q32 14 16 17', tintColor(hairColor, 0.06));
   return (
     drawPath(BEARD_CHEEK_LINE + outline, hairColor) +
     drawStroke(`M-36 4${outline}`, shadeColor(hairColor, 0.18), 1.2) +
     drawStroke(strands, strandColor, 2) +
-    mouthPatch
+    mouthPatch +
+    mustache
   );
 }

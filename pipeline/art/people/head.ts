@@ -1,7 +1,7 @@
 import { shadeColor } from '../color';
 import { drawCircle, drawEllipse, drawGlow, drawStroke } from '../svg';
 import { drawFaceShape, drawFeatures, type FeelingName } from './face';
-import { drawBeard, HAIR_STYLES } from './hair';
+import { drawBeard, HAIR_STYLES, type HeadLayers } from './hair';
 import { HEADWEAR } from './headwear';
 import { DYES, type Look } from './look';
 
@@ -12,23 +12,22 @@ function drawEar({ skinColor, isFemale, accessory }: Look): string {
   );
 }
 
-export const drawHalo = (): string =>
+const drawHalo = (): string =>
   drawGlow(0, -4, 115, '#fff0b0') + drawCircle(0, -6, 68, '#f6cf62') + drawCircle(0, -6, 62, '#fff0b3');
 
-/** Draws the head and neck, centered on the origin. */
-export function drawHead(look: Look, feeling: FeelingName): string {
+/** Draws the head and neck, centered on the origin. The `back` layer goes behind the body. */
+export function drawHead(look: Look, feeling: FeelingName): Required<HeadLayers> {
   const headwear = look.headwear && HEADWEAR[look.headwear](look);
   const hair = headwear?.coversHair ? undefined : HAIR_STYLES[look.hairStyle](look);
   const isEarVisible = hair && look.hairStyle !== 'wig';
-  return [
-    headwear?.back,
-    hair?.back,
-    drawStroke('M-1 30V48', shadeColor(look.skinColor, 0.14), 25),
+  const front = [
+    drawStroke('M-1 30V44', shadeColor(look.skinColor, 0.14), 25),
     drawFaceShape(look),
     drawBeard(look),
     hair?.front,
     isEarVisible ? drawEar(look) : '',
     headwear?.front,
     drawFeatures(look, feeling),
-  ].join('');
+  ];
+  return { back: [look.hasHalo ? drawHalo() : '', headwear?.back, hair?.back].join(''), front: front.join('') };
 }

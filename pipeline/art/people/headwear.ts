@@ -19,7 +19,7 @@ interface HeadwearLayers extends HeadLayers {
 }
 
 const BROW_BAND = 'M-46-17Q-4-40 42-29';
-const CLOTH_BACK = 'M-40-30Q-66 20-60 62L46 58Q60 20 46-26Z';
+const CLOTH_BACK = 'M-40-30Q-66 20-58 72Q0 96 52 76Q58 20 46-26Z';
 
 function drawTurban(color: string): string {
   return (
@@ -130,8 +130,8 @@ export const HEADWEAR: Record<Headwear, (look: Look) => HeadwearLayers> = {
     front:
       drawRepeated(9, (index) =>
         applyTransform(
-          { x: index * 10 - 41, y: -22 - Math.min(index, 4) * 2.5, rotation: index * 5 - 24 },
-          drawCutout('M-6 0Q-11-40 0-50Q11-40 6 0Z', index % 2 ? DYES.white : accentColor),
+          { x: index * 10 - 41, y: -22 - Math.min(index, 4) * 2.5, rotation: index * 2.5 - 13 },
+          drawCutout('M-6 0L-7-42Q0-49 7-42L6 0Z', tintColor(accentColor, (index % 2) * 0.15)),
         ),
       ) +
       drawStroke(BROW_BAND, DYES.bronze, 12) +

@@ -11,14 +11,14 @@ import type { Skeleton } from './skeleton';
 export type HeldItem = NonNullable<PartContext['heldItem']>;
 
 const MIN_ITEM_SIZE = 68;
-const MAX_ITEM_SIZE = 145;
+const MAX_ITEM_SIZE = 160;
 const MIN_POLE_LENGTH = 180;
-const MAX_POLE_LENGTH = 420;
+const MAX_POLE_LENGTH = 410;
 
 export const DEFAULT_PROPS: Record<NonNullable<Pose['defaultProp']>, (look: Look) => HeldItem> = {
   baby: (look) => ({
     ...BABY_SIZE,
-    markup: applyTransform({ y: 34, rotation: -12, scale: 0.92 }, drawBaby(look, 'asleep')),
+    markup: applyTransform({ x: 8, y: 36, rotation: -14, scale: 1.08 }, drawBaby(look, 'asleep')),
   }),
   sack: () => ({
     width: 110,
@@ -50,23 +50,22 @@ export const DEFAULT_PROPS: Record<NonNullable<Pose['defaultProp']>, (look: Look
   }),
 };
 
-function getItemPosition(pose: Pose, skeleton: Skeleton, width: number, height: number): Point {
+/** Returns where the item's center goes, or `undefined` where a hand holds it by its grip. */
+function getItemCenter(pose: Pose, skeleton: Skeleton, width: number, height: number): Point | undefined {
   const { chest, head, headScale, headRotation, nearArm, farArm } = skeleton;
   switch (pose.itemSlot) {
-    case 'nearHand':
-      return getPalm(nearArm);
     case 'palms':
-      return addPoints(interpolatePoints(getPalm(nearArm), getPalm(farArm), 0.6), [0, -height * 0.4]);
+      return addPoints(interpolatePoints(getPalm(nearArm), getPalm(farArm), 0.6), [0, -height * 0.48]);
     case 'arms':
       return addPoints(chest, [26, 60]);
     case 'shoulder':
-      return addPoints(chest, [-44 - width * 0.25, -24]);
+      return addPoints(chest, [-46 - width * 0.3, -20]);
     case 'head':
       return addPoints(head, [-4, -52 * headScale - height * 0.45]);
     case 'mouth':
-      return addPoints(head, rotatePoint([18 * headScale + width * 0.4, 28 * headScale], headRotation));
+      return addPoints(head, rotatePoint([18 * headScale + width * 0.45, 28 * headScale - height * 0.3], headRotation));
     default:
-      return getPalm(farArm);
+      return undefined;
   }
 }
 
@@ -75,6 +74,11 @@ export function drawHeldItem(item: HeldItem, pose: Pose, skeleton: Skeleton): st
   const size = Math.max(item.width, item.height);
   const isPole = item.height >= MIN_POLE_LENGTH && item.height > item.width * 2.2;
   const scale = Math.min(Math.max(size, MIN_ITEM_SIZE), isPole ? MAX_POLE_LENGTH : MAX_ITEM_SIZE) / size;
-  const [x, y] = getItemPosition(pose, skeleton, item.width * scale, isPole ? 0 : item.height * scale);
-  return applyTransform({ x, y, scale, rotation: isPole ? pose.poleRotation : pose.itemRotation }, item.markup);
+  const center = getItemCenter(pose, skeleton, item.width * scale, isPole ? 0 : item.height * scale);
+  const [x, y] = center ?? getPalm(pose.itemSlot === 'nearHand' ? skeleton.nearArm : skeleton.farArm);
+  const markup =
+    center && item.grip
+      ? applyTransform({ x: item.grip[0], y: item.grip[1] + item.height / 2 }, item.markup)
+      : item.markup;
+  return applyTransform({ x, y, scale, rotation: isPole ? pose.poleRotation : pose.itemRotation }, markup);
 }

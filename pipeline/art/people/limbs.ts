@@ -1,8 +1,8 @@
 import { shadeColor } from '../color';
-import { applyTransform, drawPath, drawStroke, type Point } from '../svg';
+import { applyClip, applyTransform, drawPath, drawRect, drawStroke, type Point } from '../svg';
 import { drawCutout } from './cutout';
 import { addPoints, formatPolyline, getAngle, getDistance, rotatePoint } from './geometry';
-import { DYES, type Look } from './look';
+import { DYES, type Look, MANY_COLORS } from './look';
 import type { HandShape } from './poses';
 import type { Leg } from './stances';
 
@@ -57,13 +57,14 @@ export function drawHand({ elbow, wrist, hand }: ArmJoints, skinColor: string): 
 }
 
 function drawBareArm({ shoulder, elbow, wrist }: ArmJoints, look: Look, sleeveColor: string): string {
+  const width = 18 * (look.build ?? 1);
   const bones = formatPolyline([shoulder, elbow, wrist]);
   const sleeve =
     drawCutout('M0-14L30-16Q34 0 30 17L0 14C-18 12-18-12 0-14', sleeveColor) +
     drawStroke('M28-14Q32 0 28 15', look.trimColor, 4);
   return (
-    drawStroke(bones, shadeColor(look.skinColor, 0.22), 20.5) +
-    drawStroke(bones, look.skinColor, 18) +
+    drawStroke(bones, shadeColor(look.skinColor, 0.22), width + 2.5) +
+    drawStroke(bones, look.skinColor, width) +
     alignWithLimb(shoulder, getAngle(shoulder, elbow), sleeve)
   );
 }
@@ -74,16 +75,27 @@ export function drawArm(joints: ArmJoints, look: Look, shadeRatio: number): stri
   if (look.hasShortSleeves) return drawBareArm(joints, look, color);
   const { shoulder, elbow, wrist } = joints;
   const cuffX = Math.round(getDistance(elbow, wrist)) - 8;
-  const upperSleeve = formatPolyline([shoulder, elbow]);
-  const lowerSleeve = `M0-14L${cuffX}-14Q${cuffX + 4} 6 ${cuffX - 2} 27Q${cuffX / 2} 19 0 14Z`;
-  const cuff = drawStroke(`M${cuffX - 2}-12Q${cuffX + 2} 6 ${cuffX - 4} 24`, look.trimColor, 5);
-  const edgeColor = shadeColor(color, 0.26);
   const angle = getAngle(elbow, wrist);
+  // The cuff hangs lowest when the forearm is horizontal.
+  const drape = Math.round(16 + 12 * Math.abs(Math.cos((angle * Math.PI) / 180)));
+  const upperSleeve = formatPolyline([shoulder, elbow]);
+  const lowerSleeve = `M0-14L${cuffX}-14Q${cuffX + 4} 6 ${cuffX - 2} ${drape}Q${cuffX / 2} 17 0 14Z`;
+  const cuff = drawStroke(`M${cuffX - 2}-12Q${cuffX + 2} 6 ${cuffX - 4} ${drape - 3}`, look.trimColor, 5);
+  const edgeColor = shadeColor(color, 0.26);
+  const stripes =
+    look.pattern === 'manyColors'
+      ? applyClip(
+          lowerSleeve,
+          MANY_COLORS.slice(3)
+            .map((stripeColor, index) => drawRect(index * 11, -20, 11, 50, stripeColor))
+            .join(''),
+        )
+      : '';
   return (
     drawStroke(upperSleeve, edgeColor, 31) +
     alignWithLimb(elbow, angle, drawStroke(lowerSleeve, edgeColor, 3)) +
     drawStroke(upperSleeve, color, 28) +
-    alignWithLimb(elbow, angle, drawPath(lowerSleeve, color) + cuff)
+    alignWithLimb(elbow, angle, drawPath(lowerSleeve, color) + stripes + cuff)
   );
 }
 
@@ -94,7 +106,7 @@ export function drawLeg([knee, ankle, footRotation]: Leg, look: Look, shadeRatio
     ? ''
     : drawStroke('M-12 13H34', DYES.umber, 4.5) + drawStroke('M20 1L16 12M-10-2L9-4L1 12', DYES.brown, 3.6);
   return (
-    drawStroke(formatPolyline([knee, ankle]), skinColor, 21) +
+    drawStroke(formatPolyline([knee, ankle]), skinColor, 21 * Math.sqrt(look.build ?? 1)) +
     applyTransform({ x: ankle[0], y: ankle[1], rotation: footRotation }, foot + sandal)
   );
 }

@@ -30,6 +30,8 @@ export const DYES = {
   bronze: '#b98440',
 } as const;
 
+export const MANY_COLORS = [DYES.red, DYES.orange, DYES.gold, DYES.green, DYES.sky, DYES.blue, DYES.plum];
+
 export const AGES = ['baby', 'child', 'youth', 'adult', 'old'] as const;
 
 export type Dye = keyof typeof DYES;
@@ -79,6 +81,8 @@ export interface Look {
   isBarefoot?: boolean;
   /** Height relative to an ordinary person. */
   stature?: number;
+  /** Width of the torso and limbs relative to an ordinary adult. */
+  build?: number;
   /** Overrides by `outfit` keyword. The first entry is the default. */
   outfits?: Readonly<Record<string, Partial<Look>>>;
 }
@@ -137,7 +141,8 @@ const TRAITS = {
   tunic: { hasShortHem: true, hasShortSleeves: true },
   barefoot: { isBarefoot: true },
   winged: { hasWings: true, hasHalo: true },
-  giant: { stature: 1.55 },
+  giant: { stature: 1.55, build: 1.3 },
+  burly: { build: 1.35 },
   egyptian: {
     hairStyle: 'wig',
     hairColor: '#2a2029',

@@ -27,7 +27,9 @@ export interface Pose {
   poleRotation?: number;
   /** Drawn where the author names no held item. */
   defaultProp?: 'baby' | 'sack' | 'jar' | 'staff' | 'hoe' | 'horn';
-  isFarArmInFront?: boolean;
+  /** Height above the head that the pose's item needs. */
+  headroom?: number;
+  isFarHandInFront?: boolean;
   isReclining?: boolean;
   hasBlanket?: boolean;
 }
@@ -62,7 +64,7 @@ export const POSES = {
   'pointing-up': { stance: 'upright', lean: -4, nod: -14, near: NEAR.swinging, far: [[74, -16], [108, -62], 'pointing'], itemSlot: 'nearHand' },
   'looking-up': { stance: 'upright', lean: -5, nod: -20, near: NEAR.onHeart, far: FAR.hanging, holdingArm: FAR.holding },
   waving: { stance: 'upright', nod: -5, feeling: 'happy', near: NEAR.swinging, far: [[78, 12], [96, -42], 'open'], itemSlot: 'nearHand' },
-  blessing: { stance: 'upright', lean: 4, nod: 5, near: [[16, 50], [72, 40], 'relaxed'], far: [[74, 16], [122, -6], 'open'] },
+  blessing: { stance: 'upright', lean: 4, nod: 5, near: [[-66, 46], [-96, 4], 'open'], far: [[76, 18], [126, 2], 'relaxed'] },
   praising: { stance: 'upright', lean: -3, nod: -12, feeling: 'joyful', near: NEAR.raised, far: FAR.raised },
   praying: { stance: 'kneeling', lean: 4, nod: 6, feeling: 'peaceful', near: [[4, 66], [48, 36], 'relaxed'], far: [[40, 68], [58, 34], 'relaxed'] },
   kneeling: { stance: 'kneeling', nod: -8, near: NEAR.onHeart, far: FAR.gesturing },
@@ -76,22 +78,22 @@ export const POSES = {
   embracing: { stance: 'upright', lean: 7, nod: -2, feeling: 'peaceful', near: [[26, 52], [88, 54], 'relaxed'], far: [[56, 26], [92, 14], 'relaxed'] },
   cradling: { stance: 'upright', lean: -2, nod: 12, feeling: 'happy', near: [[-34, 70], [18, 88], 'relaxed'], far: [[56, 56], [58, 82], 'relaxed'], itemSlot: 'arms', defaultProp: 'baby' },
   carrying: { stance: 'stepping', lean: 9, nod: -6, near: [[-62, 52], [-60, 4], 'fist'], far: [[42, 60], [72, 96], 'relaxed'], itemSlot: 'shoulder', poleRotation: -55, defaultProp: 'sack' },
-  balancing: { stance: 'stepping', near: [[-76, -34], [-58, -98], 'relaxed'], far: FAR.hanging, itemSlot: 'head', poleRotation: 90, defaultProp: 'jar' },
+  balancing: { stance: 'stepping', near: [[-82, -32], [-70, -98], 'relaxed'], far: FAR.hanging, itemSlot: 'head', poleRotation: 90, headroom: 85, defaultProp: 'jar' },
   offering: { stance: 'upright', lean: 7, near: [[8, 60], [64, 66], 'relaxed'], far: [[56, 56], [104, 62], 'relaxed'], itemSlot: 'palms' },
   reaching: { stance: 'stepping', lean: 10, nod: -18, near: NEAR.swinging, far: [[78, -4], [124, -38], 'open'] },
-  raising: { stance: 'braced', lean: -3, nod: -8, near: [[-78, 26], [-122, 2], 'open'], far: [[76, -6], [106, -52], 'fist'], poleRotation: 10, defaultProp: 'staff' },
+  raising: { stance: 'braced', lean: -3, nod: -8, near: [[-78, 26], [-122, 2], 'open'], far: [[76, -6], [106, -52], 'fist'], poleRotation: 10, headroom: 80, defaultProp: 'staff' },
   striking: { stance: 'braced', lean: 12, nod: -8, near: NEAR.swinging, far: [[72, 24], [112, -6], 'fist'], itemRotation: 35, poleRotation: 48, defaultProp: 'staff' },
-  gleaning: { stance: 'stooped', lean: 52, nod: -32, near: [[-44, 36], [-10, 66], 'relaxed'], far: [[36, 76], [58, 132], 'open'], itemSlot: 'nearHand', itemRotation: -40 },
+  gleaning: { stance: 'stooped', lean: 52, nod: -32, near: [[-44, 36], [-10, 66], 'relaxed'], far: [[34, 82], [50, 140], 'open'], itemSlot: 'nearHand', itemRotation: -40 },
   working: { stance: 'braced', lean: 24, nod: -10, near: [[-30, 56], [16, 72], 'fist'], far: [[40, 62], [62, 104], 'fist'], poleRotation: 132, defaultProp: 'hoe' },
   pouring: { stance: 'upright', lean: 12, nod: 4, near: [[10, 62], [66, 70], 'relaxed'], far: [[62, 44], [102, 34], 'fist'], itemRotation: 75, defaultProp: 'jar' },
-  weeping: { stance: 'upright', lean: 10, nod: 12, feeling: 'crying', near: [[-14, 56], [6, 2], 'relaxed'], far: [[62, 48], [62, -4], 'relaxed'], isFarArmInFront: true, itemSlot: 'arms' },
-  mourning: { stance: 'kneeling', lean: 18, nod: 10, feeling: 'crying', near: NEAR.onLap, far: [[68, 44], [70, -8], 'relaxed'], isFarArmInFront: true, itemSlot: 'nearHand' },
-  shielding: { stance: 'braced', lean: -12, nod: 12, feeling: 'afraid', near: NEAR.onHeart, far: [[72, -14], [58, -70], 'open'], isFarArmInFront: true, itemSlot: 'nearHand' },
+  weeping: { stance: 'upright', lean: 10, nod: 12, feeling: 'crying', near: NEAR.onHeart, far: [[68, 40], [70, -16], 'fist'], isFarHandInFront: true, itemSlot: 'arms' },
+  mourning: { stance: 'kneeling', lean: 18, nod: 10, feeling: 'crying', near: NEAR.onLap, far: [[68, 44], [70, -8], 'relaxed'], isFarHandInFront: true, itemSlot: 'nearHand' },
+  shielding: { stance: 'braced', lean: -12, nod: 12, feeling: 'afraid', near: NEAR.onHeart, far: [[78, 0], [66, -52], 'open'], isFarHandInFront: true, itemSlot: 'nearHand' },
   dancing: { stance: 'skipping', lean: -7, nod: -6, feeling: 'joyful', near: [[-80, 28], [-122, -4], 'open'], far: FAR.raised },
   blowing: { stance: 'braced', lean: -7, nod: -8, feeling: 'peaceful', near: NEAR.onHip, far: [[70, 18], [66, -34], 'fist'], itemSlot: 'mouth', defaultProp: 'horn' },
   pushing: { stance: 'braced', nod: 6, feeling: 'stern', near: [[-84, 16], [-132, -10], 'open'], far: [[84, 16], [136, -10], 'open'] },
   wrestling: { stance: 'braced', lean: 26, nod: -16, feeling: 'stern', near: [[18, 60], [78, 66], 'fist'], far: [[66, 30], [112, 12], 'open'] },
-  thinking: { stance: 'upright', nod: -7, near: [[-34, 66], [20, 76], 'relaxed'], far: [[54, 62], [40, 10], 'fist'], isFarArmInFront: true, itemSlot: 'nearHand' },
+  thinking: { stance: 'upright', nod: -7, near: [[-34, 66], [20, 76], 'relaxed'], far: [[62, 60], [52, 8], 'fist'], isFarHandInFront: true, itemSlot: 'nearHand' },
   refusing: { stance: 'upright', lean: -8, nod: -4, feeling: 'stern', near: NEAR.onHip, far: [[80, 34], [104, -12], 'open'], itemSlot: 'nearHand' },
   shrugging: { stance: 'upright', nod: -9, feeling: 'worried', near: [[-54, 58], [-98, 38], 'open'], far: FAR.gesturing },
   welcoming: { stance: 'stepping', nod: -4, feeling: 'happy', near: [[-72, 40], [-120, 36], 'open'], far: [[72, 38], [122, 28], 'open'] },

@@ -1,7 +1,7 @@
 import { shadeColor, tintColor } from '../color';
 import { applyTransform, drawCircle, drawPath, drawRect, drawRepeated, drawStroke, type Point } from '../svg';
 import { drawCutout } from './cutout';
-import { type Accessory, DYES, type Look, type Pattern } from './look';
+import { type Accessory, DYES, type Look, MANY_COLORS, type Pattern } from './look';
 import type { Stance } from './stances';
 import { createSurface, type Range, ROW, type Surface, traceColumn, tracePatch } from './surface';
 
@@ -12,7 +12,6 @@ interface Robe {
 }
 
 const SHADOW_COLOR = '#3a2140';
-const MANY_COLORS = [DYES.red, DYES.orange, DYES.gold, DYES.green, DYES.sky, DYES.blue, DYES.plum];
 
 const translateTo = ([x, y]: Point, markup: string): string => applyTransform({ x, y }, markup);
 
@@ -127,8 +126,8 @@ function drawMantle({ surface, hemRow, look }: Robe): string {
 }
 
 export function drawRobe(look: Look, stance: Stance, lean: number): string {
-  const surface = createSurface(stance, lean, look.isFemale ? 31 : 37);
-  const hemRow = look.hasShortHem && !stance.isFolded ? ROW.knee + 0.15 : ROW.hem;
+  const surface = createSurface(stance, lean, look.isFemale ? 33 : 39, look.build);
+  const hemRow = look.hasShortHem && !stance.isFolded ? ROW.knee : ROW.hem;
   const robe = { look, surface, hemRow };
   const isWoven = look.pattern !== 'leafy' && look.pattern !== 'furry';
   const folds = traceColumn(surface, 0.45, [2.7, hemRow]) + traceColumn(surface, 0.78, [3.2, hemRow]);

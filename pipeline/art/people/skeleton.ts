@@ -21,7 +21,7 @@ export interface Skeleton {
 
 const PROPORTIONS: Record<Age, { bodyScale: number; headScale: number }> = {
   baby: { bodyScale: 0.36, headScale: 1.7 },
-  child: { bodyScale: 0.6, headScale: 1.45 },
+  child: { bodyScale: 0.57, headScale: 1.55 },
   youth: { bodyScale: 0.87, headScale: 1.2 },
   adult: { bodyScale: 1, headScale: 1.12 },
   old: { bodyScale: 0.98, headScale: 1.14 },
@@ -36,7 +36,7 @@ export function createSkeleton(look: Look, pose: Pose, isHolding: boolean): Skel
   const chest = getTorsoPoint(stance, lean, [0, -82]);
   const neck = getTorsoPoint(stance, lean, [2, -96]);
   const createArm = ([elbow, wrist, hand]: Arm, shoulderX: number): ArmJoints => ({
-    shoulder: getTorsoPoint(stance, lean, [shoulderX, -72]),
+    shoulder: getTorsoPoint(stance, lean, [shoulderX * (look.build ?? 1), -72]),
     elbow: addPoints(chest, elbow),
     wrist: addPoints(chest, wrist),
     hand,

@@ -33,14 +33,16 @@ function evaluateSpline(points: readonly Point[], position: number): Point {
 export const getTorsoPoint = (stance: Stance, lean: number, offset: Point): Point =>
   addPoints(stance.waist, rotatePoint(offset, lean));
 
-export function createSurface(stance: Stance, lean: number, waistRadius: number): Surface {
+export function createSurface(stance: Stance, lean: number, waistRadius: number, build = 1): Surface {
   const getTorsoEdge = (side: number): Point[] => [
     getTorsoPoint(stance, lean, [side * 14, -100]),
-    getTorsoPoint(stance, lean, [side * 38, -74]),
-    getTorsoPoint(stance, lean * 0.8, [side * waistRadius, 0]),
+    getTorsoPoint(stance, lean, [side * 38 * build, -74]),
+    getTorsoPoint(stance, lean * 0.8, [side * waistRadius * build, 0]),
   ];
-  const backEdge = [...getTorsoEdge(-1), ...stance.backEdge];
-  const frontEdge = [...getTorsoEdge(1), ...stance.frontEdge];
+  const widenEdge = (edge: readonly Point[], opposite: readonly Point[]): Point[] =>
+    edge.map((point, index) => interpolatePoints(point, opposite[index], (1 - build) * 0.4));
+  const backEdge = [...getTorsoEdge(-1), ...widenEdge(stance.backEdge, stance.frontEdge)];
+  const frontEdge = [...getTorsoEdge(1), ...widenEdge(stance.frontEdge, stance.backEdge)];
   return (column, row) => {
     const point = interpolatePoints(evaluateSpline(backEdge, row), evaluateSpline(frontEdge, row), column);
     return addPoints(point, [0, Math.sin(column * Math.PI) * SAG_DEPTH]);

@@ -41,7 +41,7 @@ const pickComplexion = (pickItem: Picker): Trait[] => [
 ];
 
 function createVariedMan(pickItem: Picker, palettes: Palette[], ...traits: Trait[]): Look {
-  const hair = pickItem<Trait[]>([], ['curly'], ['shortBeard'], ['curly', 'shortBeard'], ['wavy', 'shortBeard']);
+  const hair = pickItem<Trait[]>([], ['curly'], ['shortBeard'], ['curly', 'shortBeard']);
   return createMan(...pickItem(...palettes), ...pickComplexion(pickItem), ...hair, ...traits);
 }
 

@@ -27,6 +27,7 @@ export const EXODUS_LOOKS: LookTable = {
     'charcoal',
     'gold',
     'egyptian',
+    'shaved',
     'tallCrown',
     'ceremonialBeard',
     'mantle',

@@ -4,7 +4,7 @@ export const JUDGES_LOOKS: LookTable = {
   othniel: createMan('blue', 'gold', 'gold', 'armor', 'headband', 'curly'),
   'adoni-bezek': createMan('wine', 'gray', 'gold', 'crown', 'banded'),
   ehud: createMan('olive', 'brown', 'cream', 'mantle', 'shortBeard', 'headband'),
-  eglon: createMan('plum', 'gold', 'gold', 'crown', 'mantle', 'balding', 'dotted'),
+  eglon: createMan('plum', 'gold', 'gold', 'crown', 'mantle', 'balding', 'dotted', 'burly'),
   shamgar: createMan('camel', 'green', 'green', 'tunic', 'scarf'),
   deborah: createWoman('indigo', 'gold', 'white', 'dotted', 'necklace'),
   barak: createMan('sky', 'blue', 'indigo', 'armor', 'helmet'),
@@ -31,7 +31,7 @@ export const JUDGES_LOOKS: LookTable = {
   elon: createMan('olive', 'sand', 'white', 'old', 'turban', 'striped'),
   abdon: createMan('coral', 'indigo', 'cream', 'old', 'scarf', 'mantle'),
   samson: {
-    ...createMan('red', 'umber', 'gold', 'tunic', 'braids', 'shortBeard', 'blackHair', 'brownSkin'),
+    ...createMan('red', 'umber', 'gold', 'tunic', 'sash', 'braids', 'shortBeard', 'blackHair', 'brownSkin', 'burly'),
     outfits: {
       'long-haired': {},
       shorn: { hairStyle: 'shaved' },
