@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { countWords, estimateReadingMinutes } from '../../rules/readingTime';
+import { countWords, computeReadAloudMinutes } from '../../rules/readingTime';
 
 it('counts words across spaces and line breaks', () => {
   expect(countWords(' Let there\nbe  light. ')).toBe(4);
@@ -10,5 +10,5 @@ it.each([
   [3, 1],
   [650, 5],
 ])('estimates %i words at %i minutes', (wordCount, expected) => {
-  expect(estimateReadingMinutes([{ text: 'word '.repeat(wordCount) }])).toBe(expected);
+  expect(computeReadAloudMinutes([{ text: 'word '.repeat(wordCount) }])).toBe(expected);
 });
