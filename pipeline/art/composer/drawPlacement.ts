@@ -64,7 +64,7 @@ function drawCopy(placement: Placement, copy: Copy, getRandom: () => number): st
     return applyClip(`M0 0H${CANVAS_SIZE}V${waterlineY}H0Z`, body) + drawRipples(x, waterlineY, width * scale);
   }
   if (contact !== 'ground' || y < HORIZON_Y) return body;
-  const shadowRadius = width * scale * 0.54;
+  const shadowRadius = width * scale * (line.part.isOpenwork ? 0.32 : 0.5);
   return drawEllipse(x, y, shadowRadius, Math.min(20, shadowRadius * 0.14), '#241a3a', 0.2) + body;
 }
 

@@ -1,5 +1,6 @@
 import { CANVAS_SIZE } from '../part';
 import { getBounds, getCoveredRatio } from './bounds';
+import { isCroppedRow } from './camera';
 import { findFocusLine, isFullCanvas, layoutPicture } from './layoutPicture';
 import type { Placement } from './layoutPicture';
 import { parsePicture } from './parsePicture';
@@ -11,8 +12,9 @@ const MIN_PART_VISIBLE_RATIO = 0.4;
 const MAX_HIDDEN_RATIO = 0.75;
 const MIN_SUBJECT_SIZE = 200;
 
-function findCropProblem(placement: Placement, isSubject: boolean): string | undefined {
-  const visibleRatio = getCoveredRatio(getBounds(placement), CANVAS_BOUNDS);
+function findCropProblem(placement: Placement, isSubject: boolean, { shot }: Picture): string | undefined {
+  const frame = isCroppedRow(shot, placement.row) ? { ...CANVAS_BOUNDS, bottom: Infinity } : CANVAS_BOUNDS;
+  const visibleRatio = getCoveredRatio(getBounds(placement), frame);
   if (visibleRatio >= (isSubject ? MIN_SUBJECT_VISIBLE_RATIO : MIN_PART_VISIBLE_RATIO)) return undefined;
   return `is cut off by the edge (${Math.round(visibleRatio * 100)}% visible)`;
 }
@@ -36,6 +38,7 @@ function findOcclusionProblem(placement: Placement, nearerPlacements: Placement[
       other.line.support !== placement.line &&
       other.line.container !== placement.line &&
       !other.line.part.layer &&
+      !other.line.part.isOpenwork &&
       !(other.contact === 'air' && other.copies.length > 1) &&
       getCoveredRatio(getBounds(placement), getBounds(other)) > MAX_HIDDEN_RATIO,
   );
@@ -52,7 +55,7 @@ export function findPictureProblems(source: string, seed: string): string[] {
   return placements.flatMap((placement, index) => {
     const isSubject = placement.line === findFocusLine(picture);
     const problems = [
-      findCropProblem(placement, isSubject),
+      findCropProblem(placement, isSubject, picture),
       isSubject && findSizeProblem(placement),
       !hasBackdrop && findWaterProblem(placement, picture),
       findOcclusionProblem(placement, placements.slice(index + 1)),

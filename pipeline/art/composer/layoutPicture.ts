@@ -1,9 +1,9 @@
 import { createSeededRandom } from '../../random';
-import { CANVAS_SIZE } from '../part';
+import { ADULT_HEIGHT, CANVAS_SIZE } from '../part';
 import type { Part } from '../part';
 import { arrangeHeap, arrangeHerd, arrangeSwarm } from './arrangeCopies';
 import type { Copy } from './arrangeCopies';
-import { getRowBaseline, getRowScale, ROW_SCALES } from './camera';
+import { getRowBaseline, getRowScale, isCroppedRow, ROW_SCALES } from './camera';
 import type { PartLine, PartVariant, Picture } from './parsePicture';
 import type { Row } from './vocabulary';
 
@@ -31,6 +31,8 @@ const MIN_LEGIBLE_SIZE = 150;
 const STILL_LIFE_SIZE = 800;
 const MAX_HEAP_ITEM_SIZE = 90;
 const DEFAULT_AIR_Y_PERCENT = 23;
+const LARGE_PART_AREA = ADULT_HEIGHT ** 2;
+const PORTRAIT_CROP_RATIO = 0.22;
 const SUBMERGED_RATIO = 0.36;
 const MAX_BUBBLE_CONTENT_SCALE = 3;
 
@@ -89,6 +91,14 @@ function getContact({ part, options, row }: PartLine, { setting }: Picture): Pos
   return row === 'water' ? 'wading' : 'ground';
 }
 
+/** Within a row, light goes behind large parts, and large parts go behind the rest. */
+function getDepth(line: PartLine, baseline: number): number {
+  const { isTranslucent, hasCanvasScale } = line.part;
+  if (isTranslucent) return hasCanvasScale && !line.row ? 0 : baseline - 2;
+  const { width, height } = getPartSize(line);
+  return width * height > LARGE_PART_AREA ? baseline - 1 : baseline;
+}
+
 function positionInRow(line: PartLine, picture: Picture): Position {
   const contact = getContact(line, picture);
   const row = line.row ?? (contact === 'floating' ? 'water' : 'front');
@@ -105,12 +115,12 @@ function positionInRow(line: PartLine, picture: Picture): Position {
       halfHeight + MARGIN,
     );
     const centerY = line.yPercent === undefined ? defaultCenterY : convertPercent(line.yPercent);
-    return { ...position, y: centerY + halfHeight, depth: line.part.interior ? baseline - 1 : baseline };
+    return { ...position, y: centerY + halfHeight, depth: getDepth(line, baseline) };
   }
-  const surfaceY = line.yPercent === undefined ? baseline : convertPercent(line.yPercent);
+  const rowY = isCroppedRow(picture.shot, row) ? CANVAS_SIZE + height * scale * PORTRAIT_CROP_RATIO : baseline;
+  const surfaceY = line.yPercent === undefined ? rowY : convertPercent(line.yPercent);
   const submergedHeight = contact === 'wading' ? height * scale * SUBMERGED_RATIO : 0;
-  const depth = line.row ? baseline : surfaceY;
-  return { ...position, y: surfaceY + submergedHeight, depth: line.part.isTranslucent ? depth - 2 : depth };
+  return { ...position, y: surfaceY + submergedHeight, depth: getDepth(line, baseline) };
 }
 
 export const getWaterlineY = ({ line, y, scale, contact }: Placement): number =>

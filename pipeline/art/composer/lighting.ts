@@ -1,4 +1,4 @@
-import { mixColors, multiplyColors } from '../color';
+import { mixColors, multiplyColors, parseColor } from '../color';
 import { mapColors } from '../svg';
 import type { Hour, Weather } from './vocabulary';
 
@@ -15,7 +15,7 @@ export interface Lighting {
 const HOUR_LIGHTING: Record<Hour, Lighting> = {
   dawn: {
     skyColors: ['#5d6cb0', '#b594c0', '#f6b3a4', '#ffe3a8'],
-    lightColor: '#f6d9d6',
+    lightColor: '#ffe4dc',
     hazeColor: '#c9a9cf',
     cloudColor: '#ffd9c9',
   },
@@ -39,7 +39,7 @@ const HOUR_LIGHTING: Record<Hour, Lighting> = {
   },
   sunset: {
     skyColors: ['#4b3f86', '#b5567f', '#f08a5d', '#ffd07c'],
-    lightColor: '#f2bc9e',
+    lightColor: '#fccaa8',
     hazeColor: '#a878b8',
     cloudColor: '#f8b08c',
   },
@@ -51,7 +51,7 @@ const HOUR_LIGHTING: Record<Hour, Lighting> = {
   },
   night: {
     skyColors: ['#0f1740', '#1c2a63', '#34408a', '#5c5ca2'],
-    lightColor: '#5d68ac',
+    lightColor: '#6470b4',
     hazeColor: '#8f96cc',
     cloudColor: '#434e92',
   },
@@ -63,14 +63,16 @@ const WEATHER_CASTS: Partial<Record<Weather, { skyColor: string; ratio: number; 
   storm: { skyColor: '#2f3654', ratio: 0.8, lightColor: '#98a1c2' },
   hail: { skyColor: '#3d4560', ratio: 0.78, lightColor: '#a8b2cc' },
   mist: { skyColor: '#dde3e2', ratio: 0.55, lightColor: '#f0f3f6' },
-  drought: { skyColor: '#f2ae5a', ratio: 0.74, lightColor: '#ffe8c4' },
-  darkness: { skyColor: '#0d0e22', ratio: 0.92, lightColor: '#4a4a78' },
+  drought: { skyColor: '#ffc67c', ratio: 0.92, lightColor: '#ffe8c4' },
+  darkness: { skyColor: '#0d0e22', ratio: 0.92, lightColor: '#34345c' },
 };
 
-const LAMPLIGHT_COLORS: Partial<Record<Hour, string>> = { sunset: '#f5d0b0', dusk: '#c6a6a8', night: '#9a86a4' };
+const LAMPLIGHT_COLORS: Partial<Record<Hour, string>> = { sunset: '#f5d0b0', dusk: '#c6a6a8', night: '#b0929c' };
 
 /** Parts take only this share of the light's color, so that faces stay readable at night. */
-const PART_LIGHT_RATIO = 0.36;
+const PART_LIGHT_RATIO = 0.2;
+const AMBIENT_COLOR = '#38348c';
+const AMBIENT_RATIO = 0.55;
 
 export function getLighting(hour: Hour, weather: Weather, isIndoor = false): Lighting {
   const base = HOUR_LIGHTING[hour];
@@ -86,10 +88,17 @@ export function getLighting(hour: Hour, weather: Weather, isIndoor = false): Lig
   };
 }
 
+/** Multiplies `color` by the light and fills the lost brightness with violet, so that dark scenes do not turn gray. */
+function illuminateColor(color: string, lightColor: string): string {
+  const [red, green] = parseColor(lightColor);
+  const darkness = 1 - (red + green) / 510;
+  return mixColors(multiplyColors(color, lightColor), AMBIENT_COLOR, darkness * AMBIENT_RATIO);
+}
+
 export const applySettingLight = (lighting: Lighting, markup: string): string =>
-  mapColors(markup, (color) => multiplyColors(color, lighting.lightColor));
+  mapColors(markup, (color) => illuminateColor(color, lighting.lightColor));
 
 export function applyPartLight(lighting: Lighting, hazeRatio: number, markup: string): string {
   const lightColor = mixColors('#ffffff', lighting.lightColor, PART_LIGHT_RATIO + hazeRatio * 2);
-  return mapColors(markup, (color) => multiplyColors(mixColors(color, lighting.hazeColor, hazeRatio), lightColor));
+  return mapColors(markup, (color) => illuminateColor(mixColors(color, lighting.hazeColor, hazeRatio), lightColor));
 }

@@ -142,7 +142,7 @@ function parseProperty(key: string, value: string, earlierLines: PartLine[]): Pa
 function parseWord(word: string, line: PartLine, earlierLines: PartLine[]): Partial<PartLine> {
   const [key, value] = word.split(':');
   if (value !== undefined) {
-    const optionValues = line.part.options?.[key];
+    const optionValues = new Map(Object.entries(line.part.options ?? {})).get(key);
     if (optionValues?.includes(value)) return { options: { ...line.options, [key]: value } };
     if (optionValues && !isOneOf(PROPERTIES, key)) throw createUnknownWordError(key, value, optionValues);
     return parseProperty(key, value, earlierLines);

@@ -11,7 +11,7 @@ export const WEATHERS = [
   'darkness',
   'starry',
 ] as const;
-export const SHOTS = ['medium', 'close', 'wide', 'still-life'] as const;
+export const SHOTS = ['medium', 'close', 'wide', 'portrait', 'still-life'] as const;
 export const ROWS = ['front', 'middle', 'back', 'far', 'water'] as const;
 export const FLAGS = ['left', 'right', 'focus'] as const;
 export const PROPERTIES = ['size', 'y', 'color', 'rotate', 'holding', 'on', 'in', 'count', 'spread'] as const;

@@ -1,9 +1,9 @@
-import { tintColor } from '../color';
 import { CANVAS_SIZE } from '../part';
 import type { Part, PartContext, PartTable } from '../part';
 import { applyTransform, createGradient, drawCircle, drawEllipse, drawGlow, drawPath, drawRepeated } from '../svg';
 import { drawCloudPillar, drawFire, drawFirePillar, drawSmoke } from './fire';
-import { drawBillow, drawCloud, drawRays, drawSparkle, drawSun } from './skyShapes';
+import { drawBillows, drawCloud, drawCurl, drawRays, drawSparkle, drawSun } from './skyShapes';
+import type { Billow } from './skyShapes';
 
 const LIGHT_COLOR = '#ffe9a0';
 const LIGHT_CORE_COLOR = '#fffbe8';
@@ -29,7 +29,7 @@ function drawPartedClouds(): string {
 /** Each form is drawn about its source of light, at the origin. */
 const LIGHT_FORMS: Record<string, (color: string) => string> = {
   rays: (color) =>
-    applyTransform({ y: -260 }, drawRays(7, 1350, 66, color, 0.95)) +
+    applyTransform({ y: -260 }, drawRays(8, 1300, 92, color, 0.95)) +
     drawGlow(0, -150, 460, color, 1) +
     drawGlow(0, -170, 300, LIGHT_CORE_COLOR, 1),
   opening: (color) =>
@@ -49,22 +49,21 @@ const LIGHT_FORMS: Record<string, (color: string) => string> = {
     drawSparkle(0, 0, 140, '#ffffff'),
 };
 
-function drawGloryCloud({ getRandom, color = '#fff6e0' }: PartContext): string {
-  const tiers = [
-    { count: 3, y: -170, fill: '#f8d488' },
-    { count: 5, y: -118, fill: tintColor(color, 0.2) },
-    { count: 7, y: -62, fill: color },
-  ];
-  const billows = tiers.map(({ count, y, fill }) =>
-    drawRepeated(count, (index) => {
-      // Outer billows first, so that the central ones overlap them.
-      const offset = Math.ceil((count - 1 - index) / 2) * (index % 2 ? 1 : -1);
-      return drawBillow(offset * 66, y + getRandom() * 14, 68 - Math.abs(offset) * 8, fill);
-    }),
-  );
+function drawGloryCloud({ getRandom, color = '#fff8e6' }: PartContext): string {
+  const createTier = (count: number, y: number, radius: number): Billow[] =>
+    Array.from({ length: count }, (_, index) => {
+      const offset = index - (count - 1) / 2;
+      const billowRadius = radius * (1 - (Math.abs(offset) / count) * 1.1) * (0.9 + getRandom() * 0.25);
+      return [offset * radius * 1.05, y - billowRadius, billowRadius];
+    });
+  const frontTier = createTier(7, -6, 58);
   return (
-    applyTransform({ y: -110 }, drawRays(20, 620, 360, LIGHT_COLOR, 0.8) + drawGlow(0, 0, 380, LIGHT_COLOR, 0.9)) +
-    billows.join('')
+    applyTransform({ y: -110 }, drawRays(20, 520, 360, LIGHT_COLOR, 0.8) + drawGlow(0, 0, 380, LIGHT_COLOR, 0.9)) +
+    drawBillows(createTier(5, -92, 72), '#fbd888', '#eeb560') +
+    drawBillows(createTier(7, -46, 70), '#ffeab8', '#f3c674') +
+    drawBillows(frontTier, color, '#f3d08c') +
+    [1, 3, 5].map((index) => drawCurl(frontTier[index], '#f3d08c')).join('') +
+    applyTransform({ y: -130 }, drawSparkles(560, 300, getRandom))
   );
 }
 
@@ -161,7 +160,12 @@ export const EFFECT_PARTS: PartTable = {
     height: 165,
     draw: ({ getRandom }) => applyTransform({ scale: 0.7 }, drawFire(getRandom)),
   },
-  smoke: { isTranslucent: true, width: 170, height: 380, draw: ({ color = '#a9a2ac' }) => drawSmoke(color) },
+  smoke: {
+    isTranslucent: true,
+    width: 170,
+    height: 380,
+    draw: ({ getRandom, color = '#b4aebc' }) => drawSmoke(color, getRandom),
+  },
   gloom: {
     ...LIGHT_PART,
     layer: 'overlay',

@@ -1,6 +1,7 @@
-import { tintColor } from '../color';
-import { applyTransform, drawCircle, drawGlow, drawPath, drawRepeated } from '../svg';
-import { drawBillow } from './skyShapes';
+import { mixColors, tintColor } from '../color';
+import { applyOpacity, applyTransform, drawCircle, drawGlow, drawPath, drawRepeated } from '../svg';
+import { drawBillows, drawCloud, drawCurl } from './skyShapes';
+import type { Billow } from './skyShapes';
 
 const FLAME_OUTLINE =
   'M0 0C-62-6-76-70-42-122C-38-96-28-90-22-92C-36-150-6-186 10-232C14-186 52-160 44-106C54-110 58-120 60-134C88-70 62-4 0 0Z';
@@ -40,24 +41,40 @@ export function drawFirePillar(getRandom: () => number): string {
   return drawGlow(0, -320, 480, '#ffb84d', 0.6) + layers.join('') + drawSparks(320, 640, getRandom);
 }
 
-export function drawCloudPillar(color: string, getRandom: () => number): string {
-  const billows = drawRepeated(13, (index) => {
-    const radius = 40 + index * 1.6 + Math.max(0, index - 9) * 9;
-    const y = -36 - index * 48;
-    const x = Math.sin(index * 0.8) * 10;
-    return [-0.75, 0.75, 0]
-      .map((side) => drawBillow(x + side * radius, y + getRandom() * 24, radius * (0.85 + getRandom() * 0.25), color))
-      .join('');
-  });
-  return drawGlow(0, -360, 420, '#fff0b8', 0.6) + billows;
+/** A winding column of billows whose radius grows from `baseRadius` to `topRadius`. */
+function createPlume(height: number, baseRadius: number, topRadius: number, getRandom: () => number): Billow[] {
+  const billows: Billow[] = [];
+  for (let y = baseRadius; y < height - topRadius;) {
+    const radius = baseRadius + ((topRadius - baseRadius) * y) / height;
+    const side = billows.length % 2 ? 1 : -1;
+    billows.push([
+      (Math.sin(y / 70) * 0.35 + side * (0.4 + getRandom() * 0.4)) * radius,
+      -y,
+      radius * (0.75 + getRandom() * 0.4),
+    ]);
+    y += radius * 0.45;
+  }
+  return billows;
 }
 
-export const drawSmoke = (color: string): string =>
-  drawRepeated(11, (index) =>
-    drawBillow(
-      Math.sin(index * 0.9) * (8 + index * 3),
-      -14 - index * 18 - index * index * 1.2,
-      14 + index * 4.6,
-      tintColor(color, index * 0.04),
-    ),
+function drawPlume(billows: Billow[], color: string, rimColor: string): string {
+  const curls = billows.filter((_, index) => index % 5 === 3).map((billow) => drawCurl(billow, rimColor));
+  return drawBillows(billows, color, rimColor) + curls.join('');
+}
+
+export function drawCloudPillar(color: string, getRandom: () => number): string {
+  const drawWisp = (x: number, y: number, scale: number): string =>
+    applyTransform({ x, y, scale, isFlipped: x < 0 }, drawCloud(color));
+  return (
+    drawGlow(0, -360, 420, '#ffe9a0', 0.7) +
+    drawWisp(-90, -610, 0.85) +
+    drawWisp(100, -590, 0.8) +
+    drawPlume(createPlume(720, 46, 66, getRandom), color, mixColors(color, '#e0a850', 0.45)) +
+    drawWisp(0, 6, 0.8) +
+    drawWisp(-78, -400, 0.42) +
+    drawWisp(76, -230, 0.38)
   );
+}
+
+export const drawSmoke = (color: string, getRandom: () => number): string =>
+  applyOpacity(0.85, drawPlume(createPlume(400, 12, 56, getRandom), tintColor(color, 0.3), color));

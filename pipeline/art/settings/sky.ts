@@ -39,18 +39,15 @@ export function drawCloudBank(y: number, edgeY: number, fill: string, getRandom:
   return drawPath(`${outline}V${edgeY}Z`, fill);
 }
 
-function drawOvercast({ weather, lighting, getRandom }: SettingContext): string {
+function drawOvercast({ weather, lighting, frameSide, getRandom }: SettingContext): string {
   const hasLightning = weather === 'storm' || weather === 'hail';
   const lightning = hasLightning
-    ? applyTransform({ x: getRandom() < 0.5 ? 230 : 960, y: 640, scale: 0.9 }, drawLightning())
+    ? applyTransform({ x: frameSide === 'left' ? 960 : 240, y: 620 }, drawLightning())
     : '';
   const shadeStep = weather === 'cloudy' ? 0.05 : 0.17;
-  return (
-    lightning +
-    drawRepeated(3, (index) =>
-      drawCloudBank(250 - index * 105, -200, shadeColor(lighting.cloudColor, index * shadeStep), getRandom),
-    )
-  );
+  const drawBank = (index: number): string =>
+    drawCloudBank(280 - index * 110, -200, shadeColor(lighting.cloudColor, index * shadeStep), getRandom);
+  return drawBank(0) + lightning + drawBank(1) + drawBank(2);
 }
 
 function drawBirds(x: number, color: string, getRandom: () => number): string {
@@ -89,7 +86,7 @@ function drawFairSky(context: SettingContext): string {
 export function drawSky(context: SettingContext): string {
   const { skyColors } = context.lighting;
   return (
-    drawRect(0, HORIZON_Y - 1, CANVAS_SIZE, CANVAS_SIZE, skyColors[3]) +
+    drawRect(0, HORIZON_Y - 40, CANVAS_SIZE, CANVAS_SIZE, skyColors[3]) +
     drawRect(0, 0, CANVAS_SIZE, HORIZON_Y, createGradient(skyColors)) +
     (OVERCAST_WEATHERS.includes(context.weather) ? drawOvercast(context) : drawFairSky(context))
   );

@@ -1,7 +1,8 @@
 import { mixColors, parseColor } from '../color';
 import { CANVAS_SIZE } from '../part';
-import { applyTransform, drawCircle, drawRepeated, drawStroke, mapColors } from '../svg';
+import { applyTransform, createGradient, drawCircle, drawRepeated, drawStroke, mapColors } from '../svg';
 import type { SettingContext } from './setting';
+import { drawCloudBank } from './sky';
 
 /** Turns the greens of `markup` to straw. */
 export const applyDrought = (markup: string): string =>
@@ -10,15 +11,11 @@ export const applyDrought = (markup: string): string =>
     return green > red && green > blue ? mixColors(color, '#d29a52', 0.7) : color;
   });
 
-export const drawMist = ({ lighting, getRandom }: SettingContext): string =>
-  drawRepeated(7, (index) =>
-    drawStroke(
-      `M${Math.round((index % 2) * 560 - 100 + getRandom() * 160)} ${470 + index * 66}h640`,
-      lighting.cloudColor,
-      84,
-      0.42,
-    ),
-  );
+export function drawMist({ lighting, getRandom }: SettingContext): string {
+  const channels = parseColor(lighting.cloudColor);
+  const fill = createGradient([`rgba(${channels},0.6)`, `rgba(${channels},0)`]);
+  return [560, 700, 850].map((y) => drawCloudBank(y, y + 200, fill, getRandom)).join('');
+}
 
 function drawRain(count: number, slant: number, getRandom: () => number): string {
   const getCoordinate = (): number => Math.round(getRandom() * CANVAS_SIZE);
