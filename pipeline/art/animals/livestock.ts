@@ -210,7 +210,7 @@ export const LIVESTOCK: PartTable = {
   }),
   camel: createQuadrupedPart({
     scale: 1.45,
-    color: '#d6a462',
+    color: '#bd8248',
     girth: 48,
     legLength: 108,
     legWidth: 15,

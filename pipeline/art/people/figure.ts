@@ -21,10 +21,11 @@ export interface Figure {
 
 const STOOL_HEIGHT = 95;
 const FAR_SIDE_SHADE = 0.1;
-const RECLINING_TRANSFORM = { x: 196, y: -54, rotation: -90 };
+const RECLINING_TRANSFORM = { x: 196, y: -47, rotation: -90 };
 const RECLINING_SIZE = { width: 410, height: 165 };
 const HEAD_RADIUS = 57;
 const HALO_RADIUS = 74;
+const FOOT_LENGTH = 34;
 const HAND_RADIUS = 22;
 const WING_REACH = 185;
 const HEADWEAR_HEIGHTS: Partial<Record<Headwear, number>> = {
@@ -49,8 +50,12 @@ function drawWings({ chest: [x, y], lean }: Skeleton): string {
         drawCutout('M10 0Q-70-42-160-8Q-100 34 10 10Z', color),
       ),
     );
+  // Both wings sweep backwards, so that they do not hide the person whom an angel faces.
   const wing = drawFeathers(1, '#fffaf0') + drawFeathers(0.68, '#fdebbd') + drawFeathers(0.4, '#f6d27e');
-  return applyTransform({ x, y, rotation: lean }, applyTransform({ isFlipped: true, scale: 0.85 }, wing) + wing);
+  return applyTransform(
+    { x, y },
+    applyTransform({ x: -14, rotation: 26, scale: 0.95 }, wing) + applyTransform({ rotation: -14 }, wing),
+  );
 }
 
 /** Drawn upright, like the body that it covers. */
@@ -80,7 +85,7 @@ function drawBody({ look, pose, feeling }: Figure, skeleton: Skeleton, item?: He
   const isItemBehindHead = pose.itemSlot === 'shoulder';
   return [
     look.hasWings ? drawWings(skeleton) : '',
-    pose.isReclining ? drawRect(-54, -396, 70, 140, DYES.sand, 30) : '',
+    pose.isReclining ? drawRect(-44, -396, 62, 140, DYES.sand, 30) : '',
     applyTransform(headTransform, head.back),
     farSleeve,
     isFarHandInFront ? '' : farHand,
@@ -120,6 +125,7 @@ export function measureFigure(look: Look, pose: Pose, hasSupport = false): { wid
     [getPalm(farArm), HAND_RADIUS],
     [stance.backEdge[2], stance.isFolded ? 30 : 6],
     [stance.frontEdge[2], 12],
+    [stance.legs[0][1], FOOT_LENGTH],
     [head, look.hasHalo ? HALO_RADIUS * headScale : 0],
   ];
   const wingReach = look.hasWings ? Math.abs(chest[0]) + WING_REACH : 0;

@@ -19,7 +19,7 @@ interface HeadwearLayers extends HeadLayers {
 }
 
 const BROW_BAND = 'M-46-17Q-4-40 42-29';
-const CLOTH_BACK = 'M-40-30Q-66 20-58 72Q0 96 52 76Q58 20 46-26Z';
+const CLOTH_BACK = 'M-40-30Q-66 20-58 72Q0 96 30 66Q64 30 46-26Z';
 
 function drawTurban(color: string): string {
   return (

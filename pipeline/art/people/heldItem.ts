@@ -10,7 +10,7 @@ import type { Skeleton } from './skeleton';
 
 export type HeldItem = NonNullable<PartContext['heldItem']>;
 
-const MIN_ITEM_SIZE = 68;
+const MIN_ITEM_SIZE = 82;
 const MAX_ITEM_SIZE = 160;
 const MIN_POLE_LENGTH = 180;
 const MAX_POLE_LENGTH = 410;
@@ -80,5 +80,8 @@ export function drawHeldItem(item: HeldItem, pose: Pose, skeleton: Skeleton): st
     center && item.grip
       ? applyTransform({ x: item.grip[0], y: item.grip[1] + item.height / 2 }, item.markup)
       : item.markup;
-  return applyTransform({ x, y, scale, rotation: isPole ? pose.poleRotation : pose.itemRotation }, markup);
+  const rotation = isPole && !pose.isReclining ? pose.poleRotation : pose.itemRotation;
+  // An upright pole slides through the hand rather than into the ground.
+  const lowestY = item.grip && !rotation && !center && !skeleton.stance.needsSeat ? item.grip[1] * scale : Infinity;
+  return applyTransform({ x, y: Math.min(y, lowestY), scale, rotation }, markup);
 }

@@ -91,6 +91,7 @@ const TRAITS = {
   baby: { age: 'baby' },
   child: { age: 'child' },
   youth: { age: 'youth' },
+  adult: { age: 'adult' },
   old: { age: 'old' },
   lightSkin: { skinColor: '#e2ae7f' },
   brownSkin: { skinColor: '#bb7e50' },

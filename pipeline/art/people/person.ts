@@ -26,8 +26,11 @@ export function applyAge(look: Look, age: Age): Look {
   return { ...look, age, hairStyle, beard: look.age === 'old' && look.beard === 'long' ? 'full' : look.beard };
 }
 
-const applyOptions = (look: Look, options: PartContext['options']): Look =>
-  applyAge({ ...look, ...look.outfits?.[options.outfit] }, options.age as Age);
+function applyOptions(look: Look, options: PartContext['options']): Look {
+  const dressedLook = { ...look, ...look.outfits?.[options.outfit] };
+  // An outfit may replace the default age: Joseph is a youth, but an adult as vizier.
+  return applyAge(dressedLook, options.age === look.age ? dressedLook.age : (options.age as Age));
+}
 
 /** Keeps the pose's gesture and adapts its legs to `support`. */
 function resolvePose(poseName: string, support?: Part): Pose {

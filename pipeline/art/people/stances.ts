@@ -83,9 +83,9 @@ export const STANCES = {
   },
   astride: {
     waist: [0, -50],
-    backEdge: [[-46, -8], [-22, 22], [-20, 60]],
-    frontEdge: [[42, -30], [60, 4], [50, 58]],
-    legs: [[[24, -10], [20, 70], 14], [[28, 8], [16, 74], 14]],
+    backEdge: [[-44, -6], [6, 24], [2, 64]],
+    frontEdge: [[42, -36], [76, -2], [62, 66]],
+    legs: [[[44, 8], [30, 82], 14], [[44, 8], [30, 82], 14]],
     needsSeat: true,
   },
 } as const satisfies Record<string, Stance>;

@@ -11,11 +11,11 @@ export const EXODUS_LOOKS: LookTable = {
     ...createMan('cream', 'crimson', 'brown', 'old', 'longBeard', 'wavy', 'mantle'),
     outfits: {
       mantled: {},
-      prince: createOutfit('white', 'crimson', 'gold', 'egyptian', 'headband'),
+      prince: createOutfit('white', 'crimson', 'gold', 'adult', 'egyptian', 'headband'),
       shining: { hasHalo: true },
     },
   },
-  aaron: { ...createMan('sand', 'indigo', 'sky', 'old', 'cap', 'mantle'), outfits: HIGH_PRIEST_OUTFITS },
+  aaron: { ...createMan('sky', 'olive', 'saffron', 'old', 'cap', 'mantle'), outfits: HIGH_PRIEST_OUTFITS },
   miriam: createWoman('teal', 'saffron', 'red', 'kerchief', 'braids', 'dotted'),
   amram: createMan('camel', 'blue', 'cream', 'striped', 'scarf'),
   jochebed: createWoman('blue', 'cream', 'rust', 'banded'),

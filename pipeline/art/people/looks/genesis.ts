@@ -1,4 +1,4 @@
-import { createMan, createOutfit, createWoman, type LookTable } from '../look';
+import { createMan, createOutfit, createWoman, DYES, type LookTable } from '../look';
 
 export const GENESIS_LOOKS: LookTable = {
   adam: {
@@ -35,7 +35,13 @@ export const GENESIS_LOOKS: LookTable = {
   abraham: createMan('sand', 'blue', 'white', 'old', 'longBeard', 'scarf', 'mantle'),
   sarah: createWoman('plum', 'rose', 'gold', 'old', 'necklace', 'lightSkin'),
   lot: createMan('saffron', 'forest', 'cream', 'cap', 'mantle', 'shortBeard'),
-  'lots-wife': createWoman('lilac', 'teal', 'gold', 'necklace'),
+  'lots-wife': {
+    ...createWoman('lilac', 'teal', 'gold', 'necklace'),
+    outfits: {
+      plain: {},
+      salt: { ...createOutfit('white', 'white', 'white', 'barefoot'), skinColor: DYES.white, hairColor: DYES.white },
+    },
+  },
   hagar: createWoman('orange', 'teal', 'cream', 'kerchief', 'blackHair', 'darkSkin', 'necklace'),
   ishmael: createMan('camel', 'teal', 'red', 'youth', 'tunic', 'curly', 'headband', 'brownSkin', 'blackHair'),
   melchizedek: createMan('white', 'purple', 'gold', 'old', 'longBeard', 'crown', 'mantle', 'wavy'),
@@ -50,8 +56,11 @@ export const GENESIS_LOOKS: LookTable = {
   rebekah: createWoman('coral', 'teal', 'gold', 'necklace', 'dotted'),
   bethuel: createMan('gray', 'rust', 'cream', 'old', 'cap', 'mantle'),
   laban: createMan('saffron', 'wine', 'plum', 'turban', 'striped', 'blackHair'),
-  esau: createMan('olive', 'umber', 'umber', 'furry', 'tunic', 'wavy', 'redHair', 'burly'),
-  jacob: createMan('sky', 'indigo', 'saffron', 'shortBeard', 'headband', 'mantle', 'blackHair'),
+  esau: createMan('brown', 'umber', 'umber', 'furry', 'tunic', 'wavy', 'redHair', 'burly'),
+  jacob: {
+    ...createMan('cream', 'sky', 'saffron', 'shortBeard', 'headband', 'mantle', 'blackHair'),
+    outfits: { plain: {}, disguised: createOutfit('brown', 'umber', 'saffron', 'furry', 'headband') },
+  },
   leah: createWoman('olive', 'lilac', 'cream', 'banded'),
   rachel: createWoman('rose', 'red', 'gold', 'kerchief', 'braids', 'necklace', 'lightSkin'),
   bilhah: createWoman('sand', 'teal', 'rust', 'kerchief'),
@@ -74,11 +83,11 @@ export const GENESIS_LOOKS: LookTable = {
       plain: createOutfit('cream', 'camel', 'brown', 'tunic'),
       servant: createOutfit('white', 'sand', 'camel', 'tunic', 'pleated'),
       prisoner: createOutfit('gray', 'camel', 'umber', 'tunic', 'patched', 'barefoot'),
-      vizier: createOutfit('white', 'teal', 'gold', 'egyptian', 'nemes', 'mantle'),
+      vizier: createOutfit('white', 'teal', 'gold', 'adult', 'egyptian', 'nemes', 'mantle'),
     },
   },
   benjamin: createMan('lilac', 'purple', 'cream', 'youth', 'curly', 'tunic', 'shortBeard'),
-  hamor: createMan('camel', 'crimson', 'gold', 'old', 'fez', 'mantle'),
+  hamor: createMan('camel', 'forest', 'gold', 'old', 'fez', 'mantle'),
   shechem: createMan('crimson', 'gold', 'gold', 'beardless', 'sash', 'headband'),
   tamar: createWoman('wine', 'saffron', 'gold', 'necklace', 'dotted'),
   perez: createMan('orange', 'indigo', 'cream', 'sash', 'shortBeard'),

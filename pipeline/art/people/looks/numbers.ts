@@ -1,7 +1,7 @@
 import { createMan, createWoman, type LookTable } from '../look';
 
 export const NUMBERS_LOOKS: LookTable = {
-  caleb: createMan('orange', 'brown', 'cream', 'curly', 'mantle', 'chestnutHair'),
+  caleb: createMan('sand', 'orange', 'brown', 'curly', 'mantle', 'chestnutHair'),
   korah: createMan('purple', 'saffron', 'saffron', 'turban', 'banded', 'blackHair'),
   dathan: createMan('rust', 'charcoal', 'sand', 'scarf', 'striped'),
   abiram: createMan('olive', 'wine', 'gray', 'cap', 'mantle', 'blackHair'),
