@@ -1,4 +1,6 @@
 import { writeBundledContent } from './app/writeBundledContent';
+import { writeEmblems } from './app/writeEmblems';
+import { writeIdentity } from './app/writeIdentity';
 import { writeValidators } from './app/writeValidators';
 import { listBooks } from './content/books';
 import { assembleAvailablePacks, type AssembledBook } from './pack/assembleAvailablePacks';
@@ -38,6 +40,8 @@ export async function buildAll(isRelease: boolean): Promise<{ isComplete: boolea
   console.log('Writing the app’s bundled content');
   writeBundledContent(builtPacks);
   writeValidators();
+  writeEmblems();
+  await writeIdentity();
 
   if (isRelease) writeReleases(assembledBooks);
   for (const notice of notices) console.warn(notice);

@@ -11,7 +11,13 @@ interface BuildStamp {
 
 const STAMP_PATH = path.join(BUILD_DIRECTORY, 'packs-stamp.json');
 const INPUT_DIRECTORIES = ['content', 'pipeline'];
-const INPUT_FILES = ['package-lock.json', 'types/packSchema.ts', 'rules/readingTime.ts', 'rules/verseRef.ts'];
+const INPUT_FILES = [
+  'package-lock.json',
+  'constants/emblems.ts',
+  'types/packSchema.ts',
+  'rules/readingTime.ts',
+  'rules/verseRef.ts',
+];
 
 function listFiles(directory: string): string[] {
   const paths = readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) => path.join(directory, name));

@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { STACK_SCREEN_OPTIONS } from '../../components/shell/stackScreenOptions';
+
+// Puts the tabs under a deep-linked screen, so that Back leads Home.
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Every route in this group can rely on an active family. */
+export default function FamilyLayout(): ReactElement {
+  return <Stack screenOptions={STACK_SCREEN_OPTIONS} />;
+}

@@ -1,0 +1,30 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActiveFamilyLoader } from '../components/shell/ActiveFamilyLoader';
+import { FailureScreen } from '../components/shell/FailureScreen';
+import { STACK_SCREEN_OPTIONS } from '../components/shell/stackScreenOptions';
+import { WriteFailureBanner } from '../components/ui/WriteFailureBanner';
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return <FailureScreen reason="renderError" onRetry={retry} />;
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <>
+      <ActiveFamilyLoader>
+        {(hasFamily) => (
+          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+            <Stack.Protected guard={hasFamily}>
+              <Stack.Screen name="(family)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!hasFamily}>
+              <Stack.Screen name="setup" />
+            </Stack.Protected>
+          </Stack>
+        )}
+      </ActiveFamilyLoader>
+      <WriteFailureBanner />
+    </>
+  );
+}

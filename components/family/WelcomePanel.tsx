@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import tentPicture from '../../build/app/identity/welcome.webp';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../ui/AppText';
+import { FocusedImage } from '../ui/SceneImage';
+
+export function WelcomePanel(): ReactElement {
+  const { t } = useTranslation(['family', 'common']);
+  const { isTwoPane, isShort } = useLayout();
+  const isTall = isTwoPane && !isShort;
+  return (
+    <View style={[styles.panel, isTwoPane ? styles.pane : styles.banner, isTall && styles.tallPane]}>
+      <FocusedImage source={tentPicture} focus={[0.5, 1]} style={StyleSheet.absoluteFill} />
+      <View>
+        <AppText variant="overline" color={colors.gold} align="center" maxScale={1.3}>
+          {t('setup.overline')}
+        </AppText>
+        <AppText
+          variant="display"
+          color={colors.nightText}
+          align="center"
+          role="heading"
+          maxScale={1.15}
+          style={isTall && styles.tallTitle}
+        >
+          {t('common:appName')}
+        </AppText>
+      </View>
+      <AppText
+        color={colors.nightText}
+        align="center"
+        maxScale={isTall ? 1.5 : 1.15}
+        style={!isTall && styles.shortTagline}
+      >
+        {t('setup.tagline')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.night,
+  },
+  banner: { aspectRatio: 1.2 },
+  pane: { flex: 1 },
+  tallPane: { paddingHorizontal: spacing.xl, paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xxl },
+  tallTitle: { fontSize: 52 },
+  shortTagline: { fontSize: 14 },
+});

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import libraryPicture from '../../build/app/identity/library-tile.webp';
+import mapPicture from '../../build/app/identity/map-tile.webp';
+import { colors, memberColors, spacing } from '../../constants/theme';
+import { useHomeTotals } from '../../hooks/useHomeData';
+import { useLayout } from '../../hooks/useLayout';
+import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
+import { useActiveFamily } from '../../providers/FamilyContext';
+import { countChaptersUntilGames } from '../../rules/gameUnlock';
+import { AppText } from '../ui/AppText';
+import { AvatarStack } from '../ui/Avatar';
+import { TouchableCard } from '../ui/Card';
+import { Emblem } from '../ui/Emblem';
+import { FocusedImage } from '../ui/SceneImage';
+import { SectionHeading } from '../ui/Section';
+
+interface TileProps {
+  screen: 'library' | 'map' | 'treasures' | 'games' | 'leaderboard';
+  /** Undefined while it loads. */
+  caption: string | undefined;
+  backgroundColor?: string;
+  minWidth?: number;
+}
+
+function Tile({
+  screen,
+  caption,
+  backgroundColor,
+  minWidth = 92,
+  children,
+}: PropsWithChildren<TileProps>): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText, textScale } = useLayout();
+  const title = t(`screens.${screen}`);
+  return (
+    <TouchableCard
+      role="link"
+      aria-label={title}
+      accessibilityHint={caption}
+      onPress={() => router.navigate(`/${screen}`)}
+      style={isLargeText ? styles.rowTile : [styles.tile, { flexBasis: minWidth * textScale }]}
+    >
+      <View style={[styles.art, isLargeText && styles.rowArt, { backgroundColor }]}>{children}</View>
+      <View style={styles.text}>
+        <AppText variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption">{caption ?? ' '}</AppText>
+      </View>
+    </TouchableCard>
+  );
+}
+
+export function ExploreTiles(): ReactElement {
+  const { t } = useTranslation('home');
+  const { isTwoPane, isShort, isLargeText } = useLayout();
+  const { members } = useActiveFamily();
+  const { data: totals } = useHomeTotals();
+  const chapterTotal = useServiceSnapshot('books', ({ library }) =>
+    library.listBooks().reduce((sum, book) => sum + book.chapterCount, 0),
+  );
+  const chaptersUntilGames = countChaptersUntilGames(totals?.chaptersRead ?? 0);
+  const rankedMembers = [...members].sort((first, second) => second.points - first.points);
+  const emblemSize = isTwoPane && !isShort && !isLargeText ? 60 : 46;
+
+  function getLeaderCaption(): string {
+    const [leader, runnerUp] = rankedMembers;
+    if (!leader?.points) return t('tiles.noPoints');
+    return leader.points === runnerUp?.points ? t('tiles.tie') : t('tiles.leader', { name: leader.name });
+  }
+
+  return (
+    <View style={[styles.tiles, isTwoPane && styles.tile]}>
+      <SectionHeading title={t('tiles.title')} />
+      <View style={[styles.row, styles.pictureRow]}>
+        <Tile
+          screen="library"
+          caption={totals && t('tiles.library', { count: totals.chaptersRead, total: chapterTotal })}
+        >
+          <FocusedImage source={libraryPicture} focus={[0.5, 0.5]} style={StyleSheet.absoluteFill} />
+        </Tile>
+        <Tile screen="map" caption={totals && t('tiles.map', { count: totals.placesFound })}>
+          <FocusedImage source={mapPicture} focus={[0.5, 0.5]} style={StyleSheet.absoluteFill} />
+        </Tile>
+      </View>
+      <View style={styles.row}>
+        <Tile
+          screen="treasures"
+          caption={totals && t('tiles.treasures', { count: totals.treasuresFound, total: totals.treasureTotal })}
+          backgroundColor={colors.lapis}
+        >
+          <Emblem id="amphora" size={emblemSize} color={colors.gold} />
+        </Tile>
+        <Tile
+          screen="games"
+          caption={
+            totals &&
+            (chaptersUntilGames > 0 ? t('tiles.gamesLocked', { count: chaptersUntilGames }) : t('tiles.gamesReady'))
+          }
+          backgroundColor={memberColors.teal}
+        >
+          <Emblem id="dice" size={emblemSize} color={colors.nightText} />
+        </Tile>
+        <Tile screen="leaderboard" caption={getLeaderCaption()} backgroundColor={colors.goldTint} minWidth={120}>
+          <AvatarStack members={rankedMembers.slice(0, 3)} size={Math.round(emblemSize * 0.8)} />
+        </Tile>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: spacing.sm },
+  pictureRow: { flexGrow: 1.5 },
+  tile: { flexGrow: 1 },
+  rowTile: { width: '100%', flexDirection: 'row' },
+  art: { flexGrow: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  rowArt: { flexGrow: 0, width: 104 },
+  text: { flexShrink: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  title: { fontSize: 16 },
+});

@@ -1,0 +1,120 @@
+import { parseISO } from 'date-fns';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii } from '../../constants/theme';
+import { useHomeReading, type HomeReading } from '../../hooks/useHomeData';
+import { useLayout } from '../../hooks/useLayout';
+import type { QueryResult } from '../../hooks/useServiceQuery';
+import { useLocalHour, useToday } from '../../hooks/useToday';
+import { useActiveFamily } from '../../providers/FamilyContext';
+import { RowGroup } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { EmptyMessage, ErrorMessage } from '../ui/StatusMessage';
+import { TitleBar } from '../ui/TitleBar';
+import { TwoPane } from '../ui/TwoPane';
+import { CastPreview } from './CastPreview';
+import { ExploreTiles } from './ExploreTiles';
+import { ReadingHero } from './ReadingHero';
+import { StreakCard } from './StreakCard';
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+function Greeting(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const { family } = useActiveFamily();
+  const date = parseISO(useToday());
+  const dayPeriod = getDayPeriod(useLocalHour());
+  return (
+    <TitleBar
+      overline={t(`greeting.${dayPeriod}`, { date })}
+      title={family.name}
+      trailing={
+        <IconButton
+          icon="settings-outline"
+          label={t('common:screens.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    />
+  );
+}
+
+function HeroSlot({ query }: { query: QueryResult<HomeReading | null> }): ReactElement {
+  const { t } = useTranslation('home');
+  if (query.hasError) return <ErrorMessage onRetry={query.reload} />;
+  if (query.data === undefined) return <Skeleton height={260} radius={radii.lg} style={styles.grow} />;
+  if (query.data) return <ReadingHero reading={query.data} />;
+  return (
+    <EmptyMessage
+      icon="ribbon-outline"
+      title={t('allRead.title')}
+      message={t('allRead.message')}
+      action={{ label: t('allRead.action'), onPress: () => router.navigate('/library') }}
+    />
+  );
+}
+
+function ReadingDetails({ reading: { text, castSetup, session } }: { reading: HomeReading }): ReactElement | null {
+  const { t } = useTranslation('home');
+  if (!text || session) return null;
+  if (castSetup) return <CastPreview text={text} cast={castSetup.cast} />;
+  return (
+    <RowGroup>
+      <Row icon="shield-half-outline" title={t('cast.sensitiveTitle')} subtitle={t('cast.sensitiveMessage')} />
+    </RowGroup>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { isTwoPane, width, height } = useLayout();
+  const query = useHomeReading();
+  const hero = <HeroSlot query={query} />;
+  const details = query.data && <ReadingDetails reading={query.data} />;
+
+  return (
+    <Screen hasTabBar>
+      <Greeting />
+      {isTwoPane && width > height ? (
+        <TwoPane
+          startFraction={0.56}
+          style={styles.grow}
+          start={
+            <>
+              {hero}
+              {details}
+            </>
+          }
+          end={
+            <>
+              <StreakCard />
+              <ExploreTiles />
+            </>
+          }
+        />
+      ) : (
+        <>
+          {hero}
+          <TwoPane
+            start={
+              <>
+                {details}
+                <StreakCard />
+              </>
+            }
+            end={<ExploreTiles />}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,0 +1,94 @@
+import { parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useToday } from '../../hooks/useToday';
+import { useActiveFamily } from '../../providers/FamilyContext';
+import { ALL_WEEKDAYS, getVisibleStreak, hasReadToday, isMeetingDay } from '../../rules/streak';
+import { listWeekDates } from '../../rules/week';
+import type { LocalDate } from '../../types/records';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconBadge } from '../ui/IconBadge';
+
+function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): ReactElement {
+  const { t } = useTranslation('home');
+  const dates = listWeekDates(today);
+  const { data: daysRead = [] } = useServiceQuery({
+    key: [familyId, dates[0]],
+    topics: ['progress'],
+    load: ({ progress }) => progress.listDaysRead(familyId, dates[0], dates[6]),
+  });
+  return (
+    <View accessible role="img" aria-label={t('streak.week', { count: daysRead.length })} style={styles.week}>
+      {dates.map((date) => (
+        <View key={date} style={styles.day}>
+          <AppText variant="overline" maxScale={1.4} color={date === today ? colors.accent : undefined}>
+            {t('streak.weekdayInitial', { date: parseISO(date) })}
+          </AppText>
+          <View style={[styles.dot, date === today && styles.todayDot, daysRead.includes(date) && styles.readDot]}>
+            {daysRead.includes(date) && <Icon name="checkmark-sharp" size={12} color={colors.onAccent} />}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function StreakCard(): ReactElement {
+  const { t } = useTranslation('home');
+  const { family } = useActiveFamily();
+  const today = useToday();
+  const streak = getVisibleStreak(family, today);
+  const isDone = hasReadToday(family, today);
+  const isDaily = family.meetingDays.length === ALL_WEEKDAYS.length;
+  const pendingKey = isMeetingDay(family, today) ? 'streak.notDone' : 'streak.dayOff';
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.summary}>
+        <IconBadge
+          icon={streak > 0 ? 'flame' : 'flame-outline'}
+          size={44}
+          color={isDone ? colors.onAccent : colors.ember}
+          backgroundColor={isDone ? colors.ember : colors.accentTint}
+        />
+        <View style={styles.text}>
+          <AppText variant="heading">
+            <AppText variant="heading" testID="streak">
+              {streak}
+            </AppText>{' '}
+            {t(isDaily ? 'streak.dayUnit' : 'streak.meetingUnit')}
+          </AppText>
+          <AppText variant="caption" color={isDone ? colors.success : undefined}>
+            {t(isDone ? 'streak.done' : pendingKey)}
+          </AppText>
+        </View>
+      </View>
+      <WeekDots familyId={family.id} today={today} />
+    </Card>
+  );
+}
+
+const DOT_SIZE = 18;
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
+  week: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around', gap: 3 },
+  day: { alignItems: 'center', gap: spacing.xs },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.hairline,
+  },
+  todayDot: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.card },
+  readDot: { backgroundColor: colors.accent },
+});

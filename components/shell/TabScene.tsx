@@ -1,0 +1,11 @@
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+/** A device detaches an inactive tab. A browser only covers it, which would leave its controls in the tab order. */
+export function TabScene({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  return <View style={[styles.scene, !isFocused && Platform.OS === 'web' && styles.hidden]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { display: 'none' } });

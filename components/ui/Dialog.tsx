@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { ModalLayer } from './ModalLayer';
+
+interface DialogProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  /** Stacked in order: put the main action first and the way out last. */
+  actions: ButtonProps[];
+  /** Called on Android's back button and Escape. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({ isOpen, title, message, actions, onClose, children }: DialogProps): ReactElement | null {
+  if (!isOpen) return null;
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <PaperDialog visible dismissable={false} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <AppText variant="title" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          {message ? <AppText color={colors.secondaryText}>{message}</AppText> : null}
+          {children}
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
+        </ScrollView>
+      </PaperDialog>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: sizes.dialogWidth,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radii.lg,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+});

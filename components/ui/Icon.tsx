@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { colors } from '../../constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** A decorative glyph, hidden from screen readers. */
+export function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,36 @@
+import { createServices } from '../services/createServices';
+import type { Adapters } from '../types/adapters';
+import { SAMPLE_FAMILIES, type SampleName } from './sampleFamilies/samples';
+import { seedSampleFamily } from './sampleFamilies/seedSampleFamily';
+
+/** Reads a query parameter and removes it from the address, so that a reload does not apply it again. */
+function takeParameter(name: string): string | null {
+  const url = new URL(window.location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  window.history.replaceState(window.history.state, '', url);
+  return value;
+}
+
+/** Applies `?sample=tannous`, `?books=EXO,TOB` and `?textScale=2` before the app starts. */
+export async function applyLaunchParameters(adapters: Adapters): Promise<void> {
+  const [sampleName, books, textScale] = ['sample', 'books', 'textScale'].map(takeParameter);
+  if (sampleName !== null) {
+    if (!(sampleName in SAMPLE_FAMILIES)) {
+      throw new Error(`sample must be one of ${Object.keys(SAMPLE_FAMILIES).join(', ')}; received "${sampleName}"`);
+    }
+    await seedSampleFamily(adapters, SAMPLE_FAMILIES[sampleName as SampleName]);
+  }
+  if (books === null && textScale === null) return;
+
+  const services = await createServices(adapters);
+  try {
+    if (textScale !== null) await services.settings.updateSettings({ textScale: Number(textScale) });
+    for (const bookId of books?.split(',') ?? []) {
+      const errorCode = await services.library.installBook(bookId);
+      if (errorCode) throw new Error(`Installing ${bookId} failed: ${errorCode}`);
+    }
+  } finally {
+    await services.close();
+  }
+}

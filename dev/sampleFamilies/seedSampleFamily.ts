@@ -1,0 +1,42 @@
+import { format, subDays } from 'date-fns';
+import { findLastLineIndex } from '../../rules/casting';
+import { createDefaultCastSetup } from '../../rules/defaultCast';
+import { createServices } from '../../services/createServices';
+import type { Adapters, ClockAdapter } from '../../types/adapters';
+import type { Services } from '../../types/services';
+import type { SampleFamily, SampleReading } from './samples';
+
+async function performReading(
+  services: Services,
+  familyId: string,
+  { bookId, chapter, pauseAtLine }: SampleReading,
+): Promise<void> {
+  const { content, members, reading } = services;
+  const setup = createDefaultCastSetup(
+    await content.loadChapter(bookId, chapter),
+    await members.listMembers(familyId),
+    await reading.getCastingHistory(familyId),
+  );
+  const { session, plan } = await reading.startReading({ familyId, bookId, chapter, ...setup });
+  await reading.moveToLine(session.id, pauseAtLine ?? findLastLineIndex(plan));
+  await reading.pauseReading(session.id);
+}
+
+/** Stores `sample` through the real services, on a backdated clock. Does nothing when a family exists. */
+export async function seedSampleFamily(adapters: Adapters, sample: SampleFamily): Promise<void> {
+  let daysAgo = sample.readings[0]?.daysAgo ?? 0;
+  const getNow = (): Date => subDays(adapters.clock.getNow(), daysAgo);
+  const clock: ClockAdapter = { ...adapters.clock, getNow, getLocalDate: () => format(getNow(), 'yyyy-MM-dd') };
+  const services = await createServices({ ...adapters, clock });
+  try {
+    if (await services.families.getActiveFamily()) return;
+    await services.library.installBundledBooks();
+    const family = await services.families.createFamily(sample);
+    for (const reading of sample.readings) {
+      daysAgo = reading.daysAgo;
+      await performReading(services, family.id, reading);
+    }
+  } finally {
+    await services.close();
+  }
+}

@@ -1,0 +1,3 @@
+import { runExpo } from './runExpo';
+
+runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);

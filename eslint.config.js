@@ -1,0 +1,70 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+// Each layer may import only from the layers after it.
+const APP_LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks', 'providers'],
+  ['services'],
+  ['rules'],
+  ['constants', 'locales', 'types'],
+];
+const APP_SOURCES = [...APP_LAYERS.flat(), 'modules', 'index.tsx', 'TentlightApp.tsx'];
+const TOOL_SOURCES = ['pipeline', 'server', 'plugins'];
+
+const importZones = [
+  ...APP_LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+    message: 'Imports run one way: app, components, hooks and providers, services, rules, types.',
+  })),
+  { target: APP_SOURCES, from: TOOL_SOURCES, message: 'The app may import only the build output of the pipeline.' },
+  {
+    target: [...APP_SOURCES, ...TOOL_SOURCES],
+    from: ['dev', 'test'],
+    message: 'A release must build with dev/ and test/ deleted.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['build', 'ios', 'android', '**/dist', '**/.expo']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'max-lines': ['error', 300],
+      // These rules parse every dependency, and tsc reports the same errors.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['{app,components}/**'],
+    ignores: ['components/ui/AppText.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Text', 'Alert'], message: 'Use AppText or Dialog from components/ui.' },
+        { name: '@expo/vector-icons', message: 'The package root ships every icon font. Use components/ui/Icon.' },
+      ],
+    },
+  },
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|node:)', message: 'Rules are pure: no React and no I/O.' }] },
+      ],
+    },
+  },
+]);

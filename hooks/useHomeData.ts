@@ -1,0 +1,67 @@
+import { useActiveFamily } from '../providers/FamilyContext';
+import { createDefaultCastSetup } from '../rules/defaultCast';
+import type { ChapterText } from '../types/library';
+import type { CastSetup, NextReading } from '../types/reading';
+import type { Services } from '../types/services';
+import { useServiceQuery, type QueryResult } from './useServiceQuery';
+
+export interface HomeReading extends NextReading {
+  /** Null when the book is not installed. */
+  text: ChapterText | null;
+  /** Null unless one tap can start the chapter. */
+  castSetup: CastSetup | null;
+}
+
+export interface HomeTotals {
+  chaptersRead: number;
+  placesFound: number;
+  treasuresFound: number;
+  treasureTotal: number;
+}
+
+async function loadHomeReading(services: Services, familyId: string): Promise<HomeReading | null> {
+  const next = await services.progress.getNextReading(familyId);
+  if (!next) return null;
+  if (!next.summary) return { ...next, text: null, castSetup: null };
+
+  const [text, members, history] = await Promise.all([
+    services.content.loadChapter(next.bookId, next.chapter),
+    services.members.listMembers(familyId),
+    services.reading.getCastingHistory(familyId),
+  ]);
+  const canStartDirectly = !next.session && !next.summary.hasSensitivePassages;
+  return { ...next, text, castSetup: canStartDirectly ? createDefaultCastSetup(text, members, history) : null };
+}
+
+async function loadHomeTotals({ collection, progress }: Services, familyId: string): Promise<HomeTotals> {
+  const [chapters, unlocks, catalog] = await Promise.all([
+    progress.listChapterProgress(familyId),
+    collection.listUnlocks(familyId),
+    collection.loadCatalog(),
+  ]);
+  const placesFound = unlocks.filter(({ itemType }) => itemType === 'place').length;
+  return {
+    chaptersRead: chapters.length,
+    placesFound,
+    treasuresFound: unlocks.length - placesFound,
+    treasureTotal: catalog.treasures.length,
+  };
+}
+
+export function useHomeReading(): QueryResult<HomeReading | null> {
+  const familyId = useActiveFamily().family.id;
+  return useServiceQuery({
+    key: [familyId],
+    topics: ['family', 'session', 'progress', 'content'],
+    load: (services) => loadHomeReading(services, familyId),
+  });
+}
+
+export function useHomeTotals(): QueryResult<HomeTotals> {
+  const familyId = useActiveFamily().family.id;
+  return useServiceQuery({
+    key: [familyId],
+    topics: ['progress', 'unlocks', 'content'],
+    load: (services) => loadHomeTotals(services, familyId),
+  });
+}

@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes, spacing } from '../constants/theme';
+import { useTextScale } from '../providers/textScaleStore';
+
+export interface Layout {
+  width: number;
+  height: number;
+  /** A tablet, or a phone in landscape. */
+  isTwoPane: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  /** The app's text size combined with the system's. */
+  textScale: number;
+  /** Text is large enough that side-by-side content should stack. */
+  isLargeText: boolean;
+  /** The horizontal padding of a screen. */
+  gutter: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(2, useTextScale() * fontScale);
+  const isTwoPane = width >= sizes.twoPaneMinWidth;
+  return {
+    width,
+    height,
+    isTwoPane,
+    isShort: height < 500,
+    textScale,
+    isLargeText: textScale >= 1.35,
+    gutter: isTwoPane ? spacing.xl : spacing.lg,
+  };
+}

@@ -1,0 +1,5 @@
+// Each export is one i18next namespace.
+export { common } from './common';
+export { family } from './family';
+export { home } from './home';
+export { library } from './library';

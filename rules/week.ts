@@ -1,0 +1,8 @@
+import { addDays, lightFormat, parseISO, startOfWeek } from 'date-fns';
+import type { LocalDate } from '../types/records';
+
+/** The seven dates of the week that holds `date`, from Sunday. */
+export function listWeekDates(date: LocalDate): LocalDate[] {
+  const sunday = startOfWeek(parseISO(date), { weekStartsOn: 0 });
+  return Array.from({ length: 7 }, (_, weekday) => lightFormat(addDays(sunday, weekday), 'yyyy-MM-dd'));
+}

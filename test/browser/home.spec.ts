@@ -1,0 +1,25 @@
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test } from './support/app';
+
+test('one tap starts the next unread chapter', async ({ page }) => {
+  await launchApp(page, { sample: 'new' });
+  await expect(page.getByText(/^Genesis 1 · about \d+ min$/)).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Start reading').click();
+  await expect(page).toHaveURL(/\/perform\?sessionId=/);
+});
+
+test('Continue reopens a paused reading', async ({ page }) => {
+  await launchApp(page, { sample: 'paused' });
+  await expect(page.getByText(/^Ruth 2 · \d+ min left$/)).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await expect(page).toHaveURL(/\/perform\?sessionId=/);
+});
+
+test('the streak lapses at midnight while Home is open', async ({ page }) => {
+  await page.clock.setFixedTime(new Date(2026, 5, 10, 23, 59));
+  await launchApp(page, { sample: 'paused' });
+  await expect(page.getByTestId('streak')).toHaveText('1');
+  await page.clock.setFixedTime(new Date(2026, 5, 11, 0, 1));
+  await expect(page.getByTestId('streak')).toHaveText('0');
+  await expect(page.getByText('Thursday morning')).toBeVisible();
+});

@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test as baseTest, type Page } from '@playwright/test';
+import type { SampleName } from '../../../dev/sampleFamilies/samples';
+
+export { expect };
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  smallPhone: { width: 360, height: 640 },
+  phoneLandscape: { width: 844, height: 390 },
+  tabletPortrait: { width: 820, height: 1180 },
+  tabletLandscape: { width: 1180, height: 820 },
+  tv: { width: 1920, height: 1080 },
+};
+
+/** Playwright's `test`, which also fails on an uncaught error in the page. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export interface LaunchOptions {
+  path?: string;
+  /** Omit for a fresh install. */
+  sample?: SampleName;
+  /** Book ids to install from the pack host before the app starts. */
+  books?: string[];
+  textScale?: number;
+}
+
+export async function launchApp(page: Page, { path = '/', sample, books, textScale }: LaunchOptions = {}) {
+  const [pathname, query] = path.split('?');
+  const parameters = new URLSearchParams(query);
+  for (const [name, value] of Object.entries({ sample, books, textScale })) {
+    if (value !== undefined) parameters.set(name, String(value));
+  }
+  await page.goto(`${pathname}?${parameters}`);
+  await expect(page.locator('#root')).not.toHaveText('', { timeout: 60_000 });
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function expectNoSeriousAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(seriousViolations.map(({ id, nodes }) => ({ id, html: nodes.map(({ html }) => html) }))).toEqual([]);
+}

@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+import { expect, launchApp, test, VIEWPORTS, type LaunchOptions } from '../browser/support/app';
+
+type SizeName = keyof typeof VIEWPORTS;
+
+export interface Shot extends LaunchOptions {
+  name: string;
+  /** Defaults to every size but `tv`. */
+  sizes?: SizeName[];
+  /** Drives the app to the state to capture. It may return another page, such as the TV window, to capture that. */
+  prepare?: (page: Page) => Promise<Page | void>;
+}
+
+const DEVICE_SIZES: SizeName[] = ['phone', 'smallPhone', 'phoneLandscape', 'tabletPortrait', 'tabletLandscape'];
+const RELAYOUT_DELAY_MS = 400;
+const sizeFilter = process.env.SHOT_SIZES?.split(',');
+
+async function captureShot(page: Page, size: SizeName, outputPath: string) {
+  await page.setViewportSize(VIEWPORTS[size]);
+  await page.waitForTimeout(RELAYOUT_DELAY_MS);
+  const areImagesLoaded = () =>
+    page.evaluate(() =>
+      [...document.images].every((image) => {
+        const { top, bottom, left, right } = image.getBoundingClientRect();
+        return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+      }),
+    );
+  await expect.poll(areImagesLoaded).toBe(true);
+  await page.screenshot({ path: outputPath });
+}
+
+/** Writes `build/shots/{feature}-{name}-{size}.png` for each shot and size. */
+export function defineShots(feature: string, shots: Shot[]) {
+  for (const { name, sizes = DEVICE_SIZES, prepare, ...launchOptions } of shots) {
+    const selectedSizes = sizes.filter((size) => !sizeFilter || sizeFilter.includes(size));
+    if (selectedSizes.length === 0) continue;
+
+    test(`${feature}-${name}`, async ({ page }) => {
+      await page.setViewportSize(VIEWPORTS[selectedSizes[0]]);
+      await launchApp(page, launchOptions);
+      await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+      const targetPage = (await prepare?.(page)) ?? page;
+      for (const size of selectedSizes)
+        await captureShot(targetPage, size, `build/shots/${feature}-${name}-${size}.png`);
+    });
+  }
+}

@@ -1,0 +1,30 @@
+import { getButton } from '../browser/support/app';
+import { defineShots } from './defineShots';
+
+defineShots('library', [
+  { name: 'books', sample: 'paused', path: '/library' },
+  { name: 'chapters', sample: 'paused', path: '/library?bookId=RUT' },
+  { name: 'books-large-text', sample: 'paused', path: '/library', textScale: 2 },
+  { name: 'chapters-large-text', sample: 'paused', path: '/library?bookId=RUT&chapter=2', textScale: 2 },
+  {
+    name: 'offline',
+    sample: 'new',
+    path: '/library?bookId=EXO',
+    prepare: async (page) => {
+      await page.route('**/packs/*', (route) => route.abort());
+      await getButton(page, 'Get Exodus').click();
+      await page.getByText('Offline – try later').waitFor();
+    },
+  },
+  {
+    name: 'downloading',
+    sample: 'new',
+    path: '/library',
+    prepare: async (page) => {
+      // The request stays pending.
+      await page.route('**/packs/EXO-*.zip', () => {});
+      await getButton(page, 'Get all').click();
+      await getButton(page, 'Cancel Exodus').scrollIntoViewIfNeeded();
+    },
+  },
+]);

@@ -1,0 +1,15 @@
+import { launchApp } from '../browser/support/app';
+import { defineShots } from './defineShots';
+
+defineShots('shell', [
+  { name: 'not-found', path: '/missing', sizes: ['phone', 'tabletLandscape'] },
+  {
+    name: 'second-tab',
+    sizes: ['phone', 'tabletLandscape'],
+    prepare: async (page) => {
+      const secondPage = await page.context().newPage();
+      await launchApp(secondPage);
+      return secondPage;
+    },
+  },
+]);

@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module '*.webp' {
+  const assetModule: number;
+  export default assetModule;
+}
