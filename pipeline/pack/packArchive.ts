@@ -12,7 +12,7 @@ export interface PackArchive {
 }
 
 // A zip stores local time, so a local date gives the same bytes in every time zone.
-const FIXED_MODIFICATION_TIME = new Date(2020, 0, 1);
+const FIXED_MODIFICATION_TIME = '2020-01-01T00:00:00';
 
 /** Validates `pack` and zips it with its art. The same input gives the same bytes. */
 export function createPackArchive(pack: Pack, artFiles: ArtFiles): PackArchive {
