@@ -32,6 +32,7 @@ export interface FileAdapter {
   listDirectory(path: string): Promise<string[]>;
   /** Deletes recursively. Succeeds when `path` does not exist. */
   deleteDirectory(path: string): Promise<void>;
+  getFreeBytes(): Promise<number>;
 }
 
 export interface ArchiveEntry {

@@ -11,7 +11,7 @@ import type {
   Scene,
   Treasure,
 } from './pack';
-import type { ChapterRef } from './records';
+import type { ChapterRef, ItemType } from './records';
 
 export type BookStatus = 'notInstalled' | 'downloading' | 'installed' | 'failed';
 
@@ -65,12 +65,22 @@ export interface ChapterScene extends Scene {
   minutes: number;
 }
 
-/** One chapter, with only the roles, notes and words that its lines use. */
+/** A place or treasure that a line unlocks. */
+export interface UnlockableItem {
+  itemId: string;
+  itemType: ItemType;
+  name: string;
+  /** The treasure's picture or the place's map drawing, for `collection.getPicture`. */
+  artId: string | null;
+}
+
+/** One chapter, with only the roles, notes, words and items that its lines use. */
 export interface ChapterText extends ChapterScript, Chapter {
   bookId: string;
   bookTitle: string;
   scenes: ChapterScene[];
   words: GlossaryEntry[];
+  items: UnlockableItem[];
 }
 
 /** What the games draw on from one chapter. */
@@ -93,4 +103,12 @@ export interface CollectionCatalog {
   places: CatalogItem<Place>[];
   treasures: CatalogItem<Treasure>[];
   journeys: CatalogItem<Journey>[];
+}
+
+/** One book's contribution to the collection catalog. */
+export interface BookCollection {
+  bookId: string;
+  places: Place[];
+  treasures: Treasure[];
+  journeys: Journey[];
 }

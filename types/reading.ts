@@ -1,5 +1,5 @@
 import type { Cast, ReadingPlan } from './casting';
-import type { ChapterSummary, ChapterText } from './library';
+import type { ChapterSummary, ChapterText, UnlockableItem } from './library';
 import type { Scene } from './pack';
 import type { ChapterRef, Participant, Session, SessionSetup, Unlock } from './records';
 
@@ -17,11 +17,7 @@ export interface OpenSessionOptions {
 }
 
 /** An unlock with the name to announce. */
-export interface Find extends Unlock {
-  name: string;
-  /** The treasure's picture or the place's map drawing, for `collection.getPicture`. */
-  artId: string | null;
-}
+export type Find = Unlock & UnlockableItem;
 
 export interface ReaderResult {
   participant: Participant;

@@ -81,6 +81,8 @@ export interface SessionSetup {
 
 export interface LineRead {
   sessionId: string;
+  /** The number of pack upgrades that the session had passed through; each one renumbers the lines. */
+  scriptRevision: number;
   lineIndex: number;
   memberId: string;
 }

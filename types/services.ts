@@ -138,7 +138,10 @@ export interface ReadingService {
   pauseReading(sessionId: string): Promise<void>;
   /** Pauses on a scene's last line, so that the reading resumes on the first line of the next scene. */
   stopAtSceneEnd(sessionId: string): Promise<void>;
-  /** Replans from the current line for those now present. Earned points stay. */
+  /**
+   * Replans from the current line for those now present. Earned points stay. Pass the session's own `assignments`
+   * to rebalance automatically, or a changed, complete cast to apply it as it is.
+   */
   recastReading(sessionId: string, setup: CastSetup): Promise<Reading & LineResult>;
   setTvMode(sessionId: string, tvMode: boolean): Promise<void>;
 }

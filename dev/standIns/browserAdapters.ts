@@ -1,0 +1,27 @@
+import { Asset } from 'expo-asset';
+import Constants from 'expo-constants';
+import { universalAdapters } from '../../services/device/universalAdapters';
+import { createHttpPackService } from '../../services/packs/httpPackService';
+import type { Adapters } from '../../types/adapters';
+import type { BundledContent } from '../../types/pack';
+import { createBrowserFiles } from './browserFiles';
+import { fetchToFile } from './fetchToFile';
+import { createFflateUnzip } from './fflateUnzip';
+import { createSecondWindowDisplay } from './secondWindow';
+
+export function createBrowserAdapters(content: BundledContent): Adapters {
+  const files = createBrowserFiles();
+  return {
+    ...universalAdapters,
+    files,
+    unzip: createFflateUnzip(files),
+    packService: createHttpPackService(Constants.expoConfig?.extra?.packHostUrl, (url, outputPath, options) =>
+      fetchToFile(files, url, outputPath, options),
+    ),
+    bundledAssets: {
+      content,
+      copyAsset: (assetModule, outputPath) => fetchToFile(files, Asset.fromModule(assetModule).uri, outputPath),
+    },
+    display: createSecondWindowDisplay(),
+  };
+}

@@ -1,0 +1,50 @@
+import type { Adapters } from '../types/adapters';
+import type { Services } from '../types/services';
+import { createChangeEvents } from './changeEvents';
+import { openDatabase } from './database/database';
+import { createFamilyService } from './family/familyService';
+import { createMemberService } from './family/memberService';
+import { openBookStore } from './packs/bookStore';
+import { createCollectionService } from './packs/collectionService';
+import { createChapterLoader, createContentService } from './packs/contentService';
+import { createInstallQueue } from './packs/installQueue';
+import { createLibraryService } from './packs/libraryService';
+import { PACKS_DIRECTORY } from './packs/packFiles';
+import { createProgressService } from './reading/progressService';
+import { createReadingService } from './reading/readingService';
+import { createSettingsService } from './settingsService';
+
+/** Opens and migrates the database. Rejects with `databaseUnavailable` or `databaseTooNew`, and changes no data then. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const events = createChangeEvents();
+  const [database, settings] = await Promise.all([
+    openDatabase(adapters.database, events),
+    createSettingsService(adapters.settingsStore, events),
+    adapters.files.createDirectory(PACKS_DIRECTORY),
+  ]);
+  const context = { adapters, database, events };
+  const bookStore = await openBookStore(context);
+  const installQueue = createInstallQueue(events);
+  const loadInstalledChapter = createChapterLoader(context);
+  const library = createLibraryService(context, bookStore, installQueue);
+
+  return {
+    adapters,
+    events,
+    settings,
+    families: createFamilyService(context, settings),
+    members: createMemberService(context),
+    library,
+    content: createContentService(context, bookStore, loadInstalledChapter),
+    collection: createCollectionService(context, bookStore, library),
+    progress: createProgressService(context, library, loadInstalledChapter),
+    reading: createReadingService(context, loadInstalledChapter),
+    playHaptic(effect) {
+      if (settings.getSettings().hapticsEnabled) adapters.haptics.playEffect(effect);
+    },
+    async close() {
+      await installQueue.cancelAllInstalls();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { buildCollectionCatalog } from '../../rules/collectionCatalog';
+import type { BookCollection, CollectionCatalog } from '../../types/library';
+import type { Unlock } from '../../types/records';
+import type { CollectionService, LibraryService } from '../../types/services';
+import type { ServiceContext } from '../serviceContext';
+import type { BookStore } from './bookStore';
+import { findCollectionPicture, isStoredBookCurrent } from './pictures';
+
+export function createCollectionService(
+  { adapters, database, events }: ServiceContext,
+  bookStore: BookStore,
+  library: LibraryService,
+): CollectionService {
+  let cachedCatalog: CollectionCatalog | null = null;
+  events.subscribe(['content'], () => (cachedCatalog = null));
+
+  /** For each book, the later of its stored version and the one in the bundled catalog. */
+  async function loadBookCollections(): Promise<BookCollection[]> {
+    const rows = await database.query<{ bookId: string; collection: string }>('SELECT bookId, collection FROM books');
+    const collections = new Map<string, BookCollection>(
+      adapters.bundledAssets.content.catalog.map((book) => [book.bookId, book]),
+    );
+    for (const { bookId, collection } of rows) {
+      const book = bookStore.getStoredBook(bookId);
+      if (book && isStoredBookCurrent(adapters, book)) collections.set(bookId, JSON.parse(collection));
+    }
+    return library.listBooks().flatMap(({ bookId }) => collections.get(bookId) ?? []);
+  }
+
+  return {
+    loadCatalog: async () => (cachedCatalog ??= buildCollectionCatalog(await loadBookCollections())),
+    listUnlocks: (familyId) =>
+      database.query<Unlock>('SELECT * FROM unlocks WHERE familyId = ? ORDER BY rowid', [familyId]),
+    getPicture: (artId, variant = 'full') => findCollectionPicture(adapters, bookStore, artId, variant),
+  };
+}

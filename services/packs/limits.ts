@@ -1,0 +1,10 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_INDEX_BYTES = MEBIBYTE;
+export const MAX_ARCHIVE_BYTES = 100 * MEBIBYTE;
+export const MAX_EXTRACTED_BYTES = 200 * MEBIBYTE;
+export const MAX_ENTRY_BYTES = 16 * MEBIBYTE;
+export const MAX_ENTRY_COUNT = 5000;
+
+/** A download fails after this long without a new byte. */
+export const STALL_TIMEOUT_MS = 30_000;
