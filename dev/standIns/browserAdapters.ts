@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-import Constants from 'expo-constants';
 import { universalAdapters } from '../../services/device/universalAdapters';
 import { createHttpPackService } from '../../services/packs/httpPackService';
 import type { Adapters } from '../../types/adapters';
@@ -9,13 +8,13 @@ import { fetchToFile } from './fetchToFile';
 import { createFflateUnzip } from './fflateUnzip';
 import { createSecondWindowDisplay } from './secondWindow';
 
-export function createBrowserAdapters(content: BundledContent): Adapters {
+export function createBrowserAdapters(content: BundledContent, packHostUrl: string): Adapters {
   const files = createBrowserFiles();
   return {
     ...universalAdapters,
     files,
     unzip: createFflateUnzip(files),
-    packService: createHttpPackService(Constants.expoConfig?.extra?.packHostUrl, (url, outputPath, options) =>
+    packService: createHttpPackService(packHostUrl, (url, outputPath, options) =>
       fetchToFile(files, url, outputPath, options),
     ),
     bundledAssets: {
