@@ -1,7 +1,7 @@
 import type { ChapterGameContent, ChapterScene, ChapterSummary, ChapterText, UnlockableItem } from '../types/library';
 import type { Pack, Scene, ScriptLine } from '../types/pack';
 import { getChapterScript } from './casting';
-import { estimateReadingMinutes } from './readingTime';
+import { computeReadAloudMinutes } from './readingTime';
 import { hasVerseOverlap, parseVerseRef } from './verseRef';
 
 /** One entry per run of consecutive lines that share a picture. */
@@ -10,7 +10,7 @@ function listChapterScenes(lines: readonly ScriptLine[], scenes: readonly Scene[
   return firstLines.flatMap(({ illustrationId, index: firstLineIndex }, runIndex) => {
     const scene = scenes.find(({ id }) => id === illustrationId);
     const endIndex = firstLines[runIndex + 1]?.index ?? lines.length;
-    const minutes = estimateReadingMinutes(lines.slice(firstLineIndex, endIndex));
+    const minutes = computeReadAloudMinutes(lines.slice(firstLineIndex, endIndex));
     return scene ? [{ ...scene, firstLineIndex, lastLineIndex: endIndex - 1, minutes }] : [];
   });
 }
@@ -44,7 +44,7 @@ export function summarizeChapter({ bookId, chapter, title, lines, scenes, notes 
     bookId,
     chapter,
     title,
-    minutes: estimateReadingMinutes(lines),
+    minutes: computeReadAloudMinutes(lines),
     lineCount: lines.length,
     partCount: new Set(lines.flatMap((line) => [line.roleId, ...(line.withRoleIds ?? [])])).size,
     firstScene: scenes[0] ?? null,

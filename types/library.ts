@@ -41,6 +41,8 @@ export interface BookPack {
   progress: InstallProgress | null;
   /** Why the last attempt of this launch failed. */
   errorCode: InstallErrorCode | null;
+  /** The technical cause behind `errorCode`, for whoever builds or hosts the pack. */
+  errorDetail?: string;
 }
 
 /** A `source` for expo-image. */

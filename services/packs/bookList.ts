@@ -26,7 +26,7 @@ export function buildBookList(catalog: readonly CatalogBook[], bookStore: BookSt
     const { title, summary = null, canonOrder, version, chapterCount, sizeBytes } = installedEntry ?? newestEntry;
     const isInstalled = installedEntry !== undefined;
     const progress = queue.getProgress(bookId);
-    const errorCode = queue.getErrorCode(bookId);
+    const { code: errorCode = null, message: errorDetail } = queue.getError(bookId) ?? {};
     return {
       bookId,
       title,
@@ -40,6 +40,7 @@ export function buildBookList(catalog: readonly CatalogBook[], bookStore: BookSt
       hasUpdate: isInstalled && newestEntry.version > version,
       progress,
       errorCode,
+      errorDetail,
     };
   });
   return books.sort((first, second) => first.canonOrder - second.canonOrder);

@@ -11,6 +11,6 @@ export class InstallError extends Error {
 }
 
 /** Any error other than an `InstallError` comes from the file system or the database. */
-export function getInstallErrorCode(error: unknown): InstallErrorCode {
-  return error instanceof InstallError ? error.code : 'storage';
+export function toInstallError(error: unknown): InstallError {
+  return error instanceof InstallError ? error : new InstallError('storage', String(error));
 }

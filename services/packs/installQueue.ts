@@ -1,7 +1,7 @@
 import type { InstallErrorCode, InstallProgress } from '../../types/library';
 import type { ChangeEvents } from '../../types/services';
 import { createTaskQueue, type TaskQueue } from '../taskQueue';
-import { getInstallErrorCode } from './installError';
+import { toInstallError, type InstallError } from './installError';
 import type { InstallControl } from './installer';
 
 type InstallResult = Promise<InstallErrorCode | null>;
@@ -21,7 +21,7 @@ export interface InstallQueue {
   /** Cancels every job and waits for the running one to clean up. */
   cancelAllInstalls(): Promise<void>;
   getProgress(bookId: string): InstallProgress | null;
-  getErrorCode(bookId: string): InstallErrorCode | null;
+  getError(bookId: string): InstallError | null;
 }
 
 /** Limits progress events to about 100 per download. */
@@ -30,7 +30,7 @@ const MIN_PROGRESS_STEP = 0.01;
 export function createInstallQueue(events: ChangeEvents): InstallQueue {
   const runExclusively = createTaskQueue();
   const jobs = new Map<string, InstallJob>();
-  const errorCodes = new Map<string, InstallErrorCode | null>();
+  const errors = new Map<string, InstallError | null>();
 
   async function runJob(
     bookId: string,
@@ -46,18 +46,18 @@ export function createInstallQueue(events: ChangeEvents): InstallQueue {
     }
 
     if (signal.aborted) return null;
-    const errorCode = await install({ signal, reportProgress }).then(() => null, getInstallErrorCode);
+    const error = await install({ signal, reportProgress }).then(() => null, toInstallError);
     if (signal.aborted) return null;
     jobs.delete(bookId);
-    errorCodes.set(bookId, errorCode);
+    errors.set(bookId, error);
     events.emit('books');
-    return errorCode;
+    return error?.code ?? null;
   }
 
   function cancelInstall(bookId: string): void {
     jobs.get(bookId)?.controller.abort();
     jobs.delete(bookId);
-    errorCodes.delete(bookId);
+    errors.delete(bookId);
     events.emit('books');
   }
 
@@ -71,7 +71,7 @@ export function createInstallQueue(events: ChangeEvents): InstallQueue {
         result: runExclusively(() => runJob(bookId, job, install)),
       };
       jobs.set(bookId, job);
-      errorCodes.delete(bookId);
+      errors.delete(bookId);
       events.emit('books');
       return job.result;
     },
@@ -82,6 +82,6 @@ export function createInstallQueue(events: ChangeEvents): InstallQueue {
       return runExclusively(async () => undefined);
     },
     getProgress: (bookId) => jobs.get(bookId)?.progress ?? null,
-    getErrorCode: (bookId) => errorCodes.get(bookId) ?? null,
+    getError: (bookId) => errors.get(bookId) ?? null,
   };
 }

@@ -4,7 +4,7 @@ import type { LibraryService } from '../../types/services';
 import type { ServiceContext } from '../serviceContext';
 import { buildBookList } from './bookList';
 import type { BookStore } from './bookStore';
-import { getInstallErrorCode } from './installError';
+import { toInstallError } from './installError';
 import { createInstaller, type InstallControl } from './installer';
 import type { InstallQueue } from './installQueue';
 import { discardDirectory, discardTemporaryFiles, discardUnreferencedFiles, getPackDirectory } from './packFiles';
@@ -78,7 +78,11 @@ export function createLibraryService(
 
     cancelInstall: queue.cancelInstall,
 
-    checkForUpdates: () => installer.refreshIndex().then(() => null, getInstallErrorCode),
+    checkForUpdates: () =>
+      installer.refreshIndex().then(
+        () => null,
+        (error) => toInstallError(error).code,
+      ),
 
     async deleteBook(bookId) {
       queue.cancelInstall(bookId);

@@ -42,6 +42,8 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
   const services = await createServices(adapters);
   onTestFinished(() => services.close());
   await services.library.installBundledBooks();
+  const failedBook = services.library.listBooks().find((book) => book.errorCode);
+  if (failedBook) throw new Error(`Installing bundled ${failedBook.bookId} failed: ${failedBook.errorDetail}`);
 
   async function relaunch(changedOptions?: TestServicesOptions): Promise<TestServices> {
     await services.close();

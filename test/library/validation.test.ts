@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { describe, expect, it, vi } from 'vitest';
+import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_INDEX_BYTES } from '../../services/packs/limits';
+import { buildPackArchive, describeArchive } from '../support/packBuilder';
+import { buildTobitPack, createLibraryFixture, getBook, tobitArchive } from './libraryFixture';
+
+const replaceFiles = (fileOverrides) => buildPackArchive(buildTobitPack(), fileOverrides);
+
+function editPack(edit) {
+  const pack = buildTobitPack();
+  edit(pack);
+  return replaceFiles({ 'pack.json': JSON.stringify(pack) });
+}
+
+/** Overwrites the uncompressed size of every central directory record. */
+function declareEntrySizes(uncompressedBytes) {
+  const bytes = Buffer.from(tobitArchive.bytes);
+  const signature = Buffer.from('PK\x01\x02');
+  for (let offset = bytes.indexOf(signature); offset >= 0; offset = bytes.indexOf(signature, offset + 1)) {
+    bytes.writeUInt32LE(uncompressedBytes, offset + 24);
+  }
+  return describeArchive(tobitArchive.pack, new Uint8Array(bytes));
+}
+
+async function expectRefusal(archive, errorCode) {
+  const { services, library, expectNoTobitData } = await createLibraryFixture({ hostedArchives: [archive] });
+  const extractArchive = vi.spyOn(services.adapters.unzip, 'extractArchive');
+  await library.installBook('TOB');
+  expect(getBook(services, 'TOB')).toMatchObject({ status: 'failed', errorCode });
+  await expectNoTobitData();
+  return extractArchive;
+}
+
+describe('before inflating', () => {
+  it.each(['../escape.webp', 'art/../../escape.webp', '/escape.webp', 'art\\..\\escape.webp', 'C:/escape.webp'])(
+    'refuses the entry path %s',
+    async (entryPath) => {
+      expect(await expectRefusal(replaceFiles({ [entryPath]: 'x' }), 'corrupt')).not.toHaveBeenCalled();
+    },
+  );
+
+  it.each([
+    ['archive size', () => ({ ...tobitArchive, entry: { ...tobitArchive.entry, sizeBytes: MAX_ARCHIVE_BYTES + 1 } })],
+    ['entry size', () => declareEntrySizes(MAX_ENTRY_BYTES + 1)],
+    ['total size', () => declareEntrySizes(MAX_ENTRY_BYTES)],
+    [
+      'entry count',
+      () => replaceFiles(Object.fromEntries(Array.from({ length: MAX_ENTRY_COUNT }, (_, index) => [`f${index}`, '']))),
+    ],
+  ])(
+    'refuses an archive over the %s limit',
+    async (_, buildArchive) => {
+      expect(await expectRefusal(buildArchive(), 'tooLarge')).not.toHaveBeenCalled();
+    },
+    30_000,
+  );
+
+  it('refuses a file that is not a zip', async () => {
+    await expectRefusal(describeArchive(tobitArchive.pack, new Uint8Array(500)), 'corrupt');
+  });
+});
+
+describe('pack contents', () => {
+  it('refuses a newer format', async () => {
+    await expectRefusal(replaceFiles({ 'pack.json': '{"format":2}' }), 'newerFormat');
+  });
+
+  it.each([null, '', '{', 'null', '[]', '{}'])('refuses %j as pack.json', async (text) => {
+    await expectRefusal(replaceFiles({ 'pack.json': text }), 'corrupt');
+  });
+
+  it.each(['tob-2-1', 'tob-2-1-small', 'tob-lamp-art', 'tob-lamp-art-silhouette'])(
+    'refuses a zip without the picture %s',
+    async (artName) => {
+      await expectRefusal(replaceFiles({ [`art/${artName}.webp`]: null }), 'corrupt');
+    },
+  );
+
+  it.each([
+    ['a version other than the index entry', (pack) => (pack.version = 2)],
+    ['an id with a path separator', (pack) => (pack.treasures[0].imageId = '../lamp')],
+    ['an unknown role', (pack) => (pack.lines[3].roleId = 'nobody')],
+    ['an unknown joint speaker', (pack) => (pack.lines[3].withRoleIds = ['nobody'])],
+    ['an unknown scene', (pack) => (pack.lines[3].illustrationId = 'nowhere')],
+    ['an unknown unlock', (pack) => (pack.lines[3].unlockIds = ['nothing'])],
+    ['an unknown cover', (pack) => (pack.coverId = 'nowhere')],
+    ['a duplicate id', (pack) => (pack.treasures[0].id = 'bethel')],
+    ['a gap in the line indexes', (pack) => pack.lines.splice(4, 1)],
+    ['a chapter without lines', (pack) => pack.lines.splice(20)],
+    ['a missing chapter', (pack) => pack.chapters.pop()],
+    ['a verse of another chapter', (pack) => (pack.lines[0].verseRef = 'TOB 2:1')],
+    ['a note of another book', (pack) => (pack.notes[0].verseRef = 'GEN 2:6')],
+    ['choices without the answer', (pack) => (pack.questions[0].answer = 'Nineveh')],
+  ])('refuses a pack with %s', async (_, edit) => {
+    await expectRefusal(editPack(edit), 'corrupt');
+  });
+
+  it('fails when unzipping omits a picture, and installs on retry', async () => {
+    const { services, library, expectNoTobitData } = await createLibraryFixture();
+    const { unzip, files } = services.adapters;
+    const { extractArchive } = unzip;
+    vi.spyOn(unzip, 'extractArchive').mockImplementationOnce(async (archivePath, outputDirectory) => {
+      await extractArchive(archivePath, outputDirectory);
+      await files.deleteDirectory(`${outputDirectory}/art/tob-3-2.webp`);
+    });
+    expect(await library.installBook('TOB')).toBe('corrupt');
+    await expectNoTobitData();
+    expect(await library.installBook('TOB')).toBeNull();
+  });
+
+  it('installs or clearly refuses a zip with random bytes changed', { timeout: 60_000 }, async () => {
+    const { library, host } = await createLibraryFixture();
+    const byteEdits = fc.array(fc.tuple(fc.nat(tobitArchive.bytes.length - 1), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 8,
+    });
+    const property = fc.asyncProperty(byteEdits, async (edits) => {
+      const bytes = tobitArchive.bytes.slice();
+      for (const [offset, value] of edits) bytes[offset] = value;
+      host.archives = [describeArchive(tobitArchive.pack, bytes)];
+      expect([null, 'corrupt', 'tooLarge']).toContain(await library.installBook('TOB'));
+    });
+    await fc.assert(property, { seed: 3, numRuns: 100 });
+  });
+});
+
+describe('index', () => {
+  const { entry } = tobitArchive;
+
+  it.each([
+    ['an object', {}],
+    ['an entry without a checksum', [{ ...entry, sha256: undefined }]],
+    ['a book id with a path', [{ ...entry, bookId: '../' }]],
+    ['a book listed twice', [entry, entry]],
+    ['an oversized body', [{ ...entry, padding: 'x'.repeat(MAX_INDEX_BYTES) }]],
+  ])('refuses %s and keeps the book list', async (_, index) => {
+    const { library, host } = await createLibraryFixture();
+    const booksBefore = library.listBooks();
+    host.responses['index.json'] = { kind: 'body', text: JSON.stringify(index) };
+    expect(await library.checkForUpdates()).toBe('corrupt');
+    expect(library.listBooks()).toBe(booksBefore);
+  });
+
+  it('refuses random JSON entries', async () => {
+    const { library, host } = await createLibraryFixture();
+    const property = fc.asyncProperty(fc.json(), async (json) => {
+      host.responses['index.json'] = { kind: 'body', text: `[${json}]` };
+      expect(await library.checkForUpdates()).toBe('corrupt');
+    });
+    await fc.assert(property, { seed: 3, numRuns: 100 });
+  });
+});

@@ -1,0 +1,31 @@
+import fs from 'node:fs';
+import { createTemporaryDirectory } from './createTestServices';
+import type { TestAdapters } from './testAdapters';
+
+/** Calls `onWrite` before every SQL write, file write and deletion. If it throws, that write fails. */
+export function interceptWrites(adapters: TestAdapters, onWrite: () => void): void {
+  function intercept<Parameters extends unknown[], Result>(write: (...parameters: Parameters) => Promise<Result>) {
+    return async (...parameters: Parameters): Promise<Result> => {
+      if (parameters[0] !== 'ROLLBACK') onWrite();
+      return write(...parameters);
+    };
+  }
+
+  const { files, database } = adapters;
+  files.writeFiles = intercept(files.writeFiles);
+  files.createDirectory = intercept(files.createDirectory);
+  files.deleteDirectory = intercept(files.deleteDirectory);
+  adapters.database = {
+    async openConnection() {
+      const connection = await database.openConnection();
+      return { ...connection, execute: intercept(connection.execute), run: intercept(connection.run) };
+    },
+  };
+}
+
+/** Copies the files as a killed process would leave them. The system releases a dead process's database lock. */
+export function copyStorage(rootDirectory: string): string {
+  const outputDirectory = createTemporaryDirectory();
+  fs.cpSync(rootDirectory, outputDirectory, { recursive: true, filter: (source) => !source.endsWith('.lock') });
+  return outputDirectory;
+}
