@@ -90,7 +90,7 @@ describe('findPictureProblems', () => {
   it.each([
     ['desert\nmoses 0', /moses \(line 2\) is cut off/],
     ['desert\nmoses 50\naaron 51', /moses \(line 2\) is mostly hidden by aaron/],
-    ['sea\nmoses', /stands on water/],
+    ['sea\nmoses front', /stands on water/],
     ['desert\nmoses water', /setting without water/],
     ['desert wide\nmoses far', /too small/],
   ])('reports %j', (source, expected) => {

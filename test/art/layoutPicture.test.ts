@@ -21,8 +21,8 @@ describe('layoutPicture', () => {
     expect(getDrawingOrder('desert\nmoses\naaron far\nmiriam middle')).toEqual(['aaron', 'miriam', 'moses']);
   });
 
-  it('draws light, then large parts, then people within a row', () => {
-    expect(getDrawingOrder('desert\nmoses\noak\nglow')).toEqual(['glow', 'oak', 'moses']);
+  it('draws light, large parts, swarms, then people within a row', () => {
+    expect(getDrawingOrder('desert\nmoses\nfrog count:20\noak\nglow')).toEqual(['glow', 'oak', 'frog', 'moses']);
   });
 
   it('turns a rider with the mount', () => {
@@ -52,6 +52,14 @@ describe('layoutPicture', () => {
 
   it('floats a boat and submerges a person in the water row', () => {
     expect(getPlacements('river\nboat 30\nman 80 water').map(({ contact }) => contact)).toEqual(['floating', 'wading']);
+  });
+
+  it('puts a part in the water where the setting has no land', () => {
+    expect(getPlacements('flood\nnoahs-ark')[0].row).toBe('water');
+  });
+
+  it('lifts any part that is flying', () => {
+    expect(getPlacements('desert\nangel flying')[0].contact).toBe('air');
   });
 
   it.each(['sheep', 'bread', 'locust'])('arranges count: copies of %s', (name) => {

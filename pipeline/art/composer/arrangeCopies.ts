@@ -16,6 +16,8 @@ export interface Group {
 }
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const MAX_SCATTER_DEPTH = 260;
 const MAX_HERD_RANKS = 4;
 const MAX_HERD_DEPTH = 130;
 
@@ -37,6 +39,19 @@ export function arrangeHeap({ count, width, height }: Group): Copy[] {
     }
   }
   return copies.reverse();
+}
+
+/** Strews small parts over the ground and returns them from back to front. */
+export function arrangeScatter({ count, height, spread }: Group): Copy[] {
+  const depth = Math.min(MAX_SCATTER_DEPTH, height * Math.sqrt(count));
+  return Array.from({ length: count }, (_, index) => {
+    const distance = 1 - index / (count - 1);
+    return {
+      x: (((index * GOLDEN_RATIO + 0.1) % 1) - 0.5) * spread,
+      y: (0.15 - distance) * depth,
+      scale: 1 - distance * 0.3,
+    };
+  });
 }
 
 /** Staggers the copies in ranks and returns them from back to front. */

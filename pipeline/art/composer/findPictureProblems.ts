@@ -1,7 +1,7 @@
 import { CANVAS_SIZE } from '../part';
 import { getBounds, getCoveredRatio } from './bounds';
 import { isCroppedRow } from './camera';
-import { findFocusLine, isFullCanvas, layoutPicture } from './layoutPicture';
+import { findFocusLine, getPartSize, isFullCanvas, layoutPicture } from './layoutPicture';
 import type { Placement } from './layoutPicture';
 import { parsePicture } from './parsePicture';
 import type { Picture } from './parsePicture';
@@ -10,6 +10,7 @@ const CANVAS_BOUNDS = { left: 0, top: 0, right: CANVAS_SIZE, bottom: CANVAS_SIZE
 const MIN_SUBJECT_VISIBLE_RATIO = 0.92;
 const MIN_PART_VISIBLE_RATIO = 0.4;
 const MAX_HIDDEN_RATIO = 0.75;
+const MAX_SPARSE_ITEM_HEIGHT = 130;
 const MIN_SUBJECT_SIZE = 200;
 
 function findCropProblem(placement: Placement, isSubject: boolean, { shot }: Picture): string | undefined {
@@ -32,6 +33,9 @@ function findWaterProblem({ contact, row, line }: Placement, { setting }: Pictur
   return `stands on water in the ${row} row; use another row, water or on:`;
 }
 
+const isSparseGroup = ({ line, scale, contact }: Placement): boolean =>
+  line.count > 1 && (contact === 'air' || getPartSize(line).height * scale < MAX_SPARSE_ITEM_HEIGHT);
+
 function findOcclusionProblem(placement: Placement, nearerPlacements: Placement[]): string | undefined {
   const cover = nearerPlacements.find(
     (other) =>
@@ -39,7 +43,7 @@ function findOcclusionProblem(placement: Placement, nearerPlacements: Placement[
       other.line.container !== placement.line &&
       !other.line.part.layer &&
       !other.line.part.isOpenwork &&
-      !(other.contact === 'air' && other.copies.length > 1) &&
+      !isSparseGroup(other) &&
       getCoveredRatio(getBounds(placement), getBounds(other)) > MAX_HIDDEN_RATIO,
   );
   return cover && `is mostly hidden by ${cover.line.name} (line ${cover.line.lineNumber})`;

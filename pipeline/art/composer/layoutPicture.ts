@@ -1,7 +1,8 @@
 import { createSeededRandom } from '../../random';
+import { ANIMAL_PARTS } from '../animals';
 import { ADULT_HEIGHT, CANVAS_SIZE } from '../part';
 import type { Part } from '../part';
-import { arrangeHeap, arrangeHerd, arrangeSwarm } from './arrangeCopies';
+import { arrangeHeap, arrangeHerd, arrangeScatter, arrangeSwarm } from './arrangeCopies';
 import type { Copy } from './arrangeCopies';
 import { getRowBaseline, getRowScale, isCroppedRow, ROW_SCALES } from './camera';
 import type { PartLine, PartVariant, Picture } from './parsePicture';
@@ -32,8 +33,10 @@ const STILL_LIFE_SIZE = 800;
 const MAX_HEAP_ITEM_SIZE = 90;
 const DEFAULT_AIR_Y_PERCENT = 23;
 const LARGE_PART_AREA = ADULT_HEIGHT ** 2;
+const MAX_FOREGROUND_COUNT = 7;
 const PORTRAIT_CROP_RATIO = 0.22;
 const SUBMERGED_RATIO = 0.36;
+const MAX_SUBMERGED_HEIGHT = 150;
 const MAX_BUBBLE_CONTENT_SCALE = 3;
 
 const convertPercent = (percent: number): number => (percent / 100) * CANVAS_SIZE;
@@ -55,6 +58,9 @@ function getLongerSide(line: PartLine): number {
   return Math.max(width, height);
 }
 
+const getSubmergedHeight = (line: PartLine): number =>
+  Math.min(getPartSize(line).height * SUBMERGED_RATIO, MAX_SUBMERGED_HEIGHT);
+
 function getLegibleScale(line: PartLine, row: Row): number {
   const groupRatio = line.count > 3 ? 0.7 : 1;
   return (MIN_LEGIBLE_SIZE * ROW_SCALES[row] * groupRatio) / getLongerSide(line);
@@ -63,9 +69,9 @@ function getLegibleScale(line: PartLine, row: Row): number {
 function getStillLifeScale(line: PartLine, picture: Picture): number {
   const subjectCount = picture.lines
     .filter((other) => isStillLifeSubject(other))
-    .reduce((total, other) => total + Math.sqrt(other.count), 0);
+    .reduce((total, other) => total + Math.sqrt(2 * other.count - 1), 0);
   const { width, height } = getPartSize(line);
-  const isSupport = picture.lines.some((other) => other.support === line);
+  const isSupport = picture.lines.some((other) => other.support === line && !other.part.isTranslucent);
   const maxWidth = Math.min(STILL_LIFE_SIZE * 1.1, (CANVAS_SIZE - 4 * MARGIN) / subjectCount);
   return Math.min(maxWidth / width, (STILL_LIFE_SIZE * (isSupport ? 0.6 : 1)) / height);
 }
@@ -84,24 +90,26 @@ function getNaturalScale(line: PartLine, row: Row, picture: Picture): number {
   return Math.max(getRowScale(picture.shot, row), getLegibleScale(line, row));
 }
 
-function getContact({ part, options, row }: PartLine, { setting }: Picture): Position['contact'] {
-  if (part.anchor === 'air' || part.layer || Object.values(options).includes('flying')) return 'air';
+function getContact({ part, options, row, isFlying }: PartLine, { setting }: Picture): Position['contact'] {
+  if (isFlying || part.anchor === 'air' || part.layer || Object.values(options).includes('flying')) return 'air';
   if (part.anchor === 'water' && setting.isUnderwater) return 'air';
   if (part.anchor === 'water' && setting.waterRows?.includes(row ?? 'water')) return 'floating';
-  return row === 'water' ? 'wading' : 'ground';
+  const isInWater = row ? row === 'water' : setting.waterRows?.includes('front');
+  return isInWater && !part.isTranslucent ? 'wading' : 'ground';
 }
 
-/** Within a row, light goes behind large parts, and large parts go behind the rest. */
+/** Within a row, the order from back to front is light, large parts, swarms and herds, then the rest. */
 function getDepth(line: PartLine, baseline: number): number {
-  const { isTranslucent, hasCanvasScale } = line.part;
-  if (isTranslucent) return hasCanvasScale && !line.row ? 0 : baseline - 2;
+  const { isTranslucent, anchor } = line.part;
+  if (isTranslucent) return anchor === 'air' && !line.row ? 0 : baseline - 2;
   const { width, height } = getPartSize(line);
-  return width * height > LARGE_PART_AREA ? baseline - 1 : baseline;
+  if (width * height > LARGE_PART_AREA) return baseline - 1;
+  return line.count > MAX_FOREGROUND_COUNT ? baseline - 0.5 : baseline;
 }
 
 function positionInRow(line: PartLine, picture: Picture): Position {
   const contact = getContact(line, picture);
-  const row = line.row ?? (contact === 'floating' ? 'water' : 'front');
+  const row = line.row ?? (contact === 'floating' || contact === 'wading' ? 'water' : 'front');
   const { width, height } = getPartSize(line);
   const baseline = getRowBaseline(picture.setting, picture.shot, row);
   const fittingScale = Math.min((CANVAS_SIZE - 2 * MARGIN) / width, (baseline - MARGIN) / height);
@@ -119,12 +127,12 @@ function positionInRow(line: PartLine, picture: Picture): Position {
   }
   const rowY = isCroppedRow(picture.shot, row) ? CANVAS_SIZE + height * scale * PORTRAIT_CROP_RATIO : baseline;
   const surfaceY = line.yPercent === undefined ? rowY : convertPercent(line.yPercent);
-  const submergedHeight = contact === 'wading' ? height * scale * SUBMERGED_RATIO : 0;
+  const submergedHeight = contact === 'wading' ? getSubmergedHeight(line) * scale : 0;
   return { ...position, y: surfaceY + submergedHeight, depth: getDepth(line, baseline) };
 }
 
 export const getWaterlineY = ({ line, y, scale, contact }: Placement): number =>
-  contact === 'wading' ? y - getPartSize(line).height * scale * SUBMERGED_RATIO : y;
+  contact === 'wading' ? y - getSubmergedHeight(line) * scale : y;
 
 function positionOnSupport(line: PartLine, support: Placement): Position {
   const { part, options } = support.line;
@@ -137,7 +145,9 @@ function positionOnSupport(line: PartLine, support: Placement): Position {
     y: support.y + frontCopy.y + seatY * supportScale,
     scale: Math.max(supportScale, getLegibleScale(line, support.row) * 0.7) * line.size,
     row: support.row,
-    depth: support.depth,
+    // Smoke rises from behind the flames of its support.
+    depth:
+      line.part.isTranslucent && !line.part.isLuminous && !support.isInBubble ? support.depth - 0.5 : support.depth,
     isFlipped: line.isFlipped ?? support.isFlipped,
     contact: 'supported',
     isInBubble: support.isInBubble,
@@ -173,6 +183,7 @@ function arrangeCopies(line: PartLine, position: Position, maxWidth: number, see
   if (line.count === 1) return [{ x: 0, y: 0, scale: 1 }];
   const width = getPartSize(line).width * position.scale;
   const height = getPartSize(line).height * position.scale;
+  const isSmall = getLongerSide(line) <= MAX_HEAP_ITEM_SIZE;
   const naturalSpread = width * (position.contact === 'air' ? Math.sqrt(line.count) * 1.7 : (line.count - 1) * 0.7);
   const defaultSpread = Math.min(naturalSpread, Math.max(maxWidth - width, width / 2));
   const spread = line.spreadPercent === undefined ? defaultSpread : convertPercent(line.spreadPercent);
@@ -184,8 +195,8 @@ function arrangeCopies(line: PartLine, position: Position, maxWidth: number, see
     getRandom: createSeededRandom(`${seed}/${line.lineNumber}`),
   };
   if (position.contact === 'air') return arrangeSwarm(group);
-  const isHeap = getLongerSide(line) <= MAX_HEAP_ITEM_SIZE && line.spreadPercent === undefined;
-  return isHeap ? arrangeHeap(group) : arrangeHerd(group);
+  if (isSmall && line.spreadPercent === undefined && !(line.name in ANIMAL_PARTS)) return arrangeHeap(group);
+  return isSmall && position.contact === 'ground' ? arrangeScatter(group) : arrangeHerd(group);
 }
 
 /** Returns a placement for each line of `picture`, in drawing order. */

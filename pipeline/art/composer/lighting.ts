@@ -70,7 +70,7 @@ const WEATHER_CASTS: Partial<Record<Weather, { skyColor: string; ratio: number; 
 const LAMPLIGHT_COLORS: Partial<Record<Hour, string>> = { sunset: '#f5d0b0', dusk: '#c6a6a8', night: '#b0929c' };
 
 /** Parts take only this share of the light's color, so that faces stay readable at night. */
-const PART_LIGHT_RATIO = 0.2;
+const PART_LIGHT_RATIO = 0.14;
 const AMBIENT_COLOR = '#38348c';
 const AMBIENT_RATIO = 0.55;
 

@@ -30,6 +30,7 @@ export interface PartLine extends PartVariant {
   row?: Row;
   isFlipped?: boolean;
   isFocus?: boolean;
+  isFlying?: boolean;
   size: number;
   rotation: number;
   count: number;
@@ -49,6 +50,13 @@ export interface PictureHeader {
 export interface Picture extends PictureHeader {
   lines: PartLine[];
 }
+
+const FLAG_VALUES: Record<(typeof FLAGS)[number], Partial<PartLine>> = {
+  left: { isFlipped: true },
+  right: { isFlipped: false },
+  focus: { isFocus: true },
+  flying: { isFlying: true },
+};
 
 function parseNumber(name: string, text: string, minimum: number, maximum: number): number {
   const value = Number(text);
@@ -151,7 +159,7 @@ function parseWord(word: string, line: PartLine, earlierLines: PartLine[]): Part
   const optionName = findOptionName(line.part, word);
   if (optionName) return { options: { ...line.options, [optionName]: word } };
   if (isOneOf(ROWS, word)) return { row: word };
-  if (isOneOf(FLAGS, word)) return word === 'focus' ? { isFocus: true } : { isFlipped: word === 'left' };
+  if (isOneOf(FLAGS, word)) return FLAG_VALUES[word];
   throw createUnknownWordError(`keyword of ${line.name}`, word, [...listOptionValues(line.part), ...ROWS, ...FLAGS]);
 }
 

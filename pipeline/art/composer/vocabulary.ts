@@ -13,7 +13,7 @@ export const WEATHERS = [
 ] as const;
 export const SHOTS = ['medium', 'close', 'wide', 'portrait', 'still-life'] as const;
 export const ROWS = ['front', 'middle', 'back', 'far', 'water'] as const;
-export const FLAGS = ['left', 'right', 'focus'] as const;
+export const FLAGS = ['left', 'right', 'focus', 'flying'] as const;
 export const PROPERTIES = ['size', 'y', 'color', 'rotate', 'holding', 'on', 'in', 'count', 'spread'] as const;
 
 export type Hour = (typeof HOURS)[number];

@@ -95,7 +95,7 @@ const DREAM: Part = {
   hasCanvasScale: true,
   width: 706,
   height: 510,
-  interior: { width: 480, height: 290, baseY: -118 },
+  interior: { width: 470, height: 330, baseY: -95 },
   options: { sky: Object.keys(BUBBLE_FILLS) },
   draw: drawBubble,
 };

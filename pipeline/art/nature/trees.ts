@@ -1,6 +1,6 @@
 // Trees at the scale of parts, with the origin at the foot of the trunk.
 import { shadeColor, tintColor } from '../color';
-import { applyTransform, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
+import { applyTransform, createGradient, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
 
 type Clump = readonly [x: number, y: number, radiusX: number, radiusY: number];
 
@@ -92,7 +92,10 @@ export function drawFoliage([x, y, radiusX, radiusY]: Clump, color: string, getR
     };
     return applyTransform(transform, drawPath('M0 0Q14-14 34 0Q16 12 0 0Z', tintColor(color, 0.17)));
   });
-  return drawPath(`M${formatPoint(0, 0.9)}${lobes}Z`, color) + leaves;
+  return (
+    drawPath(`M${formatPoint(0, 0.9)}${lobes}Z`, createGradient([tintColor(color, 0.08), shadeColor(color, 0.08)])) +
+    leaves
+  );
 }
 
 function drawFruit([x, y, radiusX, radiusY]: Clump, color: string, getRandom: () => number): string {

@@ -5,9 +5,9 @@ import { applyTransform, drawCircle, drawEllipse, drawPath, drawRect, drawRepeat
 import { drawColumn, drawFrieze, drawMasonry, drawOpening, drawPavement, drawPyramid } from './buildings';
 import {
   applyDistance,
-  drawDryGround, drawLeafyCorners,
+  drawDryGround,
+  drawLeafyCorners,
   drawOnBothSides,
-  drawPalmGrove,
   drawPlantedRidge,
   mirrorToFrameSide,
   SAND_COLOR,
@@ -136,8 +136,14 @@ function drawPalace(context: SettingContext): string {
 
 export const EGYPT_SETTINGS: SettingTable = {
   egypt: {
-    drawBackground: (context) => drawPyramids(context) + drawDryGround(context, '#dfae6c') +
-      mirrorToFrameSide(context, applyTransform({ x: 60, y: 740, scale: 0.85 }, drawPalm()) + applyTransform({ x: 290, y: 755, scale: 0.74 }, drawTemple(context))),
+    drawBackground: (context) =>
+      drawPyramids(context) +
+      drawDryGround(context, '#dfae6c') +
+      mirrorToFrameSide(
+        context,
+        applyTransform({ x: 60, y: 740, scale: 0.85 }, drawPalm()) +
+          applyTransform({ x: 290, y: 755, scale: 0.74 }, drawTemple(context)),
+      ),
     drawForeground: drawLeafyCorners,
   },
   brickfield: { drawBackground: drawBrickfield },
