@@ -1,5 +1,14 @@
 import { shadeColor, tintColor } from '../color';
-import { applyTransform, drawCircle, drawEllipse, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
+import {
+  applyTransform,
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  markLuminous,
+} from '../svg';
 import { GOLD, LEAF, ORANGE, WHEAT, WHITE, YELLOW } from './palette';
 import { drawSolid, drawSphere } from './surfaces';
 
@@ -180,11 +189,13 @@ export const drawDroplet = (x: number, y: number, radius: number, color: string)
   );
 
 export const drawFlame = (x: number, y: number, height: number): string =>
-  applyTransform(
-    { x, y, scale: height / 40 },
-    drawPath('M0 0C-17-2-13-18-5-27Q0-33 1-40C8-29 20-4 0 0Z', ORANGE) +
-      drawPath('M0-1C-11-3-7-15 0-26C6-16 11-3 0-1Z', YELLOW) +
-      drawPath('M0-1C-5-3-3-8 0-14C3-8 5-3 0-1Z', WHITE),
+  markLuminous(
+    applyTransform(
+      { x, y, scale: height / 40 },
+      drawPath('M0 0C-17-2-13-18-5-27Q0-33 1-40C8-29 20-4 0 0Z', ORANGE) +
+        drawPath('M0-1C-11-3-7-15 0-26C6-16 11-3 0-1Z', YELLOW) +
+        drawPath('M0-1C-5-3-3-8 0-14C3-8 5-3 0-1Z', WHITE),
+    ),
   );
 
 export function drawBlaze(x: number, y: number, height: number): string {
@@ -192,7 +203,7 @@ export function drawBlaze(x: number, y: number, height: number): string {
     'M-16 0C-30-6-27-20-25-29Q-21-22-17-21C-19-31-14-37-12-43Q-10-35-6-34C-7-46 0-52 3-60C5-49 12-45 11-33Q16-36 18-43C23-34 20-26 19-20Q24-22 26-28C30-14 27-5 16 0Z';
   return ['#dc452b', ORANGE, YELLOW, WHITE]
     .map((color, index) =>
-      applyTransform({ x, y, scale: (height / 60) * (1 - index * 0.25) }, drawPath(outline, color)),
+      applyTransform({ x, y, scale: (height / 60) * (1 - index * 0.25) }, markLuminous(drawPath(outline, color))),
     )
     .join('');
 }

@@ -4,7 +4,7 @@ import { applyClip, applyTransform, drawEllipse, drawPath, drawStroke, registerD
 
 type GradientStop = readonly [offset: number, color: string];
 
-const METAL_SHADOW_COLOR = '#5a2a1e';
+const METAL_SHADOW_COLOR = '#4a2230';
 
 const formatStops = (stops: readonly GradientStop[]): string =>
   stops.map(([offset, color]) => `<stop offset="${offset}" stop-color="${color}"/>`).join('');
@@ -49,8 +49,8 @@ export function drawMetal(data: string, color: string, details = ''): string {
     [0.34, tintColor(color, 0.5)],
     [0.35, tintColor(color, 0.18)],
     [0.7, color],
-    [0.71, mixColors(color, METAL_SHADOW_COLOR, 0.14)],
-    [1, mixColors(color, METAL_SHADOW_COLOR, 0.28)],
+    [0.71, mixColors(color, METAL_SHADOW_COLOR, 0.1)],
+    [1, mixColors(color, METAL_SHADOW_COLOR, 0.2)],
   ]);
   const fill = registerDefinition((id) => `<linearGradient id="${id}" x2="1" y2=".12">${stops}</linearGradient>`);
   return drawLayer(data, color, fill, details);

@@ -43,7 +43,7 @@ import {
 import type { PartTable } from '../part';
 import { applyTransform, drawCircle, drawEllipse, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
 
-const drawSword = (color = SILVER): string =>
+export const drawSword = (color = SILVER): string =>
   drawPanel(
     'M-5-28L-7-82L0-104L7-82L5-28Z',
     tintColor(color, 0.3),
@@ -54,7 +54,7 @@ const drawSword = (color = SILVER): string =>
   drawSphere(0, -5, 5, GOLD) +
   drawGem(0, -27, 3, SCARLET);
 
-const drawSpear = (): string =>
+export const drawSpear = (): string =>
   drawRod('M0-1V-134', WOOD, 3) +
   drawPanel('M0-162Q11-142 2-132H-2Q-11-142 0-162Z', SILVER, drawRect(0, -162, 9, 32, shadeColor(SILVER))) +
   drawCord('M0-126V-132', SCARLET, 4.4);

@@ -9,8 +9,8 @@ import {
   INK,
   IRON,
   LEAF,
+  LEATHER,
   LINEN,
-  ORANGE,
   PURPLE,
   SCARLET,
   SILVER,
@@ -32,11 +32,12 @@ interface TribalEmblem {
   draw: () => string;
 }
 
-const drawLionFace = (): string =>
-  drawRadial(12, drawLeaf(0, -8, 16, 0, ORANGE)) +
+export const drawLionFace = (): string =>
+  drawRadial(10, drawOval(0, -14, 7, 8, LEATHER)) +
   drawMirrored(drawCircle(9, -10, 4, GOLD)) +
   drawOval(0, 0, 12, 13, GOLD) +
-  drawMirrored(drawCircle(5, -3, 1.4, INK) + drawEllipse(3, 6, 4, 3.2, WHITE)) +
+  drawEllipse(0, 9, 3, 3, WHITE) +
+  drawMirrored(drawCircle(5, -3, 1.4, INK) + drawStroke('M3-6l5-1', LEATHER, 0.9) + drawOval(3, 6, 4, 3.2, WHITE)) +
   drawPath('M-3 2H3L0 6Z', INK);
 
 const drawWolfFace = (): string =>

@@ -7,6 +7,7 @@ import {
   drawGem,
   drawHighlight,
   drawMirrored,
+  drawRosette,
   drawSparkle,
   drawStacked,
   drawTassel,
@@ -58,18 +59,19 @@ const drawTunic = (color = LINEN): string =>
   ) +
   drawRod('M-25-56H25M6-56l4 22', LEATHER, 4);
 
-const drawColorfulCoat = (): string =>
+export const drawColorfulCoat = (): string =>
   drawEllipse(0, -95, 11, 5, WINE) +
   drawPanel(
     TUNIC_PATH,
     SCARLET,
-    [SCARLET, ORANGE, YELLOW, LEAF, TEAL, BLUE, PURPLE, SCARLET]
+    [PURPLE, SCARLET, GOLD, TEAL, SCARLET, BLUE, ORANGE, LEAF]
       .map((color, index) =>
         drawStroke(`M-56 ${index * 12.5 - 98}Q0 ${index * 12.5 - 86} 56 ${index * 12.5 - 98}`, color, 13),
       )
       .join('') +
       drawZigzag(-48, -78, 96, WHITE, 3) +
       drawDots(-26, -42, 52, 9, 1.5, WHITE) +
+      drawMirrored(drawRosette(14, -55, 5, WHITE) + drawRosette(16, -30, 5, YELLOW)) +
       drawZigzag(-36, -15, 72, YELLOW, 3) +
       drawPath('M16-98L20 2H60V-98Z', INK, 0.14) +
       drawStroke('M-34-2Q0 3 34-2M-54-66L-42-52M54-66L42-52', GOLD, 6),
@@ -101,7 +103,7 @@ const drawCloth = (color = BLUE): string =>
     )
     .join('');
 
-const drawShawl = (color = WHITE): string =>
+export const drawShawl = (color = WHITE): string =>
   drawPanel(
     'M-42-76Q0-68 42-76L40-22Q0-15-40-22Z',
     color,
@@ -121,7 +123,8 @@ const drawSandal = (): string =>
   drawRod('M-16-44L0-68L17-46M0-68V-28M-14-24Q0-34 14-24', DARK_WOOD, 4.4) +
   drawSphere(0, -29, 3.4, GOLD);
 
-const drawSandals = (): string => drawMirrored(applyTransform({ x: 17, scale: 0.9, rotation: 10 }, drawSandal()));
+export const drawSandals = (): string =>
+  drawMirrored(applyTransform({ x: 17, scale: 0.9, rotation: 10 }, drawSandal()));
 
 const drawSash = (color = SCARLET): string =>
   drawEllipse(0, -68, 36, 6, shadeColor(color, 0.45)) +
@@ -188,14 +191,14 @@ const drawJewels = (): string =>
   drawRepeated(9, (index) => drawSphere(index * 7 - 28, -6 - (index - 4) ** 2 * 0.7, 3.6, WHITE)) +
   drawSparkle(20, -50, 7);
 
-const drawMirror = (): string =>
+export const drawMirror = (): string =>
   drawMetal('M-6 0L-3-34L-16-44H16L3-34L6 0Z', BRONZE) +
   drawOval(0, -68, 29, 28, BRONZE) +
   drawMetal(createOvalPath(0, -68, 24, 23), tintColor(GOLD, 0.4)) +
   drawHighlight('M-12-66L4-82M-8-58L12-78') +
   drawGem(0, -38, 4.6, TEAL);
 
-const drawCoin = (color: string): string =>
+export const drawCoin = (color: string): string =>
   drawOval(0, 0, 14, 14, color) +
   drawStroke(createOvalPath(0, 0, 10.5, 10.5), shadeColor(color, 0.3), 0.9) +
   drawSparkle(0, 0, 8, shadeColor(color, 0.28)) +

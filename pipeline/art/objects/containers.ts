@@ -39,7 +39,7 @@ import { drawBread } from './food';
 import { drawGrainHeap } from './harvest';
 import { drawPomegranate } from './produce';
 
-const drawWaterskin = (): string =>
+export const drawWaterskin = (): string =>
   drawCord('M-30-48C-30-98 20-96 25-60', DARK_WOOD, 3) +
   drawSolid(
     'M-34-50Q-8-46 16-62L26-76L38-68L32-54C46-20 24 0-6 0C-30 0-46-14-40-38L-47-50L-39-56Z',
@@ -86,7 +86,7 @@ export const drawBasket = (contents: string): string =>
   drawCord('M-44-41Q0-32 44-41', STRAW, 6) +
   drawMirrored(drawCord('M43-40C58-46 56-24 42-27', STRAW, 3.4));
 
-const drawReedBasket = (contents: string): string =>
+export const drawReedBasket = (contents: string): string =>
   drawEllipse(0, -33, 50, 8, shadeColor(STRAW, 0.55)) +
   drawSolid('M-54-32C-60-62-36-76-12-72L-22-32Z', STRAW, drawWeave(-60, -74, 52, 44, STRAW)) +
   drawCord('M-12-72L-24-32', STRAW, 4) +
@@ -138,7 +138,7 @@ const drawBag = (color = LEATHER): string =>
   ) +
   drawRepeated(3, (index) => drawTassel(index * 20 - 20, -11, 12, STRAW));
 
-const drawMeasure = (): string =>
+export const drawMeasure = (): string =>
   applyTransform({ y: -44, scale: 0.52 }, drawGrainHeap()) +
   drawSolid(
     'M-36-46H36L30 0H-30Z',

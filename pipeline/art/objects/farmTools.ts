@@ -46,7 +46,7 @@ const drawGoad = (): string =>
   drawMetal('M-3-16L-7 0H7L3-16Z', IRON) +
   drawCord('M0-120V-128', LEATHER, 5.5);
 
-const drawSickle = (): string =>
+export const drawSickle = (): string =>
   drawMetal('M-11-30C-50-62-14-112 36-82C0-92-26-66-4-34Z', SILVER) +
   drawRod('M-8-4V-30', WOOD, 9) +
   drawMetalBlock(-14, -36, 12, 6, BRONZE);
@@ -73,7 +73,7 @@ const drawShovel = (color = BRONZE): string =>
   drawRod(createOvalPath(0, -102, 6, 6), color, 3) +
   drawMetal('M-4-40L-15-32L-17 0H17L15-32L4-40Z', color, drawStroke('M-11-4V-28H11V-4', shadeColor(color, 0.3), 1));
 
-const drawWinnowingFork = (): string =>
+export const drawWinnowingFork = (): string =>
   drawRod('M0-2V-136', PALE_WOOD, 3.4) +
   drawMirrored(drawRod('M0-100Q16-104 16-134M0-100Q8-108 8-136', PALE_WOOD, 2.6)) +
   drawCord('M0-94V-102', LEATHER, 5);
@@ -81,7 +81,7 @@ const drawWinnowingFork = (): string =>
 const drawShears = (): string =>
   drawRod('M-8-44L-13-16C-14 3 14 3 13-16L8-44', IRON, 4) + drawMirrored(drawMetal('M2-42L14-92Q24-62 13-42Z', SILVER));
 
-const drawMillstone = (): string =>
+export const drawMillstone = (): string =>
   drawSolid('M-50-18V-6C-40 4 40 4 50-6V-18Z', shadeColor(STONE, 0.12)) +
   drawOval(0, -18, 50, 9, STONE) +
   drawSolid(
@@ -95,7 +95,7 @@ const drawMillstone = (): string =>
   drawRod('M27-42V-66', WOOD, 6) +
   drawSolid('M-58 0Q-44-20-30 0Z', WHITE);
 
-const drawBoundaryStone = (): string =>
+export const drawBoundaryStone = (): string =>
   drawSolid(
     'M-36 0L-34-26L-20-52L6-58L28-44L37-16L34 0Z',
     SANDSTONE,

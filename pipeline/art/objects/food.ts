@@ -52,7 +52,7 @@ export const drawBread = (): string =>
     ) + drawScattered(0, -14, 38, 8, 18, drawEllipse(0, 0, 1.2, 0.6, WHITE)),
   );
 
-const drawFlatbread = (): string =>
+export const drawFlatbread = (): string =>
   drawRepeated(4, (index) =>
     applyTransform(
       { x: (index % 2) * 5 - 2, y: -11 - index * 7 },
@@ -62,7 +62,7 @@ const drawFlatbread = (): string =>
     ),
   );
 
-const drawCakes = (): string =>
+export const drawCakes = (): string =>
   drawPlatter(CLAY) +
   drawStacked(
     0,
@@ -78,7 +78,7 @@ const drawDough = (): string =>
   drawPanel('M-54-28H54L42 0H-42Z', WOOD, drawStroke('M-50-18H30M-20-9H46', DARK_WOOD, 1)) +
   drawBlock(-57, -31, 114, 6, PALE_WOOD);
 
-const drawStew = (): string =>
+export const drawStew = (): string =>
   drawBowl(TEAL) +
   drawRod('M14-40L42-66', PALE_WOOD, 5) +
   drawSolid(
@@ -103,7 +103,7 @@ const drawMeat = (): string =>
   drawLeaf(-30, -14, 20, -70) +
   drawLeaf(20, -14, 20, 75);
 
-const drawHoneycomb = (): string =>
+export const drawHoneycomb = (): string =>
   drawRepeated(3, (row) =>
     drawRepeated(row === 1 ? 4 : 3, (index) =>
       applyTransform(
@@ -145,7 +145,7 @@ const drawManna = (container: string): string =>
       drawSparkle(-30, -72, 7) +
       drawSparkle(28, -78, 5);
 
-const drawSalt = (): string =>
+export const drawSalt = (): string =>
   drawBowl(BLUE) +
   drawSolid(
     'M-40-37Q-16-50-4-70Q0-74 4-70Q16-50 40-37Q0-27-40-37Z',
@@ -166,7 +166,7 @@ const drawSpices = (): string =>
     )
     .join('');
 
-const drawNest = (): string =>
+export const drawNest = (): string =>
   drawEllipse(0, -28, 42, 10, DARK_WOOD) +
   drawRepeated(3, (index) =>
     drawOval(

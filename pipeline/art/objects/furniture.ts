@@ -71,7 +71,7 @@ const drawStool = (): string =>
   drawRod('M-23-20H23', WOOD, 4) +
   drawBlock(-32, -55, 64, 10, PALE_WOOD);
 
-const drawBench = (): string =>
+export const drawBench = (): string =>
   drawMirrored(drawPanel('M44-44H56L60 0H50Z', WOOD)) +
   drawRod('M-50-18H50', DARK_WOOD, 4) +
   drawBlock(-72, -51, 144, 9, PALE_WOOD, drawStroke('M-60-47H10M24-45H62', WOOD, 0.8));
@@ -105,7 +105,7 @@ export const drawMat = (color = SCARLET): string =>
       drawRepeated(7, (index) => drawPath(`M${index * 16 - 55}-7.5l7-3.5l7 3.5l-7 3.5Z`, index % 2 ? LINEN : TEAL)),
   );
 
-const drawCushion = (color = PURPLE): string =>
+export const drawCushion = (color = PURPLE): string =>
   drawSolid(
     'M-46-30Q0-40 46-30Q52-16 46-2Q0 4-46-2Q-52-16-46-30Z',
     color,
@@ -133,7 +133,7 @@ const drawCradle = (): string =>
     drawRepeated(3, (index) => drawRosette(index * 22 - 22, -25, 7, SCARLET)),
   );
 
-const drawChest = (state: string): string =>
+export const drawChest = (state: string): string =>
   (state === 'open'
     ? drawPanel('M-44-40L-38-78H38L44-40Z', DARK_WOOD, drawStroke('M-44-40L-38-78H38L44-40', GOLD, 6)) +
       drawStacked(0, -42, 11, 4, 7, drawOval(0, 0, 7, 4.5, GOLD)) +

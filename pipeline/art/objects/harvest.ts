@@ -43,7 +43,7 @@ export const drawSheaf = (posture = 'upright', color = WHEAT): string =>
   ) +
   drawCord('M-9-38H9M-9-34H9', LEATHER, 4);
 
-const drawWheat = (color = WHEAT): string =>
+export const drawWheat = (color = WHEAT): string =>
   drawLeaf(0, -10, 34, -35, OLIVE) +
   drawRepeated(3, (index) => drawGrainEar(0, 0, index === 1 ? 92 : 80, index * 13 - 13, color));
 
@@ -81,7 +81,7 @@ const drawFirewood = (): string =>
     ),
   ) + drawMirrored(drawCord('M20-39Q25-20 20-1', STRAW, 3));
 
-const drawBranch = (color = LEAF): string =>
+export const drawBranch = (color = LEAF): string =>
   drawRod('M0 0Q-4-40 2-78', WOOD, 3) +
   drawRepeated(5, (index) => drawMirrored(drawLeaf(1, -26 - index * 12, 27 - index, 58 - index * 5, color))) +
   drawLeaf(2, -76, 24, 4, color);
@@ -121,10 +121,11 @@ const drawThorns = (): string =>
       ),
   ) + drawRosette(36, -55, 6, PURPLE);
 
-const drawFleece = (state: string): string =>
-  drawMirrored(drawSolid('M26-44L54-56Q58-44 44-32L44-24Q60-12 56 0L26-10Z', SANDSTONE)) +
+export const drawFleece = (state: string): string =>
+  drawMirrored(drawOval(38, -8, 13, 8, LINEN) + drawOval(36, -46, 12, 8, LINEN)) +
   drawOval(0, -28, 44, 22, LINEN) +
-  drawScattered(0, -28, 40, 19, 34, drawOval(0, 0, 8, 7.5, WHITE) + drawStroke('M-3 1a3 3 0 1 1 4 2', SANDSTONE, 0.9)) +
+  drawMirrored(drawOval(36, -10, 10, 8, WHITE) + drawOval(34, -44, 10, 8, WHITE)) +
+  drawScattered(0, -28, 38, 18, 34, drawOval(0, 0, 8, 7.5, WHITE) + drawStroke('M-3 1a3 3 0 1 1 4 2', SANDSTONE, 0.9)) +
   (state === 'wet' ? drawScattered(0, -27, 38, 18, 9, drawDroplet(0, 0, 3.2, WATER)) : '');
 
 const drawManger = (): string =>
@@ -140,7 +141,7 @@ const drawBeehive = (): string =>
   applyTransform({ x: 36, y: -58, scale: 0.7, rotation: -20 }, drawBee()) +
   applyTransform({ x: -38, y: -44, scale: 0.6, rotation: 20, isFlipped: true }, drawBee());
 
-const drawBee = (): string =>
+export const drawBee = (): string =>
   drawOval(-3, -10, 5, 8, WHITE) +
   drawOval(4, -9, 4, 7, WHITE) +
   drawOval(0, 0, 12, 8, YELLOW, drawStroke('M-5-9V9M2-9V9', INK, 3)) +
@@ -177,7 +178,7 @@ export const HARVEST_PARTS: PartTable = {
   seeds: definePart({ size: [98, 61], scale: 0.7, grip: [0, -20] }, drawSeeds),
   thorns: definePart({ size: [102, 64], scale: 1.3 }, drawThorns),
   fleece: definePart(
-    { size: [114, 56], scale: 1.4, grip: [0, -20], options: { state: ['dry', 'wet'] } },
+    { size: [102, 54], scale: 1.4, grip: [0, -20], options: { state: ['dry', 'wet'] } },
     ({ options }) => drawFleece(options.state),
   ),
   manger: definePart({ size: [96, 58], scale: 1.7, seat: [0, -48] }, drawManger),

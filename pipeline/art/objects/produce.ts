@@ -62,7 +62,7 @@ const drawFig = (color = PURPLE): string =>
     drawStroke('M-2-42Q-18-22-10-3M2-42Q16-22 10-3', tintColor(color, 0.3), 1),
   ) + drawRod('M0-51L2-57', OLIVE, 4);
 
-const drawFigs = (): string =>
+export const drawFigs = (): string =>
   applyTransform({ y: -30, scale: 1.2 }, drawVineLeaf()) +
   applyTransform({ x: -22, rotation: -8 }, drawFig()) +
   applyTransform(
@@ -101,7 +101,7 @@ export const drawOlives = (): string =>
   drawLeaf(28, -52, 26, 46, OLIVE) +
   drawRepeated(3, (index) => drawSphere(-12 + index * 17, -9 - index * 12, 6.4, index === 1 ? LEAF : PURPLE));
 
-const drawMelon = (): string =>
+export const drawMelon = (): string =>
   drawOval(
     -14,
     -30,
@@ -151,7 +151,7 @@ const drawHerbs = (): string =>
     ),
   ) + drawRod('M-5-14H5', SCARLET, 5);
 
-const drawHyssop = (): string =>
+export const drawHyssop = (): string =>
   drawRepeated(5, (index) =>
     applyTransform(
       { y: -14, rotation: index * 14 - 28 },
@@ -161,7 +161,7 @@ const drawHyssop = (): string =>
     ),
   ) + drawCord('M-4-15H4M-4-11H4l7 9', SCARLET, 3);
 
-const drawAlmonds = (): string =>
+export const drawAlmonds = (): string =>
   drawLeaf(-10, -20, 40, -50) +
   drawStacked(
     0,

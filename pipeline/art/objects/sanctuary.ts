@@ -71,7 +71,7 @@ export const drawCrownMolding = (y: number, halfWidth: number): string =>
   drawPanel(`M${-halfWidth} ${y}${'l3-5l3 5'.repeat(halfWidth / 3)}Z`, GOLD) +
   drawMetalBlock(-halfWidth, y, halfWidth * 2, 4, GOLD);
 
-const drawArkOfCovenant = (): string =>
+export const drawArkOfCovenant = (): string =>
   drawMirrored(drawSphere(36, -4, 4.4, GOLD)) +
   drawMetalBlock(
     -42,
@@ -87,7 +87,7 @@ const drawArkOfCovenant = (): string =>
   drawMetalBlock(-44, -9, 88, 4, GOLD) +
   drawCarryingPole(-16, 72, 34);
 
-const drawLampstand = (): string =>
+export const drawLampstand = (): string =>
   drawMetal('M-22 0Q-20-7-8-9L-3-18H3L8-9Q20-7 22 0Z', GOLD) +
   drawRepeated(3, (index) =>
     drawRod(
@@ -105,7 +105,7 @@ const drawLampstand = (): string =>
     ),
   );
 
-const drawShowbreadTable = (): string =>
+export const drawShowbreadTable = (): string =>
   drawMirrored(
     drawMetal('M32-46H40L38-6L42 0H31L34-6Z', GOLD) +
       drawRepeated(
@@ -138,7 +138,7 @@ const drawIncenseAltar = (): string =>
   drawMetalBlock(-24, -6, 48, 6, GOLD) +
   drawCarryingPole(-50, 44, 17);
 
-const drawBronzeAltar = (fire: string): string =>
+export const drawBronzeAltar = (fire: string): string =>
   (fire === 'burning' ? drawBlaze(0, -52, 52) : '') +
   drawRod('M-26-53L24-56M-22-57L26-52', DARK_WOOD, 4.4) +
   drawAltarHorns(46, -50, BRONZE) +
@@ -156,7 +156,7 @@ const drawBronzeAltar = (fire: string): string =>
   drawDots(-38, -39, 76, 11, 1.3, YELLOW) +
   drawCarryingPole(-26, 66, 38, BRONZE);
 
-const drawBasin = (color = BRONZE): string =>
+export const drawBasin = (color = BRONZE): string =>
   drawMetal('M-28 0Q-26-8-9-12Q-4-24-9-36H9Q4-24 9-12Q26-8 28 0Z', color) +
   drawOval(0, -23, 10, 4, color) +
   drawMetal(
@@ -232,7 +232,7 @@ const drawBoards = (): string =>
       drawMetalBlock(index * 18 - 36, -7, 7, 7, SILVER),
   ) + drawRepeated(3, (index) => drawCarryingPole(-24 - index * 28, 50, 18));
 
-const drawCenser = (color = GOLD): string =>
+export const drawCenser = (color = GOLD): string =>
   drawCord('M-22-30L0-94L22-30', color, 1.8) +
   drawRod(createOvalPath(0, -98, 5, 5), color, 2.4) +
   drawSteam(26, -48, 36) +
@@ -248,7 +248,7 @@ const drawCenser = (color = GOLD): string =>
   drawSphere(0, -60, 3, color) +
   drawGem(0, -18, 5, SCARLET);
 
-const drawIncense = (): string =>
+export const drawIncense = (): string =>
   drawBowl(GOLD) + drawStacked(0, -39, 11, 6, 5, drawOval(0, 0, 6.5, 5, LINEN)) + drawSteam(0, -68, 40);
 
 export const SANCTUARY_PARTS: PartTable = {

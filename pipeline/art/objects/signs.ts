@@ -14,7 +14,7 @@ const drawBronzeSerpent = (): string =>
   drawStroke('M20-136h4l2-2m-2 2l2 2', SCARLET, 0.8) +
   drawSparkle(-12, -88, 4);
 
-const drawBuddingRod = (): string =>
+export const drawBuddingRod = (): string =>
   drawRod('M0-2Q-2-60 1-116M0-66L-15-82M0-82L16-98', WOOD, 4) +
   drawRepeated(4, (index) => drawMirrored(drawLeaf(0, -56 - index * 17, 20, 60 - index * 6))) +
   drawOval(13, -62, 4, 6.5, CRUST) +
@@ -24,7 +24,7 @@ const drawBuddingRod = (): string =>
   drawRosette(0, -120, 10, WHITE, 5) +
   drawRosette(7, -77, 6, PINK, 5);
 
-const drawScarletCord = (): string =>
+export const drawScarletCord = (): string =>
   drawCord('M0-80C-44-112-44-56 0-80C44-112 44-56 0-80C-20-56 4-44-14-20M0-80C18-60 4-44 18-26', SCARLET, 5) +
   drawSphere(0, -80, 6, SCARLET) +
   drawTassel(-15, -22, 22, SCARLET) +

@@ -103,7 +103,7 @@ const drawLoom = (): string =>
   drawRepeated(8, (index) => drawOval(index * 8 - 28, -14, 3.2, 5, CLAY)) +
   drawSolid('M-6-46Q12-54 30-46Q12-40-6-46Z', DARK_WOOD);
 
-const drawSpindle = (color = SCARLET): string =>
+export const drawSpindle = (color = SCARLET): string =>
   drawRod('M0-2V-94', PALE_WOOD, 3.4) +
   drawOval(
     0,
@@ -130,13 +130,13 @@ const drawYarnBall = (color: string): string =>
     ),
   );
 
-const drawYarn = (): string =>
+export const drawYarn = (): string =>
   applyTransform({ y: -52, rotation: 40 }, drawYarnBall(PURPLE)) +
   applyTransform({ x: -20, y: -20 }, drawYarnBall(BLUE)) +
   applyTransform({ x: 20, y: -20, rotation: -30 }, drawYarnBall(SCARLET)) +
   drawStroke('M30-4Q50 2 46-12', SCARLET, 1.6);
 
-const drawScales = (): string =>
+export const drawScales = (): string =>
   drawMetal('M-22 0Q-18-8-3-11V-90H3V-11Q18-8 22 0Z', BRONZE) +
   drawMirrored(drawStroke('M40-78L24-36M40-78L56-36', GOLD, 1.2) + drawRod('M0-82Q22-90 42-79', BRONZE, 4)) +
   drawStacked(-40, -40, 9, 7, 2, drawSphere(0, 0, 5, SILVER)) +
@@ -154,7 +154,7 @@ const drawWeights = (): string =>
     ),
   );
 
-const drawBricks = (): string =>
+export const drawBricks = (): string =>
   drawStacked(
     0,
     -15,

@@ -8,12 +8,12 @@ import { applyTransform, drawRepeated, drawStroke } from '../svg';
 import { drawSack } from './containers';
 import { drawJar } from './vessels';
 
-const drawWheel = (color = WOOD): string =>
+export const drawWheel = (color = WOOD): string =>
   applyTransform({ y: -26 }, drawRadial(8, drawRod('M0 0V-22', tintColor(color), 2.8))) +
   drawRod(createOvalPath(0, -26, 23, 23), color, 5.5) +
   drawSphere(0, -26, 5.5, BRONZE);
 
-const drawCart = (load: string): string =>
+export const drawCart = (load: string): string =>
   (load === 'loaded'
     ? applyTransform({ x: -42, y: -46, scale: 0.5, rotation: -6 }, drawSack('tied')) +
       applyTransform({ x: 18, y: -46, scale: 0.46 }, drawJar()) +

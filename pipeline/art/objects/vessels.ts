@@ -70,7 +70,7 @@ export const drawPitcher = (color = TEAL): string =>
   ) +
   drawHighlight('M-21-48Q-17-55-11-57');
 
-const drawJug = (color = SANDSTONE): string =>
+export const drawJug = (color = SANDSTONE): string =>
   drawMirrored(drawRod('M7-76Q26-80 22-60', color, 4)) +
   drawBlock(-7, -86, 14, 24, color) +
   drawBlock(-10, -90, 20, 6, CLAY) +
@@ -85,7 +85,7 @@ export const drawBowl = (color = CLAY): string =>
   drawEllipse(0, -38, 48, 9, tintColor(color, 0.35)) +
   drawEllipse(0, -38, 43, 6.5, shadeColor(color, 0.45));
 
-const drawCup = (color = GOLD): string =>
+export const drawCup = (color = GOLD): string =>
   drawMetal('M-22 0Q-20-7-5-11V-38H5V-11Q20-7 22 0Z', color) +
   drawSphere(0, -26, 7, color) +
   drawMetal(
@@ -99,7 +99,7 @@ const drawCup = (color = GOLD): string =>
   drawGem(0, -61, 6, SCARLET) +
   drawMirrored(drawGem(17, -63, 4, TEAL));
 
-const drawPot = (color = BRONZE): string =>
+export const drawPot = (color = BRONZE): string =>
   drawMirrored(drawRod('M24-12L30-2', shadeColor(color), 7) + drawRod('M36-50C56-56 56-32 40-34', color, 4)) +
   drawSolid(
     'M-32-58C-56-30-36-6 0-6S56-30 32-58Z',
@@ -111,7 +111,7 @@ const drawPot = (color = BRONZE): string =>
   drawEllipse(0, -59, 31, 4.4, INK) +
   drawHighlight('M-33-30Q-30-20-22-16');
 
-const drawPan = (): string =>
+export const drawPan = (): string =>
   drawRod('M-30-14L-62-22', DARK_WOOD, 6) +
   drawMetal('M-34-16Q-30 0-16 0H42Q56 0 60-16Z', IRON) +
   drawEllipse(13, -16, 47, 8, shadeColor(IRON, 0.4)) +
@@ -137,7 +137,7 @@ const drawOil = (): string =>
   drawDroplet(22, -66, 4.6, GOLD) +
   drawHighlight('M-19-44L-11-49');
 
-const drawOilHorn = (): string =>
+export const drawOilHorn = (): string =>
   drawSolid(
     'M-48-40C-30-14 8-22 18-64L46-54C34 8-38 18-48-40Z',
     LINEN,
@@ -146,7 +146,7 @@ const drawOilHorn = (): string =>
   applyTransform({ x: 32, y: -59, rotation: 20 }, drawOval(0, 0, 17, 6, GOLD) + drawEllipse(0, 0, 13, 3.6, ORANGE)) +
   drawSphere(-48, -41, 4, GOLD);
 
-const drawPerfume = (color = PURPLE): string =>
+export const drawPerfume = (color = PURPLE): string =>
   drawDroplet(0, -74, 7, GOLD) +
   drawSolid(
     'M-10 0C-38-22-26-46-7-52V-64H7V-52C26-46 38-22 10 0Z',
@@ -156,7 +156,7 @@ const drawPerfume = (color = PURPLE): string =>
   drawMetalBlock(-12, -68, 24, 5, GOLD) +
   drawMetalBlock(-14, -4, 28, 4, GOLD);
 
-const drawLadle = (color = GOLD): string =>
+export const drawLadle = (color = GOLD): string =>
   drawRod('M12-16L-46-32', color, 5) +
   drawMetal('M6-20C8 6 48 6 50-20Z', color) +
   drawEllipse(28, -20, 22, 5, shadeColor(color, 0.35)) +

@@ -70,7 +70,7 @@ const drawEphod = (): string =>
   applyTransform({ y: -50, scale: 0.4 }, drawBreastplate()) +
   drawMirrored(drawSphere(18, -93, 6, GOLD) + drawGem(18, -93, 4, INK));
 
-const drawTurban = (): string =>
+export const drawTurban = (): string =>
   drawSolid(
     'M-36-4C-54-34-34-66 0-68C34-66 54-34 36-4Q0 3-36-4Z',
     WHITE,

@@ -55,7 +55,7 @@ import {
 } from '../svg';
 import { drawStone } from './tools';
 
-const drawScroll = (): string =>
+export const drawScroll = (): string =>
   drawPanel(
     'M-40-70Q0-65 40-70V-14Q0-9-40-14Z',
     LINEN,
@@ -70,7 +70,7 @@ const drawScroll = (): string =>
       drawMetalBlock(31, -14, 22, 4, GOLD),
   );
 
-const drawLetter = (): string =>
+export const drawLetter = (): string =>
   drawBlock(-46, -32, 90, 24, LINEN, drawRect(-46, -15, 92, 7, SANDSTONE)) +
   drawOval(44, -20, 6, 12, SANDSTONE) +
   drawStroke('M44-27c-5 4-2 16 2 10q1-5-2-5', WOOD, 1) +
@@ -86,7 +86,7 @@ const drawTablet = (): string =>
       applyTransform({ y: -66, scale: 1.25 }, drawWriting(-11, 0, 4, 5, shadeColor(STONE, 0.6))),
   );
 
-const drawTablets = (): string =>
+export const drawTablets = (): string =>
   applyTransform({ x: -23, rotation: -2 }, drawTablet()) + applyTransform({ x: 23, rotation: 2 }, drawTablet());
 
 const drawBrokenTablets = (): string =>
@@ -101,7 +101,7 @@ const drawBrokenTablets = (): string =>
 const drawClayTablet = (): string =>
   drawSolid('M-28-4Q-33-38-28-72Q0-78 28-72Q33-38 28-4Q0 3-28-4Z', MUD_BRICK, drawWriting(-20, -64, 7, 6, DARK_WOOD));
 
-const drawPenAndInk = (): string =>
+export const drawPenAndInk = (): string =>
   drawRod('M2-28L26-90', STRAW, 4) +
   drawSolid('M-18 0C-30-12-24-28-12-32V-38H12V-32C24-28 30-12 18 0Z', TEAL, drawZigzag(-24, -14, 48, GOLD)) +
   drawEllipse(0, -38, 13, 3.4, INK);
@@ -111,7 +111,7 @@ const drawSeal = (): string =>
   drawSolid('M-24-12Q-8-24-9-46C-22-74 22-74 9-46Q8-24 24-12Z', BLUE) +
   drawMetalBlock(-27, -13, 54, 13, GOLD, drawWriting(-20, -9, 7, 1, DARK_WOOD));
 
-const drawShofar = (): string =>
+export const drawShofar = (): string =>
   drawSolid(
     'M-56-22C-34-20-22-14-4-22C14-30 12-54 26-76L56-60C40-48 40-16 12-4C-14 6-36-10-57-15Z',
     SANDSTONE,
@@ -125,7 +125,7 @@ const drawShofar = (): string =>
   ) +
   drawMetalBlock(-59, -24, 5, 11, GOLD);
 
-const drawTrumpet = (color = SILVER): string =>
+export const drawTrumpet = (color = SILVER): string =>
   applyTransform(
     { y: -30, rotation: -22 },
     drawMetal('M-62-2H24Q48-3 60-16V16Q48 3 24 2H-62Z', color) +
@@ -134,7 +134,7 @@ const drawTrumpet = (color = SILVER): string =>
       drawTassel(14, 3, 20, BLUE),
   );
 
-const drawTambourine = (): string =>
+export const drawTambourine = (): string =>
   drawStroke('M24-20Q44-20 40-2', TEAL, 3) +
   drawStroke('M22-18Q28-6 22 0', GOLD, 3) +
   drawOval(0, -44, 35, 35, SCARLET) +
@@ -142,7 +142,7 @@ const drawTambourine = (): string =>
   drawRosette(0, -44, 15, TEAL) +
   applyTransform({ y: -44 }, drawRadial(7, drawOval(0, -33, 7, 5, GOLD) + drawCircle(0, -33, 1.2, DARK_WOOD)));
 
-const drawHarp = (): string =>
+export const drawHarp = (): string =>
   drawMirrored(drawRod('M18-20C48-42 14-66 30-90Q36-98 41-90', WOOD, 7)) +
   drawRod('M-32-80H32', GOLD, 5) +
   drawSolid('M-28-30H28C32 10-32 10-28-30Z', PALE_WOOD, drawZigzag(-24, -7, 48, SCARLET, 3)) +

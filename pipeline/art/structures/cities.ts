@@ -34,7 +34,7 @@ export const drawBattlement = (x: number, width: number, height: number, color: 
       drawStroke(`M${x} ${9 - height}h${width}`, shadeColor(color, 0.25), 1.4),
   );
 
-const drawCityTower = (x: number, height: number, color: string): string =>
+export const drawCityTower = (x: number, height: number, color: string): string =>
   drawBattlement(x - 14, 28, height, tintColor(color, 0.15)) + drawArchway(x - 1, 24 - height, 5, 10);
 
 const drawWholeCity = (color: string): string =>
@@ -89,7 +89,7 @@ const drawGateDoors = (): string =>
     applyTransform({ x: -21 }, drawDoor(41, 92)) + drawRod('M45-3V-98', DARK_WOOD, 6) + drawSphere(45, -101, 4, BRONZE),
   ) + drawMetalBlock(-52, -40, 104, 6, BRONZE);
 
-const drawGate = (door: string, color = SANDSTONE): string =>
+export const drawGate = (door: string, color = SANDSTONE): string =>
   drawBattlement(-34, 68, 86, color) +
   drawCityTower(-46, 100, color) +
   drawCityTower(46, 100, color) +

@@ -50,12 +50,21 @@ import { drawPalmBranch } from '../objects/harvest';
 import { drawFruit, drawGrapes, drawPomegranate } from '../objects/produce';
 import { drawJar } from '../objects/vessels';
 import type { PartTable } from '../part';
-import { applyTransform, createGradient, drawCircle, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
+import {
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  markLuminous,
+} from '../svg';
 
 export const drawArchway = (x: number, y: number, width: number, height: number, color = INK): string =>
   drawPath(`M${x - width / 2} ${y}v${width / 2 - height}a${width / 2} ${width / 2} 0 0 1 ${width} 0V${y}Z`, color);
 
-const drawTent = (interior: string, color = '#96573f'): string =>
+export const drawTent = (interior: string, color = '#96573f'): string =>
   drawMirrored(
     drawStroke('M62-68L98-3', LINEN, 0.9) + drawRod('M97 0L100-7', WOOD, 2) + drawRod('M60-64L62-77', WOOD, 2.4),
   ) +
@@ -68,7 +77,7 @@ const drawTent = (interior: string, color = '#96573f'): string =>
         drawStroke('M26-84L50 0M54-72L73 0', shadeColor(color, 0.35), 2),
     ) + drawZigzag(-84, -5, 168, LINEN, 3),
   ) +
-  drawPath('M-27 0L-12-74H12L27 0Z', interior === 'lit' ? createGradient([YELLOW, ORANGE]) : INK) +
+  markLuminous(drawPath('M-27 0L-12-74H12L27 0Z', interior === 'lit' ? createGradient([YELLOW, ORANGE]) : INK)) +
   drawMirrored(drawPanel('M0-80Q6-44 25-28L23 0H31L30-30L18-78Z', LINEN) + drawRod('M23-29H31', SCARLET, 2.4)) +
   drawPanel(
     'M-64-70Q-26-76 0-102Q26-76 64-70L66-62Q28-66 0-80Q-28-66-66-62Z',
@@ -78,7 +87,7 @@ const drawTent = (interior: string, color = '#96573f'): string =>
   drawMirrored(drawTassel(64, -63, 9, SCARLET) + drawTassel(36, -67, 9, SCARLET)) +
   drawBlock(-21, -3, 42, 3, SCARLET);
 
-const drawBooth = (): string =>
+export const drawBooth = (): string =>
   drawBlock(-48, -92, 96, 91, shadeColor(STRAW, 0.3), drawWeave(-50, -90, 100, 90, shadeColor(STRAW, 0.3))) +
   drawMirrored(drawRod('M50-2V-100', WOOD, 5) + drawPanel('M26-92H48V-4H42Q46-30 42-40Q28-60 26-92Z', LINEN)) +
   drawRod('M-60-94H60', WOOD, 4) +
@@ -94,7 +103,7 @@ const drawBooth = (): string =>
 
 const drawWindow = (x: number, y: number, color = INK): string =>
   drawBlock(x - 8, y - 18, 16, 18, DARK_WOOD) +
-  drawRect(x - 6, y - 16, 12, 14, color) +
+  markLuminous(drawRect(x - 6, y - 16, 12, 14, color)) +
   drawStroke(`M${x} ${y - 16}v14m-6-7h12`, WOOD, 1.2) +
   drawBlock(x - 10, y - 1, 20, 2.6, PALE_WOOD);
 

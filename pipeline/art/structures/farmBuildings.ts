@@ -45,7 +45,7 @@ const drawFence = (): string =>
       drawRod(`M${index * 48 - 48}-3V-62`, WOOD, 6) + drawStroke(`M${index * 48 - 51}-49l6 6m0-6l-6 6`, LINEN, 1.2),
   );
 
-const drawWinepress = (contents: string): string =>
+export const drawWinepress = (contents: string): string =>
   drawMirrored(drawRod('M48-36V-132', WOOD, 4)) +
   drawRod('M-54-130H54', DARK_WOOD, 4) +
   drawCord('M-14-130v28M14-130v28', STRAW, 1.6) +

@@ -142,7 +142,7 @@ const drawZiggurat = (state: string): string =>
       drawArchway(0, -120, 9, 13) +
       drawArchway(0, -96, 10, 16));
 
-const drawTabernacle = (): string =>
+export const drawTabernacle = (): string =>
   drawMirrored(drawStroke('M70-66L104-2M70-40L90-2', LINEN, 0.7) + drawRod('M103 0l2-6M89 0l2-6', BRONZE, 1.6)) +
   drawBlock(-76, -70, 90, 68, GOLD, drawStripes(-76, -70, 6, 68, 15, [GOLD])) +
   drawRepeated(15, (index) => drawMetalBlock(index * 6 - 76, -4, 5.4, 4, SILVER)) +
@@ -230,7 +230,7 @@ const drawArkFrame = (): string =>
   drawMirrored(drawRod('M98 0L86-24', DARK_WOOD, 3)) +
   applyTransform({ x: 34, scale: 0.46, rotation: 10 }, drawLadder());
 
-const drawFinishedArk = (isDoorOpen: boolean): string =>
+export const drawFinishedArk = (isDoorOpen: boolean): string =>
   drawBlock(-60, -82, 120, 32, PALE_WOOD, drawStroke('M-60-74H60M-60-66H60M-60-58H60', WOOD, 0.5)) +
   drawRepeated(7, (index) => drawArchway(index * 16 - 48, -61, 7, 11)) +
   drawPanel('M-70-79L-54-100H54L70-79Z', '#a4472f', drawMasonry(-70, -100, 140, 21, CLAY, 5.25)) +

@@ -51,7 +51,7 @@ export const drawStoneCourses = (stoneCounts: readonly number[]): string =>
     )
     .join('');
 
-const drawWell = (cover: string): string =>
+export const drawWell = (cover: string): string =>
   drawMirrored(drawRod('M36-40V-108', WOOD, 5)) +
   drawRod('M-44-102H46v12h9', DARK_WOOD, 4.4) +
   drawSolid('M-44-42V-5Q0 5 44-5V-42Z', STONE, drawMasonry(-44, -36, 88, 40, STONE, 9)) +
@@ -89,7 +89,7 @@ const drawAltar = (fire: string): string =>
     ? ''
     : drawRod('M-32-52H32', DARK_WOOD, 5) + drawRod('M-28-55L26-61', WOOD, 6) + drawRod('M-26-61L28-55', DARK_WOOD, 6));
 
-const drawStandingStone = (surface: string): string =>
+export const drawStandingStone = (surface: string): string =>
   drawSolid(
     'M-23 0L-25-48L-17-90L2-100L18-88L25-40L23 0Z',
     STONE,
@@ -156,7 +156,7 @@ export const STONEWORK_PARTS: PartTable = {
       scale: 3,
       seat: [0, -54],
       options: { fire: ['unlit', 'burning', 'wood'] },
-      variantSizes: { burning: [96, 111], wood: [96, 63] },
+      variantSizes: { burning: [96, 111], wood: [96, 64] },
     },
     ({ options }) => drawAltar(options.fire),
   ),
