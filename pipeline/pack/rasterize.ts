@@ -29,8 +29,8 @@ const WEBP_EFFORT = 2;
 
 const VARIANTS: Record<ArtSource['kind'], Variant[]> = {
   scene: [
-    { suffix: '', quality: 76 },
-    { suffix: '-small', quality: 66, width: 280 },
+    { suffix: '', quality: 55 },
+    { suffix: '-small', quality: 58, width: 240 },
   ],
   treasure: [
     { suffix: '', quality: 80 },
