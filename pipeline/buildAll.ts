@@ -3,8 +3,10 @@ import { writeEmblems } from './app/writeEmblems';
 import { writeIdentity } from './app/writeIdentity';
 import { writeValidators } from './app/writeValidators';
 import { listBooks } from './content/books';
+import { composeMapTiles } from './map/composeTiles';
 import { assembleAvailablePacks, type AssembledBook } from './pack/assembleAvailablePacks';
 import { buildPack, type BuiltPack } from './pack/buildPack';
+import { rasterizeArt } from './pack/rasterize';
 import { writeReleases } from './pack/releases';
 import { PACKS_DIRECTORY } from './paths';
 import { writeDirectory } from './writeOutput';
@@ -37,8 +39,11 @@ export async function buildAll(isRelease: boolean): Promise<{ isComplete: boolea
     'index.json': `${JSON.stringify(packIndex, null, 2)}\n`,
   });
 
+  console.log('Drawing the map');
+  const mapTiles = await rasterizeArt(composeMapTiles(), () => {});
+
   console.log('Writing the app’s bundled content');
-  writeBundledContent(builtPacks);
+  writeBundledContent(builtPacks, mapTiles);
   writeValidators();
   writeEmblems();
   await writeIdentity();

@@ -76,6 +76,8 @@ export const PlaceSchema = Type.Object({
   firstRef: VerseRef,
   otherNames: Type.Optional(Type.Array(Text)),
   uncertain: Type.Optional(Type.Boolean()),
+  /** A finer `kind`: one of `PLACE_FEATURES`. The app treats any other value as absent. */
+  feature: Type.Optional(Id),
   /** The drawing shown on the map once the place is found. */
   artId: Type.Optional(Id),
   /** Label priority on a crowded map: 1 is the highest. */
@@ -96,7 +98,13 @@ export const QuestionSchema = Type.Object({
   verseRef: VerseRef,
 });
 
-export const JourneySchema = Type.Object({ id: Id, title: Text, stopIds: Type.Array(Id, { minItems: 2 }) });
+export const JourneySchema = Type.Object({
+  id: Id,
+  title: Text,
+  stopIds: Type.Array(Id, { minItems: 2 }),
+  /** Points that the route passes on its way to `stopIds[stopIndex]`, in travel order. */
+  waypoints: Type.Optional(Type.Array(Type.Object({ stopIndex: PositiveInteger, x: UnitInterval, y: UnitInterval }))),
+});
 
 export const QuotationSchema = Type.Object({
   id: Id,

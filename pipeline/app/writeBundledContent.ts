@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { CatalogBook } from '../../types/pack';
 import type { BuiltPack } from '../pack/buildPack';
+import type { ArtFiles } from '../pack/rasterize';
 import { APP_BUILD_DIRECTORY } from '../paths';
 import { writeDirectory, writeFileIfChanged } from '../writeOutput';
 
@@ -18,11 +19,13 @@ const listCatalogArtNames = ({ cover, treasures, places }: CatalogBook): string[
 
 const formatAssetEntry = (key: string, relativePath: string): string => `    '${key}': require('./${relativePath}'),`;
 
-/** Writes the catalog, its art and the bundled packs, with the module through which the app imports them. */
-export function writeBundledContent(builtPacks: BuiltPack[]): void {
+/** Writes the catalog, its art, the map’s tiles and the bundled packs, with the module through which the app imports them. */
+export function writeBundledContent(builtPacks: BuiltPack[], mapTiles: ArtFiles): void {
   const catalog = builtPacks.map(createCatalogBook);
-  const artFiles = Object.fromEntries(builtPacks.flatMap((built) => Object.entries(built.artFiles)));
-  const artNames = [...new Set(catalog.flatMap(listCatalogArtNames))];
+  const artFiles = Object.fromEntries(
+    [mapTiles, ...builtPacks.map((built) => built.artFiles)].flatMap((files) => Object.entries(files)),
+  );
+  const artNames = [...new Set(catalog.flatMap(listCatalogArtNames)), ...Object.keys(mapTiles)];
   const bundledPacks = builtPacks.filter(({ book }) => book.bundled);
 
   writeDirectory(

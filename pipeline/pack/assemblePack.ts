@@ -5,6 +5,9 @@ import type { Book } from '../content/books';
 import { loadRoles } from '../content/cast';
 import { listAuthoredChapters } from '../content/chapterFile';
 import { ContentError } from '../content/contentError';
+import { composePlaceDrawings } from '../map/placeDrawings';
+import { assignPlaces } from '../places/assignPlaces';
+import { compileJourneys } from '../places/journeys';
 import { loadGlossary } from './glossary';
 import type { ArtSource } from './rasterize';
 import { composeScenePicture } from './scenePicture';
@@ -40,6 +43,7 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
   const lines = chapters.flatMap((chapter) => chapter.lines);
   const speakerIds = new Set(lines.flatMap(listSpeakerIds));
   const words = assignGlossaryWords(lines);
+  const places = assignPlaces(lines, allBooks);
 
   const scenes: Scene[] = [];
   const artSources: ArtSource[] = [];
@@ -55,6 +59,7 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
     });
     artSources.push({ id: scene.id, kind: 'scene', svg });
   }
+  artSources.push(...composePlaceDrawings(places));
 
   const pack: Pack = {
     format: 1,
@@ -72,7 +77,8 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
     scenes,
     notes: chapters.flatMap((chapter) => chapter.notes),
     words,
-    places: [],
+    places,
+    journeys: compileJourneys(book.bookId, places),
     treasures: [],
     questions: chapters.flatMap((chapter) => chapter.questions),
     quotations: chapters.flatMap((chapter) => chapter.quotations),

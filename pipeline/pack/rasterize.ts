@@ -10,7 +10,7 @@ import { RASTER_CACHE_DIRECTORY } from '../paths';
 
 export interface ArtSource {
   id: string;
-  kind: 'scene' | 'treasure' | 'mapDrawing';
+  kind: 'scene' | 'treasure' | 'mapDrawing' | 'mapTile';
   svg: string;
 }
 
@@ -37,6 +37,7 @@ const VARIANTS: Record<ArtSource['kind'], Variant[]> = {
     { suffix: '-silhouette', quality: 50, width: 256, isSilhouette: true },
   ],
   mapDrawing: [{ suffix: '', quality: 80 }],
+  mapTile: [{ suffix: '', quality: 82 }],
 };
 
 function encodeVariant(image: Sharp, { width, quality, isSilhouette }: Variant): Promise<Buffer> {
@@ -53,7 +54,7 @@ const getCachePath = (source: ArtSource, variant: Variant): string =>
 
 async function writeVariantsToCache(source: ArtSource): Promise<void> {
   const rendering = sharp(Buffer.from(source.svg));
-  if (source.kind === 'scene') rendering.removeAlpha();
+  if (source.kind === 'scene' || source.kind === 'mapTile') rendering.removeAlpha();
   const { data, info } = await rendering.raw().toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
 

@@ -97,7 +97,8 @@ const listOptionValues = (part: Part): string[] => Object.values(part.options ??
 const findOptionName = (part: Part, value: string): string | undefined =>
   Object.entries(part.options ?? {}).find(([, values]) => values.includes(value))?.[0];
 
-function parseHeldItem(text: string): PartVariant {
+/** Parses a part name followed by `+keyword` for each option or color. */
+export function parseVariant(text: string): PartVariant {
   const [name, ...words] = text.split('+');
   const item = createVariant(name);
   for (const word of words) {
@@ -134,7 +135,7 @@ function parseProperty(key: string, value: string, earlierLines: PartLine[]): Pa
     case 'color':
       return { color: parseColorWord(value) };
     case 'holding':
-      return { heldItem: parseHeldItem(value) };
+      return { heldItem: parseVariant(value) };
     case 'on':
       return { support: findEarlierLine(value, earlierLines) };
     case 'in': {

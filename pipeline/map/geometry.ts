@@ -1,0 +1,60 @@
+import type { Position } from '../../types/map';
+
+export const getDistance = (from: Position, to: Position): number => Math.hypot(to.x - from.x, to.y - from.y);
+
+const getMidpoint = (from: Position, to: Position): Position => ({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+
+const formatPosition = ({ x, y }: Position): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+/** Returns SVG path data for a smooth line that uses `points` as control points. */
+export function traceOpenCurve(points: readonly Position[]): string {
+  const segments = points
+    .slice(1, -1)
+    .map((point, index) => `Q${formatPosition(point)} ${formatPosition(getMidpoint(point, points[index + 2]))}`);
+  return `M${formatPosition(points[0])}${segments.join('')}L${formatPosition(points[points.length - 1])}`;
+}
+
+export function traceClosedCurve(ring: readonly Position[]): string {
+  const midpoints = ring.map((point, index) => getMidpoint(point, ring[(index + 1) % ring.length]));
+  const segments = ring.map((point, index) => `Q${formatPosition(point)} ${formatPosition(midpoints[index])}`);
+  return `M${formatPosition(midpoints[ring.length - 1])}${segments.join('')}Z`;
+}
+
+/** Drops each point that is within `minDistance` of the last point kept. */
+export function simplifyPath(points: readonly Position[], minDistance: number): Position[] {
+  const keptPoints = points.slice(0, 1);
+  for (const point of points) {
+    if (getDistance(keptPoints[keptPoints.length - 1], point) >= minDistance) keptPoints.push(point);
+  }
+  return keptPoints;
+}
+
+/** Inserts a point about every `spacing` units, displaced to alternate sides, so that a straight line undulates. */
+export function roughenPath(points: readonly Position[], spacing: number, getRandom: () => number): Position[] {
+  const roughPoints = points.slice(1).flatMap((end, index) => {
+    const start = points[index];
+    const stepCount = Math.max(1, Math.round(getDistance(start, end) / spacing));
+    const stepX = (end.x - start.x) / stepCount;
+    const stepY = (end.y - start.y) / stepCount;
+    return Array.from({ length: stepCount }, (_, step) => {
+      const offset = step === 0 ? 0 : getRandom() * (step % 2 === 0 ? 0.45 : -0.45);
+      return { x: start.x + stepX * step - stepY * offset, y: start.y + stepY * step + stepX * offset };
+    });
+  });
+  return [...roughPoints, points[points.length - 1]];
+}
+
+/** Returns an even-odd containment test for `rings`, accurate to one map unit vertically. */
+export function createContainmentTest(rings: readonly (readonly Position[])[]): (position: Position) => boolean {
+  const crossingsByRow = new Map<number, number[]>();
+  for (const ring of rings) {
+    for (const [index, start] of ring.entries()) {
+      const end = ring[(index + 1) % ring.length];
+      for (let row = Math.ceil(Math.min(start.y, end.y)); row < Math.max(start.y, end.y); row++) {
+        const crossingX = start.x + ((row - start.y) / (end.y - start.y)) * (end.x - start.x);
+        crossingsByRow.set(row, [...(crossingsByRow.get(row) ?? []), crossingX]);
+      }
+    }
+  }
+  return ({ x, y }) => (crossingsByRow.get(Math.round(y)) ?? []).filter((crossingX) => crossingX < x).length % 2 === 1;
+}
