@@ -88,7 +88,7 @@ pithom:
   name: Pithom
   feature: town
   rank: 2
-  location: [30.55, 31.9]
+  location: [30.55, 31.86]
   uncertain: true
   note: A city of storehouses that the Israelites had to build for Pharaoh.
   mentions:

@@ -48,7 +48,6 @@ function arrangeSprites(waters: Waters): { overviewSprites: Sprite[]; detailSpri
 /** Returns one SVG per tile, holding only the sprites that the tile shows. */
 export function composeMapTiles(): ArtSource[] {
   const waters = loadWaters();
-  const terrain = drawTerrain(waters);
   const frame = drawFrame();
   const { overviewSprites, detailSprites } = arrangeSprites(waters);
 
@@ -57,9 +56,10 @@ export function composeMapTiles(): ArtSource[] {
       const sprites = (level.bounds === MAP_BOUNDS ? overviewSprites : detailSprites)
         .filter((sprite) => hasOverlap(getSpriteBounds(sprite, CULLING_SIZE_RATIO), bounds))
         .map((sprite) => applyTransform(sprite, sprite.glyph.markup));
+      const layers = [drawTerrain(waters, bounds), ...sprites, touchesFrame(bounds) ? frame : ''];
       // applyTransform rounds its offset, which would misalign adjacent tiles.
       const transform = `scale(${getPixelsPerUnit(level)}) translate(${-bounds.left} ${-bounds.top})`;
-      const body = `<g transform="${transform}">${terrain}${sprites.join('')}${touchesFrame(bounds) ? frame : ''}</g>`;
+      const body = `<g transform="${transform}">${layers.join('')}</g>`;
       return { id, kind: 'mapTile', svg: createSvgDocument(TILE_PIXEL_WIDTH, TILE_PIXEL_HEIGHT, body) };
     }),
   );

@@ -1,4 +1,4 @@
-import type { Position } from '../../types/map';
+import type { Bounds, Position } from '../../types/map';
 
 export const getDistance = (from: Position, to: Position): number => Math.hypot(to.x - from.x, to.y - from.y);
 
@@ -27,6 +27,19 @@ export function simplifyPath(points: readonly Position[], minDistance: number): 
     if (getDistance(keptPoints[keptPoints.length - 1], point) >= minDistance) keptPoints.push(point);
   }
   return keptPoints;
+}
+
+/** Drops each point that lies beyond the same edge of `bounds` as both its neighbors, which changes nothing inside. */
+export function cropPath(points: readonly Position[], { left, top, right, bottom }: Bounds): Position[] {
+  const getOutcode = ({ x, y }: Position): number =>
+    (x < left ? 1 : 0) | (x > right ? 2 : 0) | (y < top ? 4 : 0) | (y > bottom ? 8 : 0);
+  const keptPoints = points.slice(0, 1);
+  for (let index = 1; index < points.length - 1; index++) {
+    const sharedOutcode =
+      getOutcode(keptPoints[keptPoints.length - 1]) & getOutcode(points[index]) & getOutcode(points[index + 1]);
+    if (sharedOutcode === 0) keptPoints.push(points[index]);
+  }
+  return [...keptPoints, points[points.length - 1]];
 }
 
 /** Inserts a point about every `spacing` units, displaced to alternate sides, so that a straight line undulates. */

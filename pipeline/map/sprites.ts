@@ -1,5 +1,5 @@
 // Positions glyphs on the map. Close zooms get their own, smaller sprites in Canaan, so detail appears on zooming in.
-import { containsPosition, getEnclosingBounds, hasOverlap, MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
+import { containsPosition, expandBounds, hasOverlap, MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Position } from '../../types/map';
 import { createSeededRandom } from '../random';
 import { getDistance } from './geometry';
@@ -48,7 +48,7 @@ function crossesShore(sprite: Sprite, { isOnLand, rivers }: Waters): boolean {
   return rivers.some(
     (river) =>
       hasOverlap(base, river.bounds) &&
-      river.points.some((point) => hasOverlap(base, getEnclosingBounds([point], river.width))),
+      river.points.some((point) => containsPosition(expandBounds(base, river.width), point)),
   );
 }
 

@@ -1,8 +1,9 @@
-import { MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
+import { expandBounds, getEnclosingBounds, hasOverlap, MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
+import type { Bounds, Position } from '../../types/map';
 import { mixColors, shadeColor, tintColor } from '../art/color';
 import { applyTransform, drawPath, drawRect, drawStroke } from '../art/svg';
-import { traceClosedCurve, traceOpenCurve } from './geometry';
-import { BANK_WIDTH_RATIO, type River, type Waters } from './waters';
+import { cropPath, traceClosedCurve, traceOpenCurve } from './geometry';
+import { BANK_WIDTH_RATIO, type Waters } from './waters';
 import { DESERT, RIVERBANK, ZONES } from './zones';
 
 const DEEP_SEA_COLOR = '#3f8fa6';
@@ -10,9 +11,10 @@ const SHALLOW_SEA_COLOR = '#9ad6cf';
 const RIVER_COLOR = '#55a9bd';
 const BEACH_COLOR = '#fbefcc';
 const SHALLOWS_WIDTHS = [120, 70, 36, 13];
+const CROP_MARGIN = 80;
 
 const drawPaperLayer = (outline: string, color: string): string =>
-  applyTransform({ x: 0.5, y: 1.2 }, drawPath(outline, shadeColor(color, 0.13))) + drawPath(outline, color);
+  outline && applyTransform({ x: 0.5, y: 1.2 }, drawPath(outline, shadeColor(color, 0.13))) + drawPath(outline, color);
 
 /** The sea is painted over the land's layers through a hole, so those layers need not follow the coast. */
 function drawSea(coast: string): string {
@@ -26,18 +28,29 @@ function drawSea(coast: string): string {
   );
 }
 
-export function drawTerrain({ coastRings, lakeRings, rivers }: Waters): string {
-  const drawRivers = (color: string, getWidth: (river: River) => number): string =>
-    rivers.map((river) => drawStroke(traceOpenCurve(river.points), color, getWidth(river))).join('');
-  const lakes = lakeRings.map(traceClosedCurve).join('');
+/** Draws the terrain within `tileBounds`, leaving out distant geometry, which would dominate the rendering time. */
+export function drawTerrain({ coastRings, lakeRings, rivers }: Waters, tileBounds: Bounds): string {
+  const cropBounds = expandBounds(tileBounds, CROP_MARGIN);
+  const traceRings = (rings: Position[][]): string =>
+    rings
+      .map((ring) => cropPath(ring, cropBounds))
+      .filter((ring) => hasOverlap(getEnclosingBounds(ring), cropBounds))
+      .map(traceClosedCurve)
+      .join('');
+  const drawRivers = (color: string, widthRatio: number): string =>
+    rivers
+      .filter((river) => hasOverlap(river.bounds, tileBounds))
+      .map(({ points, width }) => drawStroke(traceOpenCurve(cropPath(points, cropBounds)), color, width * widthRatio))
+      .join('');
+  const lakes = traceRings(lakeRings);
   return [
     drawRect(0, 0, MAP_WIDTH, MAP_HEIGHT, DESERT.color),
-    ...ZONES.map((zone) => drawPaperLayer(traceClosedCurve(zone.ring), zone.color)),
-    drawRivers(RIVERBANK.color, (river) => river.width * BANK_WIDTH_RATIO),
-    drawRivers(tintColor(RIVERBANK.color, 0.55), (river) => river.width * 1.6),
+    ...ZONES.map((zone) => drawPaperLayer(traceRings([zone.ring]), zone.color)),
+    drawRivers(RIVERBANK.color, BANK_WIDTH_RATIO),
+    drawRivers(tintColor(RIVERBANK.color, 0.55), 1.6),
     drawStroke(lakes, BEACH_COLOR, 3.5),
-    drawRivers(RIVER_COLOR, (river) => river.width),
+    drawRivers(RIVER_COLOR, 1),
     drawPath(lakes, RIVER_COLOR),
-    drawSea(coastRings.map(traceClosedCurve).join('')),
+    drawSea(traceRings(coastRings)),
   ].join('');
 }

@@ -2,10 +2,10 @@
 import { readFileSync } from 'node:fs';
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
-import { getEnclosingBounds } from '../../rules/map/tiles';
+import { expandBounds, getEnclosingBounds, MAP_BOUNDS } from '../../rules/map/tiles';
 import type { Bounds, Position } from '../../types/map';
 import { createSeededRandom } from '../random';
-import { createContainmentTest, roughenPath, simplifyPath } from './geometry';
+import { createContainmentTest, cropPath, roughenPath, simplifyPath } from './geometry';
 import { projectLocation, projectPath } from './projection';
 
 export interface River {
@@ -65,6 +65,7 @@ export const BANK_WIDTH_RATIO = 6.5;
 
 const COAST_LATITUDES = [18, 48] as const;
 const COAST_LONGITUDES = [20, 62] as const;
+const COAST_MARGIN = 60;
 const COAST_POINT_SPACING = 5;
 const MIN_RING_POINT_COUNT = 9;
 
@@ -81,7 +82,8 @@ function readCoastRings(): Position[][] {
   return land.features
     .flatMap(({ geometry }) => geometry.coordinates.flat())
     .filter((ring) => ring.some(isInRange))
-    .map((ring) => simplifyPath(ring.map(projectClamped), COAST_POINT_SPACING))
+    .map((ring) => cropPath(ring.map(projectClamped), expandBounds(MAP_BOUNDS, COAST_MARGIN)))
+    .map((ring) => simplifyPath(ring, COAST_POINT_SPACING))
     .filter((ring) => ring.length >= MIN_RING_POINT_COUNT);
 }
 
@@ -91,7 +93,7 @@ export function loadWaters(): Waters {
   const rivers = Object.entries(RIVER_COURSES).map(([name, [width, locations]]) => {
     const getRandom = createSeededRandom(name);
     const points = roughenPath(roughenPath(projectPath(locations), 8 + width * 3, getRandom), 2 + width * 2, getRandom);
-    return { width, points, bounds: getEnclosingBounds(points, width * BANK_WIDTH_RATIO) };
+    return { width, points, bounds: expandBounds(getEnclosingBounds(points), width * BANK_WIDTH_RATIO) };
   });
   return { coastRings, lakeRings, rivers, isOnLand: createContainmentTest([...coastRings, ...lakeRings]) };
 }

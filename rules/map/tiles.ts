@@ -30,11 +30,18 @@ export const containsPosition = (bounds: Bounds, { x, y }: Position): boolean =>
 export const hasOverlap = (first: Bounds, second: Bounds): boolean =>
   first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
 
-export const getEnclosingBounds = (positions: readonly Position[], margin = 0): Bounds => ({
-  left: Math.min(...positions.map(({ x }) => x)) - margin,
-  top: Math.min(...positions.map(({ y }) => y)) - margin,
-  right: Math.max(...positions.map(({ x }) => x)) + margin,
-  bottom: Math.max(...positions.map(({ y }) => y)) + margin,
+export const expandBounds = ({ left, top, right, bottom }: Bounds, margin: number): Bounds => ({
+  left: left - margin,
+  top: top - margin,
+  right: right + margin,
+  bottom: bottom + margin,
+});
+
+export const getEnclosingBounds = (positions: readonly Position[]): Bounds => ({
+  left: Math.min(...positions.map(({ x }) => x)),
+  top: Math.min(...positions.map(({ y }) => y)),
+  right: Math.max(...positions.map(({ x }) => x)),
+  bottom: Math.max(...positions.map(({ y }) => y)),
 });
 
 const intersectBounds = (first: Bounds, second: Bounds): Bounds => ({
