@@ -1,0 +1,50 @@
+title: The burning bush
+story: Young Moses
+intro: Moses, once a prince in Egypt, is now a shepherd in the desert. One ordinary day he leads his flock to a mountain.
+talk: Moses felt too small for the job, and God said, “I will be with you.” When would it help you to remember those words?
+
+speeches: |
+  3 I will go | moses | curious
+  4 Moses! Moses | god | calling
+  4 Here I am | moses | amazed
+  5 Don’t come close | god | solemnly
+  6 I am the God | god
+  7 I have surely | god | with compassion
+  11 Who am I | moses | unsure
+  12 Certainly I will | god | reassuring
+  13 Behold, when I | moses | carefully
+  14 I AM WHO | god | slowly
+  14 You shall tell | god
+  15 You shall tell | god | with majesty
+
+scenes:
+  - from: 1
+    title: A bush that does not burn up
+    event: true
+    alt: Moses the shepherd stops among his sheep and stares at a green bush blazing with fire.
+  - from: 5
+    title: Holy ground
+    event: true
+    alt: Moses kneels barefoot and hides his face before the great burning bush, his sandals beside him.
+  - from: 16
+    title: A land of milk and honey
+    alt: Jars of milk and a dripping honeycomb stand in a green land with cows and goats, under a beam of light.
+
+echoes: |
+  4 Here I am
+  12 I will be with you
+  17 milk and honey
+
+questions: |
+  100 | 2 | What did Moses see on fire that did not burn up? | A bush | A tent | A haystack | A boat
+  200 | 5 | What did God tell Moses to take off on holy ground? | His sandals | His cloak | His belt | His ring
+  300 | 8 | At Horeb, God promised Moses a land flowing with what? | Milk and honey | Oil and wine | Silver and gold | Rivers and springs
+  400 | 14 | What did God answer when Moses asked his name? | I AM WHO I AM | God Most High | The God who sees | The Ancient of Days
+  500 | 18 | How long a journey into the wilderness was Moses to ask the king of Egypt for? | Three days | Seven days | Twelve days | Forty days
+
+quotations: |
+  5 Take off your sandals ... holy ground
+  11 Who am I, that I should go to Pharaoh
+
+puzzleWords: |
+  1 Horeb | God’s mountain, where the bush burned
