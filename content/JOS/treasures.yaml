@@ -19,7 +19,7 @@
   words: parched grain
   note: Parched grain is roasted until it is crunchy, a little like popcorn. After forty years of manna, the people were tasting the harvest of the promised land.
 - id: rams-horns
-  name: The seven rams’ horns
+  name: The rams’ horns of Jericho
   verse: '6:4'
   words: rams’ horns
   note: Seven priests carried seven horns for seven days. The Letter to the Hebrews says that it was by faith that Jericho’s walls fell down.

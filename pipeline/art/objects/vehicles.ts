@@ -70,7 +70,7 @@ export const VEHICLE_PARTS: PartTable = {
     },
     ({ options }) => drawCart(options.load),
   ),
-  chariot: definePart({ size: [128, 76], scale: 2.9, seat: [-22, -30] }, ({ color }) => drawChariot(color)),
+  chariot: definePart({ size: [128, 76], scale: 3.5, seat: [-22, -30] }, ({ color }) => drawChariot(color)),
   boat: definePart(
     {
       size: [136, 105],

@@ -127,11 +127,12 @@ export const drawShofar = (): string =>
 
 export const drawTrumpet = (color = SILVER): string =>
   applyTransform(
-    { y: -30, rotation: -22 },
-    drawMetal('M-62-2H24Q48-3 60-16V16Q48 3 24 2H-62Z', color) +
-      drawOval(60, 0, 4, 16, shadeColor(color, 0.2)) +
-      drawRepeated(3, (index) => drawOval(index * 38 - 62, 0, 2.6, 4.6, GOLD)) +
-      drawTassel(14, 3, 20, BLUE),
+    { y: -30, rotation: 68 },
+    drawMetal('M-2.4 62V-20Q-3-46-15-60H15Q3-46 2.4-20V62Z', tintColor(color)) +
+      drawOval(0, -60, 16, 5, tintColor(color, 0.6)) +
+      drawEllipse(0, -60, 12, 3, shadeColor(color, 0.45)) +
+      drawRepeated(3, (index) => drawOval(0, 62 - index * 38, 4.6, 2.6, GOLD)) +
+      applyTransform({ x: 3, y: -14, rotation: -68 }, drawTassel(0, 0, 18, SCARLET)),
   );
 
 export const drawTambourine = (): string =>
@@ -184,7 +185,7 @@ export const WRITING_AND_MUSIC_PARTS: PartTable = {
   'pen-and-ink': definePart({ size: [56, 92], scale: 0.7, grip: [0, -14] }, drawPenAndInk),
   seal: definePart({ size: [54, 96], scale: 0.55, grip: [0, -40] }, drawSeal),
   shofar: definePart({ size: [118, 78], scale: 1.05, grip: [-14, -12] }, drawShofar),
-  trumpet: definePart({ size: [126, 67], scale: 1.3, grip: [-20, -22] }, ({ color }) => drawTrumpet(color)),
+  trumpet: definePart({ size: [126, 67], scale: 1.5, grip: [-20, -22] }, ({ color }) => drawTrumpet(color)),
   tambourine: definePart({ size: [84, 82], scale: 0.8, grip: [-26, -20] }, drawTambourine),
   harp: definePart({ size: [88, 97], scale: 1.3, grip: [0, -26] }, drawHarp),
   flute: definePart({ size: [104, 48], scale: 1, grip: [0, -24] }, drawFlute),

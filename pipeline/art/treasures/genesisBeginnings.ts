@@ -29,14 +29,13 @@ import {
   SANDSTONE,
   SCARLET,
   SILVER,
-  STRAW,
   TEAL,
   WATER,
   WHITE,
   WOOD,
   YELLOW,
 } from '../materials/palette';
-import { drawBlock, drawCord, drawOval, drawPanel, drawRod, drawSolid, drawSphere } from '../materials/surfaces';
+import { drawBlock, drawOval, drawPanel, drawRod, drawSolid, drawSphere } from '../materials/surfaces';
 import { drawSword } from '../objects/arms';
 import { drawBricks, drawStone } from '../objects/tools';
 import { drawHarp } from '../objects/writingAndMusic';
@@ -122,10 +121,10 @@ const drawOnyxOfHavilah = (): string =>
   drawSparkle(36, -84, 10);
 
 const drawFigLeaves = (): string =>
-  drawCord('M-58-6Q0 10 58-6', STRAW, 2.6) +
-  drawMirrored(applyTransform({ x: 36, y: 8, scale: 0.8, rotation: 156 }, drawFigLeaf(OLIVE))) +
-  applyTransform({ y: 16, scale: 1.1, rotation: 180 }, drawFigLeaf(LEAF)) +
-  applyTransform({ y: -6, scale: 0.62, rotation: 12 }, drawFigLeaf(LEAF));
+  drawRod('M-30 30Q-6 18 4-4', WOOD, 4.4) +
+  applyTransform({ x: -22, y: 10, scale: 0.84, rotation: -52 }, drawFigLeaf(OLIVE)) +
+  applyTransform({ x: 6, y: 18, scale: 0.8, rotation: 92 }, drawFigLeaf(OLIVE)) +
+  applyTransform({ x: 6, y: -12, scale: 1.05, rotation: 14 }, drawFigLeaf(LEAF));
 
 const drawFigLeaf = (color: string): string =>
   drawRod('M0 12V-4', OLIVE, 2.6) +
@@ -211,7 +210,7 @@ export const GENESIS_BEGINNINGS_TREASURES: TreasureTable = {
   'great-sea-creature': { center: [-3, -38], size: 127, draw: drawGreatSeaCreature },
   'tree-of-life': { center: [3, -52], size: 113, draw: drawTreeOfLife },
   'onyx-of-havilah': { center: [-2, -45], size: 115, draw: drawOnyxOfHavilah },
-  'fig-leaves': { center: [0, 20], size: 137, draw: drawFigLeaves },
+  'fig-leaves': { center: [-4, -15], size: 118, draw: drawFigLeaves },
   'flaming-sword': { center: [34, -50], size: 104, draw: drawFlamingSword },
   'abels-lamb': { center: [2, -35], size: 107, draw: drawAbelsLamb },
   'jubals-harp': { center: [0, -48], size: 99, draw: drawJubalsHarp },

@@ -55,7 +55,7 @@ import { drawStone } from '../objects/tools';
 import { drawWheel } from '../objects/vehicles';
 import { drawPan } from '../objects/vessels';
 import { drawPenAndInk, drawShofar } from '../objects/writingAndMusic';
-import { drawBattlement } from '../structures/cities';
+import { drawBattlement, drawCityTower } from '../structures/cities';
 import { drawArchway } from '../structures/dwellings';
 import { drawStandingStone, drawStoneCourses } from '../structures/stonework';
 import { applyTransform, createGradient, drawCircle, drawRect, drawRepeated, drawStroke } from '../svg';
@@ -93,13 +93,11 @@ const drawParchedGrain = (): string =>
   drawRepeated(3, (index) => drawFlame(index * 20 - 7, 20, 22));
 
 const drawRamsHorns = (): string =>
-  drawBattlement(-58, 116, 24, SANDSTONE) +
-  drawRepeated(7, (index) =>
-    applyTransform(
-      { x: index < 3 ? index * 26 - 26 : index * 26 - 117, y: index < 3 ? -56 : -24, scale: 0.5, rotation: -20 },
-      drawShofar(),
-    ),
-  );
+  drawMirrored(applyTransform({ x: 28, y: -6, scale: 0.8, rotation: -16 }, drawShofar())) +
+  drawBattlement(-34, 68, 26, MUD_BRICK) +
+  drawCityTower(0, 58, MUD_BRICK) +
+  drawStroke('M8-54l-5 8l5 7M-2-30l-6 10l8 7l-5 13', INK, 1.6) +
+  applyTransform({ x: 30, y: 2, scale: 0.36 }, drawStoneCourses([3, 2]));
 
 const drawPatchedWineskin = (): string =>
   drawWaterskin() +
@@ -165,7 +163,7 @@ export const JOSHUA_TREASURES: TreasureTable = {
   'scarlet-cord': { center: [0, -49], size: 130, draw: drawCordInWindow },
   'jordan-stones': { center: [0, -22], size: 121, draw: drawJordanStones },
   'parched-grain': { center: [-1, -28], size: 128, draw: drawParchedGrain },
-  'rams-horns': { center: [-6, -49], size: 130, draw: drawRamsHorns },
+  'rams-horns': { center: [0, -36], size: 118, draw: drawRamsHorns },
   'patched-wineskin': { center: [-3, -43], size: 89, draw: drawPatchedWineskin },
   'achsahs-springs': { center: [4, -41], size: 129, draw: drawAchsahsSprings },
   'iron-chariot': { center: [0, -49], size: 116, draw: drawIronChariot },

@@ -4,7 +4,6 @@ import {
   drawGem,
   drawHighlight,
   drawLeaf,
-  drawMirrored,
   drawScattered,
   drawSparkle,
   drawStacked,
@@ -67,7 +66,9 @@ const drawGoldenLadle = (): string =>
   drawGem(28, -9, 4, SCARLET) +
   drawSteam(28, -42, 38);
 
-const drawSilverTrumpets = (): string => drawMirrored(applyTransform({ x: 6, rotation: -26 }, drawTrumpet()));
+const drawSilverTrumpets = (): string =>
+  applyTransform({ x: -10, y: -22, rotation: -16 }, drawTrumpet()) +
+  applyTransform({ x: 8, y: 6, rotation: -8 }, drawTrumpet());
 
 const drawMelonsOfEgypt = (): string =>
   drawMelon() +
@@ -170,7 +171,7 @@ export const NUMBERS_TREASURES: TreasureTable = {
   'tribal-banner': { center: [2, -52], size: 129, draw: drawTribalBanner },
   'covered-wagon': { center: [6, -51], size: 140, draw: () => drawCart('covered') },
   'golden-ladle': { center: [0, -40], size: 101, draw: drawGoldenLadle },
-  'silver-trumpets': { center: [0, -30], size: 106, draw: drawSilverTrumpets },
+  'silver-trumpets': { center: [-3, -44], size: 137, draw: drawSilverTrumpets },
   'melons-of-egypt': { center: [2, -40], size: 105, draw: drawMelonsOfEgypt },
   quail: { center: [-1, -38], size: 102, draw: drawQuail },
   'grapes-of-eshcol': { center: [0, -51], size: 114, draw: drawGrapesOfEshcol },

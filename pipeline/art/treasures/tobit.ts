@@ -181,7 +181,7 @@ const drawSealedBags = (): string =>
 const drawJewelsOfJerusalem = (): string =>
   drawStar(0, -62, 56, 16, tintColor(GOLD, 0.3)) +
   drawDome(0, -78, 15, WATER) +
-  drawCottage(0, -20, 56, WHITE) +
+  drawCottage(0, -10, 66, WHITE) +
   drawMirrored(drawDome(28, -58, 11, LEAF) + drawCottage(28, -10, 46, LINEN)) +
   drawBattlement(-42, 84, 36, GOLD) +
   drawMirrored(
