@@ -1,0 +1,39 @@
+title: Noah builds a ship
+story: Noah
+intro: The world has filled up with people, and with cruelty too. But one man still walks with God, and God has a very big job for him.
+talk: Noah did what was right even when nobody around him did. When is it hard to be the only one doing the right thing?
+
+speeches: |
+  3 My Spirit | god | gravely
+  7 I will destroy | god | with deep sorrow
+  13 I will bring | god | slowly and clearly
+
+scenes:
+  - from: 1
+    title: A world gone wrong
+    event: true
+    alt: People quarrel among broken jars under a dark sky, while one beam of light falls on Noah praying.
+  - from: 9
+    title: Make a ship
+    event: true
+    alt: Noah and his sons hammer and carry planks beneath the huge wooden ribs of a half-built ship.
+  - from: 18
+    title: Food for everyone
+    event: true
+    alt: Noah’s family piles up sacks, hay and baskets of fruit beside the finished ship.
+
+echoes: |
+  8 Noah found favor
+  14 Make a ship
+  19 two of every sort
+
+questions: |
+  100 | 14 | What did God tell Noah to make? | A ship | A tower | A bridge | A palace
+  200 | 21 | What did God tell Noah to gather for his family and the animals? | Food | Gold | Bricks | Blankets
+  300 | 14 | With what was Noah told to seal what he built, inside and outside? | Pitch | Wax | Clay | Honey
+  400 | 14 | What kind of wood was Noah told to build with? | Gopher wood | Cedar wood | Acacia wood | Olive wood
+  500 | 15 | How long was Noah’s ship to be? | Three hundred cubits | One hundred cubits | Five hundred cubits | Fifty cubits
+
+puzzleWords: |
+  8 Noah | He built a ship before the flood
+  10 Shem | A brother of Ham and Japheth

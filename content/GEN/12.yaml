@@ -1,0 +1,50 @@
+title: Go to the land I will show you
+story: Babel and Abram’s call
+intro: Abram and Sarai are growing old in Haran, and they have no children. One day, God asks them to do something brave.
+talk: Abram set out without knowing where God would lead him. What would be hardest for you to leave behind, and what would help you go?
+
+speeches: |
+  1 Leave your | god | calling him
+  7 I will give | god | promising
+  11 See now | abraham as Abram | nervously
+  18 What is this | pharaoh-of-abram | upset
+
+scenes:
+  - from: 1
+    title: Abram sets out
+    event: true
+    alt: Abram points toward a bright light down the road, leading Sarai on a camel, Lot and their sheep.
+  - from: 6
+    title: An altar in a new land
+    event: true
+    alt: Abram carries a stone to build an altar under a great oak, with his tent pitched on the hill.
+  - from: 10
+    title: Down to Egypt
+    event: true
+    alt: On cracked, dry ground, a worried Abram whispers to Sarai as the pyramids of Egypt come into view.
+  - from: 17
+    title: Pharaoh sends them away
+    event: true
+    alt: In his palace, an angry Pharaoh points Abram and Sarai to the door.
+
+echoes: |
+  2 I will bless you
+  8 pitched his tent
+  16 and camels
+  19 go your way
+
+questions: |
+  100 | 1 | What did God tell Abram to do when he lived in Haran? | Go to a new land | Build a big ship | Climb a tall tower | Plant a garden
+  200 | 5 | Which nephew went with Abram to Canaan? | Lot | Isaac | Laban | Seth
+  300 | 10 | Why did Abram go down into Egypt? | There was a famine | There was a flood | Pharaoh invited him | His sheep ran there
+  400 | 13 | What did Abram ask Sarai to tell the Egyptians that she was? | His sister | His servant | His daughter | His queen
+  500 | 4 | How old was Abram when he left Haran? | Seventy-five | Forty | Eighty-six | Ninety-nine
+
+quotations: |
+  2 I will bless you ... be a blessing
+  13 Please say that you are my sister
+
+puzzleWords: |
+  1 Abram | God told him to leave his country
+  5 Canaan | The land that God promised to Abram
+  5 Sarai | Abram’s wife, before her name was changed

@@ -1,0 +1,41 @@
+title: You choose first
+story: Babel and Abram’s call
+intro: Abram and his nephew Lot come back from Egypt with a great many animals. Soon there is not enough grass to go around.
+talk: Abram ended a quarrel by letting Lot choose first. When could you let someone else have the first pick?
+
+speeches: |
+  8 Please, let | abraham as Abram | making peace
+  14 Now, lift | god | generously
+
+scenes:
+  - from: 1
+    title: Too many sheep
+    event: true
+    alt: Two angry herdsmen argue in the middle of a field crammed with sheep, goats and cattle.
+  - from: 8
+    title: Left or right?
+    event: true
+    alt: Abram opens his arms at a fork in the road, and Lot points to the green river valley instead of the dry hills.
+  - from: 14
+    title: As far as you can see
+    event: true
+    alt: Abram stands on a high rock in golden light, with hills and oak trees stretching away on every side.
+
+echoes: |
+  5 flocks, herds, and tents
+  8 we are relatives
+  14 lift up your eyes
+
+questions: |
+  100 | 9-11 | When Abram and Lot divided the land, who got to choose first? | Lot | Abram | Sarai | Pharaoh
+  200 | 7 | Who quarreled before Abram and Lot parted? | Their herdsmen | Their wives | Their cooks | Their children
+  300 | 10 | What did Lot notice about the plain of the Jordan? | It was well-watered | It was full of gold | It had high walls | It had no people
+  400 | 16 | After Lot left, God said that Abram’s offspring would be as hard to count as what? | The dust of the earth | The leaves of the trees | The drops of the rain | The fish of the sea
+  500 | 18 | Where did Abram move his tent after Lot left him? | The oaks of Mamre | The oak of Moreh | The well of Beersheba | The valley of Gerar
+
+quotations: |
+  9 If you go to the left hand ... go to the right
+
+puzzleWords: |
+  11 Lot | Abram’s nephew, who chose first
+  18 Hebron | The town by the oaks of Mamre

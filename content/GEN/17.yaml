@@ -1,0 +1,49 @@
+title: New names
+story: God’s promise to Abraham
+intro: Abram is ninety-nine years old now, and Sarai still has no baby. God comes to make his promise bigger than ever.
+talk: God gave Abraham and Sarah names that told of his plan for them. What do you know about your own name and why it was chosen?
+
+speeches: |
+  1 I am God | god | with majesty
+  4 As for me | god | promising
+  9 As for you | god | solemnly
+  15 As for Sarai | god | warmly
+  17 Will a child | abraham | laughing to himself
+  18 Oh that | abraham | pleading
+  19 No, but | god | kind and sure
+
+scenes:
+  - from: 1
+    title: Abram becomes Abraham
+    event: true
+    alt: Abraham bows with his face to the ground under a great light filled with the golden crowns of kings to come.
+  - from: 9
+    title: A sign for every generation
+    alt: Abraham holds a newborn boy, and a ring of light circles the men and boys of his camp.
+  - from: 15
+    title: Sarai becomes Sarah
+    event: true
+    alt: Old Abraham sits on the ground laughing as he pictures old Sarah holding a baby.
+
+notes: |
+  11-14 | bodily | God tells Abraham that every boy in his family is to carry a sign of the covenant on his body, from eight days old.
+  23-27 | bodily | That very day, Abraham, Ishmael and all the men of the house receive the sign of the covenant, just as God said.
+
+echoes: |
+  1 Walk before me
+  9 keep my covenant
+  16 I will bless her
+
+questions: |
+  100 | 5 | What new name did God give to Abram? | Abraham | Adam | Aaron | Abel
+  200 | 15 | What new name did God give to Sarai? | Sarah | Rachel | Rebekah | Leah
+  300 | 17 | What did Abraham do when God said that his ninety-year-old wife would have a son? | Fell on his face and laughed | Ran to tell his neighbors | Tore his clothes and wept | Built an altar of stones
+  400 | 1 | What did God call himself when he appeared to Abram at ninety-nine? | God Almighty | God Most High | The Everlasting God | The God of Bethel
+  500 | 20 | God said that Ishmael would be the father of how many princes? | Twelve | Seven | Ten | Seventy
+
+quotations: |
+  17 Will a child be born ... years old
+
+puzzleWords: |
+  5 Abraham | The new name of the father of many nations
+  15 Sarah | The new name of Abraham’s wife

@@ -1,0 +1,65 @@
+title: Jacob slips away
+story: Jacob and Laban
+intro: Jacob has worked for Laban for twenty years, and Laban has stopped smiling at him. God says that it is time to go home.
+talk: Jacob and Laban were both angry, but they talked, made a promise and ate together. What helps us make peace after an argument?
+
+speeches: |
+  1 Jacob has | sons-of-laban | grumbling
+  3 Return to | god | reassuring
+  5 I see | jacob | in a low voice
+  14 Is there | rachel+leah | agreeing
+  24 Be careful | god | warning him
+  26 What have | laban | scolding
+  31 Because I | jacob | honestly
+  35 Don’t let | rachel | hiding something
+  36 What is | jacob | angrily
+  43 The daughters | laban | giving in
+  46 Gather stones | jacob | calling out
+  48 This heap | laban | solemnly
+  49 The LORD watch | laban
+  51 See this | laban | pointing
+
+scenes:
+  - from: 1
+    title: A secret meeting in the field
+    event: true
+    alt: Among his spotted goats, Jacob whispers his plan to Rachel and Leah while Laban frowns far away.
+  - from: 17
+    title: Across the river
+    event: true
+    alt: Jacob hurries his family’s camels away from a wide river toward the mountains.
+  - from: 25
+    title: Laban searches the tents
+    event: true
+    alt: Laban hunts through jars and baskets in a tent while Rachel sits on a camel’s saddle that hides his little idols.
+  - from: 36
+    title: Twenty years of work
+    alt: Jacob remembers guarding Laban’s sheep under the burning sun by day and in the frost by night.
+  - from: 43
+    title: A heap of stones
+    event: true
+    alt: Jacob and Laban raise their hands in a promise on either side of a big heap of stones and a pillar.
+
+notes: |
+  35 | bodily | Rachel tells her father that she cannot stand up just now, and he never finds his idols.
+
+echoes: |
+  3 I will be with you
+  17 on the camels
+  27 with tambourine and with harp
+  46 Gather stones
+
+questions: |
+  100 | 17 | On which animals did Jacob’s wives and sons ride away from Laban? | Camels | Horses | Oxen | Elephants
+  200 | 46 | What did Jacob’s relatives pile in a heap when he made peace with Laban? | Stones | Sticks | Coins | Blankets
+  300 | 34 | Where did Rachel hide her father’s idols, the teraphim? | In the camel’s saddle | In a water jar | In a sack of grain | In a baby’s cradle
+  400 | 41 | How many years in all did Jacob spend in Laban’s house? | Twenty | Seven | Fourteen | Forty
+  500 | 47 | What did Jacob call the heap that Laban called Jegar Sahadutha? | Galeed | Gilgal | Peniel | Mahanaim
+
+quotations: |
+  49 The LORD watch between me and you ... from another
+  41 you have changed my wages ten times
+
+puzzleWords: |
+  2 Laban | Jacob’s tricky uncle
+  21 Gilead | The mountain where Laban caught up with Jacob

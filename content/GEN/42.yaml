@@ -1,0 +1,63 @@
+title: Ten brothers go to Egypt
+story: Joseph and his brothers
+intro: The famine has reached Canaan, and Jacob’s family is hungry. There is grain in Egypt, but nobody at home knows who is in charge of it.
+talk: After twenty years, the brothers still felt bad about what they had done to Joseph. Why is it better to own up than to keep a wrong thing secret?
+
+speeches: |
+  1 Why do | jacob | impatiently
+  2 Behold, I | jacob
+  4 Lest perhaps | jacob | worried
+  7 Where did | joseph | roughly
+  7 From the | sons-of-jacob | bowing low
+  9 You are spies | joseph | accusing
+  10 No, my lord | sons-of-jacob | frightened
+  12 No, but | joseph | sternly
+  13 We, your | sons-of-jacob | explaining quickly
+  14 It is like | joseph | acting tough
+  18 Do this | joseph | more gently
+  21 We are certainly | sons-of-jacob | ashamed
+  22 Didn’t I | reuben | scolding
+  28 My money | brother-who-finds-money | shocked
+  28 What is | sons-of-jacob | trembling
+  30 The man | sons-of-jacob
+  36 You have | jacob | grieving
+  37 Kill my | reuben | desperate
+  38 My son | jacob | refusing
+
+scenes:
+  - from: 1
+    title: Grain in Egypt
+    event: true
+    alt: Beside empty baskets, old Jacob keeps Benjamin close and points his other sons toward Egypt.
+  - from: 6
+    title: You are spies!
+    event: true
+    alt: Ten brothers bow to the floor before Joseph, who points sternly in his Egyptian clothes.
+  - from: 18
+    title: Joseph hides his tears
+    event: true
+    alt: Joseph turns away to weep in the prison while his brothers argue and a guard stands by Simeon.
+  - from: 26
+    title: Money in the sacks
+    event: true
+    alt: The brothers and their father stare in fright at silver shining in their open sacks of grain.
+
+echoes: |
+  2 there is grain in Egypt
+  11 we are honest men
+  18 Do this, and live
+  28 it is in my sack
+
+questions: |
+  100 | 3 | What did Joseph’s ten brothers go to Egypt to buy? | Grain | Horses | Coats | Jewels
+  200 | 27 | On the way home from his first trip to Egypt, what did one brother find in his sack? | His money | A mouse | A letter | A golden ring
+  300 | 4 | Which son did Jacob keep at home when the others first went to Egypt? | Benjamin | Judah | Reuben | Dan
+  400 | 9 | What did Joseph accuse his brothers of being when they first came to Egypt? | Spies | Beggars | Runaways | Magicians
+  500 | 24 | Which brother did Joseph bind and keep in Egypt? | Simeon | Levi | Reuben | Judah
+
+quotations: |
+  1 Why do you look at one another
+  22 Didn’t I tell you ... you wouldn’t listen
+
+puzzleWords: |
+  24 Simeon | The brother who had to stay behind in Egypt

@@ -1,0 +1,54 @@
+title: Dinner at Joseph’s house
+story: Joseph and his brothers
+intro: The grain is gone, and Simeon is still a prisoner in Egypt. The brothers cannot go back without Benjamin, and Jacob does not want to let him go.
+talk: Judah promised to keep his youngest brother safe. Who is smaller than you, and how can you look after them?
+
+speeches: |
+  2 Go again | jacob | wearily
+  3 The man | judah | firmly
+  6 Why did | jacob | complaining
+  7 The man | sons-of-jacob | protesting
+  8 Send the | judah | promising
+  11 If it must | jacob | with a sigh
+  16 Bring the | joseph | giving orders
+  18 Because of | sons-of-jacob | whispering, afraid
+  20 Oh, my lord | sons-of-jacob | nervously
+  23 Peace be | steward-of-joseph | kindly
+  27 Is your | joseph | longing to know
+  28 Your servant | sons-of-jacob | bowing
+  29 Is this | joseph | softly
+  29 God be | joseph | close to tears
+  31 Serve the | joseph | steadying his voice
+
+scenes:
+  - from: 1
+    title: A little honey, nuts and almonds
+    event: true
+    alt: Old Jacob hugs Benjamin goodbye while Judah waits with a donkey, jars of honey and baskets of nuts.
+  - from: 15
+    title: Peace be to you
+    event: true
+    alt: At the door of Joseph’s house, the smiling steward brings Simeon out to his surprised brothers.
+  - from: 26
+    title: Five times as much
+    event: true
+    alt: At Joseph’s feast, Benjamin stares at a tower of food five times as tall as his brothers’ helpings.
+
+echoes: |
+  11 a little honey
+  23 Peace be to you
+  31 Serve the meal
+
+questions: |
+  100 | 30 | What did Joseph do in his room after he saw Benjamin again? | He wept | He slept | He danced | He ate
+  200 | 11 | Which sweet food did Jacob send as a present to the ruler in Egypt? | Honey | Dates | Raisins | Fig cakes
+  300 | 34 | How much more food did Benjamin get than his brothers at Joseph’s dinner? | Five times as much | Twice as much | Seven times as much | Ten times as much
+  400 | 8-9 | Which brother said that he would bear the blame forever if Benjamin did not come home? | Judah | Reuben | Levi | Naphtali
+  500 | 33 | What made the brothers marvel when they sat down to eat at Joseph’s house? | They sat in order, firstborn to youngest | The dishes were all made of gold | Pharaoh came to eat with them | The ruler spoke their own language
+
+quotations: |
+  29 God be gracious to you, my son
+  23 Your God ... treasure in your sacks
+
+puzzleWords: |
+  3 Judah | He promised to bring Benjamin home safely

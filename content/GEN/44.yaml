@@ -1,0 +1,50 @@
+title: The silver cup
+story: Joseph and his brothers
+intro: The brothers still do not know who the ruler of Egypt really is. Joseph has one last test, to find out whether they have changed.
+talk: Judah once sold a brother, and now he offers to take a brother’s place. How can you show that you are really sorry, and not just say it?
+
+speeches: |
+  1 Fill the | joseph | secretly
+  4 Up, follow | joseph | quickly
+  7 Why does | sons-of-jacob | shocked
+  10 Now also | steward-of-joseph | calmly
+  15 What deed | joseph | sternly
+  16 What will | judah | in despair
+  17 Far be it | joseph | testing them
+  18 Oh, my lord | judah | pleading
+
+scenes:
+  - from: 1
+    title: A secret in the sack
+    event: true
+    alt: By lamplight, Joseph points as his steward slips a silver cup into the last sack of a long row.
+  - from: 6
+    title: The cup is found
+    event: true
+    alt: On the road, the silver cup gleams in Benjamin’s open sack, and his brothers cry out.
+  - from: 14
+    title: Back before Joseph
+    event: true
+    alt: Joseph holds up the silver cup while Benjamin trembles and his brothers fall to the floor.
+  - from: 18
+    title: Take me instead
+    event: true
+    alt: Judah kneels in front of Benjamin and pleads with Joseph, thinking of their sad old father.
+
+echoes: |
+  2 the silver cup
+  11 each man opened his sack
+  20 his father loves him
+
+questions: |
+  100 | 2 | What special thing of his own did Joseph have hidden in a brother’s sack? | A silver cup | A gold chain | A colorful coat | A signet ring
+  200 | 12 | In whose sack did Joseph’s steward find what he was searching for? | Benjamin’s | Reuben’s | Simeon’s | Judah’s
+  300 | 13 | What did the brothers do when the steward’s search was over? | Tore their clothes and returned to the city | Ran away and hid in the hills | Went home without their brother | Fought the steward and his men
+  400 | 33 | What did Judah beg Joseph to let him do? | Stay as a slave instead of the boy | Pay back double the silver | Go home and bring their father | Speak to Pharaoh himself
+  500 | 12 | In what order did Joseph’s steward search the brothers’ sacks? | From the oldest to the youngest | From the youngest to the oldest | From the heaviest to the lightest | From the nearest to the farthest
+
+quotations: |
+  33 please let your servant stay instead of the boy
+
+puzzleWords: |
+  14 Judah | He offered to take Benjamin’s place

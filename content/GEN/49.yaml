@@ -1,0 +1,47 @@
+title: Twelve sons, twelve blessings
+story: Jacob’s family in Egypt
+intro: Jacob calls all twelve sons to his bed for the last time. He has words for each one, so listen for the animals hidden in them.
+talk: Jacob said that Judah was like a lion and Naphtali like a deer. Which animal is each person in our family like, and what good thing does it show?
+
+speeches: |
+  1 Gather yourselves | jacob | old and solemn
+  29 I am to be | jacob | peacefully
+
+scenes:
+  - from: 1
+    title: Gather and listen
+    event: true
+    alt: Twelve sons crowd around the bed where old Jacob sits up to speak.
+  - from: 8
+    title: The lion of Judah
+    alt: A great lion rests beside a golden scepter and a crown, with a donkey’s colt by a grapevine.
+  - from: 13
+    title: A ship, a donkey and a doe
+    alt: A ship sails by a shore where a donkey rests with its bags, a snake lies on the path and a doe runs free.
+  - from: 22
+    title: A vine over the wall
+    alt: A fruitful vine climbs over a wall beside a spring, with a strong bow nearby and a wolf on the hill.
+  - from: 28
+    title: Jacob’s last wish
+    event: true
+    alt: By lamplight, Jacob lies peacefully on his bed with his sons kneeling close.
+
+echoes: |
+  2 Listen to Israel
+  9 Judah is a lion’s cub
+  14 a strong donkey
+  25 blessings of heaven above
+
+questions: |
+  100 | 9 | In his blessing, Jacob said that Judah is the cub of which animal? | A lion | A bear | A fox | A tiger
+  200 | 28 | How many tribes of Israel came from the sons whom Jacob blessed? | Twelve | Seven | Ten | Forty
+  300 | 22 | To what did Jacob compare Joseph in his last blessing? | A fruitful vine | A tall cedar | A bright star | A strong tower
+  400 | 27 | Which son did Jacob call a ravenous wolf? | Benjamin | Dan | Gad | Issachar
+  500 | 13 | Which son did Jacob say would live at the haven of the sea? | Zebulun | Asher | Naphtali | Reuben
+
+quotations: |
+  10 The scepter will not depart from Judah
+
+puzzleWords: |
+  21 Naphtali | Jacob called him a doe set free
+  14 Issachar | Jacob called him a strong donkey
