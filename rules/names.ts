@@ -7,14 +7,11 @@ const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 export type NameErrorReason = 'empty' | 'tooLong' | 'duplicate';
 
 // Hermes has no Intl.Segmenter, so these patterns follow the grapheme cluster rules of Unicode UAX #29.
-const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}/u;
-const EMOJI_JOIN = /\u200D\p{Extended_Pictographic}/u;
-const INDIC_CONJUNCT = /(?:\u094D|\u09CD|\u0ACD|\u0B4D|\u0C4D|\u0D4D)\u200D?\p{Lo}/u;
-const EXTENDER = /\p{M}|\p{Emoji_Modifier}|\u200C|\u200D|[\u0E33\u0EB3\uFF9E\uFF9F\u{E0020}-\u{E007F}]/u;
-const GRAPHEME = new RegExp(
-  `(?:${FLAG.source}|[^])(?:${EMOJI_JOIN.source}|${INDIC_CONJUNCT.source}|${EXTENDER.source})*`,
-  'gu',
-);
+const FLAG = '[\\u{1F1E6}-\\u{1F1FF}]{2}';
+const EMOJI_JOIN = '\\u200D\\p{Extended_Pictographic}';
+const INDIC_CONJUNCT = '(?:\\u094D|\\u09CD|\\u0ACD|\\u0B4D|\\u0C4D|\\u0D4D)\\u200D?\\p{Lo}';
+const EXTENDER = '\\p{M}|\\p{Emoji_Modifier}|\\u200C|\\u200D|[\\u0E33\\u0EB3\\uFF9E\\uFF9F\\u{E0020}-\\u{E007F}]';
+const GRAPHEME = new RegExp(`(?:${FLAG}|[\\s\\S])(?:${EMOJI_JOIN}|${INDIC_CONJUNCT}|${EXTENDER})*`, 'gu');
 
 // Joiners and variation selectors are absent: Persian, Indic scripts and emoji need them.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/gu;

@@ -11,7 +11,7 @@ export function createCollectionService(
   bookStore: BookStore,
   library: LibraryService,
 ): CollectionService {
-  let cachedCatalog: CollectionCatalog | null = null;
+  let cachedCatalog: Promise<CollectionCatalog> | null = null;
   events.subscribe(['content'], () => (cachedCatalog = null));
 
   /** For each book, the later of its stored version and the one in the bundled catalog. */
@@ -28,7 +28,13 @@ export function createCollectionService(
   }
 
   return {
-    loadCatalog: async () => (cachedCatalog ??= buildCollectionCatalog(await loadBookCollections())),
+    loadCatalog() {
+      cachedCatalog ??= loadBookCollections().then(buildCollectionCatalog, (error) => {
+        cachedCatalog = null;
+        throw error;
+      });
+      return cachedCatalog;
+    },
     listUnlocks: (familyId) =>
       database.query<Unlock>('SELECT * FROM unlocks WHERE familyId = ? ORDER BY rowid', [familyId]),
     getPicture: (artId, variant = 'full') => findCollectionPicture(adapters, bookStore, artId, variant),

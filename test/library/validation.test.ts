@@ -26,7 +26,8 @@ async function expectRefusal(archive, errorCode) {
   const { services, library, expectNoTobitData } = await createLibraryFixture({ hostedArchives: [archive] });
   const extractArchive = vi.spyOn(services.adapters.unzip, 'extractArchive');
   await library.installBook('TOB');
-  expect(getBook(services, 'TOB')).toMatchObject({ status: 'failed', errorCode });
+  const book = getBook(services, 'TOB');
+  expect(book, book.errorDetail).toMatchObject({ status: 'failed', errorCode });
   await expectNoTobitData();
   return extractArchive;
 }

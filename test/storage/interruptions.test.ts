@@ -18,7 +18,9 @@ async function readStateAfterLaunch(rootDirectory) {
   const services = await createTestServices({ ...content, rootDirectory });
   const tables = { ...(await dumpTables(services.connection)), index_entries: [] };
   await services.close();
-  return JSON.stringify([tables, listStoredFiles(rootDirectory)]).replace(/\b[0-9a-f]{16}\b/g, 'ID');
+  // SQLite ignores a journal that it does not need, and replaces it at the next write.
+  const files = listStoredFiles(rootDirectory).filter((file) => !file.endsWith('-journal'));
+  return JSON.stringify([tables, files]).replace(/\b[0-9a-f]{16}\b/g, 'ID');
 }
 
 async function prepareOperation(operation) {
