@@ -98,12 +98,12 @@ const drawBanner = (emblem: string, color = TRIBAL_EMBLEMS[emblem].color): strin
   drawDroplet(0, -163, 4, GOLD) +
   drawPanel('M-29-152H29V-94L0-80L-29-94Z', color, drawStroke('M-29-152H29V-94L0-80L-29-94Z', GOLD, 5)) +
   applyTransform({ y: -120 }, TRIBAL_EMBLEMS[emblem].draw()) +
-  drawRod('M-34-153H34', GOLD, 3) +
-  drawMirrored(drawTassel(34, -152, 18, GOLD));
+  drawRod('M-32-153H32', GOLD, 3) +
+  drawMirrored(drawTassel(32, -152, 18, GOLD));
 
 export const BANNER_PARTS: PartTable = {
   banner: definePart(
-    { size: [78, 171], scale: 3, grip: [0, -62], options: { emblem: Object.keys(TRIBAL_EMBLEMS) } },
+    { size: [74, 171], scale: 3, grip: [0, -12], options: { emblem: Object.keys(TRIBAL_EMBLEMS) } },
     ({ color, options }) => drawBanner(options.emblem, color),
   ),
 };

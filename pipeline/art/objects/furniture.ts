@@ -222,13 +222,15 @@ const drawSaddle = (): string =>
 
 export const FURNITURE_PARTS: PartTable = {
   table: definePart({ size: [116, 57], scale: 2.2, seat: [0, -56] }, ({ color }) => drawTable(color)),
-  stool: definePart({ size: [64, 55], scale: 1.5, seat: [0, -54] }, drawStool),
-  bench: definePart({ size: [144, 51], scale: 1.7, seat: [0, -50] }, drawBench),
-  chair: definePart({ size: [70, 109], scale: 1.9, seat: [2, -46] }, drawChair),
+  stool: definePart({ size: [64, 55], scale: 1.5, seat: [0, -54], seating: 'seated' }, drawStool),
+  bench: definePart({ size: [144, 51], scale: 1.7, seat: [0, -50], seating: 'seated' }, drawBench),
+  chair: definePart({ size: [70, 109], scale: 1.9, seat: [2, -46], seating: 'seated' }, drawChair),
   bed: definePart({ size: [154, 58], scale: 3.2, seat: [0, -33] }, ({ color }) => drawBed(color)),
   mat: definePart({ size: [146, 15], scale: 2.8, seat: [0, -7] }, ({ color }) => drawMat(color)),
   cushion: definePart({ size: [108, 35], scale: 1.3, seat: [0, -26] }, ({ color }) => drawCushion(color)),
-  throne: definePart({ size: [100, 117], scale: 2.7, seat: [0, -42] }, ({ color }) => drawThrone(color)),
+  throne: definePart({ size: [100, 117], scale: 2.7, seat: [0, -42], seating: 'seated' }, ({ color }) =>
+    drawThrone(color),
+  ),
   cradle: definePart({ size: [98, 62], scale: 1.7, seat: [0, -34] }, drawCradle),
   chest: definePart(
     {

@@ -185,7 +185,7 @@ export const WRITING_AND_MUSIC_PARTS: PartTable = {
   'pen-and-ink': definePart({ size: [56, 92], scale: 0.7, grip: [0, -14] }, drawPenAndInk),
   seal: definePart({ size: [54, 96], scale: 0.55, grip: [0, -40] }, drawSeal),
   shofar: definePart({ size: [118, 78], scale: 1.05, grip: [-14, -12] }, drawShofar),
-  trumpet: definePart({ size: [126, 67], scale: 1.5, grip: [-20, -22] }, ({ color }) => drawTrumpet(color)),
+  trumpet: definePart({ size: [126, 67], scale: 1.5, grip: [-34, -16] }, ({ color }) => drawTrumpet(color)),
   tambourine: definePart({ size: [84, 82], scale: 0.8, grip: [-26, -20] }, drawTambourine),
   harp: definePart({ size: [88, 97], scale: 1.3, grip: [0, -26] }, drawHarp),
   flute: definePart({ size: [104, 48], scale: 1, grip: [0, -24] }, drawFlute),

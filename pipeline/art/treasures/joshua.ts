@@ -93,11 +93,11 @@ const drawParchedGrain = (): string =>
   drawRepeated(3, (index) => drawFlame(index * 20 - 7, 20, 22));
 
 const drawRamsHorns = (): string =>
-  drawMirrored(applyTransform({ x: 28, y: -6, scale: 0.8, rotation: -16 }, drawShofar())) +
-  drawBattlement(-34, 68, 26, MUD_BRICK) +
-  drawCityTower(0, 58, MUD_BRICK) +
-  drawStroke('M8-54l-5 8l5 7M-2-30l-6 10l8 7l-5 13', INK, 1.6) +
-  applyTransform({ x: 30, y: 2, scale: 0.36 }, drawStoneCourses([3, 2]));
+  drawBattlement(-50, 68, 34, MUD_BRICK) +
+  drawCityTower(-30, 74, MUD_BRICK) +
+  drawStroke('M-22-70l-5 8l5 7M-32-46l-6 10l8 7l-5 13', INK, 1.6) +
+  applyTransform({ x: -6, y: -8, scale: 0.8, rotation: -6 }, drawShofar()) +
+  applyTransform({ x: 12, y: 14, scale: 0.9, rotation: 10 }, drawShofar());
 
 const drawPatchedWineskin = (): string =>
   drawWaterskin() +
@@ -163,7 +163,7 @@ export const JOSHUA_TREASURES: TreasureTable = {
   'scarlet-cord': { center: [0, -49], size: 130, draw: drawCordInWindow },
   'jordan-stones': { center: [0, -22], size: 121, draw: drawJordanStones },
   'parched-grain': { center: [-1, -28], size: 128, draw: drawParchedGrain },
-  'rams-horns': { center: [0, -36], size: 118, draw: drawRamsHorns },
+  'rams-horns': { center: [9, -30], size: 128, draw: drawRamsHorns },
   'patched-wineskin': { center: [-3, -43], size: 89, draw: drawPatchedWineskin },
   'achsahs-springs': { center: [4, -41], size: 129, draw: drawAchsahsSprings },
   'iron-chariot': { center: [0, -49], size: 116, draw: drawIronChariot },
