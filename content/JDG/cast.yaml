@@ -1,0 +1,2 @@
+tribe-of-judah: Men of Judah | The great tribe of the south | together
+adoni-bezek: Adoni-Bezek | A cruel Canaanite king
