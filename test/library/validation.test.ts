@@ -1,4 +1,6 @@
+import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_INDEX_BYTES } from '../../services/packs/limits';
 import { buildPackArchive, describeArchive } from '../support/packBuilder';
@@ -12,9 +14,11 @@ function editPack(edit) {
   return replaceFiles({ 'pack.json': JSON.stringify(pack) });
 }
 
-/** Overwrites the uncompressed size of every central directory record. */
+/** An archive of 20 entries whose central directory declares `uncompressedBytes` for each. */
 function declareEntrySizes(uncompressedBytes) {
-  const bytes = Buffer.from(tobitArchive.bytes);
+  // Incompressible content keeps the declared ratio within what DEFLATE can reach.
+  const entries = Array.from({ length: 20 }, (_, index) => [`file-${index}`, randomBytes(32_000)]);
+  const bytes = Buffer.from(zipSync(Object.fromEntries(entries)));
   const signature = Buffer.from('PK\x01\x02');
   for (let offset = bytes.indexOf(signature); offset >= 0; offset = bytes.indexOf(signature, offset + 1)) {
     bytes.writeUInt32LE(uncompressedBytes, offset + 24);
@@ -48,13 +52,9 @@ describe('before inflating', () => {
       'entry count',
       () => replaceFiles(Object.fromEntries(Array.from({ length: MAX_ENTRY_COUNT }, (_, index) => [`f${index}`, '']))),
     ],
-  ])(
-    'refuses an archive over the %s limit',
-    async (_, buildArchive) => {
-      expect(await expectRefusal(buildArchive(), 'tooLarge')).not.toHaveBeenCalled();
-    },
-    30_000,
-  );
+  ])('refuses an archive over the %s limit', async (_, buildArchive) => {
+    expect(await expectRefusal(buildArchive(), 'tooLarge')).not.toHaveBeenCalled();
+  });
 
   it('refuses a file that is not a zip', async () => {
     await expectRefusal(describeArchive(tobitArchive.pack, new Uint8Array(500)), 'corrupt');
@@ -109,7 +109,7 @@ describe('pack contents', () => {
     expect(await library.installBook('TOB')).toBeNull();
   });
 
-  it('installs or clearly refuses a zip with random bytes changed', { timeout: 60_000 }, async () => {
+  it('installs or clearly refuses a zip with random bytes changed', async () => {
     const { library, host } = await createLibraryFixture();
     const byteEdits = fc.array(fc.tuple(fc.nat(tobitArchive.bytes.length - 1), fc.nat(255)), {
       minLength: 1,

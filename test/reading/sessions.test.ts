@@ -7,7 +7,6 @@ import {
   createTestFamily,
   finishReading,
   listMemberPoints,
-  readChapter,
   startTestReading,
 } from '../support/readingActions';
 import { createReadingFixture } from './readingFixture';

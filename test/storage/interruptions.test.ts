@@ -62,7 +62,7 @@ describe.each([
   ['upgrading', async ({ library }) => (await library.checkForUpdates()) ?? library.installBook('RUT')],
   ['deleting a book', (services) => services.library.deleteBook('RUT')],
   ['deleting a family', (services, { familyId }) => services.families.deleteFamily(familyId)],
-])('%s', { timeout: 60_000 }, (_, operation) => {
+])('%s', (_, operation) => {
   it('is wholly before or wholly after when the app is killed at any write', async () => {
     const { runOnCopy, stateBefore, stateAfter } = await prepareOperation(operation);
     const snapshotDirectories = [];
