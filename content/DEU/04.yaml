@@ -1,0 +1,39 @@
+title: A God so near
+story: Moses remembers the road
+intro: Moses has told the story of the road. Now he tells the people what they must never, ever forget.
+talk: Moses says that God is near whenever we call on him. Where is a place that you have talked to God?
+speeches: |
+  1-14 Now, Israel ... | moses | earnestly
+  15-24 Be very careful ... | moses | warning
+  25-31 When you shall father ... | moses | gravely, then gently
+  32-40 For ask now ... | moses | full of wonder
+scenes:
+  - from: 1
+    title: Tell your children’s children
+    alt: A grandfather points his grandchildren to the mountain that burns to the heart of the sky.
+  - from: 15
+    title: Not the sun, moon or stars
+    alt: Under the sun, moon and stars, Moses says no to carved statues of a bird, a beast and a fish.
+  - from: 25
+    title: Seek him and you will find him
+    alt: In the dark, a girl with a lamp turns from stone idols toward a beam of light.
+  - from: 32
+    title: There is no one else
+    alt: A great pillar of fire leads a whole nation away from the pyramids of Egypt.
+  - from: 41
+    title: Three cities toward the sunrise
+    alt: Moses points to three little cities on three hills as the sun rises.
+echoes: |
+  9 your children’s children
+  19 the sun and the moon
+  29 you shall find him
+  39 There is no one else
+questions: |
+  100 | 13 | How many commandments did God write on the two stone tablets? | Ten | Three | Seven | Twenty
+  200 | 9 | To whom did Moses tell Israel to make known the things that their eyes had seen? | Their children | Their enemies | The Egyptians | The traders
+  300 | 12 | When God spoke from the fire at Horeb, the people saw no form. What did they hear? | A voice | A harp | A waterfall | A lion
+  400 | 20 | What did Moses call Egypt, out of which God had brought his people? | The iron furnace | The deep pit | The lion’s den | The broken reed
+  500 | 43 | Which city of refuge did Moses set apart for the Reubenites? | Bezer | Golan | Ramoth | Hebron
+puzzleWords: |
+  10 Horeb | The mountain that burned with fire
+  43 Golan | A city of refuge in Bashan

@@ -1,0 +1,36 @@
+title: The day I broke the tablets
+story: Remember and love
+intro: The people might think that they are getting the land for being so good. Moses reminds them of a day they would rather forget.
+talk: Moses prayed for forty days for people who had done wrong. Who could you pray for tonight, even if they have upset you?
+speeches: |
+  1-6 Hear, Israel ... | moses | frankly
+  7-14 Remember, and ... | moses | sternly
+  15-21 So I turned ... | moses | reliving it
+  22-29 At Taberah ... | moses | pleading
+scenes:
+  - from: 1
+    title: Walls up to the sky
+    alt: Towering sons of Anak guard a high-walled city as a pillar of fire goes before little Israel.
+  - from: 7
+    title: Forty days on the mountain
+    alt: High on the mountain under the stars, Moses kneels to receive two shining tablets from the fire.
+  - from: 15
+    title: The calf and the broken stones
+    alt: Moses throws down the tablets, and they shatter in front of the golden calf.
+  - from: 22
+    title: They are your people
+    alt: Moses lies with his face to the ground, praying for the camp below.
+echoes: |
+  1 up to the sky
+  9 forty days and forty nights
+  21 as fine as dust
+  29 they are your people
+questions: |
+  100 | 16 | Moses reminded Israel that they had made an idol shaped like which animal? | A calf | A lion | A fish | An eagle
+  200 | 17 | What did Moses say that he did with the two tablets when he saw the idol? | Broke them | Hid them | Buried them | Read them aloud
+  300 | 10 | Moses said that the two stone tablets were written with what? | God’s finger | An iron pen | Aaron’s rod | A burning coal
+  400 | 21 | Where did Moses say that he threw the dust of Israel’s idol? | Into the brook | Into the wind | Into a pit | Into the Red Sea
+  500 | 20 | For which man, by name, did Moses say that he prayed after the sin at Horeb? | Aaron | Joshua | Hur | Korah
+puzzleWords: |
+  2 Anak | His sons were great and tall
+  20 Aaron | Moses prayed for this brother

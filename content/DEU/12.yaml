@@ -1,0 +1,32 @@
+title: The place that God will choose
+story: Worship in the new land
+intro: 'In Canaan there are idols on every hill. Israel is to be different: one God, one place to bring their gifts, and the whole household rejoicing there.'
+talk: God wanted sons, daughters, servants and Levites all to rejoice together. Whom do you like to see when we go to church?
+speeches: |
+  1-14 These are the statutes ... | moses | firmly, then gladly
+  15-28 Yet you may ... | moses | generously
+  29-32 When the LORD ... | moses | warning
+scenes:
+  - from: 1
+    title: Come and rejoice
+    alt: A joyful household carries baskets and leads a lamb up to God’s shining Tent on a hill.
+  - from: 15
+    title: Supper at home
+    alt: A family shares a pot of meat with a Levite beside their house, as a deer and a gazelle pass by.
+  - from: 29
+    title: Do not be caught in the snare
+    alt: A mother calls back a curious boy from a net spread in front of an old idol.
+notes: |
+  31 | violent | Those nations do cruel things for their gods, and the LORD must never be worshiped that way.
+echoes: |
+  7 you shall rejoice
+  15 the gazelle and the deer
+  28 good and right
+questions: |
+  100 | 12 | What were sons and daughters to do before the LORD at the place that he chose? | Rejoice | Hide | Sleep | Weep
+  200 | 3 | What was Israel to do to the altars of Canaan’s idols? | Break them down | Paint them white | Move them home | Sell them
+  300 | 14 | Where was Israel to offer burnt offerings in the promised land? | In the place the LORD chooses | On every high hill | Under every green tree | At each family’s door
+  400 | 19 | Whom was Israel told not to forsake as long as they lived in their land? | The Levite | The soldier | The merchant | The shepherd
+  500 | 22 | Moses said that meat at home could be eaten just like which two wild animals? | Gazelle and deer | Hare and hyrax | Quail and dove | Ibex and antelope
+puzzleWords: |
+  10 Jordan | Beyond this river, God would give his people rest

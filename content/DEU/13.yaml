@@ -1,0 +1,33 @@
+title: Hold on tight to God
+story: Worship in the new land
+intro: What if someone amazing, or someone you love, or a whole town says, “Let’s follow other gods”? Moses gives one of his sternest warnings.
+talk: If a good friend whispered, “Let’s do something wrong,” how could you say no and still be kind?
+speeches: |
+  1-5 If a prophet ... | moses | warning
+  6-11 If your brother ... | moses | low and serious
+  12-18 If you hear ... | moses | gravely
+scenes:
+  - from: 1
+    title: A dreamer of dreams
+    alt: A showy dreamer makes sparkles in the night beside an idol, but a family walks away.
+  - from: 6
+    title: A secret whisper
+    alt: Behind a wall, a young man shows his friend a little hidden idol, and the friend says no.
+  - from: 12
+    title: Find out what is true
+    alt: Elders with a scroll ask careful questions at the gate of a town that has set up idols.
+notes: |
+  9-10 | violent | Whoever tries to lead others away from God faces the heaviest punishment.
+  15 | violent | A city that has turned to idols is to be destroyed.
+echoes: |
+  1 a dreamer of dreams
+  4 cling to him
+  17 show you mercy
+questions: |
+  100 | 4 | To whom did Moses tell Israel to cling, whatever a dreamer might say? | The LORD | Pharaoh | The dreamer | The giants
+  200 | 3 | What should Israel do if a wonder-worker said, “Let’s go after other gods”? | Not listen | Follow him | Pay him | Crown him
+  300 | 6 | How did Moses say that a close friend might entice someone to serve other gods? | Secretly | Loudly | Angrily | Tearfully
+  400 | 14 | What must Israel do first on hearing that a city had turned to other gods? | Inquire and investigate | Blow the trumpets | Gather the army | Fast for seven days
+  500 | 16 | What was a city that turned to idols to be forever? | A heap | A pasture | A pool | A prison
+puzzleWords: |
+  5 Egypt | God redeemed his people from bondage there

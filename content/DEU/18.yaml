@@ -1,0 +1,33 @@
+title: A prophet like Moses
+story: Kings, prophets and judges
+intro: How will the people hear from God when Moses is gone? Moses gives a promise, which Christians see fulfilled in Jesus.
+talk: Moses said of the promised prophet, “You shall listen to him.” What is one thing Jesus said that you want to listen to?
+speeches: |
+  1-8 The priests and ... | moses | with respect
+  9-14 When you have come ... | moses | firmly
+  15-22 The LORD your God will ... | moses | full of hope
+scenes:
+  - from: 1
+    title: The first of the fleece
+    alt: A family brings a priest fluffy wool, grain and oil, with their sheep trotting along.
+  - from: 9
+    title: No fortune-tellers
+    alt: A father leads his daughter past a fortune-teller’s smoky pot and dark tent.
+  - from: 15
+    title: Listen to him
+    alt: Moses points down a long road to a far-off figure standing in the light of dawn.
+echoes: |
+  4 the fleece of your sheep
+  13 You shall be blameless
+  15 listen to him
+questions: |
+  100 | 15 | What did Moses say that the people must do when God sent a prophet like him? | Listen to him | Hide from him | Laugh at him | Send him away
+  200 | 4 | What were the Israelites to give the priest from their sheep, along with first grain, wine and oil? | The first fleece | The first milk | The longest horns | The loudest bell
+  300 | 18 | What did God say that he would put in the promised prophet’s mouth? | His words | A burning coal | Sweet honey | A new song
+  400 | 2 | What did Moses say is the inheritance of the Levites? | The LORD | The hill country | The Jordan valley | The gold of Egypt
+  500 | 22 | How could Israel know that a prophet’s word was not from the LORD? | The thing did not happen | He spoke it in secret | He was not a Levite | The elders disliked it
+quotations: |
+  15 The LORD your God will raise ... like me
+puzzleWords: |
+  1 Levi | The tribe whose inheritance is the LORD
+  16 Horeb | Where the people were afraid of the great fire

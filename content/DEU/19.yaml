@@ -1,0 +1,30 @@
+title: A safe place to run
+story: Kings, prophets and judges
+intro: A terrible accident is not the same as a crime. Moses tells how the new land can be fair to everyone, even when people are very angry.
+talk: What is the difference between an accident and doing something on purpose? How can you find out which it was before you get angry?
+speeches: |
+  1-13 When the LORD ... | moses | urgently
+  14 You shall not remove ... | moses | firmly
+  15-21 One witness ... | moses | like a judge
+scenes:
+  - from: 1
+    title: The road to refuge
+    alt: A woodcutter drops his ax and runs along the road to a city’s open gate.
+  - from: 14
+    title: Leave the landmark
+    alt: By moonlight, a sneaky man is caught pushing the boundary stone between two fields.
+  - from: 15
+    title: Two or three witnesses
+    alt: Three witnesses raise their hands before a judge and a priest, beside a great pair of scales.
+echoes: |
+  3 prepare the way
+  9 love the LORD your God
+  15 three witnesses
+questions: |
+  100 | 5 | In Moses’ example of an accident in the forest, which tool came apart? | An ax | A saw | A hammer | A shovel
+  200 | 2 | How many safe cities was Israel to set apart at first in the middle of the land? | Three | Two | Ten | Twelve
+  300 | 14 | What thing of a neighbor’s, set “of old time,” must never be removed? | His landmark | His tent peg | His ladder | His beehive
+  400 | 15 | What is the smallest number of witnesses that could establish a matter? | Two | One | Five | Seven
+  500 | 19 | What was to be done to a false witness? | What he thought to do to his brother | He was fined fifty shekels | He was sent to a safe city | He was kept silent for a year
+puzzleWords: |
+  13 Israel | The people who must protect the innocent

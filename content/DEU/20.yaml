@@ -1,0 +1,37 @@
+title: Who may go home from battle
+story: Kings, prophets and judges
+intro: Israel will face armies with horses and chariots. Moses gives rules for the hard days of war, and some of them are surprising.
+talk: Moses knew that fear can spread from one person to the next. Can courage spread too? Who helps you feel brave?
+speeches: |
+  1-4 When you go out ... | moses | bravely
+  5-9 The officers shall ... | moses | calling out
+  10-18 When you draw near ... | moses | gravely
+  19-20 When you shall besiege ... | moses | protectively
+scenes:
+  - from: 1
+    title: Do not let your heart faint
+    alt: A priest lifts his hands over nervous soldiers as horses and chariots appear far off.
+  - from: 5
+    title: Go home to your vineyard
+    alt: A young man drops his shield and runs home to his new house, his vineyard and his bride.
+  - from: 10
+    title: First offer peace
+    alt: A messenger holds up a leafy branch before a shut city gate, with a dove overhead.
+  - from: 19
+    title: Spare the fruit trees
+    alt: An officer stops a soldier from swinging his ax at a tree full of fruit.
+notes: |
+  13-17 | violent | Moses tells what is to happen to the people of conquered cities, far away and in Canaan.
+echoes: |
+  3 Don’t be afraid
+  5 a new house
+  10 proclaim peace
+  19 the tree of the field
+questions: |
+  100 | 1 | Why did Moses say that Israel need not fear horses and chariots? | God is with them | They can run fast | They have big shields | Horses are gentle
+  200 | 19 | What were Israel’s soldiers not to cut down around a city, because they could eat from them? | Its trees | Its gates | Its tents | Its flags
+  300 | 10 | What was Israel to proclaim to a city before fighting against it? | Peace | A fast | A curse | Victory
+  400 | 2 | Who spoke to the people first when they drew near to battle? | The priest | The king | The captain | The trumpeter
+  500 | 8 | Why was a fearful man sent home from the army? | Lest his brother’s heart melt | Lest he drop his sword | Lest he join the enemy | Lest his family go hungry
+puzzleWords: |
+  3 Israel | The priest tells this people, “Don’t be afraid”

@@ -1,0 +1,30 @@
+title: The forgotten sheaf
+story: Laws for good neighbors
+intro: God notices who is cold at night and who is waiting to be paid. Moses even gives one commandment that you can keep only by forgetting something!
+talk: Farmers left some grain, olives and grapes for people in need. What could you leave for someone else instead of taking it all?
+speeches: |
+  1-9 When a man takes ... | moses | thoughtfully
+  10-18 When you lend ... | moses | with compassion
+  19-22 When you reap ... | moses | generously
+scenes:
+  - from: 1
+    title: A year at home
+    alt: A new husband brings flowers to his wife at her millstone, his spear left leaning on the house.
+  - from: 10
+    title: Give back his coat by sunset
+    alt: As the sun goes down, a lender hands a warm cloak back to a poor man.
+  - from: 19
+    title: Leave it for the widow
+    alt: A widow and her child find a great sheaf left in the field, beside an olive tree.
+echoes: |
+  5 cheer his wife
+  13 when the sun goes down
+  19 God may bless you
+questions: |
+  100 | 19 | What should a farmer do about a sheaf that he forgot in the field? | Leave it for the widow | Run back to get it | Feed it to his ox | Set it on fire
+  200 | 13 | When must a poor man’s garment, taken as a pledge, be given back? | When the sun goes down | When winter comes | After seven days | At the next feast
+  300 | 5 | How long was a newly married man free from the army? | One year | One week | One month | Seven years
+  400 | 11 | Where must a lender wait while his neighbor fetches a pledge? | Outside | By the hearth | On the roof | At the altar
+  500 | 6 | What could never be taken as a pledge, because it would be taking “a life”? | A millstone | A plow | A lamp | A water jar
+puzzleWords: |
+  9 Miriam | Moses says to remember what happened to her on the way

@@ -1,0 +1,30 @@
+title: The offering of peace
+story: Gifts for the altar
+intro: The third kind of gift is the peace offering, a sign of friendship with God. In those days the fat was counted the very best part.
+talk: In a peace offering, the best part was kept for God. When have you saved the best part of something for someone you love?
+speeches: |
+  1-5 If his offering ... | god | peacefully
+  6-11 If his offering ... | god | gently
+  12-17 If his offering ... | god | firmly
+scenes:
+  - from: 1
+    title: From the herd
+    alt: A glad family leads a cow through the camp toward the rising smoke of the altar.
+  - from: 6
+    title: A woolly lamb
+    alt: A boy and his father choose a woolly lamb from their flock in the morning pasture.
+  - from: 12
+    title: The best part is the LORD’s
+    alt: An old man lays his hand on a goat’s head as the altar fire glows at sunset.
+echoes: |
+  1 peace offerings
+  7 a lamb
+  16 a pleasant aroma
+questions: |
+  100 | 7 | Which woolly animal could be brought as a peace offering? | A lamb | A camel | A rabbit | A bear
+  200 | 2 | Where did a person bring a peace offering from the herd? | To the Tent of Meeting | To the top of Sinai | To the edge of the camp | To the tent of Moses
+  300 | 16 | In the law of the peace offering, which part is said to be all the LORD’s? | The fat | The wool | The horns | The hide
+  400 | 17 | The law of the peace offering ends by telling Israel to eat neither fat nor what? | Blood | Yeast | Honey | Salt
+  500 | 1 | Which animals of the herd could be a peace offering, if they had no defect? | Male or female | Only males | Only females | Only the firstborn
+puzzleWords: |
+  2 Aaron | Father of the priests at the altar

@@ -1,0 +1,33 @@
+title: Fire from the LORD
+story: The first priests
+intro: Aaron has waited seven days at the door of the Tent. This morning he goes to the altar for the very first time, and everyone is watching.
+talk: When the people saw God’s glory, they shouted and bowed to the ground. What have you seen that was so wonderful it made you shout, or go very quiet?
+speeches: |
+  2 Take a calf | moses | full of hope
+  6 This is the thing | moses | calling out
+  7 Draw near | moses | encouraging
+scenes:
+  - from: 1
+    title: The eighth day
+    event: true
+    alt: At sunrise Moses calls Aaron forward, with a calf, a ram, a goat and a lamb waiting in a row.
+  - from: 8
+    title: Aaron’s first offering
+    event: true
+    alt: Aaron lifts a bowl at the altar while his sons hand him the offerings.
+  - from: 22
+    title: The glory appears
+    event: true
+    alt: Fire streams from the shining cloud onto the altar as Aaron lifts his hands and the people fall on their faces.
+echoes: |
+  1 On the eighth day
+  17 filled his hand
+  24 they shouted
+questions: |
+  100 | 24 | What came out from before the LORD on Aaron’s first day at the altar? | Fire | Rain | Wind | Snow
+  200 | 22 | What did Aaron lift up when he first blessed the people? | His hands | His staff | A trumpet | A banner
+  300 | 24 | What did the people do when God accepted Aaron’s first offering? | Shouted and fell on their faces | Ran and hid in their tents | Danced with tambourines | Went quietly home
+  400 | 1 | On which day did Moses call the newly consecrated Aaron to begin his work? | The eighth | The third | The tenth | The fortieth
+  500 | 8 | Which animal was Aaron’s own sin offering on his first day at the altar? | A calf | A goat | A lamb | A dove
+puzzleWords: |
+  22 Aaron | He lifted his hands and blessed the people

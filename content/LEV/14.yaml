@@ -1,0 +1,40 @@
+title: The bird flies free
+story: Clean and unclean
+intro: Someone who has lived alone outside the camp is well again! God gives a way to welcome him home, and even a way to mend a sick house.
+talk: The healed man watched a bird fly away free. What is the first thing you want to do when you get well after being sick?
+speeches: |
+  2-9 This shall be ... | god | gladly
+  10-20 On the eighth day ... | god | solemnly
+  21-31 If he is poor ... | god | kindly
+  34-47 When you have come ... | god | carefully
+  48-53 If the priest shall ... | god | reassuring
+scenes:
+  - from: 1
+    title: Into the open field
+    alt: A priest lets a bird fly free over a field as a healed man lifts his arms for joy.
+  - from: 10
+    title: Ear, thumb and big toe
+    alt: A priest touches oil to the ear of a kneeling, clean-shaven man, with three lambs nearby.
+  - from: 21
+    title: What he can afford
+    alt: A poor man with a shaved head comes to the Tent with one lamb, two doves and a little jug of oil.
+  - from: 33
+    title: Something is wrong with my house
+    alt: A family carries its things outside while a priest looks at green and red streaks on the wall.
+  - from: 48
+    title: A clean house again
+    alt: A family dances before its freshly plastered house as a bird flies over the roof.
+echoes: |
+  7 let the living bird go
+  14 the big toe
+  22 two young pigeons
+  42 plaster the house
+  53 it shall be clean
+questions: |
+  100 | 7 | What was set free in the open field when a person was healed of leprosy? | A bird | A lamb | A rabbit | A donkey
+  200 | 9 | What did a person healed of leprosy do with all his hair? | Shaved it off | Braided it | Dyed it red | Let it grow long
+  300 | 36 | What did a family do before the priest went in to inspect their home for mildew? | Empty the house | Paint the door | Light a lamp | Wash the floor
+  400 | 40 | If mildew had spread in a house after seven days, what was taken out and thrown away? | The stones | The doors | The beds | The lamps
+  500 | 4 | Which wood was used, with scarlet and hyssop, to cleanse a healed leper? | Cedar | Acacia | Olive | Oak
+puzzleWords: |
+  34 Canaan | The land where Israel would live in houses

@@ -1,0 +1,35 @@
+title: Washed in running water
+story: Clean and unclean
+intro: God’s Tent stands in the middle of the camp, so even private things about the body matter. Being “unclean” was no sin; it meant washing and waiting before coming to worship.
+talk: The Israelites washed before they came near God’s Tent. How do you get your body and your heart ready for church?
+speeches: |
+  2-12 Speak to the children ... | god | plainly
+  13-27 When he who has ... | god | calmly
+  28-31 But if she is cleansed ... | god | gently
+scenes:
+  - from: 1
+    title: Washing day in the camp
+    alt: A family scrubs clothes in a tub and hangs them out to dry beside a bed mat and water jars.
+  - from: 13
+    title: Running water
+    alt: A man kneels to wash in a sparkling stream among the reeds.
+  - from: 28
+    title: Back to God’s Tent
+    alt: A woman who is well again walks gladly to the shining tabernacle with two doves.
+notes: |
+  2-4 | bodily | When a man has a certain kind of sickness, he and the things he lies or sits on are counted unclean.
+  6-9 | bodily | Anyone who touches him or his seat must wash and wait until evening.
+  16-28 | bodily | God gives men and women rules about washing and waiting at private times in the life of the body.
+  32-33 | bodily | These are the laws of cleanness for men and for women.
+echoes: |
+  5 wash his clothes
+  13 in running water
+  29 two turtledoves
+questions: |
+  100 | 5 | What did a person bathe in after touching an unclean bed? | Water | Milk | Oil | Sand
+  200 | 5 | Until when was a person unclean after touching an unclean bed? | The evening | Noon | The Sabbath | The new moon
+  300 | 14 | Which birds did a man bring to the priest after he had washed in running water and was clean again? | Turtledoves or pigeons | Sparrows or swallows | Quails or partridges | Hens or geese
+  400 | 12 | What was done with a wooden vessel that an unclean man had touched? | It was rinsed | It was burned | It was broken | It was buried
+  500 | 31 | God told Israel to keep from uncleanness so as not to defile what, that was among them? | His tabernacle | His mountain | His scroll | His vineyard
+puzzleWords: |
+  31 Israel | God’s tabernacle stood among this people

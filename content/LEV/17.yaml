@@ -1,0 +1,27 @@
+title: Life belongs to God
+story: A holy people
+intro: Some people have been making sacrifices out in the fields, to gods that are not real. God calls them back to his own door, and tells them why every life is precious.
+talk: God says that the life of every creature is precious to him. How can we show respect for animals, and for the food on our table?
+speeches: |
+  2-9 Speak to Aaron ... | god | firmly
+  10-16 Any man of the house ... | god | solemnly
+scenes:
+  - from: 1
+    title: Bring it to my door
+    alt: A man turns his back on a stone goat idol in the field and leads his lamb toward the tabernacle.
+  - from: 10
+    title: The life of every creature
+    alt: A hunter lays down his bow and kneels in the dust, with a deer and wild birds nearby.
+notes: |
+  7 | sexual | The people must never again be unfaithful to God by sacrificing to goat idols.
+echoes: |
+  5 in the open field
+  15 he shall be clean
+questions: |
+  100 | 5 | To whom were the Israelites to offer the sacrifices that they had been making in the open field? | The LORD | Pharaoh | The sun | The moon
+  200 | 11 | God said, “The life of the flesh is in the” what? | Blood | Bones | Breath | Heart
+  300 | 15 | What must a person wash after eating an animal that had died of itself? | His clothes | His tent | His table | His knife
+  400 | 13 | With what did a hunter cover the blood of an animal that he had caught? | Dust | Leaves | Stones | Salt
+  500 | 12 | Besides the Israelites themselves, who was forbidden to eat blood? | Foreigners living among them | The people of Egypt | The kings of Canaan | Traders in distant lands
+puzzleWords: |
+  2 Israel | The people told to bring every sacrifice to God’s door

@@ -1,0 +1,35 @@
+title: The men who carry God’s bread
+story: Priests, feasts and lamps
+intro: The priests stand closest to God’s altar, so they live by stricter rules than anyone else. Even a priest who cannot serve there keeps his place at the table.
+talk: A priest who was blind or lame still shared the holy bread with the others. How can we make sure that everyone has a place at our table and in our games?
+speeches: |
+  1-9 Speak to the priests ... | god | solemnly
+  10-15 He who is the high ... | god | with dignity
+  17 Say to Aaron | god | calmly
+scenes:
+  - from: 1
+    title: Holy to their God
+    alt: Bearded priests in white walk in a line, carrying bread to the altar.
+  - from: 10
+    title: The high priest’s crown
+    alt: The high priest stands close, in his turban and golden crown, beside the anointing oil in the sanctuary.
+  - from: 16
+    title: A place at the table
+    alt: A young priest brings holy bread to a lame priest and a blind priest seated at the table.
+notes: |
+  7 | sexual | A priest must choose his wife with special care, because he is holy to God.
+  9 | sexual | A priest’s daughter who lives shamefully is severely punished.
+  13-14 | sexual | The high priest must marry a woman of his own people who has never been married.
+  20 | bodily | The list goes on to name other injuries and illnesses.
+echoes: |
+  6 They shall be holy
+  12 the crown
+  22 eat the bread
+questions: |
+  100 | 1 | Whose sons were the priests of Israel? | Aaron’s | Pharaoh’s | Joshua’s | Noah’s
+  200 | 5 | Priests were told not to shave off the corners of their what? | Beards | Eyebrows | Sandals | Blankets
+  300 | 10 | What was the high priest never to do to his clothes? | Tear them | Wash them | Fold them | Mend them
+  400 | 22 | What could a priest who was blind or lame still do? | Eat the bread of his God | Serve at the altar | Go near the veil | Offer the burnt offering
+  500 | 12 | God said that the high priest has upon him “the crown of” what? | The anointing oil | The twelve tribes | The kingdom | Long life
+puzzleWords: |
+  17 Aaron | Every priest came from his family

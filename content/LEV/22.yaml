@@ -1,0 +1,38 @@
+title: Give God your best
+story: Priests, feasts and lamps
+intro: The gifts that people bring are holy, so the priests must handle them with care. And nobody should give God a thing just because he does not want it himself.
+talk: What is the difference between giving away something you love and giving away something you did not want anyway?
+speeches: |
+  2-9 Tell Aaron ... | god | seriously
+  10-16 No stranger ... | god | carefully
+  18 Speak to Aaron | god | firmly
+  27 When a bull | god | gently
+scenes:
+  - from: 1
+    title: When the sun is down
+    alt: A priest washes at a water jar and watches the sun go down, his bread waiting beside him.
+  - from: 10
+    title: Home to her father’s table
+    alt: An old priest welcomes his widowed daughter home to a table set with bread.
+  - from: 17
+    title: The best of the flock
+    alt: A shepherd and his girl pick out one splendid, shining ram from all their sheep.
+  - from: 26
+    title: Seven days with its mother
+    alt: A newborn calf, lamb and kid each stay close beside their mothers.
+notes: |
+  4 | bodily | A priest who is sick or unclean must wait before he eats the holy food.
+  24 | bodily | An animal that has been maimed must not be offered.
+echoes: |
+  7 When the sun is down
+  13 her father’s bread
+  21 it shall be perfect
+  27 with its mother
+questions: |
+  100 | 27 | With whom must a newborn calf, lamb or goat stay for its first seven days? | Its mother | The priest | The shepherd | The children
+  200 | 19-20 | What kind of animal did God accept as a burnt offering? | One without defect | One that was blind | One that was injured | One that was sick
+  300 | 7 | When could an unclean priest who had bathed eat the holy food again? | When the sun was down | When the rooster crowed | When the trumpet blew | When the moon was full
+  400 | 10 | Which of these was not allowed to eat a priest’s holy food? | His hired servant | His own son | Someone born in his house | His unmarried daughter
+  500 | 14 | What did a man add when he paid back holy food that he had eaten by mistake? | A fifth of its value | A tenth of its value | Half of its value | Twice its value
+puzzleWords: |
+  33 Egypt | God brought Israel out of it, to be their God
