@@ -39,7 +39,7 @@ echoes: |
   16 Make brick
 
 questions: |
-  100 | 7 | What did Pharaoh’s Hebrew slaves have to make every day? | Bricks | Boats | Baskets | Sandals
+  100 | 19 | What did Pharaoh’s Hebrew slaves have to make every day? | Bricks | Boats | Baskets | Sandals
   200 | 7 | What did Pharaoh stop giving the slaves after Moses first spoke to him? | Straw | Water | Clay | Bread
   300 | 1 | What did Moses and Aaron first tell Pharaoh the people would hold in the wilderness? | A feast | A market | A race | A council
   400 | 17 | What did Pharaoh call the Israelite officers who begged him for help? | Idle | Greedy | Foolish | Proud

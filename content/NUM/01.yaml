@@ -33,7 +33,7 @@ questions: |
   200 | 50 | Who were chosen at the first census to carry and care for the tabernacle? | The Levites | The Egyptians | The Danites | The Midianites
   300 | 3 | From what age were men counted in the census at Sinai? | Twenty | Twelve | Thirty | Fifty
   400 | 27 | Which tribe was the largest at Sinai, with 74,600 men? | Judah | Reuben | Dan | Ephraim
-  500 | 46 | How many men were counted in all in the census at Sinai? | 603,550 | 601,730 | 186,400 | 144,000
+  500 | 7 | Who stood with Moses for the tribe of Judah at the first census? | Nahshon | Elizur | Gamaliel | Abidan
 
 puzzleWords: |
   1 Sinai | The wilderness where Israel was first counted

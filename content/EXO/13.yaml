@@ -1,0 +1,38 @@
+title: A pillar of cloud and fire
+story: Out of Egypt
+intro: Israel is free! Ahead lies a wilderness with no roads and no signposts. Who will show the way?
+talk: God told parents to tell their children what he had done for them. Ask a grown-up here: what has God done for you?
+
+speeches: |
+  2 Sanctify to me | god | solemnly
+  3 Remember this | moses | joyfully
+  17 Lest perhaps | god | with care
+  19 God will surely | joseph
+
+scenes:
+  - from: 1
+    title: Tell your son
+    alt: A father sits by a plate of flat bread and tells his little son the story, pointing back to the far pyramids.
+  - from: 11
+    title: The firstborn belong to God
+    alt: A mother holds her first baby while the father brings a lamb, beside a donkey and her foal.
+  - from: 17
+    title: God leads the way
+    event: true
+    alt: A towering pillar of fire lights the night desert, and the people follow it.
+
+echoes: |
+  3 Remember this day
+  14 What is this
+  21 to give them light
+
+questions: |
+  100 | 21 | What gave Israel light at night as they left Egypt? | A pillar of fire | A bright star | A golden lamp | A rainbow
+  200 | 21 | What led Israel by day as they left Egypt? | A pillar of cloud | A flock of doves | A line of stones | A white camel
+  300 | 19 | Whose bones did Moses carry out of Egypt? | Joseph’s | Jacob’s | Abraham’s | Levi’s
+  400 | 17 | Through whose land did God choose not to lead Israel, though it was near? | The Philistines | The Moabites | The Ammonites | The Midianites
+  500 | 4 | In which month did Israel go out of Egypt? | Abib | Ziv | Elul | Adar
+
+puzzleWords: |
+  19 Joseph | Moses carried his bones out of Egypt
+  20 Etham | A camp at the edge of the wilderness

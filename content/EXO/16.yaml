@@ -1,0 +1,57 @@
+title: Bread from the sky
+story: The road to Sinai
+intro: Israel has been walking for a month, and the food from Egypt is gone. Nothing grows in the wilderness.
+talk: God gave just enough manna for each day. What do we mean when we pray, “Give us this day our daily bread”?
+
+speeches: |
+  3 We wish | israelites | grumbling
+  4 Behold, I will | god | generously
+  6 At evening | moses+aaron | announcing
+  8 Now the LORD | moses | seriously
+  9 Tell all | moses
+  12 I have heard | god | patiently
+  15 What is it | israelites | puzzled
+  15-16 It is the bread ... | moses | gladly
+  19 Let no one ... | moses | warning
+  23 This is that ... | moses | explaining
+  25-26 Eat that today ... | moses
+  28-29 How long ... | god | sternly
+  32 This is the thing ... | moses
+  33 Take a pot ... | moses | carefully
+
+scenes:
+  - from: 1
+    title: Empty pots
+    event: true
+    alt: Hungry Israelites show Moses and Aaron their empty bowls beside an empty cooking pot.
+  - from: 11
+    title: Quail in the evening
+    event: true
+    alt: Plump quail flutter down all over the camp at sunset, and children run after them.
+  - from: 14
+    title: What is it?
+    event: true
+    alt: White manna falls in the dawn light, and delighted children gather it into baskets.
+  - from: 27
+    title: A pot to remember
+    event: true
+    alt: Aaron holds out his hands to a gleaming golden pot heaped with manna as Moses points to it.
+
+echoes: |
+  4 bread from the sky
+  15 What is it
+  21 morning by morning
+  31 wafers with honey
+
+questions: |
+  100 | 31 | What did Israel call the bread that God sent from the sky? | Manna | Barley | Omer | Myrrh
+  200 | 13 | Which birds covered the camp one evening in the wilderness of Sin? | Quail | Doves | Ravens | Sparrows
+  300 | 31 | What did the bread from the sky taste like when Israel first ate it? | Wafers with honey | Figs with milk | Cakes with raisins | Olives with salt
+  400 | 21 | What happened to the bread from the sky when the sun grew hot? | It melted | It hardened | It blew away | It turned brown
+  500 | 16 | How much bread from the sky was gathered for each person on an ordinary day? | An omer | An ephah | A hin | A homer
+
+quotations: |
+  4 Behold, I will rain bread from the sky for you
+
+puzzleWords: |
+  33 Aaron | He kept some manna in a pot

@@ -1,0 +1,40 @@
+title: The ark, the table and the lamp
+story: Plans for God’s tent
+intro: Moses is inside the cloud on the mountain. There God tells him something wonderful: he wants to live among his people.
+talk: God wanted gifts only from people who were glad to give. What is something you would be glad to give him?
+
+speeches: |
+  2 Speak to the | god | warmly
+
+scenes:
+  - from: 1
+    title: Gifts from willing hearts
+    alt: Heaps of gold, jewels, oil jars and blue, purple and scarlet cloth shine before Moses on the mountain.
+  - from: 10
+    title: The ark of the covenant
+    alt: The golden ark glows among clouds, with two cherubim spreading their wings over its lid.
+  - from: 23
+    title: The golden table
+    alt: A golden table holds two stacks of bread, with golden bowls and a pitcher.
+  - from: 31
+    title: A lamp like an almond tree
+    alt: A golden lamp stand with seven flames shines in the night between blossoming almond trees.
+
+echoes: |
+  4 blue, purple, scarlet
+  20 spread out their wings
+  29 its dishes, its spoons
+  33 a bud and a flower
+
+questions: |
+  100 | 11 | What was to cover the ark of the covenant, inside and outside? | Gold | Clay | Wool | Paint
+  200 | 30 | What was always to be set on the table in God’s tent? | Bread | Fish | Flowers | Grapes
+  300 | 18 | Which figures were to be at the two ends of the mercy seat? | Cherubim | Lions | Eagles | Oxen
+  400 | 37 | How many lamps did God tell Moses to make for the lamp stand? | Seven | Six | Ten | Twelve
+  500 | 33 | The cups of the lamp stand were to look like which blossoms? | Almond | Olive | Lily | Pomegranate
+
+quotations: |
+  8 Let them make me a sanctuary, that I may dwell among them
+
+puzzleWords: |
+  2 Israel | The people among whom God wanted to live

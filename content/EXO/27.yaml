@@ -1,0 +1,33 @@
+title: A lamp that burns all night
+story: Plans for God’s tent
+intro: God’s tent will need a yard around it, an altar in front of it, and a light inside.
+talk: A lamp burned before God all night while everyone slept. Why do we light lamps and candles when we pray?
+
+speeches: |
+  1 You shall make | god | instructing
+
+scenes:
+  - from: 1
+    title: The bronze altar
+    alt: A big square bronze altar with four horns and carrying poles stands with its pots and shovels.
+  - from: 9
+    title: A fence of white linen
+    alt: Seen from above, a long fence of white linen with a colorful gate surrounds God’s tent.
+  - from: 20
+    title: Oil for the light
+    alt: At night under an olive tree, a girl brings a jar of oil to Aaron for a brightly burning lamp.
+
+echoes: |
+  2 its four corners
+  16 the gate of the court
+  20 pure olive oil
+
+questions: |
+  100 | 1 | What shape did God say the big altar should be? | Square | Round | Oval | Star-shaped
+  200 | 20 | What were the people to bring to keep the tabernacle’s lamp burning? | Olive oil | Beeswax | Dry straw | Pine cones
+  300 | 2 | What was to be on each of the four top corners of the big altar? | Horns | Bells | Lamps | Wings
+  400 | 19 | Which metal did God choose for the tabernacle’s tent pins? | Bronze | Gold | Silver | Iron
+  500 | 18 | How many cubits long was the tabernacle’s court to be? | One hundred | Seventy | Three hundred | Forty
+
+puzzleWords: |
+  21 Aaron | He and his sons kept the lamp burning until morning

@@ -1,0 +1,34 @@
+title: Robes for glory and beauty
+story: Priests for God’s tent
+intro: God’s tent will need priests to serve in it. God tells Moses whom he has chosen, and what they will wear.
+talk: Aaron carried the names of the tribes over his heart when he went to pray. Whose names would you like to carry to God tonight?
+
+speeches: |
+  1 Bring Aaron | god | with delight
+
+scenes:
+  - from: 1
+    title: Aaron and his four sons
+    alt: Aaron stands in splendid blue and gold robes between his four sons in white.
+  - from: 15
+    title: Twelve shining stones
+    alt: The square breastplate hangs on golden chains, sparkling with four rows of colored jewels.
+  - from: 31
+    title: A bell and a pomegranate
+    alt: The high priest’s blue robe is spread wide, with golden bells and red pomegranates all around its hem.
+
+echoes: |
+  2 for glory and for beauty
+  29 on his heart
+  34 a golden bell
+
+questions: |
+  100 | 33 | What golden things were to hang on the hem of Aaron’s robe? | Bells | Keys | Spoons | Stars
+  200 | 31 | What color did God choose for the high priest’s robe? | Blue | Green | Black | Yellow
+  300 | 21 | How many stones were to be set in Aaron’s breastplate? | Twelve | Seven | Ten | Three
+  400 | 36 | Which words were to be engraved on the gold plate for Aaron’s forehead? | Holy to the LORD | Chosen of God | Servant of Israel | Light and truth
+  500 | 9-12 | Which stones was Aaron to wear on his shoulders? | Onyx | Jasper | Topaz | Amethyst
+
+puzzleWords: |
+  1 Nadab | Aaron’s son, named first of the four
+  1 Ithamar | Aaron’s son, named last of the four

@@ -1,0 +1,39 @@
+title: How to make a priest
+story: Priests for God’s tent
+intro: Beautiful robes are not enough. God tells Moses how Aaron and his sons are to be set apart for their holy work.
+talk: Israel gave God an offering every morning and every evening. What could we offer him when we wake and when we go to bed?
+
+speeches: |
+  1 This is the | god | solemnly
+
+scenes:
+  - from: 1
+    title: Oil on Aaron’s head
+    alt: Moses pours oil from a horn over the head of Aaron, who kneels in his new robes.
+  - from: 10
+    title: A bull and two rams
+    alt: Aaron and his sons reach out their hands to a young bull, with two rams waiting behind it.
+  - from: 23
+    title: The basket of bread
+    alt: Aaron and his sons sit at the door of the holy tent, sharing a basket of bread beside a steaming pot.
+  - from: 38
+    title: Morning and evening
+    alt: Two lambs stand on either side of the altar, one under the rising sun and one under the moon.
+
+echoes: |
+  3 into one basket
+  23 one loaf of bread
+  42 I will meet with you
+
+questions: |
+  100 | 4 | What was Moses to wash Aaron and his sons with? | Water | Milk | Sand | Snow
+  200 | 7 | What was Moses to pour on Aaron’s head to make him a priest? | Anointing oil | Sweet honey | New wine | Fine flour
+  300 | 38 | What did God tell Moses at Sinai to offer on the altar every single day? | Two lambs | Seven doves | Three goats | Twelve loaves
+  400 | 35 | For how many days did God say Aaron and his sons must be consecrated? | Seven | Three | Twelve | Forty
+  500 | 31 | How was the meat of the ram of consecration to be cooked? | Boil it in a holy place | Roast it outside the camp | Bake it with bitter herbs | Dry it under the sun
+
+quotations: |
+  45 I will dwell among the children of Israel
+
+puzzleWords: |
+  5 Aaron | The priest who wore a turban and a holy crown

@@ -1,0 +1,40 @@
+title: Sweet incense and holy oil
+story: Priests for God’s tent
+intro: God’s tent will be beautiful to look at. Now Moses learns that it will smell beautiful too.
+talk: Sweet incense rose to God every morning and evening. When you see incense rise at church, what prayer would you send up with it?
+
+speeches: |
+  1 You shall make | god | instructing
+  12 When you take | god
+  18 You shall also | god | seriously
+  23 Also take | god | slowly
+  34 Take to yourself | god
+
+scenes:
+  - from: 1
+    title: The altar of incense
+    alt: Curls of sweet smoke rise from a small golden altar as Aaron prays before the veil.
+  - from: 11
+    title: The same for rich and poor
+    alt: A rich man and a poor man each hold out one small silver coin over the same bowl.
+  - from: 17
+    title: Clean hands and feet
+    alt: Two priests wash at a big bronze basin of splashing water.
+  - from: 22
+    title: The perfumer’s art
+    alt: A perfumer works among cinnamon sticks, bowls of colored spices and a great flask of golden oil.
+
+echoes: |
+  7 sweet spices
+  19 their hands and their feet
+  23 fragrant cinnamon
+
+questions: |
+  100 | 19 | What were the priests to wash at the bronze basin? | Their hands and feet | Their cups and plates | Their hair and beards | Their sheep and goats
+  200 | 7 | What was Aaron to burn on the small golden altar every morning? | Incense | Straw | Bread | Wool
+  300 | 15 | How much was each man, rich or poor, to give when he was counted? | Half a shekel | Five talents | Ten gerahs | One gold ring
+  400 | 23 | Which of these spices went into the holy anointing oil? | Cinnamon | Ginger | Saffron | Cumin
+  500 | 35 | What was the holy incense to be seasoned with? | Salt | Honey | Mint | Wine
+
+puzzleWords: |
+  7 Aaron | He burned sweet spices every morning
