@@ -4,8 +4,8 @@ intro: 'In Canaan there are idols on every hill. Israel is to be different: one 
 talk: God wanted sons, daughters, servants and Levites all to rejoice together. Whom do you like to see when we go to church?
 speeches: |
   1-14 These are the statutes ... | moses | firmly, then gladly
-  15-28 Yet you may ... | moses | generously
-  29-32 When the LORD ... | moses | warning
+  15-27 Yet you may ... | moses | generously
+  28-32 Observe and hear ... | moses | warning
 scenes:
   - from: 1
     title: Come and rejoice
@@ -13,7 +13,7 @@ scenes:
   - from: 15
     title: Supper at home
     alt: A family shares a pot of meat with a Levite beside their house, as a deer and a gazelle pass by.
-  - from: 29
+  - from: 28
     title: Do not be caught in the snare
     alt: A mother calls back a curious boy from a net spread in front of an old idol.
 notes: |

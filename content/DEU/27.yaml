@@ -3,7 +3,7 @@ story: Blessings and warnings
 intro: Moses plans a great day for after the river is crossed, with huge white stones and tribes on two mountains. Everyone has a word to say in this one!
 talk: “Amen” means “Yes, it is true.” When do we say Amen, and what are you saying yes to?
 speeches: |
-  1 Keep all | moses+elders-of-israel | with authority
+  1 Keep all | moses+elders-in-moab | with authority
   9 Be silent | moses+levitical-priests | calling for quiet
   12-13 These shall stand ... | moses | pointing each way
   14-15 With a loud voice ... answer and say | moses | in a loud voice
