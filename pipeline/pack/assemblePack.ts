@@ -1,4 +1,5 @@
 import type { GlossaryEntry, Pack, Scene, ScriptLine } from '../../types/pack';
+import { drawTreasure } from '../art/treasures';
 import { compileBookChapter } from '../chapter/compileBookChapter';
 import { listSpeakerIds } from '../chapter/compileChapter';
 import type { Book } from '../content/books';
@@ -11,6 +12,7 @@ import { compileJourneys } from '../places/journeys';
 import { loadGlossary } from './glossary';
 import type { ArtSource } from './rasterize';
 import { composeScenePicture } from './scenePicture';
+import { assignTreasures } from './treasures';
 
 export interface AssembledPack {
   pack: Pack;
@@ -42,6 +44,7 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
   const chapters = listAuthoredChapters(book).map((chapter) => compileBookChapter(book, chapter, rolesById));
   const lines = chapters.flatMap((chapter) => chapter.lines);
   const speakerIds = new Set(lines.flatMap(listSpeakerIds));
+  const treasures = assignTreasures(book, lines);
   const words = assignGlossaryWords(lines);
   const places = assignPlaces(lines, allBooks);
 
@@ -60,6 +63,7 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
     artSources.push({ id: scene.id, kind: 'scene', svg });
   }
   artSources.push(...composePlaceDrawings(places));
+  for (const { id, imageId } of treasures) artSources.push({ id: imageId, kind: 'treasure', svg: drawTreasure(id) });
 
   const pack: Pack = {
     format: 1,
@@ -79,7 +83,7 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
     words,
     places,
     journeys: compileJourneys(book.bookId, places),
-    treasures: [],
+    treasures,
     questions: chapters.flatMap((chapter) => chapter.questions),
     quotations: chapters.flatMap((chapter) => chapter.quotations),
     puzzleWords: chapters.flatMap((chapter) => chapter.puzzleWords),
