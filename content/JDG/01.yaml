@@ -11,6 +11,7 @@ speeches: |
   12 I will | caleb | announcing
   14 What would | caleb | kindly
   15 Give me | achsah | boldly
+  24 Please show | watchers-at-bethel | whispering
 
 scenes:
   - from: 1
