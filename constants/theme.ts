@@ -29,9 +29,13 @@ export const colors = {
 export const gradients = {
   accent: [colors.accent, colors.ember],
   night: [colors.night, colors.lapis],
-  /** The fade above a picture's caption, and the shade behind it. */
-  pictureShade: [applyAlpha(colors.night, 0), applyAlpha(colors.night, 0.25), applyAlpha(colors.night, 0.66)],
-  captionShade: [applyAlpha(colors.night, 0.66), colors.night, colors.night],
+  /** Fades the bottom of a picture into its caption. */
+  pictureShade: [
+    applyAlpha(colors.night, 0),
+    applyAlpha(colors.night, 0.2),
+    applyAlpha(colors.night, 0.7),
+    colors.night,
+  ],
 } as const;
 
 export const memberColors = {

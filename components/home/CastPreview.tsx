@@ -21,15 +21,23 @@ function listRoleNames(text: ChapterText, cast: Cast, memberId: string): string[
     .map(({ id, name }) => text.lines.find(({ roleId }) => roleId === id)?.label ?? name);
 }
 
-export function CastPreview({ text, cast }: { text: ChapterText; cast: Cast }): ReactElement {
+interface CastPreviewProps {
+  text: ChapterText;
+  cast: Cast;
+  /** False for a reading that has started, which may have left members out. */
+  canChange: boolean;
+}
+
+export function CastPreview({ text, cast, canChange }: CastPreviewProps): ReactElement | null {
   const { t } = useTranslation('home');
   const { isTwoPane, isShort, isLargeText } = useLayout();
-  const { members } = useActiveFamily();
-  const changeButton = (
+  const members = useActiveFamily().members.filter(({ id }) => canChange || listRoleNames(text, cast, id).length > 0);
+  const changeButton = canChange && (
     <Button variant="text" icon="shuffle" label={t('cast.change')} onPress={() => openCasting(text)} />
   );
 
   if (!isTwoPane || isShort) {
+    if (!canChange) return null;
     return (
       <Card style={styles.compactCard}>
         <AvatarStack members={members} size={34} />
@@ -38,7 +46,7 @@ export function CastPreview({ text, cast }: { text: ChapterText; cast: Cast }): 
     );
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, canChange && styles.cardWithButton]}>
       <SectionHeading title={t('cast.title')} trailing={changeButton} />
       <View style={styles.grid}>
         {members.slice(0, MAX_LISTED_MEMBERS).map((member) => (
@@ -72,7 +80,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  card: { gap: spacing.sm, paddingTop: spacing.xs, paddingRight: spacing.sm },
+  card: { gap: spacing.sm },
+  cardWithButton: { paddingTop: spacing.xs, paddingRight: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   member: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.sm },
   memberText: { flex: 1 },

@@ -56,7 +56,7 @@ function Tile({
 
 export function ExploreTiles(): ReactElement {
   const { t } = useTranslation('home');
-  const { isTwoPane, isShort, isLargeText } = useLayout();
+  const { isTwoPane, width, isLargeText } = useLayout();
   const { members } = useActiveFamily();
   const { data: totals } = useHomeTotals();
   const chapterTotal = useServiceSnapshot('books', ({ library }) =>
@@ -64,7 +64,7 @@ export function ExploreTiles(): ReactElement {
   );
   const chaptersUntilGames = countChaptersUntilGames(totals?.chaptersRead ?? 0);
   const rankedMembers = [...members].sort((first, second) => second.points - first.points);
-  const emblemSize = isTwoPane && !isShort && !isLargeText ? 60 : 46;
+  const emblemSize = width > 1000 && !isLargeText ? 88 : 46;
 
   function getLeaderCaption(): string {
     const [leader, runnerUp] = rankedMembers;
@@ -105,7 +105,7 @@ export function ExploreTiles(): ReactElement {
           <Emblem id="dice" size={emblemSize} color={colors.nightText} />
         </Tile>
         <Tile screen="leaderboard" caption={getLeaderCaption()} backgroundColor={colors.goldTint} minWidth={120}>
-          <AvatarStack members={rankedMembers.slice(0, 3)} size={Math.round(emblemSize * 0.8)} />
+          <AvatarStack members={rankedMembers.slice(0, 3)} size={Math.min(52, Math.round(emblemSize * 0.8))} />
         </Tile>
       </View>
     </View>

@@ -64,8 +64,9 @@ function HeroSlot({ query }: { query: QueryResult<HomeReading | null> }): ReactE
 
 function ReadingDetails({ reading: { text, castSetup, session } }: { reading: HomeReading }): ReactElement | null {
   const { t } = useTranslation('home');
-  if (!text || session) return null;
-  if (castSetup) return <CastPreview text={text} cast={castSetup.cast} />;
+  if (!text) return null;
+  if (session) return <CastPreview text={text} cast={session.assignments} canChange={false} />;
+  if (castSetup) return <CastPreview text={text} cast={castSetup.cast} canChange />;
   return (
     <RowGroup>
       <Row icon="shield-half-outline" title={t('cast.sensitiveTitle')} subtitle={t('cast.sensitiveMessage')} />

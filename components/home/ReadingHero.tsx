@@ -58,9 +58,9 @@ export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement
     <PictureCard
       bookId={bookId}
       scene={scene}
-      minPictureHeight={isShort ? 70 : 130}
+      minPictureHeight={isShort ? 150 : 210}
       badge={<Pill tone="night" label={t(session ? 'hero.paused' : 'hero.upNext')} />}
-      style={styles.hero}
+      style={!isShort && styles.hero}
     >
       <View style={[styles.caption, isTablet && styles.tabletCaption]}>
         <View style={[styles.text, isLargeText && styles.fullWidth]}>

@@ -14,7 +14,7 @@ export function BookHeader({ book }: { book: BookPack }): ReactElement {
   const { isTwoPane, height } = useLayout();
   const isInstalled = book.status === 'installed';
   // With no chapters to list, the cover has room to be larger.
-  const pictureHeight = Math.round(height * (isInstalled ? 0.15 : 0.26));
+  const pictureHeight = Math.round(height * (isInstalled ? 0.24 : 0.34));
 
   return (
     <View style={styles.header}>

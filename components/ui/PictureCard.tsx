@@ -5,7 +5,7 @@ import { colors, gradients, radii, spacing } from '../../constants/theme';
 import type { Scene } from '../../types/pack';
 import { SceneImage } from './SceneImage';
 
-const FADE_HEIGHT = 56;
+const FADE_HEIGHT = 72;
 
 interface PictureCardProps {
   bookId: string;
@@ -28,20 +28,19 @@ export function PictureCard({
 }: PropsWithChildren<PictureCardProps>): ReactElement {
   return (
     <View style={[styles.card, style]}>
-      <SceneImage bookId={bookId} scene={scene} style={styles.picture} />
-      <View style={[styles.clearArea, { minHeight: minPictureHeight }]}>{badge}</View>
-      <LinearGradient colors={gradients.pictureShade} style={styles.fade} />
-      <LinearGradient colors={gradients.captionShade} style={styles.caption}>
-        {children}
-      </LinearGradient>
+      <View style={[styles.pictureArea, { minHeight: minPictureHeight }]}>
+        <SceneImage bookId={bookId} scene={scene} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={gradients.pictureShade} style={styles.fade} />
+        {badge}
+      </View>
+      <View style={styles.caption}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.lg, overflow: 'hidden', backgroundColor: colors.night },
-  picture: { position: 'absolute', top: 0, left: 0, right: 0, bottom: spacing.xl },
-  clearArea: { flexGrow: 1, alignItems: 'flex-start', padding: spacing.md },
-  fade: { height: FADE_HEIGHT },
-  caption: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  pictureArea: { flexGrow: 1, alignItems: 'flex-start', padding: spacing.md },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: FADE_HEIGHT },
+  caption: { marginTop: -spacing.lg, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
