@@ -16,15 +16,34 @@ scenes:
   - from: 1
     title: No bread in Bethlehem
     event: true
-    alt: Elimelech, Naomi and their two boys lead a loaded donkey away from Bethlehem, across cracked, dry fields.
+    alt: Elimelech, Naomi and their two hungry boys walk with a loaded donkey across dry fields under a hot sun.
+    picture: |
+      plowed-field noon drought medium
+      naomi 56 walking sad adult focus
+      elimelech 80 walking worried holding:staff
+      donkey 22 middle loaded walking
+      mahlon 36 walking child sad holding:bowl
+      chilion 14 walking child tired
   - from: 6
     title: Ruth will not leave
     event: true
     alt: On the road, Ruth holds Naomi tight while Orpah walks away weeping.
+    picture: |
+      road sunset clear close
+      ruth 54 embracing peaceful focus
+      naomi 76 left embracing crying
+      orpah 18 middle left weeping
+      glow 65
   - from: 19
     title: Home at harvest time
     event: true
     alt: Women at the gate of Bethlehem stare in surprise as a sad Naomi arrives with Ruth.
+    picture: |
+      city-gate afternoon medium
+      naomi 36 walking sad holding:staff focus
+      ruth 14 carrying holding:bundle
+      woman 68 left pointing amazed color:orange
+      woman 87 left balancing amazed color:green
 
 echoes: |
   1 a famine in the land

@@ -27,15 +27,32 @@ scenes:
   - from: 1
     title: Ruth goes gleaning
     event: true
-    alt: Ruth bends to pick up barley behind the reapers, while Boaz asks his foreman who she is.
+    alt: Ruth bends to pick up barley beside her basket, while Boaz asks his foreman who she is.
+    picture: |
+      field morning medium
+      ruth 28 gleaning happy size:1.25 focus
+      boaz 68 middle left pointing
+      servant 87 middle left speaking holding:sickle
+      basket 58 grain
+      barley-border
   - from: 8
     title: A kind welcome
     event: true
-    alt: Boaz speaks kindly to Ruth, who kneels in the golden field with a sheaf in her arms, beside the water jars.
+    alt: Boaz opens his arms in welcome to Ruth, who kneels in the golden field with a sheaf of barley.
+    picture: |
+      field afternoon close
+      ruth 33 kneeling happy holding:sheaf focus
+      boaz 70 left welcoming happy
+      barley-border
   - from: 17
     title: A basket full of barley
     event: true
-    alt: By lamplight, Ruth shows a delighted Naomi the great heap of barley that she has gathered.
+    alt: By lamplight, Ruth shows a delighted Naomi the big basket of barley that she has gathered.
+    picture: |
+      house-interior night close
+      ruth 20 pointing joyful
+      basket 50 grain focus size:1.7
+      naomi 80 left praising joyful
 
 echoes: |
   4 May the LORD bless you

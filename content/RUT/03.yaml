@@ -20,14 +20,29 @@ scenes:
     title: Naomi’s plan
     event: true
     alt: At home, Naomi hands Ruth a fine cloak and explains her plan.
+    picture: |
+      house-interior afternoon close
+      naomi 26 offering happy holding:cloak focus
+      ruth 76 left thinking happy
+      perfume 53
   - from: 6
     title: Who are you?
     event: true
     alt: Under the stars, Boaz sits up in surprise beside a heap of grain and finds Ruth kneeling at his feet.
+    picture: |
+      threshing-floor night starry close
+      boaz 34 sitting amazed focus
+      grain-heap 20 middle size:1.3
+      ruth 74 left kneeling calm
   - from: 14
     title: Six measures of barley
     event: true
     alt: At dawn, Ruth carries a heavy sack of barley home to Naomi, who waits at the door.
+    picture: |
+      street dawn medium
+      ruth 30 carrying happy holding:sack+open focus
+      doorway 76 open
+      naomi 70 left welcoming happy
 
 echoes: |
   5 I will do

@@ -21,13 +21,33 @@ scenes:
     title: The sandal at the gate
     event: true
     alt: At the city gate, the kinsman hands his sandal to Boaz while the elders watch.
+    picture: |
+      city-gate morning close
+      kinsman 22 waving holding:sandal focus
+      boaz 80 left offering happy
+      crowd 52 back elders sitting few
   - from: 11
     title: A baby named Obed
     event: true
     alt: Naomi beams as she holds baby Obed, with Ruth and Boaz on either side.
+    picture: |
+      street morning close
+      naomi 48 cradling joyful focus
+      ruth 18 happy
+      boaz 81 left joyful
+      glow 50
+      barley-border
   - from: 18
     title: The family of a king
     alt: Old Boaz, Obed and Jesse stand in a row, and last comes young David with his harp, under a shining crown.
+    picture: |
+      pasture sunset medium
+      david 78 youth happy holding:harp focus
+      boaz 13 old happy holding:staff
+      obed 34 adult happy
+      jesse 55 adult happy
+      crown 78 flying y:36 size:1.2
+      light-beam 78
 
 echoes: |
   2 Sit down here

@@ -14,14 +14,30 @@ scenes:
     title: First fruits for Jerusalem
     event: true
     alt: Young Tobit walks alone up to the temple with a basket of fruit and a lamb.
+    picture: |
+      hills morning medium
+      tobit 28 offering adult happy holding:basket+fruit focus
+      lamb 52 walking
+      temple 72 middle size:0.8
   - from: 10
     title: Silver left in trust
     event: true
-    alt: In a city of the east, Tobit hands a bag of silver to Gabael beside a chest.
+    alt: In a pillared hall, Tobit hands a bag of silver to Gabael beside an open chest.
+    picture: |
+      hall afternoon close
+      tobit 25 offering adult holding:money-bag focus
+      gabael 77 left reaching happy
+      chest 52 open size:0.8
   - from: 16
     title: Bread for the hungry
     event: true
     alt: Under the walls of Nineveh, Tobit gives bread to a poor man and a hungry child.
+    picture: |
+      assyrian-city afternoon medium
+      tobit 28 offering happy holding:bread focus
+      poor-man 60 left kneeling happy
+      girl 83 left reaching amazed
+      basket 11 bread
 
 echoes: |
   3 all the days of my life

@@ -23,14 +23,34 @@ scenes:
     title: A dinner left untasted
     event: true
     alt: Beside a table full of holiday food, Tobit points Tobias to the door to find a poor guest.
+    picture: |
+      house-interior afternoon medium
+      table 24
+      bread 18 on:table
+      meat 30 on:table
+      tobit 52 pointing happy focus
+      tobias 82 walking happy
   - from: 9
     title: Tobit loses his sight
     event: true
     alt: At night Tobit lies beside his courtyard wall, with sparrows perched above him.
+    picture: |
+      street night close
+      stone-wall 50 middle size:1.7
+      tobit 50 lying tired focus
+      sparrow 34 on:stone-wall perched
+      sparrow 52 on:stone-wall perched left
+      sparrow 68 on:stone-wall perched left
   - from: 11
     title: Anna’s little goat
     event: true
     alt: Anna stands by her loom with a little goat, while blind Tobit holds up a hand in doubt.
+    picture: |
+      house-interior morning medium
+      loom 18 middle
+      anna 28 shrugging sad
+      goat 53 speaking size:0.8 focus
+      tobit 79 left refusing blind
 
 echoes: |
   1 a good dinner

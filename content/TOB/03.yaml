@@ -22,14 +22,32 @@ scenes:
     title: Tobit prays in Nineveh
     event: true
     alt: Blind Tobit kneels in prayer in his dark house, his staff beside him and one lamp burning.
+    picture: |
+      house-interior night close
+      tobit 42 praying blind focus
+      stool 76
+      lamp on:stool
+      staff 12 middle
   - from: 7
     title: Sarah prays at her window
     event: true
     alt: Sarah weeps and lifts her hands by a window, while two maids point at her.
+    picture: |
+      house-interior dusk medium
+      sarah-of-ecbatana 72 praying crying size:1.2 focus
+      light-beam 72
+      woman 14 thinking sly color:brown
+      woman 34 pointing angry color:olive
   - from: 16
     title: Raphael is sent
     event: true
     alt: The angel Raphael comes down in a beam of light between Tobit and Sarah, who kneel far apart.
+    picture: |
+      hills dawn medium
+      light 50 opening
+      raphael 52 winged flying y:34 blessing happy size:0.9 focus
+      tobit 18 kneeling blind
+      sarah-of-ecbatana 83 left kneeling peaceful
 
 echoes: |
   3 Remember me

@@ -15,13 +15,30 @@ scenes:
     title: Honor your mother
     event: true
     alt: Blind Tobit, seated, blesses kneeling Tobias while Anna stands by with her spindle.
+    picture: |
+      house-interior morning medium
+      chair 20
+      tobit on:chair blessing blind focus
+      tobias 52 left kneeling calm
+      anna 81 left happy holding:spindle
   - from: 7
     title: Give what you can
-    alt: Tobias offers a coin and a cloak to a poor man who sits in the street.
+    alt: Tobias offers a cloak to a poor man who sits in the street with an empty bowl.
+    picture: |
+      street noon close
+      tobias 28 offering happy holding:cloak focus
+      poor-man 72 left sitting amazed holding:bowl
   - from: 18
     title: The silver in Media
     event: true
     alt: Tobit tells an amazed Tobias about bags of silver, which appear in a thought bubble.
+    picture: |
+      rooftop sunset medium
+      tobit 18 sitting blind
+      tobias 52 left sitting amazed
+      dream 62 focus
+      money-bag in:dream count:3
+      coins in:dream
 
 echoes: |
   5 all your days

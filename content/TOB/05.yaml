@@ -26,15 +26,33 @@ scenes:
   - from: 1
     title: A stranger who knows the way
     event: true
-    alt: In the street, Tobias, holding a note, meets a traveler with a staff who points the way.
+    alt: By the city gate, Tobias, holding a note, meets a glowing traveler who points the way.
+    picture: |
+      assyrian-city morning close
+      tobias 26 speaking amazed holding:letter
+      raphael 68 pointing happy focus
+      glow 68
   - from: 9
     title: Tobit hires Azarias
     event: true
     alt: Blind Tobit holds out a coin to the traveler, while Tobias waits with his bag.
+    picture: |
+      house-interior noon medium
+      tobit 44 offering blind holding:coins focus
+      raphael 78 left happy holding:staff
+      tobias 17 happy holding:bag
   - from: 16
     title: The dog goes too
     event: true
     alt: Tobias, the traveler and a little dog walk away from the city, while Anna weeps beside Tobit.
+    picture: |
+      road dawn medium
+      tobias 48 waving happy focus
+      raphael 72 walking happy holding:staff
+      dog 26 walking
+      anna 20 back weeping
+      tobit 9 back blind
+      city 14 far
 
 echoes: |
   6 I will go with you

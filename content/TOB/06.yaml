@@ -17,14 +17,34 @@ scenes:
     title: The fish in the Tigris
     event: true
     alt: A huge fish leaps out of the river at Tobias, while the angel points and the dog barks.
+    picture: |
+      river sunset medium
+      tigris-fish 70 water left size:1.3 focus
+      tobias 34 reaching afraid
+      raphael 12 pointing calm
+      dog 58 speaking
   - from: 5
     title: Supper by the river
     event: true
     alt: Tobias and his guide sit by a campfire under the stars, roasting the fish, with a small jar beside them.
+    picture: |
+      river night starry medium
+      campfire 50
+      fish on:campfire
+      tobias 22 sitting happy holding:perfume focus
+      raphael 80 left sitting happy
   - from: 9
     title: News of Sarah
     event: true
     alt: On a mountain road the guide points toward a city, and a worried Tobias pictures Sarah.
+    picture: |
+      valley morning medium
+      tobias 22 thinking worried
+      raphael 62 middle pointing happy size:0.9
+      dog 48 walking
+      city 86 far
+      dream 62 focus
+      sarah-of-ecbatana in:dream happy
 
 echoes: |
   3 Grab the fish

@@ -26,10 +26,24 @@ scenes:
     title: He is my father!
     event: true
     alt: At his door, Raguel hugs Tobias, while Edna, the guide and the dog look on.
+    picture: |
+      street afternoon medium
+      doorway 84 middle open
+      tobias 42 embracing happy
+      raguel 58 left embracing joyful focus
+      edna 85 left amazed
+      raphael 14 happy holding:staff
+      dog 28 size:0.8
   - from: 9
     title: Sarah’s hand
     event: true
-    alt: Raguel blesses Tobias and Sarah as they join hands, with the marriage contract on a table.
+    alt: Raguel blesses Tobias and Sarah as they hold out their hands to each other over the marriage contract.
+    picture: |
+      hall sunset medium
+      raguel 15 blessing happy
+      tobias 48 offering happy
+      sarah-of-ecbatana 77 left offering happy focus
+      scroll 63
 
 echoes: |
   5 He is my father

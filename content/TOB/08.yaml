@@ -18,14 +18,32 @@ scenes:
     title: Smoke and a prayer
     event: true
     alt: Tobias and Sarah kneel and pray at night, while smoke curls up from a bowl of incense between them.
+    picture: |
+      house-interior night close
+      incense 50
+      smoke 50
+      tobias 24 praying peaceful focus
+      sarah-of-ecbatana 76 left praying peaceful
   - from: 9
     title: Raguel digs in the dark
     event: true
     alt: Under the moon, a worried Raguel digs a hole while a smiling maid runs out with a lamp.
+    picture: |
+      orchard night medium
+      raguel 24 working worried focus
+      pit 52 size:0.6
+      maid 80 left running joyful holding:lamp
   - from: 15
     title: Fourteen days of feasting
     event: true
-    alt: Raguel lifts his hands in praise at sunrise, and Tobias and Sarah dance beside a table of food.
+    alt: Raguel lifts his hands in praise at sunrise, and Tobias and Sarah dance under a wedding canopy.
+    picture: |
+      orchard dawn medium
+      canopy 62 middle size:1.3
+      tobias 50 dancing joyful focus
+      sarah-of-ecbatana 76 left dancing joyful holding:tambourine
+      raguel 18 praising joyful
+      basket 33 fruit
 
 echoes: |
   8 Amen

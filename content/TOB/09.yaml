@@ -10,11 +10,22 @@ scenes:
   - from: 1
     title: An errand for Azarias
     event: true
-    alt: Tobias waves as his guide and a servant ride away on two camels.
+    alt: Tobias waves as his guide rides off across the desert with two camels.
+    picture: |
+      desert morning wide
+      camel 50 saddled walking size:1.2
+      raphael on:camel riding happy focus
+      camel 82 middle loaded walking
+      tobias 14 waving happy size:1.2
   - from: 5
     title: The sealed bags
     event: true
     alt: Gabael brings out sealed bags of silver to the guide, who holds up the note.
+    picture: |
+      hall morning medium
+      raphael 20 offering happy holding:letter
+      money-bag 50 count:6 focus
+      gabael 80 left offering happy holding:money-bag
 
 echoes: |
   2 two camels

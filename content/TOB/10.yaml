@@ -21,10 +21,24 @@ scenes:
     title: Anna watches the road
     event: true
     alt: At dusk, Anna weeps beside an empty road, while blind Tobit waits at the door behind her.
+    picture: |
+      road dusk close
+      anna 42 shielding crying focus
+      house 12 back lit
+      tobit 14 middle blind holding:staff
+      signpost 84 middle
   - from: 8
     title: Goodbye to Ecbatana
     event: true
     alt: Sarah rides away on a camel with Tobias and their sheep, while Raguel and Edna bless them.
+    picture: |
+      city-gate morning wide
+      camel 64 saddled walking size:1.2
+      sarah-of-ecbatana on:camel waving happy focus
+      tobias 90 walking happy size:1.1
+      raguel 28 blessing sad size:1.1
+      edna 11 waving crying size:1.1
+      sheep 46
 
 echoes: |
   6 Don’t worry

@@ -17,14 +17,31 @@ scenes:
     title: Anna sees them coming
     event: true
     alt: Anna runs down the road toward Tobias, who runs to her with the guide and the dog behind him.
+    picture: |
+      road afternoon medium
+      anna 80 left running joyful focus
+      tobias 44 running joyful
+      raphael 16 middle walking happy holding:staff
+      dog 22 walking speaking
   - from: 10
     title: Tobit’s eyes are opened
     event: true
     alt: Tobias touches his father’s eyes, and light bursts around Tobit’s amazed face.
+    picture: |
+      street morning portrait
+      returning-sight
+      tobit 70 left amazed focus
+      tobias 28 blessing joyful size:1.1
   - from: 16
     title: Welcome, daughter!
     event: true
     alt: At the gate of Nineveh, Tobit joyfully greets Sarah and her camel, while the townspeople marvel.
+    picture: |
+      assyrian-city noon medium
+      tobit 78 left welcoming joyful focus
+      sarah-of-ecbatana 46 happy
+      camel 22 middle loaded
+      crowd 64 back amazed few
 
 echoes: |
   6 your son is coming

@@ -16,10 +16,23 @@ scenes:
     title: Take half of it all
     event: true
     alt: Tobit and Tobias offer bags of silver to the guide, who holds up his hand with a smile.
+    picture: |
+      house-interior afternoon medium
+      tobit 38 offering happy holding:money-bag focus
+      tobias 14 happy holding:money-bag
+      chest 59 open size:0.7
+      raphael 82 left refusing happy
   - from: 11
     title: I am Raphael
     event: true
     alt: Raphael rises with shining wings, while Tobit and Tobias bow to the ground.
+    picture: |
+      rooftop dusk medium
+      light 50 burst
+      raphael 54 winged flying y:38 praising happy size:1.1 focus
+      tobit 22 prostrate
+      tobias 80 left kneeling amazed
+      sparkles 50
 
 echoes: |
   7 Do good

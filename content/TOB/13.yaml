@@ -11,9 +11,22 @@ scenes:
     title: A prayer for rejoicing
     event: true
     alt: On his rooftop at sunrise, Tobit lifts his hands in joy beside the scroll that he is writing.
+    picture: |
+      rooftop dawn close
+      tobit 34 praising joyful focus
+      table 74 size:0.8
+      scroll on:table
+      dove 76 y:28 left
   - from: 9
     title: A city of jewels
     alt: People of many nations carry gifts toward a golden Jerusalem that sparkles with sapphires and emeralds.
+    picture: |
+      hills dusk wide
+      jeweled-city 50 middle size:1.7 focus
+      king 12 offering happy holding:crown
+      woman 28 balancing happy
+      egyptian-man 72 left offering happy holding:perfume
+      assyrian 88 left offering happy holding:jewels
 
 echoes: |
   1 Blessed is God

@@ -11,10 +11,29 @@ scenes:
     title: Tobit and his six grandsons
     event: true
     alt: Very old Tobit, seated, blesses Tobias and six boys gathered around him.
+    picture: |
+      house-interior sunset medium
+      chair 18
+      tobit on:chair blessing old peaceful focus
+      tobias 88 middle left adult happy
+      boy 46 middle left happy
+      boy 60 middle left happy color:green
+      boy 74 middle left happy color:purple
+      boy 50 left sitting happy color:red
+      boy 68 left sitting amazed color:blue
+      boy 86 left sitting happy color:orange
   - from: 12
     title: The road to Ecbatana
     event: true
     alt: Tobias, Sarah and their sons lead a loaded camel away from Nineveh in the sunset.
+    picture: |
+      desert sunset medium
+      city 16 far
+      tobias 80 walking old holding:staff focus
+      sarah-of-ecbatana 60 walking old
+      camel 32 middle loaded walking
+      boy 40 walking happy color:red
+      boy 18 walking color:blue
 
 echoes: |
   1 giving thanks

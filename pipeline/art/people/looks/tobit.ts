@@ -3,7 +3,7 @@ import { createMan, createOutfit, createWoman, type LookTable } from '../look';
 export const TOBIT_LOOKS: LookTable = {
   tobit: createMan('sand', 'forest', 'rust', 'old', 'longBeard', 'cap', 'mantle'),
   anna: createWoman('wine', 'cream', 'saffron', 'old', 'banded'),
-  tobias: createMan('red', 'cream', 'gold', 'youth', 'tunic', 'curly', 'satchel', 'shortBeard'),
+  tobias: createMan('red', 'cream', 'gold', 'tunic', 'curly', 'satchel', 'beardless'),
   raphael: {
     ...createMan('white', 'green', 'gold', 'beardless', 'wavy', 'chestnutHair', 'mantle', 'satchel'),
     outfits: { traveler: {}, winged: createOutfit('white', 'green', 'gold', 'sash', 'winged') },
