@@ -25,8 +25,8 @@ export function buildBookList(catalog: readonly CatalogBook[], bookStore: BookSt
     const installedEntry = bookStore.getInstalledBook(bookId)?.entry;
     const { title, summary = null, canonOrder, version, chapterCount, sizeBytes } = installedEntry ?? newestEntry;
     const isInstalled = installedEntry !== undefined;
-    const progress = queue.getProgress(bookId);
-    const { code: errorCode = null, message: errorDetail } = queue.getError(bookId) ?? {};
+    const progress = queue.getInstallProgress(bookId);
+    const { code: errorCode = null, message: errorDetail } = queue.getInstallError(bookId) ?? {};
     return {
       bookId,
       title,

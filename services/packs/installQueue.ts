@@ -20,8 +20,8 @@ export interface InstallQueue {
   cancelInstall(bookId: string): void;
   /** Cancels every job and waits for the running one to clean up. */
   cancelAllInstalls(): Promise<void>;
-  getProgress(bookId: string): InstallProgress | null;
-  getError(bookId: string): InstallError | null;
+  getInstallProgress(bookId: string): InstallProgress | null;
+  getInstallError(bookId: string): InstallError | null;
 }
 
 /** Limits progress events to about 100 per download. */
@@ -81,7 +81,7 @@ export function createInstallQueue(events: ChangeEvents): InstallQueue {
       [...jobs.keys()].forEach(cancelInstall);
       return runExclusively(async () => undefined);
     },
-    getProgress: (bookId) => jobs.get(bookId)?.progress ?? null,
-    getError: (bookId) => errors.get(bookId) ?? null,
+    getInstallProgress: (bookId) => jobs.get(bookId)?.progress ?? null,
+    getInstallError: (bookId) => errors.get(bookId) ?? null,
   };
 }
