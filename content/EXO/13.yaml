@@ -1,7 +1,7 @@
 title: A pillar of cloud and fire
 story: Out of Egypt
 intro: Israel is free! Ahead lies a wilderness with no roads and no signposts. Who will show the way?
-talk: God told parents to tell their children what he had done for them. Ask a grown-up here: what has God done for you?
+talk: God told parents to tell their children what he had done for them. Can a grown-up here tell about something God has done for your family?
 
 speeches: |
   2 Sanctify to me | god | solemnly

@@ -16,6 +16,7 @@ speeches: |
   23 This is that ... | moses | explaining
   25-26 Eat that today ... | moses
   28-29 How long ... | god | sternly
+  31 Manna | narrator
   32 This is the thing ... | moses
   33 Take a pot ... | moses | carefully
 

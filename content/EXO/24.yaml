@@ -1,6 +1,6 @@
 title: Into the cloud
 story: Laws for a free people
-intro: Moses has heard God’s laws. Now the people must give their answer: will they be his people?
+intro: Moses has heard God’s laws. Now the people must give their answer. Will they be his people?
 talk: The people promised together, “We will do all that the LORD has said.” What promise could our family make to God together?
 
 speeches: |

@@ -1,6 +1,6 @@
 title: The ark, the table and the lamp
 story: Plans for God’s tent
-intro: Moses is inside the cloud on the mountain. There God tells him something wonderful: he wants to live among his people.
+intro: Moses is inside the cloud on the mountain. There God tells him the wonderful news that he wants to live among his people.
 talk: God wanted gifts only from people who were glad to give. What is something you would be glad to give him?
 
 speeches: |

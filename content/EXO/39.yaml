@@ -8,7 +8,11 @@ speeches: |
 
 scenes:
   - from: 1
-    title: Golden thread and jewels
+    title: Threads of gold
+    event: true
+    alt: Bezalel beats gold flat on an anvil, and a girl draws out a long golden thread.
+  - from: 8
+    title: Setting the jewels
     event: true
     alt: Oholiab sets the last jewel into the breastplate on his workbench, among balls of colored thread.
   - from: 22

@@ -1,0 +1,35 @@
+title: Banners around the tent
+story: The camp at Sinai
+intro: Everyone has been counted. But where will so many families put their tents? God has a place for each tribe.
+talk: Every family camped with God’s tent in the middle. How can we keep God in the middle of our home?
+
+speeches: |
+  2-9 The children of Israel ... | god | giving directions
+  10 On the south | god | clearly
+
+scenes:
+  - from: 1
+    title: Judah, toward the sunrise
+    alt: Nahshon plants Judah’s big banner, with two more banners and tents beside it, in front of a huge rising sun.
+  - from: 10
+    title: God’s tent in the middle
+    alt: Seen from above, four groups of colored tents and banners lie on the four sides of the tabernacle.
+  - from: 25
+    title: Dan sets out last
+    alt: Under Dan’s banner at the very end of a long line of marchers, a boy hurries the last little goat along.
+
+echoes: |
+  3 toward the sunrise
+  17 in the middle
+  34 so they set out
+
+questions: |
+  100 | 2 | What did all the tribes of Israel camp around? | The Tent of Meeting | A tall tower | A deep well | A marketplace
+  200 | 2 | What showed each Israelite family where to camp? | Banners | Fences | Footprints | Bonfires
+  300 | 9 | Which tribe’s camp was told to set out first? | Judah | Reuben | Ephraim | Benjamin
+  400 | 31 | Which tribe’s camp was told to set out last? | Dan | Gad | Simeon | Issachar
+  500 | 18 | On which side of Israel’s camp was Ephraim’s standard? | West | East | North | South
+
+puzzleWords: |
+  3 Judah | The tribe that camped toward the sunrise
+  27 Asher | The tribe that camped next to Dan

@@ -1,0 +1,43 @@
+title: Say sorry and pay it back
+story: A holy camp
+intro: God lives in the middle of the camp, so the camp must be holy. These laws deal with things that come between people.
+talk: God said to admit a wrong, pay it back, and add a little extra. What extra kindness could you add the next time you say sorry?
+
+speeches: |
+  2 Command the | god
+  6 Speak to the | god | teaching
+  12 Speak to the | god | gravely
+
+scenes:
+  - from: 1
+    title: Outside the camp
+    event: true
+    alt: A sick man rests by a lone tent outside the camp, where a friend has left him bread and a water jar.
+  - from: 5
+    title: Pay it back, and more
+    alt: A sorry man kneels to give his neighbor five sacks of grain, and holds out one more.
+  - from: 11
+    title: A husband and wife come to the priest
+    alt: A troubled husband and wife stand apart before the priest at the tabernacle, with a bowl of barley meal between them.
+  - from: 23
+    title: God knows the truth
+    alt: A priest writes on a scroll beside a clay bowl of water, under a beam of light.
+
+notes: |
+  2 | bodily | People who are unclean through sickness, or from touching the dead, must stay outside the camp.
+  12-14 | sexual | A husband may suspect that his wife has broken her marriage promise.
+  18-31 | sexual | The priest leads her through a solemn oath and test, so that God, who knows the truth, is her judge.
+
+echoes: |
+  9 all the holy things
+  17 holy water
+
+questions: |
+  100 | 7 | In the laws of Numbers, what must someone who has wronged a neighbor do first? | Confess his sin | Run away | Hide it | Blame a friend
+  200 | 3 | Why did Israel’s camp have to be kept pure? | God would dwell in its midst | A king was coming to visit | The tents were all new | The Egyptians were watching
+  300 | 8 | Who got the repayment for a wrong if there was no kinsman to receive it? | The priest | The judge | The oldest neighbor | The army captain
+  400 | 7 | In Numbers, how much extra was added when paying back a wrong? | A fifth | A tenth | A half | A third
+  500 | 8 | Which animal was offered for atonement when a wrong was paid back? | A ram | A dove | A heifer | A goat
+
+puzzleWords: |
+  4 Israel | The people in whose camp God lived

@@ -1,0 +1,39 @@
+title: When the cloud moves
+story: Leaving Sinai
+intro: It has been one whole year since the night Israel left Egypt. It is time to remember, but some people are left out.
+talk: Israel moved when the cloud moved and waited when it stayed. Which is harder for you, going when you are told or waiting?
+
+speeches: |
+  2 Let the children | god
+  7 We are unclean | men-who-missed-passover | disappointed
+  8 Wait, that | moses | kindly
+  10 Say to the | god | graciously
+
+scenes:
+  - from: 1
+    title: Passover in the desert
+    event: true
+    alt: A family shares flat bread and herbs on a rug outside their tent under a full moon, below Mount Sinai.
+  - from: 6
+    title: Why are we left out?
+    event: true
+    alt: Three sad men with empty plates plead with Moses, who lifts a hand and looks up to listen.
+  - from: 15
+    title: Watching the cloud
+    event: true
+    alt: A child points as the glowing cloud lifts off the tabernacle, and her parents load their donkey.
+
+echoes: |
+  2 keep the Passover
+  16 fire by night
+  22 a month, or a year
+
+questions: |
+  100 | 17 | What did Israel do when the cloud was taken up from the Tent? | They traveled | They slept | They hid | They planted seeds
+  200 | 5 | Which feast did Israel keep at Sinai a year after leaving Egypt? | Passover | Trumpets | Booths | Weeks
+  300 | 15 | What did the cloud over the tabernacle look like from evening until morning? | Fire | Snow | A rainbow | Silver
+  400 | 8 | What did Moses tell the unclean men who asked why they must miss the feast? | Wait, that I may hear the LORD | Go, and never ask again | Come, and eat in my tent | Wash, and join us tonight
+  500 | 11 | In which month could someone who was unclean or far away keep the feast he had missed? | The second | The third | The seventh | The twelfth
+
+puzzleWords: |
+  5 Sinai | The wilderness where Israel kept its second Passover

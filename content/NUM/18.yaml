@@ -1,0 +1,39 @@
+title: I am your portion
+story: The rod that blossomed
+intro: God has shown that Aaron is his priest. But priests and Levites will have no farms. How will their families eat?
+talk: The people gave their first and best to care for those who served God. How can we take care of our priest and those who serve our church?
+
+speeches: |
+  1 You and your | god | solemnly
+  8 Behold, I myself | god | generously
+  20 You shall have | god | tenderly
+  26 Moreover you | god
+
+scenes:
+  - from: 1
+    title: Keeping watch together
+    alt: Aaron stands at the door of the holy tent, with a Levite keeping guard on either side.
+  - from: 8
+    title: The best oil and grain
+    alt: A priest’s sons and daughters sit at a table of grapes, bread and oil, with a white bowl of salt in the middle.
+  - from: 20
+    title: One part in ten
+    alt: A farmer gives one sack of grain to a Levite, with nine more sacks stacked behind him.
+
+echoes: |
+  6 a gift to you
+  12 all the best
+  20 I am your portion
+
+questions: |
+  100 | 12 | Which part of the oil and grain did Israel give to God for the priests? | The best | The leftovers | The spoiled part | The crumbs
+  200 | 6 | What did God tell Aaron that his brothers the Levites were to him? | A gift | A burden | A puzzle | A danger
+  300 | 21 | What did God give the Levites in return for their service? | All the tithe | The best farmland | Horses and chariots | A gold mine
+  400 | 20 | What did God tell Aaron he would have instead of land? | I am your portion | Egypt is your treasure | The sea is your field | Sinai is your home
+  500 | 19 | God called his lasting promise to Aaron’s family a covenant of what? | Salt | Oil | Fire | Stone
+
+quotations: |
+  20 I am your portion and your inheritance
+
+puzzleWords: |
+  21 Levi | The tribe that received the tithe

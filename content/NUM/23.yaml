@@ -1,0 +1,54 @@
+title: A curse turns into a blessing
+story: Balaam and Balak
+intro: King Balak has brought Balaam a long way to curse Israel. But Balaam can say only what God gives him to say.
+talk: Balaam said that God does not lie, and does what he says. Which of God’s promises makes you most glad?
+
+speeches: |
+  1 Build here | balaam | giving orders
+  3 Stand by | balaam
+  4 I have prepared | balaam | respectfully
+  5 Return to Balak | god
+  7 From Aram | balaam | proclaiming
+  11 What have you | balak | shocked
+  12 Must I not | balaam | shrugging
+  13 Please come | balak | coaxing
+  15 Stand here | balaam
+  16 Return to Balak | god
+  17 What has | balak | eagerly
+  18 Rise up, Balak | balaam | boldly
+  25 Neither curse | balak | exasperated
+  26 Didn’t I tell | balaam | calmly
+  27 Come now | balak | trying again
+  29 Build seven | balaam
+
+scenes:
+  - from: 1
+    title: Seven altars
+    event: true
+    alt: Seven stone altars smoke in a row on a hilltop, where Balaam and King Balak stand with a bull and a ram.
+  - from: 13
+    title: A people like a lion
+    alt: Balaam points to a great lion and a wild ox standing over Israel’s tents, while King Balak stares.
+  - from: 25
+    title: Try another mountain
+    event: true
+    alt: A cross King Balak leads Balaam up yet another steep peak above the desert, with tired princes trailing behind.
+
+echoes: |
+  1 seven bulls and seven rams
+  9 From the hills
+  20 He has blessed
+
+questions: |
+  100 | 11 | King Balak wanted a curse. What had Balaam done to Israel instead? | Blessed them | Chased them | Robbed them | Laughed at them
+  200 | 1 | How many altars did Balaam ask Balak to build in each place? | Seven | Two | Ten | Twelve
+  300 | 19 | Balaam said, “God is not a man, that he should…” what? | Lie | Sleep | Hunger | Fear
+  400 | 22 | Balaam said that Israel, brought out of Egypt, has the strength of which animal? | The wild ox | The brown bear | The war horse | The great eagle
+  500 | 14 | To which field on top of Pisgah did Balak take Balaam? | Zophim | Machpelah | Jahaz | Eshcol
+
+quotations: |
+  8 How shall I curse whom God has not cursed
+  25 Neither curse them at all, nor bless them at all
+
+puzzleWords: |
+  14 Pisgah | The mountain where Balak tried a second time

@@ -1,0 +1,37 @@
+title: Trouble at Peor
+story: A new generation
+intro: No curse could hurt Israel from outside. But now, almost at the promised land, the people themselves turn away from God.
+talk: The Israelites were invited to do wrong, and they went along with it. How can you say no when a friend asks you to do something wrong?
+
+speeches: |
+  4 Take all the | god | gravely
+  5 Everyone kill | moses
+  11 Phinehas, the son | god | solemnly
+  17 Harass the | god
+
+scenes:
+  - from: 1
+    title: Bowing to other gods
+    alt: Under acacia trees, Israelites bow to a stone idol beside a Moabite feast, while Moses turns away weeping.
+  - from: 10
+    title: A covenant of peace
+    alt: The young priest Phinehas kneels in a beam of light at the door of the tabernacle, with the camp quiet again.
+
+notes: |
+  1 | sexual | At Shittim, men of Israel are unfaithful to God with women of Moab.
+  4-8 | violent | Those who turned away are punished with death, and the plague stops when Phinehas the priest acts.
+  14-15 | violent | The man and the woman who died were both from leading families.
+
+echoes: |
+  12 my covenant of peace
+  13 for his God
+
+questions: |
+  100 | 2 | What wrong thing did the Israelites do at Moab’s feasts? | Bowed down to their gods | Sang much too loudly | Came far too late | Spilled all the water
+  200 | 12 | God gave Phinehas his covenant of what? | Peace | Gold | Rain | Kings
+  300 | 3 | To which false god did Israel join itself near Moab? | Baal Peor | Dagon | Molech | Rimmon
+  400 | 11 | Who was the father of Phinehas? | Eleazar | Ithamar | Joshua | Korah
+  500 | 13 | What did God promise to Phinehas and his offspring? | An everlasting priesthood | A royal throne | A walled city | A double harvest
+
+puzzleWords: |
+  11 Aaron | The grandfather of Phinehas

@@ -1,0 +1,43 @@
+title: Five sisters speak up
+story: A new generation
+intro: The land will be shared out from fathers to sons. But what about a family that has only daughters?
+talk: Five sisters saw something unfair and asked politely, and God said they were right. What is a good way to speak up when something is unfair?
+
+speeches: |
+  3 Our father died | daughters-of-zelophehad | bravely
+  7 The daughters of | god | approving
+  12 Go up into | god | gently
+  16 Let | moses | praying
+  18 Take Joshua | god | reassuring
+
+scenes:
+  - from: 1
+    title: The daughters of Zelophehad
+    event: true
+    alt: Five sisters stand bravely before Moses and Eleazar at the door of the Tent, the eldest speaking.
+  - from: 12
+    title: Sheep need a shepherd
+    alt: Old Moses prays on a mountainside above a flock of scattered sheep with no shepherd.
+  - from: 18
+    title: Joshua is chosen
+    event: true
+    alt: Moses lays his hands on kneeling Joshua while Eleazar and the people watch.
+
+echoes: |
+  7 speak right
+  12 see the land
+  18 Take Joshua
+
+questions: |
+  100 | 18 | Whom did God choose to lead Israel after Moses? | Joshua | Korah | Balaam | Hobab
+  200 | 17 | Moses prayed that Israel would not be like sheep without what? | A shepherd | A fence | Wool | Grass
+  300 | 7 | What did God say about the request of Zelophehad’s daughters? | They speak right | They ask too much | They must wait | They should leave
+  400 | 23 | What did Moses do to commission Israel’s next leader? | Laid his hands on him | Put a crown on him | Gave him a sword | Poured oil on him
+  500 | 12 | When God told Moses in Numbers to go up and see the land, what did he call the mountain? | Abarim | Gerizim | Carmel | Tabor
+
+quotations: |
+  4 Why should the name of our father ... no son
+
+puzzleWords: |
+  1 Tirzah | The last named of Zelophehad’s five daughters
+  18 Joshua | Moses laid his hands on him
