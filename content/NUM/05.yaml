@@ -17,7 +17,7 @@ scenes:
     title: Pay it back, and more
     alt: A sorry man kneels to give his neighbor five sacks of grain, and holds out one more.
   - from: 11
-    title: A husband and wife come to the priest
+    title: A couple comes to the priest
     alt: A troubled husband and wife stand apart before the priest at the tabernacle, with a bowl of barley meal between them.
   - from: 23
     title: God knows the truth
