@@ -1,0 +1,39 @@
+title: The people forget
+story: The first judges
+intro: The tribes have settled down among neighbors who worship idols. A messenger is on his way with a question from God.
+talk: A whole generation grew up without knowing what God had done. Which story about God do you want to be sure to tell your own children?
+
+speeches: |
+  1 I brought | angel-of-the-lord | sorrowful and stern
+  20 Because this | god | gravely
+
+scenes:
+  - from: 1
+    title: Tears at Bochim
+    event: true
+    alt: An angel speaks, and men, women and children burst into tears.
+  - from: 6
+    title: A generation that did not know
+    event: true
+    alt: Young people bow to an idol while the scroll of the law lies forgotten by Joshua’s tomb.
+  - from: 16
+    title: Around and around
+    alt: Arrows go around in a circle, from an idol to chains, to a prayer, to a rescuer’s trumpet.
+
+echoes: |
+  1 out of Egypt
+  7 The people served the LORD
+  16 The LORD raised up judges
+
+questions: |
+  100 | 4 | What did the people do when they heard God’s message at Bochim? | They wept | They laughed | They danced | They slept
+  200 | 1 | Who came up from Gilgal to Bochim to speak to Israel? | The LORD’s angel | The king of Moab | The high priest | The prophet Balaam
+  300 | 16 | After Joshua’s time, whom did God raise up to save Israel from raiders? | Judges | Kings | Giants | Scribes
+  400 | 13 | Which false god did Israel serve, along with the Ashtaroth, after Joshua’s generation? | Baal | Dagon | Molech | Chemosh
+  500 | 22 | Why did God leave some nations in the land after Joshua died? | To test Israel | To trade with Israel | To farm for Israel | To guard Israel
+
+quotations: |
+  2 Why have you done this
+
+puzzleWords: |
+  5 Bochim | The place where Israel wept

@@ -1,0 +1,41 @@
+title: Deborah’s song
+story: Deborah and Barak
+intro: Sisera’s iron chariots are beaten, and Israel is free after twenty years. Deborah and Barak tell it all again, this time as a song.
+talk: Some tribes came to help, and others stayed with their sheep and ships. When could you say “I will help” before anyone asks?
+
+speeches: |
+  2 Because the | deborah+barak | singing in triumph
+
+scenes:
+  - from: 1
+    title: Awake, awake, Deborah!
+    event: true
+    alt: Deborah and Barak sing with tambourine and harp as a rider passes on a white donkey.
+  - from: 13
+    title: Who came, and who stayed home
+    alt: Soldiers hurry to help while Reuben sits piping to his sheep and Dan stays in his ship.
+  - from: 19
+    title: The stars and the river fight
+    alt: Under shooting stars, the river Kishon sweeps Sisera’s empty chariots away.
+  - from: 24
+    title: Like the rising sun
+    alt: A great sun rises over an empty road while Sisera’s mother watches from her lattice window.
+
+notes: |
+  26-27 | violent | The song tells how Jael killed Sisera.
+
+echoes: |
+  3 I will sing praise
+  12 Awake, awake, Deborah
+  21 march on with strength
+
+questions: |
+  100 | 1 | What did Deborah and Barak do on the day of their victory? | They sang | They hid | They sailed | They slept
+  200 | 31 | Deborah’s song says that those who love God will be like what? | The rising sun | The falling rain | The tall cedar | The swift eagle
+  300 | 20 | In Deborah’s song, what fought from the sky against Sisera? | The stars | The ravens | The hornets | The locusts
+  400 | 21 | In Deborah’s song, which river swept the enemy away? | Kishon | Jordan | Jabbok | Arnon
+  500 | 17 | In Deborah’s song, which tribe remained in ships instead of helping? | Dan | Reuben | Zebulun | Issachar
+
+puzzleWords: |
+  21 Kishon | The ancient river in Deborah’s song
+  20 Sisera | The stars fought against him

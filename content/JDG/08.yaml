@@ -1,0 +1,68 @@
+title: Gideon will not be king
+story: Gideon
+intro: The Midianites are running, and Gideon’s three hundred are close behind. But not everyone in Israel is cheering.
+talk: Gideon calmed angry people with a kind answer. What could you say the next time someone is cross with you?
+
+speeches: |
+  1 Why have | men-of-ephraim | offended
+  2 What have | gideon | soothing them
+  5 Please give | gideon | worn out
+  6 Are the | princes-of-succoth | sneering
+  7 Therefore when | gideon | angrily
+  9 When I | gideon | warning them
+  15 See Zebah | gideon | sternly
+  18 What kind | gideon | quietly
+  18 They were | zebah+zalmunna
+  19 They were | gideon | grieving
+  20 Get up | gideon
+  21 You rise | zebah+zalmunna | proudly
+  22 Rule over | israelites | eagerly
+  23 I will | gideon | firmly
+  24 I do | gideon
+  25 We will | israelites | gladly
+
+scenes:
+  - from: 1
+    title: A gentle answer
+    event: true
+    alt: Gideon holds out a big bunch of grapes to calm the angry men of Ephraim.
+  - from: 4
+    title: Tired, hungry and turned away
+    event: true
+    alt: Below a tower, a prince keeps his basket of bread from Gideon’s weary men.
+  - from: 10
+    title: Two kings are caught
+    event: true
+    alt: Gideon leads the two kings of Midian and their camel back across the desert.
+  - from: 22
+    title: No crown for Gideon
+    event: true
+    alt: Gideon refuses a crown and points to heaven, beside a cloak heaped with golden earrings.
+  - from: 28
+    title: Forty quiet years
+    event: true
+    alt: Old Gideon sits outside his house, surrounded by a great many children.
+
+notes: |
+  7 | violent | Gideon warns the leaders of Succoth that he will punish them.
+  16-17 | violent | Gideon harshly punishes the two towns that would not help.
+  20-21 | violent | Gideon puts the two kings of Midian to death.
+
+echoes: |
+  4 faint, yet pursuing
+  23 The LORD shall rule
+  28 The land had rest
+
+questions: |
+  100 | 5 | What did Gideon ask the men of Succoth to give his tired soldiers? | Bread | Horses | Blankets | Sandals
+  200 | 23 | When Israel asked Gideon to be their ruler, who did he say would rule them? | The LORD | His son | The priest | The elders
+  300 | 24 | What did Gideon ask each man to give him from the plunder? | Earrings | Swords | Camels | Cloaks
+  400 | 12 | Which two kings of Midian did Gideon capture? | Zebah and Zalmunna | Oreb and Zeeb | Sihon and Og | Evi and Rekem
+  500 | 27 | What did Gideon make from Midian’s gold that became a snare to his house? | An ephod | A calf | A throne | A crown
+
+quotations: |
+  23 I will not rule over you ... my son rule over you
+
+puzzleWords: |
+  5 Succoth | The town that would not share its bread
+  8 Penuel | The town with a tower that turned Gideon away

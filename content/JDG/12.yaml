@@ -1,0 +1,48 @@
+title: Say Shibboleth
+story: Abimelech and Jephthah
+intro: Jephthah has beaten the Ammonites. But the tribe of Ephraim feels left out, and a quarrel starts between people who should be brothers.
+talk: The way people said one word was used against them. How can you be kind to someone who talks differently from you?
+
+speeches: |
+  1 Why did | men-of-ephraim | furious
+  2 I and | jephthah | defending himself
+  4 You are | men-of-ephraim | taunting
+  5 Let me | fugitive-of-ephraim | nervously
+  5 Are you | men-of-gilead | suspicious
+  5 No | fugitive-of-ephraim | too quickly
+  6 Now say | men-of-gilead | testing him
+  6 Sibboleth | fugitive-of-ephraim | carefully
+
+scenes:
+  - from: 1
+    title: A quarrel between brothers
+    event: true
+    alt: Angry men of Ephraim wave a torch outside Jephthah’s house as he tries to explain.
+  - from: 5
+    title: The password at the river
+    alt: A guard with a spear stops a worried traveler at the river, and their speech bubbles say SH and S.
+  - from: 8
+    title: Ibzan, Elon and Abdon
+    event: true
+    alt: Old Ibzan blesses a line of brides while one of Abdon’s grandsons rides by on a donkey.
+
+notes: |
+  6 | violent | The guards know the men of Ephraim because they say Sibboleth instead of Shibboleth, and very many lose their lives.
+
+echoes: |
+  5 Let me go over
+  14 seventy donkey colts
+
+questions: |
+  100 | 14 | What did Abdon’s sons and grandsons ride? | Donkey colts | Tall camels | War horses | Iron chariots
+  200 | 5 | At which river did the men of Gilead guard the crossings against Ephraim? | The Jordan | The Nile | The Kishon | The Tigris
+  300 | 1 | Why did the men of Ephraim say they were angry with Jephthah? | He didn’t call them to fight | He didn’t share his gold | He didn’t return their sheep | He didn’t come to their feast
+  400 | 8 | Which town was Ibzan the judge from? | Bethlehem | Pirathon | Aijalon | Shamir
+  500 | 7 | How long did Jephthah judge Israel? | Six years | Seven years | Eight years | Ten years
+
+quotations: |
+  3 I put my life in my hand
+
+puzzleWords: |
+  8 Ibzan | A judge with thirty sons and thirty daughters
+  13 Abdon | His family rode seventy donkeys

@@ -1,0 +1,56 @@
+title: Brother against brother
+story: No king in Israel
+intro: A terrible wrong has been done in Gibeah, a town of Benjamin. The news has reached every tribe, and they gather to decide what to do.
+talk: Benjamin stood up for people who had done wrong, just because they were family. How can you love someone and still say, “That was wrong”?
+
+speeches: |
+  3 Tell us | israelites | gravely
+  4 I came | levite-of-ephraim | bitterly
+  8 None of | israelites | determined
+  12 What wickedness | israelites | demanding
+  18 Who shall | israelites | praying
+  18 Judah first | god
+  23 Shall I | israelites | weeping
+  23 Go up | god | solemnly
+  28 Shall I | israelites | humbly
+  28 Go up | god | solemnly
+  32 They are | children-of-benjamin | too sure
+  32 Let’s flee | israelites | in low voices
+  39 Surely they | children-of-benjamin | boasting
+
+scenes:
+  - from: 1
+    title: The tribes gather at Mizpah
+    alt: Under many banners, a great crowd listens to the sorrowful Levite.
+  - from: 12
+    title: Benjamin will not listen
+    alt: Beside the wolf banner, a man of Benjamin whirls his sling and another turns the messenger away.
+  - from: 18
+    title: Tears before the ark
+    alt: At evening soldiers kneel and weep while Phinehas prays beside the ark.
+  - from: 29
+    title: A pillar of smoke
+    alt: Soldiers of Benjamin look back from the highway at a tall pillar of smoke over Gibeah.
+  - from: 41
+    title: The rock of Rimmon
+    alt: A few tired men huddle with their wolf banner on top of a great rock in the wilderness.
+
+notes: |
+  4-6 | sexual | The Levite tells the tribes how the men of Gibeah caused his wife’s death.
+  48 | violent | The army goes on to destroy the towns of Benjamin and all that is in them.
+
+echoes: |
+  11 knit together
+  18 went up to Bethel
+  47 the rock of Rimmon
+
+questions: |
+  100 | 16 | What could Benjamin’s chosen men sling at a hair and not miss? | A stone | A spear | A stick | A fig
+  200 | 38 | What signal did Israel’s hidden soldiers send up from Gibeah? | A cloud of smoke | A scarlet flag | A flock of doves | A flaming arrow
+  300 | 16 | What did Benjamin’s seven hundred chosen slingers have in common? | They were left-handed | They were red-haired | They were brothers | They were shepherds
+  400 | 28 | Who stood before the ark when Israel asked about fighting Benjamin? | Phinehas | Ithamar | Samuel | Joshua
+  500 | 47 | How long did six hundred men of Benjamin stay at the rock of Rimmon? | Four months | Forty days | Seven weeks | Two years
+
+puzzleWords: |
+  1 Mizpah | Where the tribes gathered as one
+  47 Rimmon | The rock where six hundred men hid

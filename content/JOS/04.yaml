@@ -1,0 +1,43 @@
+title: Twelve stones to remember
+story: Crossing the Jordan
+intro: The people have walked across the bottom of the Jordan. The priests are still standing in the middle with the ark, and there is one more thing to do.
+talk: The stones were there to make children ask questions. What in your home or your church would you like to ask about?
+
+speeches: |
+  2 Take twelve | god | instructing
+  5 Cross before | joshua | explaining
+  16 Command the | god
+  17 Come up | joshua | calling loudly
+  21 When your | joshua | like a teacher
+
+scenes:
+  - from: 1
+    title: A stone on every shoulder
+    event: true
+    alt: Men heave big, smooth stones out of the dry riverbed, one for each tribe.
+  - from: 10
+    title: The river comes back
+    event: true
+    alt: The priests carry the ark up the bank, and a great wave of the Jordan rushes back behind them.
+  - from: 19
+    title: What do these stones mean?
+    event: true
+    alt: At Gilgal a girl points at twelve stacked stones, and Joshua kneels to tell the children the story.
+
+echoes: |
+  3 twelve stones
+  10 the people hurried
+  21 What do these stones mean
+
+questions: |
+  100 | 8 | What did the men carry out of the middle of the Jordan? | Stones | Fish | Shells | Reeds
+  200 | 4 | How many men did Joshua send back into the riverbed, one from every tribe? | Twelve | Seven | Ten | Forty
+  300 | 18 | What happened as soon as the priests came up out of the Jordan? | The waters returned | The sun stood still | The ground shook | The manna fell
+  400 | 20 | Where did Joshua set up the memorial of crossing the Jordan? | Gilgal | Shiloh | Bethel | Hebron
+  500 | 19 | On which day of the first month did Israel come up out of the Jordan? | The tenth | The first | The seventh | The fourteenth
+
+quotations: |
+  17 Come up out of the Jordan
+
+puzzleWords: |
+  19 Gilgal | The camp where twelve stones were set up

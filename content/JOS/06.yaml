@@ -1,0 +1,57 @@
+title: The walls of Jericho
+story: Jericho and Ai
+intro: Jericho has barred its gates, and its walls are far too strong to climb. In one window hangs a scarlet cord.
+talk: For six days the people marched and nothing seemed to happen. What good thing is worth doing again and again, even before you see it work?
+
+speeches: |
+  2 Behold, I | god | with authority
+  6 Take up | joshua | giving orders
+  7 Advance! March | joshua | loud and clear
+  10 You shall | joshua | hushing them
+  16 Shout, for | joshua | shouting
+  22 Go into | joshua | urgently
+  26 Cursed is | joshua | gravely
+
+scenes:
+  - from: 1
+    title: A city shut tight
+    event: true
+    alt: Joshua listens in a beam of light outside the barred gate of Jericho.
+  - from: 8
+    title: Once around, and not a word
+    event: true
+    alt: Priests with rams’ horns lead the golden ark around Jericho’s high, round walls.
+  - from: 15
+    title: The wall falls flat
+    event: true
+    alt: The horns blast, the people shout, and the towers of Jericho tumble in clouds of dust.
+  - from: 22
+    title: A promise kept to Rahab
+    event: true
+    alt: A spy leads Rahab and her family safely away from the piece of wall where the scarlet cord hangs.
+
+notes: |
+  17 | sexual | Joshua says that the city belongs to the LORD, and that Rahab and everyone in her house must be kept safe.
+  21 | violent | The city is destroyed, with those who lived in it.
+  22 | sexual | Joshua sends the two spies to bring Rahab out, as they promised.
+  25 | sexual | Rahab and her family make their home with Israel, because she hid the spies.
+
+echoes: |
+  3 march around the city
+  8 blew the trumpets
+  20 the wall fell down flat
+  27 the LORD was with Joshua
+
+questions: |
+  100 | 20 | What happened to Jericho’s wall when the people shouted? | It fell down flat | It turned to gold | It grew taller | It floated away
+  200 | 15 | How many times did Israel march around Jericho on the last day? | Seven | Three | Ten | Twelve
+  300 | 4 | What were the priests’ trumpets at Jericho made of? | Rams’ horns | Beaten silver | Sea shells | Cedar wood
+  400 | 10 | What did Joshua forbid on the first six days of marching around Jericho? | Speaking any word | Eating any bread | Carrying any weapon | Wearing any sandals
+  500 | 24 | Where did Israel put the silver and gold of Jericho? | In the LORD’s treasury | In Joshua’s own tent | In the Jordan River | In a cave at Gilgal
+
+quotations: |
+  16 Shout, for the LORD ... the city
+
+puzzleWords: |
+  1 Jericho | Its wall fell down flat
+  23 Rahab | She and her family were brought out safely
