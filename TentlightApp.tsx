@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { FailureScreen } from './components/shell/FailureScreen';
+import { AudienceDisplay } from './components/tv/AudienceDisplay';
 import { paperTheme } from './constants/paperTheme';
 import { useAppFonts } from './hooks/useAppFonts';
 import { useStartup } from './hooks/useStartup';
@@ -31,6 +32,7 @@ export function TentlightApp({ adapters }: { adapters: Adapters }): ReactElement
         ) : (
           <ServicesContext value={startup.services}>
             <ExpoRoot context={routeContext} />
+            <AudienceDisplay />
           </ServicesContext>
         )}
       </PaperProvider>

@@ -26,6 +26,16 @@ export const colors = {
   scrim: 'rgba(20, 27, 54, 0.55)',
 } as const;
 
+/** The illuminated frame and the velvet curtain. */
+export const illuminationColors = {
+  darkGold: '#A87B22',
+  leaf: '#62AE7B',
+  vermilion: '#E8604A',
+  velvet: '#8C1830',
+  velvetHighlight: '#B42841',
+  velvetShadow: '#4E0A1C',
+} as const;
+
 export const gradients = {
   accent: [colors.accent, colors.ember],
   night: [colors.night, colors.lapis],

@@ -3,3 +3,4 @@ export { common } from './common';
 export { family } from './family';
 export { home } from './home';
 export { library } from './library';
+export { tv } from './tv';
