@@ -23,18 +23,44 @@ scenes:
     title: A sly question
     event: true
     alt: A bright serpent winds around a tree and whispers to Eve, who reaches for its red fruit.
+    picture: |
+      void
+      serpent-tree focus
+      adam 7 thinking worried y:80 size:0.62
+      eve 25 reaching amazed y:94 size:0.95
+      garden-border
   - from: 7
     title: Where are you?
     event: true
     alt: Adam and Eve peep out, afraid, from behind big fig leaves as a light comes through the garden.
+    picture: |
+      forest sunset close
+      light 86
+      adam 24 shielding afraid y:98
+      eve 52 thinking afraid y:99 focus
+      fig-thicket
   - from: 14
     title: Thorns and thistles
     event: true
     alt: The serpent crawls away in the dust while thorns and thistles spring up around a sad Adam and Eve.
+    picture: |
+      wilderness afternoon cloudy
+      adam 35 weeping y:80 size:0.95
+      eve 65 left mourning y:80
+      crawling-serpent 52 y:93 focus
+      bramble-border
   - from: 20
     title: Leaving the garden
     event: true
     alt: Adam and Eve walk away in clothes of skin while cherubim and a flaming sword guard the way into Eden.
+    picture: |
+      void wide
+      eden-gate focus
+      cherub 14 standing stern y:77 size:0.85
+      cherub 52 left standing stern y:77 size:0.85
+      eve 68 skins weeping y:95 size:1.35
+      adam 87 skins walking sad y:96 size:1.35
+      thornbush 18 y:98
 
 echoes: |
   2 the trees of the garden

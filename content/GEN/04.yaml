@@ -20,18 +20,55 @@ scenes:
     title: Two brothers, two gifts
     event: true
     alt: Light shines on Abel, his sheep and his altar, while Cain scowls beside his own altar of fruit and grain.
+    picture: |
+      pasture afternoon
+      light 32
+      altar 36 middle burning size:0.9
+      smoke on:altar
+      abel 16 praying focus
+      lamb 38 left
+      altar 66 middle wood size:0.9
+      basket on:altar fruit size:1.5
+      sheaf 64 size:0.8
+      cain 85 left refusing angry
   - from: 8
     title: Where is your brother?
     event: true
     alt: Cain turns away from a beam of light in a stormy field, where Abel’s sheep stand around a fallen shepherd’s staff.
+    picture: |
+      plowed-field dusk storm
+      light 24 opening
+      sheep 14 middle
+      lamb 40 middle left
+      crook 30 rotate:84 size:0.8
+      lamb 13 lying y:98
+      cain 72 shrugging angry size:1.2 focus
   - from: 17
     title: Tents, harps and hammers
     event: true
     alt: Outside the first city, Jabal keeps cattle by his tent, Jubal plays a harp and Tubal Cain hammers at his anvil.
+    picture: |
+      pasture afternoon
+      city 74 far
+      tent 14 far
+      jabal 42 back waving
+      cow 56 back left size:0.8
+      jubal 15 sitting happy focus
+      harp 32 size:1.7
+      anvil 60
+      sparkles 60 y:72 size:0.5
+      tubal-cain 83 left striking happy holding:hammer
   - from: 25
     title: A baby named Seth
     event: true
-    alt: Eve cradles baby Seth outside a little shelter while Adam kneels and thanks God at sunrise.
+    alt: Eve cradles baby Seth while Adam kneels and thanks God at sunrise.
+    picture: |
+      valley dawn close
+      glow 36
+      eve 33 skins cradling joyful focus
+      adam 74 left skins praying
+      lamb 54 lying size:0.7
+      dove 68 left y:24 size:0.7
 
 echoes: |
   2 a keeper of sheep

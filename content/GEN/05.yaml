@@ -9,15 +9,34 @@ speeches: |
 scenes:
   - from: 1
     title: Adam’s family tree
-    alt: Old Adam stands under a great tree whose branches hold the faces of his children and grandchildren.
+    alt: Old Adam and Eve stand under a great tree whose branches hold the faces of their children and grandchildren.
+    picture: |
+      pasture wide
+      adams-family-tree focus
+      adam 24 old skins pointing-up happy size:1.25 y:96
+      eve 76 old skins left looking-up happy size:1.25 y:96
+      boy 42 dancing y:97 size:1.1
+      girl 60 left waving y:97 size:1.1
   - from: 18
     title: Enoch walks with God
     event: true
     alt: Enoch walks up a shining path that leads from a green hill into the clouds.
+    picture: |
+      void
+      shining-path
+      enoch 55 reaching joyful y:76 size:0.85 focus
+      sheep 14 y:88 size:0.7
+      lamb 84 left y:93 size:0.8
   - from: 25
     title: The oldest man and a new baby
     event: true
     alt: Lamech holds baby Noah beside very old Methuselah, whose white beard reaches the ground.
+    picture: |
+      pasture afternoon close
+      tent 80 far
+      long-bearded-methuselah 28 focus
+      lamech-father-of-noah 76 left cradling joyful
+      tortoise 56 y:98 size:0.45
 
 echoes: |
   2 and blessed them

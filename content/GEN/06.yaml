@@ -13,14 +13,41 @@ scenes:
     title: A world gone wrong
     event: true
     alt: People quarrel among broken jars under a dark sky, while one beam of light falls on Noah praying.
+    picture: |
+      street dusk cloudy
+      light-beam 80 middle
+      man 14 striking angry holding:club
+      man 47 left refusing angry
+      broken-jar 31
+      broken-jar 66 y:98
+      noah 80 middle left praying focus
   - from: 9
     title: Make a ship
     event: true
-    alt: Noah and his sons hammer and carry planks beneath the huge wooden ribs of a half-built ship.
+    alt: Noah and his sons hammer and carry wood beneath the huge ribs of a half-built ship.
+    picture: |
+      pasture noon wide
+      ark-frame focus
+      ladder 80 y:78 size:0.9 rotate:-8
+      japheth 28 striking holding:hammer y:37 size:0.5
+      noah 20 striking happy holding:hammer size:1.3 y:96
+      firewood 44 size:1.5 y:96
+      shem 62 left carrying holding:firewood y:96 size:1.1
+      ham 86 left offering holding:pot y:96 size:1.1
   - from: 18
     title: Food for everyone
     event: true
     alt: Noah’s family piles up sacks, hay and baskets of fruit beside the finished ship.
+    picture: |
+      pasture afternoon
+      noahs-ark 52 back y:64 size:0.95
+      straw 50 middle count:3
+      noahs-wife 14 balancing holding:basket+fruit happy
+      sack 36 count:2
+      basket 55 fruit size:1.3
+      melon 44 y:98
+      basket 67 bread y:98
+      noah 85 left carrying happy focus
 
 echoes: |
   8 Noah found favor

@@ -11,14 +11,48 @@ scenes:
     title: Two by two
     event: true
     alt: Pairs of elephants, giraffes, lions and sheep walk toward the ramp of the great ship as Noah waves them in.
+    picture: |
+      void wide
+      boarding-path
+      noahs-ark 58 open y:47 size:0.74 focus
+      noah 72 left welcoming y:54 size:0.45
+      sheep 42 y:54 size:0.35
+      sheep 49 y:52 size:0.33
+      deer 22 y:60 size:0.42
+      deer 32 y:58 size:0.4
+      lion 40 left y:72 size:0.55
+      lion 55 left lioness y:74 size:0.58
+      giraffe 76 left y:80 size:0.62
+      giraffe 88 left y:88 size:0.68
+      elephant 15 y:95 size:0.56
+      elephant 44 y:95 size:0.56
+      rabbit 65 y:94 size:0.6
+      rabbit 73 y:93 size:0.6
+      parrot 10 y:30 size:0.55
+      parrot 20 y:17 size:0.55
   - from: 10
     title: The door is shut
     event: true
-    alt: Rain pours on the ship, still standing among puddles on the ground, and golden light seals its shut door.
+    alt: Rain pours on the ship, still standing among puddles on the ground, and golden light shines on its shut door.
+    picture: |
+      pasture storm wide
+      noahs-ark 50 middle y:76 focus
+      light 50 rings front y:66 size:0.45
+      pool 22 y:90
+      pool 72 y:96 size:1.3
+      pool 84 y:84 size:0.6
+      frog 44 y:92 size:0.6
+      frog 52 left y:90 size:0.6
   - from: 17
     title: Water everywhere
     event: true
     alt: The ship rides a giant wave in the storm, high above drowned mountains where fish swim.
+    picture: |
+      void wide
+      great-wave
+      noahs-ark 43 flying y:42 rotate:-15 size:0.68 focus
+      fish 30 flying y:82 count:3 color:ffb52e size:0.7
+      fish 76 flying y:80 left count:2 size:0.6
 
 echoes: |
   4 forty days and forty nights

@@ -12,18 +12,53 @@ scenes:
     title: God remembers Noah
     event: true
     alt: The ship rests on top of a mountain while wind blows the clouds away and the water sinks.
+    picture: |
+      void wide
+      ararat-peak
+      noahs-ark 50 y:47 size:0.62 focus
   - from: 6
     title: The dove comes back
     event: true
     alt: At evening, a white dove with an olive leaf flies to Noah’s hand at the window of the ship.
+    picture: |
+      void close
+      evening-sea
+      noah 22 reaching joyful y:92 size:0.92
+      dove 68 left y:40 size:1.8 focus
+      olive-sprig 51 y:49 size:0.9
+      raven 88 y:14 size:0.45
+      ark-wall
   - from: 13
     title: Dry ground at last
     event: true
     alt: Animals hurry away from the open ship onto fresh grass, and birds stream into the sky.
+    picture: |
+      valley wide
+      noahs-ark 36 open y:68 size:0.7 focus
+      noah 12 praising y:82 size:0.75
+      giraffe 82 walking y:78 size:0.65
+      elephant 58 walking y:82 size:0.55
+      lion 30 walking y:94 size:0.85
+      deer 84 walking y:96 size:0.85
+      rabbit 52 y:97 size:0.7
+      fox 65 walking y:97
+      dove 60 y:22 count:5 size:0.7
+      parrot 28 y:24 size:0.7
+      parrot 88 y:12 size:0.6
   - from: 20
     title: Noah gives thanks
     event: true
     alt: Noah and his family kneel around a stone altar as its smoke rises, with the empty ship far behind.
+    picture: |
+      summit afternoon
+      noahs-ark 80 far size:0.7
+      altar 50 burning size:0.9
+      smoke on:altar
+      shem 27 middle praying
+      ham 74 middle left praying
+      japheth 92 middle left praying
+      noah 15 praising focus
+      noahs-wife 82 left praying y:98
 
 echoes: |
   1 God remembered Noah

@@ -16,14 +16,46 @@ scenes:
     title: A fresh start
     event: true
     alt: Light shines on Noah and his three sons beside a stream as deer bound away, birds fly and fish leap.
+    picture: |
+      river
+      light 40
+      deer 84 back walking
+      fish 74 flying y:66 rotate:-30
+      sparrow 80 y:26 count:4 size:0.8
+      shem 10 looking-up happy size:0.85
+      ham 26 looking-up happy size:0.85
+      japheth 62 left looking-up happy size:0.85
+      noah 44 welcoming focus
+      rabbit 88
   - from: 8
     title: A rainbow in the cloud
     event: true
     alt: A huge rainbow arches over the ship, the animals and Noah’s happy family.
+    picture: |
+      void wide
+      covenant-rainbow focus
+      noahs-ark 50 y:60 size:0.42
+      giraffe 86 left y:86 size:0.62
+      elephant 15 y:85 size:0.52
+      shem 30 praising y:89 size:0.8
+      japheth 72 left praising y:89 size:0.8
+      noah 44 praising y:95 size:1.05
+      noahs-wife 60 left praising y:95
+      lion 18 y:98 size:0.65
+      sheep 82 left y:98 size:0.8
+      dove 50 y:37 size:0.7
   - from: 18
     title: Noah’s vineyard
     event: true
-    alt: Beside Noah’s grapevines, Shem and Japheth walk backward toward his tent with a cloak on their shoulders.
+    alt: Beside Noah’s grapevines, Shem and Japheth walk backward toward his tent, eyes shut, with a cloak between them.
+    picture: |
+      vineyard afternoon
+      tent 84 back
+      vine 13 size:0.9
+      grapes 26 y:98
+      shem 44 left walking peaceful focus
+      japheth 76 left walking peaceful
+      cloak 60 flying y:70 size:1.25 color:red
 
 notes: |
   21-23 | bodily | Noah drinks too much wine and lies uncovered in his tent; Ham tells about it, but Shem and Japheth respectfully cover their father.

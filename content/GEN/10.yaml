@@ -10,12 +10,37 @@ scenes:
   - from: 1
     title: Japheth’s family and the islands
     alt: Families sail in little boats toward green islands dotted with houses.
+    picture: |
+      sea noon wide
+      island 76 y:64 size:0.95
+      village on:island size:0.3
+      island 20 y:60 size:0.65
+      house on:island size:0.3
+      boat 36 y:92 size:1.9 focus
+      japheth on:boat 48 pointing happy size:0.55
+      woman on:boat 22 waving size:0.55
+      boat 84 y:86 size:0.8
   - from: 6
     title: Ham’s family and mighty Nimrod
     alt: Nimrod the hunter stands with his great bow before the walled cities that he built, as a deer leaps away.
+    picture: |
+      hills afternoon
+      city 72 back size:0.7
+      ziggurat 12 far
+      nimrod 28 raising stern holding:bow size:1.15 focus
+      quiver 48
+      deer 80 walking size:0.9
   - from: 21
     title: Shem’s family in the east
-    alt: Families with camels take two forking roads toward tents below a great mountain at sunrise.
+    alt: At a signpost below a great mountain, families with camels part and go two different ways.
+    picture: |
+      mountain-foot dawn wide
+      camp 50 far
+      signpost 50 size:0.9
+      camel 20 middle left loaded walking
+      camel 80 middle loaded walking
+      crowd 22 few left walking happy focus
+      crowd 78 few walking happy
 
 echoes: |
   5 the islands

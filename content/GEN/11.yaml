@@ -13,17 +13,55 @@ scenes:
     title: A tower to the sky
     event: true
     alt: A giant brick tower winds up into the clouds while workers bake and carry bricks below.
+    picture: |
+      void wide
+      babel-plain focus
+      oven 12 y:97 size:1.2
+      bricks 30 y:98 size:1.2
+      servant 44 carrying holding:bricks y:98 size:0.75
+      man 68 left pointing-up joyful y:98 size:0.8
+      maid 86 left balancing holding:bricks y:98 size:0.75
   - from: 5
     title: Nobody understands
     event: true
     alt: Puzzled builders talk in bubbles of different squiggles and walk away from the unfinished tower.
+    picture: |
+      desert sunset
+      babel-tower 50 back
+      crowd 90 back few travelers walking
+      crowd 8 back few travelers left walking
+      man 18 shrugging size:0.9 y:97
+      woman 50 thinking worried size:0.9 y:98 focus
+      servant 82 left refusing angry size:0.9 y:97
+      babble 20 y:37
+      babble 54 y:39 spirals color:blue
+      babble 82 y:37 wedges left color:green
+      bricks 35 y:99
   - from: 10
     title: From Shem to Abram
     alt: A long line of fathers and sons winds down a hill, from white-haired Shem to little Abram.
+    picture: |
+      hills wide
+      shem 12 old waving y:56 size:0.6
+      elder 32 walking y:58 size:0.62
+      elder 52 walking y:61 size:0.66
+      man 72 walking y:65 size:0.7
+      man 88 left walking y:76 size:0.8
+      nahor 70 left walking y:92 size:0.95
+      terah 47 left walking happy y:95 size:1.15
+      abraham 22 child left waving y:96 size:1.4 focus
   - from: 27
     title: Terah leaves Ur
     event: true
     alt: Old Terah leads Abram, Sarai, Lot and a camel along a river, away from the city of Ur.
+    picture: |
+      river afternoon wide
+      ziggurat 22 back size:0.9
+      camel 18 loaded walking size:0.9
+      lot 43 youth walking size:1.1
+      sarah 57 adult walking size:1.1
+      abraham 71 adult walking size:1.1
+      terah 87 walking holding:staff size:1.1 focus
 
 echoes: |
   3 let’s make bricks

@@ -14,18 +14,49 @@ scenes:
     title: Abram sets out
     event: true
     alt: Abram points toward a bright light down the road, leading Sarai on a camel, Lot and their sheep.
+    picture: |
+      road dawn wide
+      light 84 burst y:36
+      camel 27 walking size:1.15
+      sarah on:camel riding happy
+      lot 52 middle walking holding:crook
+      abraham 66 pointing happy size:1.4 focus
+      sheep 88 middle walking
+      lamb 88 walking
   - from: 6
     title: An altar in a new land
     event: true
     alt: Abram carries a stone to build an altar under a great oak, with his tent pitched on the hill.
+    picture: |
+      hills
+      tent 86 far
+      oak 32 middle size:1.15
+      altar 32
+      stone 54 count:3
+      abraham 72 left offering happy holding:stone focus
+      sarah 91 middle left
   - from: 10
     title: Down to Egypt
     event: true
     alt: On cracked, dry ground, a worried Abram whispers to Sarai as the pyramids of Egypt come into view.
+    picture: |
+      desert drought
+      pyramid 72 back size:0.65
+      pyramid 94 far
+      palm 8 back
+      abraham 26 speaking worried size:1.1 focus
+      sarah 54 left thinking worried size:1.1
+      cow 84 thin size:0.6
   - from: 17
     title: Pharaoh sends them away
     event: true
     alt: In his palace, an angry Pharaoh points Abram and Sarai to the door.
+    picture: |
+      palace
+      throne 82 left
+      pharaoh-of-abraham on:throne pointing angry focus
+      abraham 36 left walking sad
+      sarah 14 left walking worried
 
 echoes: |
   2 I will bless you

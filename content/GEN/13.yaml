@@ -12,14 +12,38 @@ scenes:
     title: Too many sheep
     event: true
     alt: Two angry herdsmen argue in the middle of a field crammed with sheep, goats and cattle.
+    picture: |
+      pasture noon
+      sheep 50 back count:12
+      cow 16 middle
+      ox 86 middle left
+      shepherd 34 pointing angry focus
+      shepherd 68 left refusing angry
+      sheep 14 y:100 size:0.9
+      goat 51 y:101 size:0.8
+      sheep 88 left y:100 size:0.9
   - from: 8
     title: Left or right?
     event: true
     alt: Abram opens his arms at a fork in the road, and Lot points to the green river valley instead of the dry hills.
+    picture: |
+      desert
+      jordan-plain-fork
+      abraham 27 welcoming y:97 focus
+      lot 66 pointing joyful y:97
   - from: 14
     title: As far as you can see
     event: true
     alt: Abram stands on a high rock in golden light, with hills and oak trees stretching away on every side.
+    picture: |
+      summit afternoon wide
+      light 50
+      oak 12 middle size:0.8
+      oak 90 middle size:0.7
+      rock 50 size:2
+      abraham on:rock welcoming amazed size:0.7 focus
+      sheep 18
+      lamb 80 left
 
 echoes: |
   5 flocks, herds, and tents

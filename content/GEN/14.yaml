@@ -13,14 +13,45 @@ scenes:
     title: Four kings against five
     event: true
     alt: Four crowned kings face five others across a valley of bubbling black tar pits.
+    picture: |
+      valley afternoon cloudy wide
+      chedorlaomer 30 pointing angry y:84
+      king 20 stern y:74 size:0.8
+      king 8 stern y:78 size:0.85
+      king 13 stern y:94 holding:spear
+      king 72 left stern y:72 size:0.75
+      king 83 left stern y:73 size:0.78
+      king 94 left worried y:77 size:0.82
+      king-of-sodom 74 left shielding y:88
+      king 90 left afraid y:96 holding:shield
+      tar-pit 51 y:74 size:0.6
+      tar-pit 52 y:84 size:0.85
+      tar-pit 48 y:97 size:1.4 focus
   - from: 13
     title: A rescue by night
     event: true
-    alt: Under the moon, Abram runs with his men and their torches to Lot, who sits tied up beside stolen goods.
+    alt: Under the moon, Abram runs with his men and their torches to free Lot, who sits beside the stolen goods.
+    picture: |
+      wilderness night
+      crowd 18 middle few men running holding:torch
+      abraham 42 running stern holding:torch focus
+      chest 88 middle open
+      sack 70 middle
+      lot 78 left sitting joyful
+      rope 66 y:97
   - from: 17
     title: Bread and wine
     event: true
     alt: King Melchizedek brings out bread and a golden cup of wine and blesses Abram, who kneels.
+    picture: |
+      valley afternoon
+      city 84 far
+      glow 76
+      abraham 18 kneeling happy
+      table 49
+      bread on:table 43 size:1.5
+      cup on:table 57 size:1.9 color:gold
+      melchizedek 80 left blessing happy size:1.1 focus
 
 echoes: |
   9 four kings against the five

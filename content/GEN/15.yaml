@@ -20,15 +20,35 @@ scenes:
   - from: 1
     title: I am your shield
     event: true
-    alt: Abram sits sadly in his tent beside an empty cradle as a great shield of light shines before him.
+    alt: Abram sits sadly in his tent beside a cradle with no baby in it as a great shield of light shines before him.
+    picture: |
+      tent-interior night
+      shield-of-light 68 y:44 focus
+      abraham 20 sitting sad size:1.2
+      cradle 52 y:96
   - from: 5
     title: Look toward the sky
     event: true
     alt: Abram stands outside his tent and gazes up at a night sky crowded with stars.
+    picture: |
+      void wide
+      countless-stars focus
+      tent 82 lit y:90 size:0.45
+      abraham 34 pointing-up amazed size:1.35 y:94
+      lamb 54 lying left y:95
   - from: 9
     title: A torch in the dark
     event: true
     alt: While Abram sleeps, a smoking furnace and a flaming torch float through the darkness between two rows of stones.
+    picture: |
+      wilderness night
+      stone 62 middle count:6 spread:56
+      glow 66 y:55
+      oven 56 flying y:62
+      smoke 56 y:54 size:0.7
+      torch 80 flying y:56 size:1.7 focus
+      stone 72 count:5 spread:44 y:90
+      abraham 26 sleeping size:0.9 y:97
 
 echoes: |
   1 I am your shield

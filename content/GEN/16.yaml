@@ -20,14 +20,32 @@ scenes:
     title: Hagar runs away
     event: true
     alt: Hagar runs crying from the tents toward the desert while an angry Sarai points after her.
+    picture: |
+      desert afternoon
+      tent 14 back
+      sarah 18 middle pointing angry
+      abraham 40 back left standing sad
+      hagar 68 running crying size:1.15 focus
   - from: 7
     title: An angel at the fountain
     event: true
     alt: A shining angel speaks to Hagar as she kneels by a bubbling fountain in the desert.
+    picture: |
+      desert noon
+      palm 8 middle
+      glow 80
+      spring 50 size:0.85
+      hagar 18 kneeling amazed focus
+      angel 80 left blessing happy
   - from: 15
     title: Ishmael is born
     event: true
     alt: In a lamplit tent, Hagar holds baby Ishmael while Abram kneels to name him.
+    picture: |
+      tent-interior night close
+      hagar 32 cradling focus
+      abraham 74 left kneeling joyful
+      lamp 54
 
 notes: |
   2-5 | sexual | Sarai gives her servant Hagar to Abram as a second wife, and when Hagar is expecting a baby, the two women quarrel.

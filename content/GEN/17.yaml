@@ -17,13 +17,36 @@ scenes:
     title: Abram becomes Abraham
     event: true
     alt: Abraham bows with his face to the ground under a great light filled with the golden crowns of kings to come.
+    picture: |
+      hills dusk
+      light 50 burst y:34
+      crown 22 flying y:44 rotate:-24
+      crown 34 flying y:28 rotate:-12
+      crown 50 flying y:20 size:1.2
+      crown 66 flying y:28 rotate:12
+      crown 78 flying y:44 rotate:24
+      abraham 46 prostrate size:1.4 focus
   - from: 9
     title: A sign for every generation
     alt: Abraham holds a newborn boy, and a ring of light circles the men and boys of his camp.
+    picture: |
+      camp dawn
+      light 50 rings y:50 size:1.6
+      crowd 16 middle few men happy
+      crowd 84 middle few men left happy
+      abraham 50 cradling size:1.1 focus
+      ishmael 26 happy
+      boy 73 left waving
   - from: 15
     title: Sarai becomes Sarah
     event: true
     alt: Old Abraham sits on the ground laughing as he pictures old Sarah holding a baby.
+    picture: |
+      camp afternoon
+      abraham 26 sitting joyful size:1.5 focus
+      dream 66 golden y:27 size:1.1
+      sarah in:dream cradling joyful
+      lamb 74 left
 
 notes: |
   11-14 | bodily | God tells Abraham that every boy in his family is to carry a sign of the covenant on his body, from eight days old.

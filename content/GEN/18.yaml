@@ -34,18 +34,52 @@ scenes:
     title: Guests under the oak
     event: true
     alt: Three shining visitors sit around a table under a great oak while Abraham brings them bread.
+    picture: |
+      void wide
+      oak-of-mamre
+      angel 58 left blessing happy y:84 size:1.15 color:c8504a
+      angel 37 seated happy y:92 size:1.15 color:f2c25e
+      angel 82 left seated happy y:92 size:1.15 color:5aa88a
+      table 59 y:93 size:1.3 focus
+      cup on:table color:gold size:1.1
+      cakes on:table 51
+      milk on:table 67 size:0.8
+      abraham 11 offering happy holding:bread y:98 size:1.25
   - from: 9
     title: Sarah laughs
     event: true
     alt: Old Sarah laughs behind the flap of the tent as she listens to the three visitors outside.
+    picture: |
+      pasture noon close
+      oak 76 back size:1.2
+      angel 60 back seated
+      angel 90 back left seated
+      angel 76 back left speaking y:63
+      table 75 back y:69
+      sarah 30 thinking joyful size:1.1 y:102 focus
+      tent-flap
   - from: 16
     title: Looking toward Sodom
     event: true
     alt: Abraham walks with the three visitors to a hilltop, where they look down at a faraway city.
+    picture: |
+      summit afternoon
+      city 84 far size:0.6 y:60
+      angel 16 middle walking
+      angel 40 middle walking
+      angel 63 middle pointing focus
+      abraham 26 walking worried holding:staff y:101 size:0.85
   - from: 22
     title: What if there are ten?
     event: true
     alt: At dusk, Abraham kneels and pleads before a great light, thinking of ten people in the distant city.
+    picture: |
+      summit dusk
+      light 12
+      city 82 far size:0.55
+      abraham 32 left kneeling worried size:1.2 focus
+      dream 68 y:25
+      crowd in:dream ten happy
 
 echoes: |
   6 make cakes

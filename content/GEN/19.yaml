@@ -24,16 +24,49 @@ scenes:
     title: Two angels at the gate
     event: true
     alt: At evening, Lot bows low to welcome two angels at the gate of Sodom.
+    picture: |
+      city-gate dusk
+      lot 20 bowing focus
+      lantern 38
+      angel 58 left blessing
+      angel 82 left standing
   - from: 12
     title: Taken by the hand
     event: true
     alt: At dawn, two angels hurry Lot, his wife and his two daughters away from the city.
+    picture: |
+      road dawn wide
+      city 18 back size:0.8
+      lots-wife 10 walking worried size:1.1
+      woman 24 youth running afraid size:1.1
+      angel 44 running size:1.1 y:86
+      woman 46 youth running afraid size:1.1 y:98
+      lot 64 running afraid size:1.15 y:96 focus
+      angel 86 pointing size:1.15
   - from: 23
     title: A pillar of salt
     alt: A white pillar of salt faces the smoke of the faraway city while Lot and his daughters hurry on.
+    picture: |
+      desert sunset
+      city 16 far burning
+      smoke 10 far size:2.4
+      smoke 24 far size:2
+      lots-wife 36 left salt shielding peaceful size:1.1 focus
+      salt 30 y:96
+      salt 42 y:96
+      woman 66 middle youth walking sad
+      woman 78 middle youth walking sad
+      lot 91 middle walking sad
   - from: 30
     title: A cave in the mountain
     alt: Lot and his two daughters shelter with their bundles by a small fire at the mouth of a mountain cave.
+    picture: |
+      cave dusk
+      lot 20 sitting sad focus
+      campfire 46
+      woman 68 youth left sitting sad
+      woman 87 youth left thinking worried
+      bundle 32 y:99
 
 notes: |
   4-9 | sexual | A cruel crowd surrounds the house and wants to hurt Lot’s guests, and when Lot cannot stop them, they try to break down the door.

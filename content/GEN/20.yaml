@@ -19,14 +19,36 @@ scenes:
     title: A dream in the night
     event: true
     alt: King Abimelech sits up startled in bed as a light shows him Sarah in a dream.
+    picture: |
+      hall night
+      light 80 rings
+      bed 38
+      abimelech on:bed 28 sitting afraid focus
+      dream 66 golden
+      sarah in:dream worried
   - from: 8
     title: What have you done?
     event: true
     alt: Early in the morning, King Abimelech questions an ashamed Abraham before his throne while frightened servants listen.
+    picture: |
+      hall dawn
+      crowd 50 middle few workers afraid
+      throne 18
+      abimelech on:throne shrugging angry focus
+      abraham 80 left speaking sad
   - from: 14
     title: Sarah comes home
     event: true
     alt: Sarah runs back to Abraham, and the king gives them sheep, cattle and a chest of silver.
+    picture: |
+      pasture
+      palace 78 far
+      cow 60 back
+      abimelech 86 middle left welcoming
+      abraham 17 welcoming joyful
+      sarah 48 left running joyful focus
+      chest 70 open
+      sheep 88 left y:99 size:0.8
 
 echoes: |
   3 a dream of the night

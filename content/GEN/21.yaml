@@ -20,19 +20,50 @@ scenes:
   - from: 1
     title: Isaac is born
     event: true
-    alt: Old Sarah laughs with baby Isaac in her arms while Abraham cheers beside a feast.
+    alt: Old Sarah laughs with baby Isaac in her arms while Abraham cheers under garlands of flowers.
+    picture: |
+      camp close
+      sarah 33 cradling joyful focus
+      abraham 73 left praising
+      cakes 52 y:98
+      flower-garlands
   - from: 9
     title: Bread and water for the road
     event: true
-    alt: At dawn, a sad Abraham watches Hagar and Ishmael walk into the desert with bread and a jar of water.
+    alt: At dawn, a sad Abraham watches Hagar and Ishmael walk into the desert with bread and a skin of water.
+    picture: |
+      desert dawn
+      tent 8 back
+      abraham 20 middle waving sad
+      hagar 56 carrying sad holding:waterskin focus
+      ishmael 80 walking sad holding:bread
   - from: 15
     title: A well in the desert
     event: true
     alt: Ishmael lies under a shrub while an angel in the sky shows Hagar a well of water.
+    picture: |
+      desert drought
+      angel 70 flying left pointing happy y:26 size:0.7
+      glow 82 middle
+      well 82 middle size:0.8
+      bush 16 size:1.1 y:88
+      ishmael 22 lying tired size:0.85 y:97
+      hagar 54 kneeling amazed focus
   - from: 22
     title: Seven lambs
     event: true
     alt: Seven little lambs stand in a row by a well, between Abraham and King Abimelech.
+    picture: |
+      well afternoon
+      abraham 14 middle speaking happy size:1.15
+      abimelech 86 middle left shrugging amazed size:1.15
+      lamb 9 size:0.75
+      lamb 23 size:0.75
+      lamb 36 size:0.75
+      lamb 50 size:0.95 focus y:95
+      lamb 64 size:0.75
+      lamb 78 size:0.75
+      lamb 91 size:0.75
 
 echoes: |
   6 laugh with me

@@ -25,16 +25,46 @@ scenes:
     title: The road to Moriah
     event: true
     alt: Isaac carries wood up a mountain beside Abraham and his torch, while two young men wait below with the donkey.
+    picture: |
+      mountain-foot dawn
+      donkey 14 back
+      servant 6 back y:74
+      servant 28 back sitting
+      isaac 46 youth carrying holding:firewood focus
+      abraham 74 walking sad holding:torch y:90
   - from: 9
     title: A ram in the thicket
     event: true
     alt: Abraham hugs Isaac by the altar as an angel points to a ram caught by its horns in a bush.
+    picture: |
+      summit
+      angel 62 flying pointing happy y:26 size:0.68 rotate:20
+      altar 48 back wood size:1.3
+      abraham 15 embracing joyful
+      isaac 31 youth left embracing
+      bush 76 size:1.2 y:86
+      ram 74 left size:1.15 focus
+      thornbush 72 size:1.05 y:96
   - from: 15
     title: Like the stars and the sand
     alt: Abraham and Isaac look out over a long sandy seashore under a sky full of stars.
+    picture: |
+      seashore starry
+      stars 50 y:20
+      stars 40 y:30 left
+      abraham 34 pointing-up joyful focus
+      isaac 62 youth looking-up amazed
   - from: 20
     title: News from far away
-    alt: A messenger with a camel tells Abraham about his brother’s eight sons and a little girl named Rebekah.
+    alt: A messenger with a camel tells Abraham about his brother’s many children and a little girl named Rebekah.
+    picture: |
+      camp afternoon
+      camel 82 middle left kneeling size:0.8
+      stranger 22 speaking joyful focus
+      abraham 58 left sitting amazed
+      dream 66 size:1.05
+      crowd in:dream 36 children several waving size:1.4
+      rebekah in:dream 88 child waving size:0.7
 
 notes: |
   9-10 | violent | On the mountain, Abraham builds the altar and gets ready to give Isaac back to God.

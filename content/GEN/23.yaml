@@ -15,15 +15,35 @@ scenes:
   - from: 1
     title: Abraham weeps
     event: true
-    alt: Abraham kneels and weeps outside Sarah’s tent at dusk, beside one small lamp.
+    alt: Abraham kneels and weeps outside Sarah’s tent at dusk, beside her shawl and one small lamp.
+    picture: |
+      hills dusk
+      tent 66 middle size:0.8
+      shawl 68 color:pink
+      abraham 28 mourning size:1.3 focus
+      lamp 52
   - from: 7
     title: Weighing the silver
     event: true
     alt: At the city gate, Abraham weighs silver on big scales for Ephron while the townspeople watch.
+    picture: |
+      city-gate
+      crowd 50 back elders many
+      abraham 16 offering holding:coins
+      scales 51 size:1.9 focus
+      coins 40 y:99
+      money-bag 64 y:99
+      ephron 85 left speaking happy
   - from: 17
     title: The cave of Machpelah
     event: true
     alt: Abraham prays before a quiet cave closed with a round stone, in a field of trees and flowers.
+    picture: |
+      orchard sunset
+      tomb 62 middle sealed size:0.9 focus
+      abraham 18 praying sad
+      wildflowers 50
+      wildflowers 80
 
 echoes: |
   6 a prince of God

@@ -36,26 +36,75 @@ scenes:
     title: Ten camels set out
     event: true
     alt: Old Abraham waves from his tent as his servant leads a long line of ten camels over the dunes.
+    picture: |
+      desert dawn wide
+      tent 8 back
+      camel 62 far count:5 spread:60 loaded walking size:1.2
+      camel 60 back count:4 spread:60 loaded walking y:75
+      abraham 12 waving size:1.15
+      camel 52 loaded walking y:98 focus
+      eliezer 84 walking holding:staff y:98
   - from: 11
     title: Water for the camels
     event: true
     alt: At the well in the evening, Rebekah pours her pitcher into a trough for thirsty camels while the servant watches.
+    picture: |
+      well sunset
+      camel 86 middle left
+      eliezer 8 middle thinking amazed
+      camel 84 left kneeling size:0.8 y:97
+      trough 50 y:97
+      rebekah 26 pouring happy holding:pitcher y:96 focus
+      poured-stream 49 y:78
   - from: 22
     title: A ring and two bracelets
     event: true
     alt: The servant holds out a shining gold ring and two bracelets to a surprised Rebekah as Laban comes running.
+    picture: |
+      well dusk close
+      laban 90 back left running amazed
+      eliezer 18 offering happy
+      glow 50 y:60 size:0.6
+      bracelets 47 flying y:64 size:1.4 focus
+      ring 50 flying y:50 size:0.8
+      rebekah 76 left speaking amazed
   - from: 34
     title: The servant’s story
     event: true
     alt: With supper untouched on the table, the servant tells Rebekah’s family about the well and the camels.
+    picture: |
+      house-interior night
+      eliezer 17 speaking happy focus
+      dream 62
+      well in:dream
+      rebekah in:dream balancing
+      camel in:dream left
+      laban 70 left sitting amazed
+      bethuel 89 left sitting
+      table 46 size:0.9
+      stew on:table 41
+      bread on:table 53
   - from: 50
     title: I will go
     event: true
     alt: Rebekah rides away on a camel while her mother and brother wave goodbye from their house.
+    picture: |
+      road wide
+      house 14 back size:1.3
+      woman 10 waving crying size:1.15
+      laban 27 waving size:1.15
+      camel 60 walking size:1.3
+      rebekah on:camel left waving joyful focus
+      eliezer 91 walking happy size:1.1
   - from: 62
     title: Camels in the evening
     event: true
     alt: In a field at sunset, Isaac walks to meet Rebekah, who has climbed down from her camel.
+    picture: |
+      field sunset
+      camel 14 middle
+      rebekah 36 walking happy focus
+      isaac 76 left welcoming joyful
 
 echoes: |
   7 he will send his angel

@@ -16,17 +16,43 @@ scenes:
     title: Abraham, full of years
     event: true
     alt: Isaac and Ishmael stand together with bowed heads at the cave where Abraham is buried beside Sarah.
+    picture: |
+      hills afternoon cloudy
+      tomb 50 middle sealed size:0.85
+      isaac 18 weeping focus
+      ishmael 82 left adult weeping
+      flowers 44
+      flowers 56
   - from: 12
     title: Ishmael’s twelve princes
     alt: Ishmael stands with his bow before twelve bright tents spread across the desert.
+    picture: |
+      desert noon wide
+      tent 50 far count:7 spread:84 size:0.7
+      tent 56 back count:5 spread:72 size:0.6 y:76
+      ishmael 26 adult standing happy holding:bow size:1.5 y:97 focus
+      camel 72 left kneeling y:98
   - from: 19
     title: Two babies
     event: true
     alt: Rebekah and Isaac smile over twin babies, one with red hair and the other holding his brother’s heel.
+    picture: |
+      tent-interior
+      rebekah 15 kneeling joyful y:84
+      isaac 85 left kneeling joyful y:84
+      cushion 50 size:3.2 y:97
+      twins 50 size:1.7 y:85 focus
   - from: 27
     title: That red stew
     event: true
     alt: Hungry Esau reaches for a big steaming pot of red stew while Jacob holds up his hand to bargain.
+    picture: |
+      camp afternoon
+      jacob 17 refusing sly
+      campfire 50 y:98
+      red-stew 50 flying y:68 size:1.15 focus
+      esau 84 left reaching tired
+      bow 72 y:99 rotate:80
 
 echoes: |
   8 a good old age

@@ -27,14 +27,36 @@ scenes:
     title: The king at the window
     event: true
     alt: A surprised king looks out of a high window and sees Isaac hugging Rebekah.
+    picture: |
+      street afternoon
+      palace-window 76 focus
+      isaac 19 embracing happy
+      rebekah 36 left embracing happy
   - from: 12
     title: Three wells
     event: true
     alt: Isaac digs a new well that sparkles with water while herdsmen argue over two other wells behind him.
+    picture: |
+      valley noon
+      well 16 back size:0.8
+      well 84 back size:0.8
+      shepherd 32 back left refusing angry
+      shepherd 68 back pointing angry
+      isaac 30 working happy holding:shovel y:98 focus
+      spring 68 y:96
   - from: 23
     title: A feast of peace
     event: true
-    alt: Isaac shares a feast with King Abimelech and his captain as a servant runs up with a jar of water.
+    alt: Isaac shares a feast with King Abimelech and his captain as a servant runs up with a bucket of water.
+    picture: |
+      camp sunset
+      isaac 12 seated happy
+      phicol 58 middle left standing happy
+      table 36 size:0.9 focus
+      meat on:table 31
+      cup on:table 43
+      abimelech 60 left seated happy
+      servant 86 left running joyful holding:bucket
 
 notes: |
   10 | sexual | The king tells Isaac that his lie could have led someone to do a great wrong.

@@ -42,18 +42,47 @@ scenes:
     title: Rebekah’s plan
     event: true
     alt: Rebekah whispers to Jacob beside two young goats and a cooking pot as Esau goes off with his bow.
+    picture: |
+      hills
+      tent 14 back
+      esau 86 back walking holding:bow size:1.2
+      rebekah 16 speaking sly focus
+      jacob 42 left thinking worried
+      pot 60
+      goat 72 middle left size:0.8
+      goat 84 left size:0.8
   - from: 18
     title: The hands of Esau
     event: true
-    alt: Blind old Isaac sits on his bed and feels the goat fur on the arms of kneeling Jacob.
+    alt: Blind old Isaac reaches out to feel the goat fur on Jacob, who kneels in Esau’s clothes with a dish of food.
+    picture: |
+      tent-interior close
+      bed 74 left size:0.62
+      isaac 72 left old blessing blind y:90 size:0.9
+      jacob 30 disguised kneeling worried focus
+      stew 52 y:98
   - from: 30
     title: Bless me too!
     event: true
-    alt: Red-haired Esau kneels crying before a shocked Isaac, his bow and his dish of food on the floor.
+    alt: Red-haired Esau kneels crying before blind old Isaac, his bow and his dish of food on the floor.
+    picture: |
+      tent-interior sunset
+      bed 74 left size:0.8
+      isaac on:bed old sitting blind size:1.25
+      esau 26 mourning size:1.3 focus
+      meat 50 y:98
+      bow 76 y:100 rotate:85
   - from: 41
     title: Run to Haran
     event: true
     alt: By night, Rebekah points Jacob down the road while Esau glares by the campfire.
+    picture: |
+      road night
+      tent 12 back lit
+      esau 12 middle sitting angry
+      campfire 28 middle size:0.7
+      rebekah 46 pointing worried
+      jacob 80 running afraid holding:bundle focus
 
 echoes: |
   11 a hairy man

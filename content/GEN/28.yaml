@@ -16,14 +16,36 @@ scenes:
     title: Jacob leaves home
     event: true
     alt: Old Isaac lifts his hands in blessing beside Rebekah as Jacob sets off down a long road with his staff.
+    picture: |
+      road
+      tent 10 back
+      rebekah 10 weeping
+      isaac 30 old blessing blind
+      jacob 74 walking sad holding:staff focus
+      bundle 56
   - from: 10
     title: Jacob’s dream
     event: true
     alt: Jacob sleeps with a stone for a pillow while angels go up and down a golden stairway to heaven.
+    picture: |
+      void wide
+      heavenly-stairway focus
+      angel 57 walking y:24 size:0.34
+      angel 45 left walking y:40 size:0.48
+      angel 54 praising y:58 size:0.62
+      angel 74 left welcoming y:80 size:0.8
+      rock 12 y:94 size:0.9
+      jacob 34 sleeping y:93 size:1.45
   - from: 16
     title: The gate of heaven
     event: true
     alt: At sunrise, Jacob pours golden oil over a stone that he has set up as a pillar.
+    picture: |
+      hills dawn close
+      glow 66
+      standing-stone 66 anointed size:0.68 focus
+      jacob 30 pouring happy holding:jug
+      poured-stream 62 y:57 size:0.4 color:gold
 
 echoes: |
   3 May God Almighty bless you

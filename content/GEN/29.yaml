@@ -29,18 +29,54 @@ scenes:
     title: The stone on the well
     event: true
     alt: Jacob rolls a huge round stone off a well as Rachel arrives with her sheep.
+    picture: |
+      pasture noon
+      well 50 middle size:0.95
+      jacob 14 wrestling happy
+      well-stone 40 size:0.95 focus
+      rachel 84 left walking happy holding:crook
+      sheep 68 left y:99 size:0.8
+      lamb 92 left y:100
   - from: 13
     title: Only a few days
     event: true
-    alt: Jacob happily carries a lamb among Laban’s flock, thinking of Rachel, with seven suns across the sky.
+    alt: Jacob happily carries a lamb among Laban’s flock as Rachel waves, with seven suns across the sky.
+    picture: |
+      pasture
+      ornate-sun 9 y:30 size:0.32
+      ornate-sun 20 y:18 size:0.32
+      ornate-sun 34 y:11 size:0.32
+      ornate-sun 50 y:8 size:0.32
+      ornate-sun 66 y:11 size:0.32
+      ornate-sun 80 y:18 size:0.32
+      ornate-sun 91 y:30 size:0.32
+      sheep 50 back count:7
+      jacob 34 cradling joyful holding:lamb size:1.1 focus
+      rachel 78 middle left waving
+      sheep 62 grazing y:98
+      lamb 12
   - from: 21
     title: It was Leah!
     event: true
     alt: Under the wedding garlands, a shocked Jacob sees that his bride is Leah, while Laban shrugs.
+    picture: |
+      camp dawn
+      jacob 18 shielding amazed focus
+      leah 50 left standing worried holding:flowers
+      laban 82 left shrugging sly
+      flower-garlands
   - from: 31
     title: Leah’s four boys
     event: true
     alt: Leah holds baby Judah in a beam of light, with three little boys playing around her.
+    picture: |
+      pasture afternoon
+      tent 76 back
+      light-beam 48
+      leah 48 cradling joyful size:1.15 focus
+      reuben 14 child dancing
+      simeon 72 child left waving
+      levi 88 child left sitting happy size:0.9
 
 echoes: |
   6 It is well

@@ -32,18 +32,52 @@ scenes:
     title: A tent full of babies
     event: true
     alt: Four new babies lie in a row of cradles, with Rachel at one end and Leah at the other.
+    picture: |
+      tent-interior
+      rachel 14 middle welcoming size:1.2
+      leah 86 middle left praising size:1.2
+      cradle 14 focus
+      dan on:cradle baby
+      cradle 38
+      naphtali on:cradle baby happy
+      cradle 62
+      gad on:cradle baby crying
+      cradle 86
+      asher on:cradle baby joyful
   - from: 14
     title: Reuben finds mandrakes
     event: true
-    alt: Little Reuben runs out of a wheat field to bring purple-flowered mandrakes to Leah while Rachel reaches for them.
+    alt: In a wheat field, little Reuben brings flowering mandrakes to Leah while Rachel reaches for them.
+    picture: |
+      field noon
+      reuben 20 child offering joyful holding:flowers+purple size:1.4 focus
+      leah 58 left kneeling happy
+      rachel 84 left reaching worried
+      sheaf 8 middle
   - from: 22
     title: God remembers Rachel
     event: true
     alt: Rachel holds baby Joseph in golden light while Jacob points out the road home to Laban.
+    picture: |
+      road close
+      glow 28
+      rachel 28 cradling joyful focus
+      laban 62 middle shrugging size:0.8
+      jacob 82 middle pointing size:0.8
   - from: 31
     title: Streaked, speckled and spotted
     event: true
     alt: Jacob sets striped sticks by a water trough, with spotted goats and black sheep all around.
+    picture: |
+      pasture
+      goat 60 back speckled count:5
+      jacob 14 offering sly
+      peeled-rods 48 y:82 focus
+      trough 48 y:86
+      sheep 82 middle left dark
+      goat 80 left speckled y:97
+      lamb 36 streaked y:100
+      lamb 56 left dark y:100
 
 notes: |
   3-4 | sexual | Rachel gives her servant Bilhah to Jacob as a wife, hoping to raise Bilhah’s children as her own.

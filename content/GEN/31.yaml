@@ -24,21 +24,64 @@ scenes:
     title: A secret meeting in the field
     event: true
     alt: Among his spotted goats, Jacob whispers his plan to Rachel and Leah while Laban frowns far away.
+    picture: |
+      pasture sunset
+      laban 90 back left refusing angry
+      goat 60 back speckled count:3
+      jacob 18 speaking worried focus
+      rachel 46 left thinking
+      leah 66 left standing worried
+      goat 86 left speckled size:0.8 y:98
   - from: 17
     title: Across the river
     event: true
     alt: Jacob hurries his family’s camels away from a wide river toward the mountains.
+    picture: |
+      river dawn wide
+      camel 19 walking
+      leah on:camel riding
+      camel 56 walking focus
+      rachel on:camel riding
+      jacob 86 running worried size:1.15
+      goat 36 speckled walking y:100 size:0.7
+      lamb 72 dark walking y:100 size:0.8
   - from: 25
     title: Laban searches the tents
     event: true
     alt: Laban hunts through jars and baskets in a tent while Rachel sits on a camel’s saddle that hides his little idols.
+    picture: |
+      tent-interior
+      chest 50 middle open
+      laban 20 gleaning angry
+      jar 44 rotate:80
+      basket 30 y:100
+      saddle 76 left size:1.8
+      rachel on:saddle sitting sly size:0.6 focus
+      household-idols 88 y:97 size:1.1
   - from: 36
     title: Twenty years of work
     alt: Jacob remembers guarding Laban’s sheep under the burning sun by day and in the frost by night.
+    picture: |
+      hills
+      jacob 18 pointing-up angry focus
+      laban 84 left sitting worried
+      dream 64 night size:1.1 y:26
+      ornate-sun in:dream 14 y:18 size:0.7
+      moon in:dream 88 y:18 size:0.7
+      jacob in:dream 46 sitting tired holding:crook size:1.2
+      sheep in:dream 74 left
+      sheep 54
   - from: 43
     title: A heap of stones
     event: true
     alt: Jacob and Laban raise their hands in a promise on either side of a big heap of stones and a pillar.
+    picture: |
+      summit sunset
+      standing-stone 50 middle size:1.2
+      stone-heap 50 size:0.85 focus
+      jacob 15 waving calm
+      laban 85 left waving calm
+      bread 32 y:99
 
 notes: |
   35 | bodily | Rachel tells her father that she cannot stand up just now, and he never finds his idols.

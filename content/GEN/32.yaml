@@ -27,18 +27,49 @@ scenes:
     title: God’s army
     event: true
     alt: A great company of shining angels meets Jacob on the road.
+    picture: |
+      road dawn wide
+      light 66 burst y:36
+      angel 42 flying left y:26 size:0.55
+      angel 64 flying left praising y:20 size:0.55
+      angel 86 flying left y:26 size:0.55
+      angel 68 back left count:4 spread:48 size:1.4 y:68
+      angel 56 left welcoming size:1.1
+      angel 82 left waving size:1.1
+      jacob 18 shielding amazed size:1.35 focus
   - from: 6
     title: Jacob is afraid
     event: true
     alt: Jacob kneels and prays between his two camps as Esau’s men appear far away on the hills.
+    picture: |
+      valley dusk
+      crowd 50 far many soldiers walking y:56
+      tent 10 back lit size:0.7
+      tent 90 back lit size:0.7
+      sheep 14 middle
+      camel 86 middle left kneeling size:0.7
+      jacob 48 praying afraid size:1.15 y:99 focus
   - from: 13
     title: A present for Esau
     event: true
     alt: Jacob sends off herd after herd of goats, sheep, camels, cows and donkeys.
+    picture: |
+      hills afternoon wide
+      camel 66 back count:3 walking y:62
+      cow 44 back count:2 walking y:72 size:1.2
+      donkey 82 back count:2 walking y:74 size:1.2
+      sheep 66 middle count:4 walking y:85
+      goat 62 count:3 walking y:98
+      jacob 14 pointing worried size:1.5 y:96 focus
   - from: 22
     title: I won’t let you go
     event: true
     alt: Beside a stream, Jacob wrestles with a shining stranger as the dawn breaks.
+    picture: |
+      river dawn close
+      light 62 burst y:40
+      jacob 33 wrestling focus
+      angel 64 left wrestling calm
 
 echoes: |
   2 This is God’s army

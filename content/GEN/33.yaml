@@ -20,14 +20,38 @@ scenes:
     title: Brothers again
     event: true
     alt: Red-haired Esau hugs Jacob tight, with Esau’s men on one side and Jacob’s family on the other.
+    picture: |
+      road close
+      crowd 12 back several happy
+      crowd 88 back several soldiers left
+      jacob 39 embracing crying
+      esau 61 left embracing joyful focus
   - from: 5
     title: I have enough
     event: true
     alt: Jacob shows a smiling Esau his bowing children and the animals that he has brought as a gift.
+    picture: |
+      pasture
+      camel 60 back
+      leah 8 middle bowing
+      rachel 28 middle standing happy
+      jacob 52 speaking happy
+      esau 84 left welcoming joyful focus
+      joseph 12 child plain bowing
+      dinah 30 child bowing
+      lamb 68 y:99
   - from: 16
     title: Shelters at Succoth
     event: true
     alt: Jacob carries wood to build leafy shelters for his cows and sheep beside a new house.
+    picture: |
+      pasture afternoon
+      house 16 back size:0.8
+      booth 68 middle
+      cow 68 middle left size:0.8 y:83
+      jacob 22 carrying happy holding:firewood focus
+      sheep 56 lying y:98
+      lamb 84 left y:98
 
 echoes: |
   4 Esau ran to meet him

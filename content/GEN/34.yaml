@@ -16,15 +16,46 @@ scenes:
   - from: 1
     title: Dinah goes visiting
     alt: Dinah walks from her family’s tents to meet the girls of the city, who wave beside their water jars.
+    picture: |
+      road
+      tent 8 back size:0.7
+      city 76 back size:0.7
+      dinah 28 waving happy size:1.15 focus
+      woman 68 youth left waving
+      maid 86 youth left balancing happy
+      jar 54
   - from: 8
     title: Hamor’s offer
     alt: Hamor and his son offer a chest of treasure to a silent Jacob and his scowling sons.
+    picture: |
+      camp cloudy
+      simeon 8 middle angry
+      levi 32 middle refusing angry
+      jacob 18 standing sad
+      chest 50 open size:1.4 focus
+      hamor 72 left speaking
+      shechem 90 left standing worried
   - from: 18
     title: Talk at the city gate
     alt: At their city gate, Hamor and Shechem point out Jacob’s flocks to the men of the town.
+    picture: |
+      city-gate afternoon
+      crowd 20 middle several men thinking
+      hamor 52 pointing sly focus
+      shechem 36 left speaking y:98
+      cow 86 middle left size:0.75
+      sheep 84 left y:97
   - from: 25
     title: You have troubled me
     alt: Under a stormy sky, Jacob scolds Simeon and Levi, whose two swords stand in the ground.
+    picture: |
+      hills storm
+      city 50 far
+      jacob 18 pointing angry focus
+      sword 48 rotate:180
+      sword 56 rotate:172
+      simeon 70 left refusing
+      levi 88 left standing stern
 
 notes: |
   2-3 | sexual | Shechem, the prince of that land, does a great wrong to Dinah, and then he wants to keep her.

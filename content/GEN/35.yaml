@@ -16,18 +16,48 @@ scenes:
     title: Buried under the oak
     event: true
     alt: Jacob buries little idols and gold earrings in a hole under a big oak while his family watches.
+    picture: |
+      hills
+      oak 56 middle size:1.2
+      leah 78 middle left
+      rachel 91 middle left
+      jacob 18 working holding:shovel
+      pit 58 size:0.9 y:96
+      household-idols 56 size:1.6 y:92 focus
+      earrings 82 y:97 size:0.8
   - from: 6
     title: Your name is Israel
     event: true
     alt: Light streams down on Jacob and his family beside an altar and a stone pillar at Bethel.
+    picture: |
+      hills afternoon
+      light 50 opening
+      crowd 14 middle few praying
+      altar 80 middle burning size:0.9
+      jacob 42 praising size:1.1 focus
+      standing-stone 74 anointed size:0.7 y:98
   - from: 16
     title: Rachel’s last gift
     event: true
     alt: A sad Jacob holds baby Benjamin beside Rachel’s pillar, among flowers on the road to Bethlehem.
+    picture: |
+      road dusk
+      village 82 far
+      standing-stone 68 size:1.1
+      wildflowers 56 y:96
+      wildflowers 82 y:96
+      jacob 28 cradling sad size:1.2 focus
   - from: 23
     title: Twelve sons come home
     event: true
     alt: Very old Isaac sits by his tent and welcomes Jacob and his long line of sons.
+    picture: |
+      hills afternoon wide
+      tent 90 back
+      josephs-brothers 36 ten waving y:76 size:0.85
+      joseph 14 child plain waving y:97 size:1.2
+      jacob 42 cradling joyful size:1.25 y:98
+      isaac 80 old left seated blind size:1.45 y:96 focus
 
 notes: |
   22 | sexual | Reuben does a great wrong against his father’s family, and Jacob, who now has twelve sons, hears of it.

@@ -28,22 +28,60 @@ scenes:
     title: A gift for Joseph
     event: true
     alt: Joseph spreads out his dazzling coat of many colors beside his father while his brothers scowl.
+    picture: |
+      void
+      coat-rays
+      josephs-brothers 85 three left angry y:86 size:0.7
+      jacob 11 old speaking joyful y:88 size:0.85
+      joseph 47 welcoming joyful size:1.5 y:95 focus
   - from: 5
     title: Two dreams
     event: true
     alt: In Joseph’s dream, sheaves of wheat bow around him under the sun, the moon and eleven stars.
+    picture: |
+      void wide
+      eleven-stars
+      ornate-sun 14 y:15
+      sheaf 22 bowing y:84 size:1.1
+      sheaf 78 left bowing y:84 size:1.1
+      joseph 50 welcoming amazed size:1.6 y:88 focus
+      sheaf 10 bowing y:95 size:1.3
+      sheaf 29 bowing y:98 size:1.3
+      sheaf 71 left bowing y:98 size:1.3
+      sheaf 90 left bowing y:95 size:1.3
   - from: 12
     title: Into the pit
     event: true
     alt: Joseph looks up from the bottom of a deep, dry pit while his brothers hold his coat above.
+    picture: |
+      void wide
+      dry-pit
+      josephs-brothers 16 five angry y:40 size:0.72
+      judah 82 left reaching sly y:40 size:0.8
+      reuben 94 left worried y:40 size:0.75
+      colorful-coat 66 flying y:23 size:0.9
+      joseph 50 plain looking-up crying y:91 size:1.35 focus
   - from: 25
     title: Twenty pieces of silver
     event: true
     alt: Traders with camels lead Joseph away toward Egypt while his brothers stand over a pile of silver.
+    picture: |
+      desert sunset wide
+      pyramid 88 far
+      camel 72 middle count:2 loaded walking y:76
+      josephs-brothers 15 three stern size:1.1
+      coins 33 y:97 size:1.2
+      joseph 56 plain walking crying size:1.35 y:97 focus
+      merchant 82 walking holding:rope size:1.25 y:97
   - from: 31
     title: A father’s tears
     event: true
     alt: Old Jacob kneels and weeps over the torn coat of many colors while his sons look away.
+    picture: |
+      tent-interior dusk
+      josephs-brothers 80 middle three worried
+      jacob 26 old mourning size:1.3 focus
+      colorful-coat 60 rotate:20 y:98
 
 echoes: |
   3 a tunic of many colors

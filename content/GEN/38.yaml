@@ -30,15 +30,45 @@ scenes:
   - from: 1
     title: Judah’s three sons
     alt: Judah and his wife stand outside their new house with their three boys, each smaller than the last.
+    picture: |
+      hills
+      house 70 back
+      judah 14 speaking happy focus
+      woman 34 happy
+      boy 56 left size:1.35
+      boy 73 left size:1.1
+      boy 88 left waving size:0.85
   - from: 11
     title: Tamar waits
     alt: Tamar sits waiting by a town gate while Judah and his friend come up the road with woolly sheep.
+    picture: |
+      city-gate afternoon
+      tamar 22 sitting sad size:1.3 color:4a4458 focus
+      judah 72 middle left walking holding:staff
+      man 88 middle left walking holding:shears
+      sheep 62 left walking size:0.8
+      sheep 86 left walking size:0.8
   - from: 20
     title: Whose are these?
     alt: Tamar points to a signet, a cord and a staff, and Judah hangs his head beside a young goat.
+    picture: |
+      street
+      tamar 15 pointing stern
+      table 50 size:0.9
+      seal on:table 45 size:1.5
+      rope on:table 56
+      staff 64 rotate:-8 focus
+      judah 82 left weeping sad
+      goat 88 left size:0.55 y:100
   - from: 27
     title: The scarlet thread
     alt: Tamar smiles over her twin babies, one with a scarlet thread tied around his hand.
+    picture: |
+      house-interior night
+      tamar 15 kneeling joyful y:84
+      maid 85 left kneeling amazed y:84
+      cushion 50 size:3.2 y:97 color:teal
+      twins 50 scarlet-thread size:1.7 y:85 focus
 
 notes: |
   8-10 | sexual | Judah’s second son, Onan, refuses to do right by Tamar and his dead brother, and he dies too.

@@ -16,13 +16,33 @@ scenes:
     title: In charge of the house
     event: true
     alt: Potiphar smiles as Joseph, holding a scroll, counts the jars and baskets of his fine Egyptian house.
+    picture: |
+      egypt
+      jar 50 middle count:3
+      joseph 28 servant standing happy holding:scroll size:1.2 focus
+      basket 54 fruit
+      sack 8
+      basket 66 bread y:99
+      potiphar 82 left welcoming
   - from: 7
     title: Joseph says no
     alt: Joseph runs out of the house, leaving his cloak in the hand of Potiphar’s angry wife.
+    picture: |
+      palace afternoon
+      potiphars-wife 20 reaching angry
+      cloak 42 flying y:62 size:0.85 rotate:-20
+      joseph 76 servant running worried size:1.15 focus
   - from: 19
     title: Light in the prison
     event: true
     alt: In a beam of light, the keeper of the prison hands Joseph a big ring of keys.
+    picture: |
+      prison
+      light-beam 28
+      poor-man 52 back sitting
+      joseph 26 prisoner offering happy size:1.15
+      key-ring 53 flying y:66 size:1.3 focus
+      jailer 78 left offering happy
 
 notes: |
   7-18 | sexual | Potiphar’s wife asks Joseph to do something wrong, and when he refuses to sin against God and runs away, she keeps his cloak and tells a lie about him.

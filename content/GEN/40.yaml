@@ -17,18 +17,45 @@ scenes:
     title: Two sad faces
     event: true
     alt: Joseph brings breakfast to the cup bearer and the baker, who sit gloomily on the prison floor.
+    picture: |
+      prison dawn
+      joseph 18 prisoner offering worried holding:bowl size:1.1
+      cupbearer 56 left sitting sad size:1.15 focus
+      baker 83 left sitting sad size:1.15
   - from: 9
     title: Three branches
     event: true
     alt: The cup bearer tells Joseph his dream of a vine with three branches of grapes above a golden cup.
+    picture: |
+      prison
+      cupbearer 20 speaking happy
+      joseph 74 left prisoner sitting happy
+      dream 63 golden size:1.2 y:28 focus
+      three-branch-vine in:dream 42 size:1.5
+      cup in:dream 88 color:gold
   - from: 16
     title: Three baskets
     event: true
     alt: Birds peck at the bread in three baskets stacked on the baker’s head.
+    picture: |
+      prison afternoon
+      baker 38 balancing worried holding:bakers-baskets y:98 size:1.1 focus
+      raven 18 y:20
+      sparrow 56 left y:18
+      raven 64 left y:32
+      joseph 80 left prisoner thinking sad
   - from: 20
     title: Pharaoh’s birthday
     event: true
     alt: At a birthday feast hung with garlands, the happy cup bearer hands Pharaoh his cup.
+    picture: |
+      palace
+      throne 80 left
+      pharaoh-of-joseph on:throne reaching happy
+      cupbearer 36 offering joyful holding:cup+gold focus
+      table 12 size:0.7
+      cakes on:table size:1.4
+      flower-garlands
 
 notes: |
   19 | violent | Joseph has to tell the baker the sad news that in three days Pharaoh will have him put to death.

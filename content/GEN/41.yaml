@@ -24,21 +24,71 @@ scenes:
     title: Pharaoh’s dream
     event: true
     alt: Pharaoh sleeps under a dream of seven fat cows and seven bony cows beside the river.
+    picture: |
+      palace night wide
+      river-dream focus
+      cow 26 fat y:25 size:0.5
+      cow 50 fat y:25 size:0.5
+      cow 74 fat y:25 size:0.5
+      cow 17 fat y:35 size:0.55
+      cow 39 fat y:35 size:0.55
+      cow 61 fat y:35 size:0.55
+      cow 83 fat y:35 size:0.55
+      cow 28 thin left y:51 size:0.5
+      cow 50 thin left y:51 size:0.5
+      cow 72 thin left y:51 size:0.5
+      cow 17 thin left y:61 size:0.55
+      cow 39 thin left y:61 size:0.55
+      cow 61 thin left y:61 size:0.55
+      cow 83 thin left y:61 size:0.55
+      bed 52 size:1.35 y:99
+      pharaoh-of-joseph on:bed sleeping
   - from: 14
     title: Out of the dungeon
     event: true
     alt: From his throne, Pharaoh tells Joseph about seven plump heads of grain and seven withered ones.
+    picture: |
+      palace
+      throne 18
+      pharaoh-of-joseph on:throne shrugging
+      joseph 76 left servant kneeling calm
+      dream 66 size:1.1 y:26 focus
+      seven-ears in:dream
+      seven-ears in:dream withered
   - from: 25
     title: Seven years and seven years
     alt: Joseph shows Pharaoh a land split in two, golden with wheat on one side and cracked and dry on the other.
+    picture: |
+      void
+      plenty-and-famine
+      joseph 36 servant welcoming calm size:1.15 y:96 focus
+      pharaoh-of-joseph 70 left thinking amazed y:96
+      basket 12 bread y:98
+      withered-grain 90 y:97
   - from: 37
     title: Bow the knee!
     event: true
     alt: Joseph rides in a golden chariot, wearing fine linen and a gold chain, while the people bow.
+    picture: |
+      egypt noon wide
+      crowd 50 back many egyptians praising
+      horse 70 walking size:1.25 y:88 color:white
+      chariot 30 size:1.35 y:88
+      joseph on:chariot vizier waving joyful focus
+      egyptian-man 18 prostrate y:100
+      egyptian-woman 84 left prostrate y:100
   - from: 46
     title: Grain like the sand
     event: true
     alt: Joseph and his two little sons stand before huge storehouses overflowing with golden grain.
+    picture: |
+      egypt afternoon
+      granary 70 middle size:0.9
+      grain-heap 78 size:1.5
+      joseph 20 vizier welcoming focus
+      manasseh 42 happy
+      ephraim 56 praising size:0.85
+      sack 90 open y:100
 
 echoes: |
   2 sleek and fat

@@ -29,18 +29,47 @@ scenes:
     title: Grain in Egypt
     event: true
     alt: Beside empty baskets, old Jacob keeps Benjamin close and points his other sons toward Egypt.
+    picture: |
+      camp drought
+      pyramid 90 far size:0.5
+      josephs-brothers 76 middle five walking worried
+      benjamin 10 worried
+      jacob 28 old pointing stern focus
+      basket 52 empty
+      basket 70 empty y:98
   - from: 6
     title: You are spies!
     event: true
     alt: Ten brothers bow to the floor before Joseph, who points sternly in his Egyptian clothes.
+    picture: |
+      palace
+      josephs-brothers 36 ten prostrate worried size:0.62
+      joseph 84 left vizier pointing stern size:1.15 focus
   - from: 18
     title: Joseph hides his tears
     event: true
     alt: Joseph turns away to weep in the prison while his brothers argue and a guard stands by Simeon.
+    picture: |
+      prison
+      josephs-brothers 52 middle three shrugging size:0.9
+      simeon 78 middle left sad
+      chains 78 middle y:83
+      egyptian-guard 92 middle left
+      joseph 20 left vizier weeping size:1.25 y:98 focus
   - from: 26
     title: Money in the sacks
     event: true
     alt: The brothers and their father stare in fright at silver shining in their open sacks of grain.
+    picture: |
+      camp dusk
+      josephs-brothers 30 middle five shielding size:1.1
+      jacob 84 old left shielding
+      sack 20 open size:1.3 y:99
+      coins on:sack
+      sack 42 open size:1.4 y:99 focus
+      coins on:sack
+      sack 64 open size:1.3 y:99
+      coins on:sack
 
 echoes: |
   2 there is grain in Egypt

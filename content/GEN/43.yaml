@@ -24,15 +24,38 @@ scenes:
   - from: 1
     title: A little honey, nuts and almonds
     event: true
-    alt: Old Jacob hugs Benjamin goodbye while Judah waits with a donkey, jars of honey and baskets of nuts.
+    alt: Old Jacob hugs Benjamin goodbye while Judah waits with a donkey and presents of honey, almonds and spices.
+    picture: |
+      camp dawn
+      donkey 82 middle loaded
+      judah 64 middle left speaking
+      jacob 20 old embracing sad
+      benjamin 36 left embracing focus
+      honey 56 size:1.2 y:97
+      almonds 72 y:98
+      spices 88 y:97
   - from: 15
     title: Peace be to you
     event: true
     alt: At the door of Joseph’s house, the smiling steward brings Simeon out to his surprised brothers.
+    picture: |
+      egypt noon
+      doorway 78 middle open size:1.1
+      josephs-brothers 20 three amazed size:0.9
+      simeon 58 left welcoming joyful focus
+      steward 86 left speaking happy
   - from: 26
     title: Five times as much
     event: true
     alt: At Joseph’s feast, Benjamin stares at a tower of food five times as tall as his brothers’ helpings.
+    picture: |
+      palace noon
+      josephs-brothers 20 middle three amazed
+      joseph 88 left vizier speaking happy
+      benjamin 68 left shielding amazed
+      table 38 size:1.25 y:99
+      bread on:table 26
+      five-portions on:table 45 focus
 
 echoes: |
   11 a little honey

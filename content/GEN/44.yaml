@@ -18,18 +18,45 @@ scenes:
     title: A secret in the sack
     event: true
     alt: By lamplight, Joseph points as his steward slips a silver cup into the last sack of a long row.
+    picture: |
+      palace night
+      sack 24 count:4 spread:36 y:97
+      joseph 16 middle vizier pointing sly size:1.15
+      sack 58 open size:1.3 y:97
+      silver-cup 60 flying y:68 size:1.4 rotate:-20 focus
+      steward 82 left offering sly
   - from: 6
     title: The cup is found
     event: true
     alt: On the road, the silver cup gleams in Benjamin’s open sack, and his brothers cry out.
+    picture: |
+      road dawn
+      pyramid 8 far size:0.6
+      josephs-brothers 56 middle five left shielding
+      steward 14 pointing stern
+      sack 52 open size:1.4 y:99
+      silver-cup on:sack size:1.7 focus
+      benjamin 84 left shrugging afraid
   - from: 14
     title: Back before Joseph
     event: true
     alt: Joseph holds up the silver cup while Benjamin trembles and his brothers fall to the floor.
+    picture: |
+      palace
+      josephs-brothers 24 five prostrate sad size:0.65
+      benjamin 52 standing afraid
+      joseph 82 left vizier raising stern holding:silver-cup focus
   - from: 18
     title: Take me instead
     event: true
     alt: Judah kneels in front of Benjamin and pleads with Joseph, thinking of their sad old father.
+    picture: |
+      palace afternoon
+      benjamin 10 weeping
+      judah 36 kneeling crying size:1.1 focus
+      joseph 84 left vizier thinking sad y:98
+      dream 60 size:0.9 y:22
+      jacob in:dream old mourning
 
 echoes: |
   2 the silver cup

@@ -19,14 +19,33 @@ scenes:
     title: The secret is out
     event: true
     alt: Joseph throws his arms wide in the palace, and his brothers stare in amazement.
+    picture: |
+      palace
+      glow 70
+      josephs-brothers 24 five shielding amazed size:0.8
+      joseph 72 left vizier welcoming joyful size:1.25 y:97 focus
   - from: 14
     title: Hugs and tears
     event: true
     alt: Joseph and Benjamin hug and cry for joy while their brothers cheer around them.
+    picture: |
+      palace afternoon close
+      josephs-brothers 14 middle three praising size:0.75
+      judah 80 middle left praising size:0.8
+      reuben 93 middle left waving size:0.8
+      joseph 41 vizier embracing crying focus
+      benjamin 62 left embracing joyful
   - from: 21
     title: Joseph is still alive
     event: true
     alt: Old Jacob lifts his hands for joy as his sons run up with wagons and loaded donkeys from Egypt.
+    picture: |
+      hills
+      cart 74 middle left covered size:1.1
+      donkey 46 back left loaded
+      jacob 18 old praising size:1.1 focus
+      benjamin 50 left running joyful y:97
+      judah 86 left running joyful y:102 size:0.85
 
 echoes: |
   3 I am Joseph

@@ -15,14 +15,37 @@ scenes:
     title: A voice in the night
     event: true
     alt: At night, old Jacob kneels in a beam of light by an altar, with a wagon waiting nearby.
+    picture: |
+      desert starry
+      cart 84 middle covered size:0.8
+      altar 14 middle burning size:0.8
+      light-beam 48
+      jacob 48 old kneeling amazed size:1.25 focus
   - from: 5
     title: Seventy in the family
     event: true
-    alt: Wagons full of children, with old Jacob in front, roll toward the pyramids among a great crowd and their sheep.
+    alt: Old Jacob and a little girl ride a wagon toward the pyramids, with a great crowd of family and their sheep.
+    picture: |
+      desert wide
+      pyramid 84 back size:0.7
+      crowd 34 back many walking size:1.3
+      cart 14 middle covered
+      ox 80 walking size:0.95
+      cart 40 size:1.35
+      jacob on:cart 44 old sitting happy size:0.8 focus
+      girl on:cart 28 waving size:0.7
+      sheep 14 walking y:100 size:0.8
+      lamb 62 walking y:100 size:0.8
   - from: 28
     title: Father and son
     event: true
-    alt: Joseph has jumped down from his chariot to hug his old father in the green fields of Goshen.
+    alt: Joseph has left his horse and chariot to hug his old father beside the river in Goshen.
+    picture: |
+      nile afternoon
+      horse 88 left size:0.7 color:white y:88
+      chariot 14 size:0.65
+      jacob 43 old embracing crying size:1.15 y:97 focus
+      joseph 62 left vizier embracing size:1.15 y:97
 
 echoes: |
   2 Jacob, Jacob

@@ -25,18 +25,51 @@ scenes:
     title: Jacob meets Pharaoh
     event: true
     alt: Old Jacob lifts his hands to bless Pharaoh on his throne while Joseph looks on.
+    picture: |
+      palace
+      joseph 12 vizier happy
+      jacob 38 old blessing peaceful focus
+      sparkles 60 y:48 size:0.7
+      throne 80 left
+      pharaoh-of-joseph on:throne seated peaceful
   - from: 13
     title: Animals for bread
     event: true
     alt: Hungry Egyptians bring a horse, a cow and a donkey to Joseph in exchange for baskets of bread.
+    picture: |
+      egypt drought
+      horse 18 middle bare
+      donkey 48 back bare
+      cow 20 thin size:0.7 y:99
+      egyptian-man 48 reaching sad
+      basket 66 bread size:1.3 y:98
+      joseph 85 left vizier offering holding:bread focus
   - from: 20
     title: Here is seed
     event: true
     alt: Joseph hands out seed to farmers beside five sheaves, four for them and one set apart with a crown for Pharaoh.
+    picture: |
+      nile
+      egyptian-man 18 offering joyful y:84 size:0.9
+      joseph 50 left vizier offering happy holding:seeds y:84 size:0.95 focus
+      sheaf 10 y:101 size:0.8
+      sheaf 24 y:101 size:0.8
+      sheaf 38 y:101 size:0.8
+      sheaf 52 y:101 size:0.8
+      sheaf 84 y:98
+      crown on:sheaf
   - from: 27
     title: Joseph’s promise
     event: true
     alt: Joseph kneels and makes a promise by the bed of his old father, who is thinking of the family’s cave in Canaan.
+    picture: |
+      tent-interior dusk
+      bed 34 size:0.95
+      jacob on:bed 28 old sitting peaceful
+      joseph 80 left vizier kneeling sad focus
+      dream 62
+      tomb in:dream sealed
+      oak in:dream
 
 echoes: |
   8 How old are you

@@ -22,14 +22,34 @@ scenes:
     title: A visit to Grandfather
     event: true
     alt: Joseph and his two boys hurry toward a tent, where old Jacob sits up in his bed.
+    picture: |
+      nile
+      tent 76 size:0.6 y:88
+      bed 78 left size:0.6 y:95
+      jacob on:bed old sitting happy size:1.3
+      joseph 14 vizier walking worried
+      manasseh 32 running happy focus
+      ephraim 48 running joyful size:0.9
   - from: 8
     title: Right hand, left hand
     event: true
     alt: Old Jacob crosses his arms to lay his hands on the heads of his two kneeling grandsons.
+    picture: |
+      tent-interior afternoon close
+      glow 50
+      crossed-blessing 50 focus
   - from: 17
     title: I know, my son
     event: true
     alt: Joseph reaches out to object, but Jacob smiles at little Ephraim and pictures the great people that he will become.
+    picture: |
+      tent-interior
+      jacob 18 old blessing happy focus
+      ephraim 42 left looking-up happy
+      manasseh 60 left
+      joseph 84 left vizier refusing worried y:99
+      dream 60 golden size:0.95
+      crowd in:dream many waving
 
 echoes: |
   3 and blessed me

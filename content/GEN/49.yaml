@@ -12,19 +12,54 @@ scenes:
     title: Gather and listen
     event: true
     alt: Twelve sons crowd around the bed where old Jacob sits up to speak.
+    picture: |
+      tent-interior wide
+      josephs-brothers 50 ten left y:78 size:1.15
+      bed 34 size:1.2 y:99
+      jacob on:bed 26 old sitting size:1.1 focus
+      benjamin 70 left kneeling y:99 size:1.2
+      joseph 88 left vizier kneeling y:99 size:1.2
   - from: 8
     title: The lion of Judah
     alt: A great lion rests beside a golden scepter and a crown, with a donkey’s colt by a grapevine.
+    picture: |
+      vineyard sunset
+      light 40 burst y:44
+      vine 88 middle
+      donkey 82 middle left bare size:0.65
+      lion 38 lying size:1.6 y:88 focus
+      scepter 72 size:1.5 y:97 rotate:12
+      crown 50 y:98 size:1.2
   - from: 13
     title: A ship, a donkey and a doe
-    alt: A ship sails by a shore where a donkey rests with its bags, a snake lies on the path and a doe runs free.
+    alt: A ship sails by a shore where a donkey rests with its bags, a snake waits on the path and a deer runs free.
+    picture: |
+      seashore
+      boat 62 water size:0.8 y:66 focus
+      donkey 22 lying loaded size:0.85
+      snake 52 size:0.55 y:98
+      deer 82 walking size:0.85
   - from: 22
     title: A vine over the wall
     alt: A fruitful vine climbs over a wall beside a spring, with a strong bow nearby and a wolf on the hill.
+    picture: |
+      hills
+      wolf 88 back left y:56
+      stone-wall 48 size:1.2 y:84
+      climbing-vine 46 y:88 focus
+      spring 26 size:0.7 y:99
+      bow 82 y:98
   - from: 28
     title: Jacob’s last wish
     event: true
     alt: By lamplight, Jacob lies peacefully on his bed with his sons kneeling close.
+    picture: |
+      tent-interior night
+      josephs-brothers 50 middle seven praying sad y:74
+      bed 44 y:98
+      jacob on:bed old sleeping focus
+      joseph 86 left vizier mourning y:98
+      lamp 8 y:98
 
 echoes: |
   2 Listen to Israel

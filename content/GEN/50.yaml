@@ -19,14 +19,39 @@ scenes:
     title: The long road to Canaan
     event: true
     alt: Joseph leads a long, slow line of mourners and chariots behind the wagon that carries Jacob home.
+    picture: |
+      desert sunset wide
+      crowd 30 back many egyptians walking sad size:1.2
+      chariot 68 back
+      horse 86 back walking
+      cart 36 size:1.2
+      coffin on:cart size:0.7 focus
+      ox 70 walking size:0.8
+      joseph 91 vizier weeping size:1.15
+      judah 8 weeping size:1.05
   - from: 15
     title: Don’t be afraid
     event: true
     alt: In warm light, Joseph reaches out to lift up his kneeling brothers while their little children play.
+    picture: |
+      egypt afternoon
+      light 70
+      josephs-brothers 24 five kneeling worried size:0.85
+      joseph 70 left vizier welcoming size:1.1 focus
+      girl 91 left dancing y:99 size:0.85
+      boy 52 dancing y:101 size:0.75
   - from: 22
     title: God will surely visit you
     event: true
-    alt: Old Joseph sits among his great-grandchildren by the Nile and points to a bright star over the faraway hills.
+    alt: Old Joseph stands among his great-grandchildren by the Nile and points to a bright star far away.
+    picture: |
+      nile dusk
+      star 82 y:16 size:1.6
+      joseph 44 vizier old pointing-up peaceful size:1.1 focus
+      girl 14 looking-up happy
+      boy 26 sitting happy y:98
+      boy 70 looking-up amazed
+      girl 86 pointing-up joyful
 
 echoes: |
   9 a very great company
