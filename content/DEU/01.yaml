@@ -13,21 +13,66 @@ scenes:
   - from: 1
     title: Long enough at this mountain
     alt: Moses points the way as families and loaded donkeys set out from the foot of Mount Horeb.
+    picture: |
+      mountain-foot dawn
+      moses 76 pointing happy holding:staff focus
+      donkey 26 loaded walking size:0.9
+      girl 54 walking joyful
+      crowd 30 back many walking
   - from: 9
     title: As many as the stars
     alt: Under a sky crowded with stars, a tired Moses chooses wise men to help him lead the camp.
+    picture: |
+      camp night starry
+      stars 50 y:20
+      moses 18 pointing tired focus
+      elder 50 left happy holding:staff
+      judge 70 left calm
+      elder 89 left happy
+      crowd 40 back many
+      lantern 35
   - from: 19
     title: It is a good land
     alt: Scouts come down from the green hills with grapes, figs and pomegranates.
+    picture: |
+      valley morning
+      man 16 balancing joyful holding:basket+fruit
+      caleb 44 raising joyful holding:grapes focus
+      joshua 84 left offering happy holding:figs
+      grapes 64 size:1.9
+      pomegranate 30 y:98
+      vine 66 middle
   - from: 26
     title: As a man carries his son
-    alt: A father carries his little son through the desert night, following the pillar of fire.
+    alt: A father carries his sleeping son through the desert at dusk, following the pillar of fire.
+    picture: |
+      desert dusk close
+      pillar-of-fire 82 back
+      man 32 offering happy focus
+      boy 48 left sitting asleep y:66 size:0.85
+      donkey 10 back loaded size:0.7
   - from: 34
     title: The children will go in
     alt: Joshua and Caleb stand with the little children, pointing to the green land far away.
+    picture: |
+      summit morning
+      joshua 14 pointing happy
+      caleb 86 left speaking happy
+      girl 38 pointing joyful focus
+      boy 56 pointing-up joyful
+      lamb 68 y:99 size:0.8
+      light 55
   - from: 41
     title: Chased as if by bees
     alt: Men with spears run down from the hills with a swarm of bees behind them.
+    picture: |
+      hills afternoon
+      soldier 56 running afraid holding:spear focus
+      soldier 84 running afraid
+      bee 24 y:46 count:12 spread:40
+      soldier 34 back running afraid
+      helmet 26 rotate:60
+      shield 12 size:0.8
 echoes: |
   10 the stars of the sky
   25 It is a good land

@@ -11,12 +11,35 @@ scenes:
   - from: 1
     title: Pay for your water
     alt: Below the red cliffs of Seir, travelers pay the children of Esau for bread and jars of water.
+    picture: |
+      wilderness noon
+      mountain 50 far color:b4522d size:1.3
+      man 18 offering happy holding:coins focus
+      esau 82 left offering calm holding:basket+bread
+      jar 45 size:1.5
+      jar 59 size:1.2
+      camel 48 back loaded
   - from: 8
     title: Over the brook Zered
-    alt: Families and their sheep cross a little brook on stepping stones.
+    alt: Families and their sheep wade across the brook Zered.
+    picture: |
+      river morning
+      man 62 water walking happy holding:staff focus
+      woman 36 water balancing happy holding:bundle
+      sheep 84 water
+      boy 20 running joyful
+      lamb 44 walking
+      stone 66 count:3 spread:22
+      crowd 70 back few walking
   - from: 24
     title: King Sihon says no
-    alt: King Sihon and his soldiers block the highway as two messengers ask to pass in peace.
+    alt: King Sihon and his guard block the highway as two messengers ask to pass in peace.
+    picture: |
+      road afternoon cloudy
+      sihon 66 left refusing angry size:1.15 focus
+      soldier 89 left stern holding:spear
+      man 30 offering worried holding:scroll
+      stranger 10 worried
 notes: |
   34 | violent | Israel takes all of Sihon’s cities, and none of their people are left.
 echoes: |

@@ -12,12 +12,35 @@ scenes:
   - from: 1
     title: The giant king of Bashan
     alt: Tiny children stare up at King Og’s enormous iron bed.
+    picture: |
+      hall noon wide
+      iron-bed 50 focus
+      crown on:iron-bed size:2.4
+      boy 34 pointing-up amazed y:97
+      girl 62 left looking-up amazed y:97
+      dog 78 left y:97 size:0.8
   - from: 12
     title: Go and help your brothers
     alt: Men with spears wave goodbye to their wives, children and many cattle in the green land of Gilead.
+    picture: |
+      pasture morning
+      soldier 66 left waving happy holding:spear focus
+      soldier 88 walking holding:spear
+      woman 14 cradling holding:baby
+      girl 34 waving
+      cow 42 back count:3
+      calf 48 middle
   - from: 23
     title: Please let me go over
     alt: Moses kneels and pleads by the Jordan, reaching toward the good land on the other side.
+    picture: |
+      river sunset close
+      moses 30 kneeling sad focus
+      light 70
+      cedar 68 back
+      fruit-tree 88 back
+      vine 52 back
+      staff 8
 notes: |
   6 | violent | Og’s cities are destroyed, as Sihon’s were.
 echoes: |

@@ -11,18 +11,57 @@ scenes:
   - from: 1
     title: Tell your children’s children
     alt: A grandfather points his grandchildren to the mountain that burns to the heart of the sky.
+    picture: |
+      mountain-foot dusk
+      fire 50 back y:30 size:2.8
+      fire 38 back y:38 size:1.3
+      fire 63 back y:40 size:1.4
+      elder 20 pointing-up amazed focus
+      girl 62 left looking-up amazed
+      boy 82 left looking-up amazed
   - from: 15
     title: Not the sun, moon or stars
     alt: Under the sun, moon and stars, Moses says no to carved statues of a bird, a beast and a fish.
+    picture: |
+      desert dusk starry
+      sun 22 y:18 size:0.8
+      moon 80 y:16
+      moses 16 refusing stern focus
+      stool 44
+      eagle on:stool perched color:gray left size:0.8
+      golden-calf 68 middle left
+      stool 86
+      fish on:stool color:gray left size:1.4
   - from: 25
     title: Seek him and you will find him
     alt: In the dark, a girl with a lamp turns from stone idols toward a beam of light.
+    picture: |
+      wilderness night close
+      idol 12 size:1.1
+      idol 30 middle
+      girl 54 offering amazed holding:lamp size:1.2 focus
+      light-beam 82
+      glow 58
   - from: 32
     title: There is no one else
     alt: A great pillar of fire leads a whole nation away from the pyramids of Egypt.
+    picture: |
+      egypt dusk wide
+      pillar-of-fire 84 middle focus
+      crowd 34 many walking amazed size:0.85
+      moses 68 pointing holding:staff
   - from: 41
     title: Three cities toward the sunrise
     alt: Moses points to three little cities on three hills as the sun rises.
+    picture: |
+      pasture dawn
+      three-hills
+      city 50 far y:42.5 size:0.5 focus
+      city 17 far y:48.5 size:0.5
+      city 83 far y:48.5 size:0.5
+      sun 68 y:26
+      moses 30 pointing-up happy size:0.85 y:97
+      man 70 middle running
 echoes: |
   9 your children’s children
   19 the sun and the moon

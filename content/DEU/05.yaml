@@ -10,12 +10,34 @@ scenes:
   - from: 1
     title: A covenant with us
     alt: Moses holds two great stone tablets high in rays of light, with children looking up.
+    picture: |
+      mountain-foot morning close
+      light 50 burst
+      moses 42 raising joyful holding:tablets focus
+      girl 14 looking-up amazed
+      boy 82 left pointing-up amazed
   - from: 12
     title: Even the donkey rests
-    alt: A father, mother, children, ox and donkey all rest together under a tree.
+    alt: A father, mother, daughter, ox and donkey all rest together under a tree.
+    picture: |
+      pasture afternoon
+      oak 50 middle
+      ox 74 middle lying left y:74
+      donkey 78 lying bare left size:0.8 y:97 focus
+      man 12 sitting peaceful
+      woman 32 sitting happy
+      girl 48 sitting asleep y:97
   - from: 22
     title: Go near for us
     alt: Frightened elders beg Moses to go up to the dark, burning mountain for them.
+    picture: |
+      mountain-foot sunset cloudy
+      fire 50 back y:28 size:2.3
+      lightning 20 size:0.8
+      lightning 80 size:0.8
+      elder 14 shielding afraid
+      elder 38 kneeling afraid focus
+      moses 76 left speaking calm holding:staff
 echoes: |
   1 Hear, Israel
   12 keep it holy

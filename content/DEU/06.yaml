@@ -10,12 +10,35 @@ scenes:
   - from: 1
     title: Write them on your door posts
     alt: A father writes God’s words on the door post while his family watches, with a great heart glowing above.
+    picture: |
+      street sunset
+      doorway 72 inscribed open size:0.95
+      man 46 reaching happy holding:pen-and-ink
+      woman 11 cradling happy holding:baby
+      girl 28 pointing-up joyful
+      glowing-heart 30 y:25 size:1.3 focus
   - from: 10
     title: Good things you did not plant
     alt: An amazed family finds a house, a well, a vineyard and olive trees all ready for them.
+    picture: |
+      vineyard morning
+      house 72 back size:1.2
+      olive-tree 14 middle
+      well 78 size:0.8
+      man 18 shrugging amazed focus
+      woman 42 pointing joyful
+      basket 58 fruit y:99
   - from: 20
     title: When your son asks
     alt: By the fire at night, a father tells his son about Egypt, and the pyramids appear in the story above them.
+    picture: |
+      camp night
+      man 18 seated happy
+      campfire 46
+      boy 72 left sitting amazed size:1.15
+      dream 62 focus
+      pyramid in:dream
+      pharaoh in:dream left stern
 echoes: |
   4 The LORD is one
   5 with all your heart

@@ -10,12 +10,37 @@ scenes:
   - from: 1
     title: Down come the idols
     alt: Men with an ax and a hammer topple a carved pole and a stone idol.
+    picture: |
+      hills noon
+      asherah-pole 48 rotate:18 size:1.15 focus
+      man 22 striking stern holding:axe
+      man 88 left striking stern holding:hammer
+      fallen-idol 64 y:98
   - from: 6
     title: The fewest of all peoples
     alt: One small family with a lamb stands in a warm beam of light between huge, shadowy cities.
+    picture: |
+      valley dusk wide
+      city 12 back
+      city 88 back
+      light-beam 50 size:1.4
+      glowing-heart 50 y:34 size:1.4
+      man 38 happy size:1.15
+      woman 62 left cradling happy holding:baby size:1.15
+      girl 50 praising size:1.15 focus
+      lamb 76 left
   - from: 17
     title: Little by little
     alt: Big striped hornets fly ahead of Israel as soldiers run and hide behind the rocks.
+    picture: |
+      wilderness afternoon
+      bee 26 y:36 size:2.2 color:orange focus
+      bee 50 y:22 size:1.5 color:orange
+      bee 44 y:55 size:1.4 color:orange
+      soldier 66 running afraid
+      soldier 88 left shielding afraid
+      rock 84 y:99 size:1.3
+      crowd 18 back walking happy
 echoes: |
   8 the LORD loves you
   9 the faithful God

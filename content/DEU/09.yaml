@@ -11,15 +11,39 @@ scenes:
   - from: 1
     title: Walls up to the sky
     alt: Towering sons of Anak guard a high-walled city as a pillar of fire goes before little Israel.
+    picture: |
+      city-walls afternoon
+      giant 66 left stern holding:spear focus
+      giant 88 left stern
+      pillar-of-fire 36 middle
+      crowd 16 few looking-up amazed size:0.55
   - from: 7
     title: Forty days on the mountain
     alt: High on the mountain under the stars, Moses kneels to receive two shining tablets from the fire.
+    picture: |
+      summit night starry close
+      moses 26 kneeling amazed
+      tablets 62 flying y:48 size:1.4 focus
+      pillar-of-fire 82 middle
+      glow 62 y:48
   - from: 15
     title: The calf and the broken stones
     alt: Moses throws down the tablets, and they shatter in front of the golden calf.
+    picture: |
+      mountain-foot sunset cloudy
+      fire 50 back y:26 size:1.8
+      moses 22 praising angry
+      broken-tablets 46 size:1.3 y:96 focus
+      golden-calf 78 left size:1.1 y:88
+      crowd 52 back few afraid
   - from: 22
     title: They are your people
     alt: Moses lies with his face to the ground, praying for the camp below.
+    picture: |
+      summit dusk close
+      moses 44 prostrate sad focus
+      light-beam 56
+      camp 74 far size:0.7
 echoes: |
   1 up to the sky
   9 forty days and forty nights

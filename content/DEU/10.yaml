@@ -10,12 +10,34 @@ scenes:
   - from: 1
     title: Into the ark
     alt: Moses carries two new tablets to a wooden ark, with his hammer and stone chips nearby.
+    picture: |
+      mountain-foot morning close
+      moses 22 offering joyful holding:tablets focus
+      acacia-ark 72
+      hammer 44 y:98 size:0.8 rotate:60
+      stone 10 y:99
+      light 60
   - from: 6
     title: Levi carries the ark
     alt: Levites carry the golden ark on its poles through a land of brooks.
+    picture: |
+      oasis afternoon
+      levite 18 walking peaceful
+      levite 82 walking peaceful
+      ark-of-covenant 50 y:72 size:1.4 focus
+      glow 50
+      pool 50 y:98
   - from: 12
     title: Love the foreigner
     alt: Under the stars, a family gives bread and a warm coat to a stranger and his child.
+    picture: |
+      street night starry
+      stranger 64 left reaching amazed focus
+      boy 88 left joyful
+      man 36 offering happy holding:cloak
+      girl 12 offering happy holding:bread
+      glow 50
+      lantern 76 y:99
 notes: |
   16 | bodily | Moses tells the people to open their hearts to God and stop being stubborn.
 echoes: |

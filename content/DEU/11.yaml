@@ -11,15 +11,43 @@ scenes:
   - from: 1
     title: Your own eyes have seen it
     alt: The Red Sea rolls over Egypt’s empty chariots while Israel watches from the shore.
+    picture: |
+      seashore morning wind
+      breaking-wave 38 size:1.05 focus
+      chariot 72 water rotate:20 size:0.8
+      wheel 92 water
+      man 14 pointing amazed size:0.8 y:99
+      girl 32 looking-up amazed size:0.8 y:99
   - from: 8
     title: Hills and valleys
     alt: Rain falls on green hills and valleys where cows and sheep graze.
+    picture: |
+      valley morning
+      cloud 26 raining y:20 size:1.2
+      cloud 74 raining y:26
+      cow 30 grazing focus
+      sheep 80 left
+      lamb 68 back grazing
+      wildflowers 64 y:100 size:0.8
   - from: 18
     title: When you walk by the way
     alt: A mother and father teach their children from a scroll as they walk along a path from home.
+    picture: |
+      road morning
+      house 16 back
+      man 20 walking happy holding:scroll focus
+      boy 46 walking joyful
+      girl 64 walking happy
+      woman 85 left speaking happy
   - from: 26
     title: Two mountains
-    alt: Moses points across the Jordan to two mountains, one green and sunny, one bare and dark.
+    alt: Moses spreads his arms toward two mountains, one green and sunny, one bare and dark.
+    picture: |
+      pasture noon
+      gerizim-and-ebal
+      moses 50 welcoming calm size:0.9 y:97 focus
+      wildflowers 20
+      thornbush 82 size:0.8
 echoes: |
   2 his mighty hand
   11 hills and valleys

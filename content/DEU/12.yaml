@@ -10,12 +10,34 @@ scenes:
   - from: 1
     title: Come and rejoice
     alt: A joyful household carries baskets and leads a lamb up to God’s shining Tent on a hill.
+    picture: |
+      hills morning
+      tabernacle 74 back size:0.7
+      glory-cloud 74 y:36 size:0.55
+      man 12 carrying joyful holding:sack
+      woman 34 balancing joyful holding:basket+fruit focus
+      girl 56 dancing
+      lamb 76 walking
   - from: 15
     title: Supper at home
-    alt: A family shares a pot of meat with a Levite beside their house, as a deer and a gazelle pass by.
+    alt: A family shares a pot of meat with a Levite beside their house as a deer passes by.
+    picture: |
+      hills sunset
+      house 22 back
+      man 14 sitting happy
+      levite 62 left sitting happy holding:bowl
+      stew 38 size:1.8 focus
+      girl 32 middle joyful
+      deer 84 middle
   - from: 28
     title: Do not be caught in the snare
     alt: A mother calls back a curious boy from a net spread in front of an old idol.
+    picture: |
+      forest dusk
+      idol 84 left size:1.4
+      net 66 size:1.5 y:97 focus
+      boy 44 walking amazed
+      woman 17 reaching worried
 notes: |
   31 | violent | Those nations do cruel things for their gods, and the LORD must never be worshiped that way.
 echoes: |

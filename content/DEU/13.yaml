@@ -10,12 +10,31 @@ scenes:
   - from: 1
     title: A dreamer of dreams
     alt: A showy dreamer makes sparkles in the night beside an idol, but a family walks away.
+    picture: |
+      street night
+      egyptian-magician 30 praising sly focus
+      sparkles 30 y:28 size:1.4
+      idol 9
+      man 68 walking stern
+      girl 88 walking calm
+      glow 30 color:purple
   - from: 6
     title: A secret whisper
-    alt: Behind a wall, a young man shows his friend a little hidden idol, and the friend says no.
+    alt: In a dark street, a young man shows his friend a little hidden idol, and the friend says no.
+    picture: |
+      street dusk portrait
+      man 29 youth offering sly holding:household-idols
+      man 78 youth left refusing stern focus
   - from: 12
     title: Find out what is true
     alt: Elders with a scroll ask careful questions at the gate of a town that has set up idols.
+    picture: |
+      city-gate afternoon
+      elder 12 thinking holding:scroll
+      judge 34 speaking stern focus
+      man 68 left shrugging worried
+      idol 90
+      idol 52 middle
 notes: |
   9-10 | violent | Whoever tries to lead others away from God faces the heaviest punishment.
   15 | violent | A city that has turned to idols is to be destroyed.

@@ -10,12 +10,40 @@ scenes:
   - from: 1
     title: Deer, gazelle and wild goat
     alt: A deer, a gazelle, a wild goat, an ox and a sheep gather on a rocky hillside.
+    picture: |
+      hills morning
+      deer 22 size:1.2 focus
+      rock 78 middle size:1.7
+      goat on:rock left dark size:0.7
+      ox 48 back
+      sheep 80 left y:98
+      deer 52 size:0.75 color:gold
   - from: 9
     title: The ostrich and the pelican
-    alt: A tall ostrich and a pelican stand on the seashore, with gulls above and fish leaping.
+    alt: A tall ostrich and a pelican stand on the seashore, with white birds above and a fish leaping.
+    picture: |
+      seashore noon
+      ostrich 26 size:1.15 focus
+      pelican 74 left size:1.2
+      dove 66 y:20 count:3
+      fish 54 flying y:52 rotate:-30
   - from: 22
     title: One basket in ten
     alt: Ten baskets of harvest stand by the town gate, and the tenth is given to a widow and her child.
+    picture: |
+      city-gate morning
+      man 24 offering happy holding:basket+fruit y:84 focus
+      widow 66 left reaching joyful y:84
+      boy 87 left praising y:84
+      basket 10 grain y:99 size:0.75
+      basket 20 fruit y:95 size:0.75
+      basket 30 bread y:99 size:0.75
+      basket 40 grain y:95 size:0.75
+      basket 50 fruit y:99 size:0.75
+      basket 60 bread y:95 size:0.75
+      basket 70 grain y:99 size:0.75
+      basket 80 fruit y:95 size:0.75
+      basket 90 bread y:99 size:0.75
 echoes: |
   5 the antelope
   17 the pelican

@@ -9,13 +9,34 @@ speeches: |
 scenes:
   - from: 1
     title: The year of release
-    alt: A smiling man pours coins from his open hand for a poor neighbor, with the torn record of a debt at their feet.
+    alt: A smiling man holds out coins in his open hand to a poor neighbor, with the record of a debt dropped at their feet.
+    picture: |
+      street noon close
+      man 24 offering joyful holding:coins focus
+      poor-man 76 left reaching amazed
+      money-bag 46
+      letter 60 y:98 rotate:15
   - from: 12
     title: Do not send him away empty
     alt: A freed servant sets off happily with sheep and a donkey loaded with grain and wine.
+    picture: |
+      road dawn
+      donkey 44 loaded walking size:0.9
+      servant 78 left waving joyful focus
+      lamb 60 y:99
+      sheep 18 y:99 size:0.8
+      man 10 middle waving happy
+      house 16 back
   - from: 19
     title: The firstborn lamb
     alt: A very woolly firstborn lamb and a calf stand in a ray of light, with the shears and yoke laid aside.
+    picture: |
+      pasture morning close
+      light-beam 36
+      sheep 34 size:1.2 focus
+      calf 76 middle left
+      shears 66 y:98
+      yoke 85 y:98 size:0.65
 echoes: |
   8 open your hand
   12 let him go free

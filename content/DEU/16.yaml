@@ -11,15 +11,52 @@ scenes:
   - from: 1
     title: Passover at sundown
     alt: As the sun sets, a family with walking staffs shares flat bread beside a roasting fire.
+    picture: |
+      hills sunset
+      campfire 50 focus
+      meat 50 y:99
+      man 16 offering peaceful holding:flatbread
+      woman 88 left happy holding:staff
+      boy 68 left offering happy holding:flatbread
+      tent 44 back lit
   - from: 9
     title: Count seven weeks
     alt: A farmer puts his sickle to the standing grain while children count seven sheaves.
+    picture: |
+      hills morning
+      man 16 working happy holding:sickle focus
+      standing-grain 40 middle size:1.3
+      standing-grain 50 back count:6
+      girl 70 middle y:76 pointing joyful
+      boy 88 middle y:76 left praising
+      sheaf 33 size:0.62 y:94
+      sheaf 43 size:0.62 y:94
+      sheaf 53 size:0.62 y:94
+      sheaf 63 size:0.62 y:94
+      sheaf 73 size:0.62 y:94
+      sheaf 83 size:0.62 y:94
+      sheaf 93 size:0.62 y:94
   - from: 13
     title: Altogether joyful
-    alt: Young and old dance around a leafy booth under the full moon, with baskets of grapes.
+    alt: Young and old dance around a leafy booth under the full moon, with a basket of fruit.
+    picture: |
+      vineyard dusk
+      moon 82 full y:14
+      booth 50 middle size:1.1
+      elder 16 dancing
+      girl 40 dancing holding:tambourine focus
+      boy 62 left dancing
+      widow 84 left dancing
+      basket 50 fruit y:99
   - from: 18
     title: A judge who takes no bribe
     alt: At the town gate, a judge refuses a rich man’s bag of money while a poor woman watches.
+    picture: |
+      city-gate noon
+      judge 50 refusing stern focus
+      merchant 84 left offering sly holding:money-bag
+      poor-woman 16 happy
+      coins 68
 echoes: |
   1 keep the Passover
   9 count seven weeks

@@ -10,12 +10,33 @@ scenes:
   - from: 1
     title: Ask carefully
     alt: Two witnesses tell an elder about a man who bows down to the moon and stars.
+    picture: |
+      rooftop night starry
+      moon 84 full y:18
+      man 84 middle praying
+      elder 12 thinking stern focus
+      man 38 left speaking worried
+      woman 58 pointing worried
   - from: 8
     title: A case too hard
     alt: Two quarreling neighbors bring one goat before a priest and a judge at God’s Tent.
+    picture: |
+      tabernacle-court afternoon
+      man 14 pointing angry
+      man 86 left pointing angry
+      goat 50 speckled y:97 focus
+      priest 39 middle thinking
+      judge 61 middle left thinking
   - from: 14
     title: The king copies the law
     alt: A crowned king sits by his throne, writing out a long scroll while a priest holds the original.
+    picture: |
+      hall morning
+      throne 22
+      king on:throne reaching peaceful holding:pen-and-ink focus
+      table 56
+      scroll on:table size:1.9
+      priest 87 left offering happy holding:scroll
 notes: |
   5-7 | violent | Such a person faces the heaviest punishment, but never on the word of only one witness.
 echoes: |

@@ -10,12 +10,35 @@ scenes:
   - from: 1
     title: The first of the fleece
     alt: A family brings a priest fluffy wool, grain and oil, with their sheep trotting along.
+    picture: |
+      pasture morning
+      priest 86 left welcoming joyful
+      woman 40 offering happy holding:fleece focus
+      man 13 carrying happy holding:sheaf
+      oil 72 y:98
+      lamb 56 y:98
+      sheep 62 middle
   - from: 9
     title: No fortune-tellers
     alt: A father leads his daughter past a fortune-teller’s smoky pot and dark tent.
+    picture: |
+      desert dusk
+      tent 20 middle size:0.7
+      egyptian-magician 12 blessing sly
+      pot 34 size:1.4
+      smoke on:pot color:purple size:0.8
+      man 64 left refusing stern focus
+      girl 86 walking calm
   - from: 15
     title: Listen to him
-    alt: Moses points down a long road to a far-off figure standing in the light of dawn.
+    alt: Moses points down the road to a far-off prophet who speaks in the light of dawn.
+    picture: |
+      road dawn
+      moses 20 pointing joyful size:1.1 focus
+      light 62 burst
+      glow 64 back size:1.6
+      man 64 back left speaking happy color:white size:1.35 y:78
+      girl 88 left looking-up amazed
 echoes: |
   4 the fleece of your sheep
   13 You shall be blameless

@@ -10,12 +10,34 @@ scenes:
   - from: 1
     title: The road to refuge
     alt: A woodcutter drops his ax and runs along the road to a city’s open gate.
+    picture: |
+      road afternoon
+      gate 76 middle open size:0.6
+      man 40 running worried focus
+      axe 14 rotate:70
+      firewood 14 y:98
+      oak 10 middle size:0.8
+      signpost 88 size:0.7
   - from: 14
     title: Leave the landmark
     alt: By moonlight, a sneaky man is caught pushing the boundary stone between two fields.
+    picture: |
+      plowed-field night
+      moon 50 full y:18
+      boundary-stone 50 size:1.8 focus
+      man 26 wrestling sly
+      elder 84 left offering stern holding:lantern
   - from: 15
     title: Two or three witnesses
     alt: Three witnesses raise their hands before a judge and a priest, beside a great pair of scales.
+    picture: |
+      hall noon
+      man 10 waving calm
+      woman 28 waving calm
+      elder 46 waving calm
+      scales 68 size:1.2 focus
+      judge 89 left seated
+      priest 72 middle left y:74
 echoes: |
   3 prepare the way
   9 love the LORD your God

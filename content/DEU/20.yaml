@@ -11,15 +11,42 @@ scenes:
   - from: 1
     title: Do not let your heart faint
     alt: A priest lifts his hands over nervous soldiers as horses and chariots appear far off.
+    picture: |
+      desert dawn
+      priest 20 blessing peaceful focus
+      soldier 52 left kneeling worried holding:shield size:0.85 y:98
+      soldier 82 left kneeling worried size:0.85 y:98
+      horse 56 back left y:63
+      chariot 78 back left y:63
+      light-beam 20
   - from: 5
     title: Go home to your vineyard
     alt: A young man drops his shield and runs home to his new house, his vineyard and his bride.
+    picture: |
+      vineyard morning
+      house 76 back size:1.2
+      soldier 38 youth running joyful focus
+      shield 12
+      bride 72 left welcoming joyful
+      vine 94 size:0.7
   - from: 10
     title: First offer peace
     alt: A messenger holds up a leafy branch before a shut city gate, with a dove overhead.
+    picture: |
+      city-walls morning
+      man 26 raising happy holding:branch size:1.1 focus
+      dove 60 y:26 size:1.9
+      soldier 80 middle left thinking holding:spear
   - from: 19
     title: Spare the fruit trees
     alt: An officer stops a soldier from swinging his ax at a tree full of fruit.
+    picture: |
+      pasture afternoon
+      city 22 far
+      fruit-tree 72 size:0.95 focus
+      soldier 60 left refusing stern
+      soldier 16 striking amazed holding:axe
+      basket 88 fruit y:98
 notes: |
   13-17 | violent | Moses tells what is to happen to the people of conquered cities, far away and in Canaan.
 echoes: |

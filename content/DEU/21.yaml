@@ -9,13 +9,36 @@ speeches: |
 scenes:
   - from: 1
     title: The elders wash their hands
-    alt: Elders kneel to wash their hands in a valley stream, beside a young cow and a priest.
+    alt: Elders wash their hands in a valley stream, beside a young cow and a priest.
+    picture: |
+      river morning mist
+      elder 30 water offering sad size:1.25 focus
+      elder 58 water left pouring sad holding:pitcher size:1.25
+      calf 80 left size:1.1
+      priest 10 peaceful size:0.9
   - from: 10
     title: A month to weep
     alt: A woman far from home sits weeping by a house while the moon changes shape above her.
+    picture: |
+      hills night
+      moon-phases 50 y:20
+      house 72 middle lit size:0.75
+      woman 26 mourning crying size:1.2 focus
+      lamp 48
   - from: 15
     title: A fair share for the firstborn
-    alt: An old father gives two sacks and two sheep to his eldest son, and one of each to the younger.
+    alt: An old father gives two sacks and two lambs to his eldest son, and one of each to the younger.
+    picture: |
+      pasture afternoon
+      elder 56 left blessing happy
+      man 28 happy focus
+      man 86 youth left calm
+      sack 8 y:86
+      sack 16 y:89
+      lamb 14 y:98 size:0.9
+      lamb 38 y:98 size:0.9
+      sack 73 y:92
+      lamb 86 y:98 left size:0.9
 notes: |
   11-14 | sexual | A captive woman taken as a wife must be given time to mourn, and may never be sold as a slave.
   18-23 | violent | Moses gives stern laws about a son who will not stop doing wrong, and says that even a criminal must be buried the same day.

@@ -12,18 +12,52 @@ scenes:
   - from: 1
     title: Help him lift it up
     alt: Two neighbors help a fallen donkey while a girl leads a stray ox home.
+    picture: |
+      road noon
+      donkey 48 loaded kneeling y:96 focus
+      man 15 wrestling worried
+      man 86 left gleaning calm
+      ox 42 back walking y:66 size:0.8
+      girl 56 back walking happy y:66
   - from: 6
     title: Let the mother bird go
     alt: Two children peek at a nest of eggs as the mother bird flies free.
+    picture: |
+      orchard morning close
+      bush 50 size:0.9
+      nest on:bush size:2.2 focus
+      sparrow 56 y:28 size:2
+      girl 15 thinking amazed
+      boy 85 left waving joyful
   - from: 8
     title: A railing on the roof
     alt: A builder hammers a railing around his flat roof, where a child stands safely.
+    picture: |
+      hills morning wide
+      house 50 railing size:1.25 focus
+      man 30 middle y:46 striking happy holding:hammer size:1.2
+      girl 62 middle y:44 waving joyful size:1.4
+      ladder 93 size:1.2
   - from: 13
     title: A daughter’s good name
     alt: A father and mother stand up for their daughter before the elders at the gate.
+    picture: |
+      city-gate morning cloudy
+      man 42 speaking stern
+      bride 25 worried focus
+      woman 9 old embracing calm
+      elder 72 left seated
+      elder 90 left thinking
   - from: 22
     title: She has done no wrong
     alt: At the edge of a field, a mother comforts a young woman while an elder stands guard.
+    picture: |
+      field sunset
+      woman 38 youth weeping size:1.1 focus
+      woman 56 old left embracing peaceful size:1.1
+      elder 86 stern holding:staff
+      light-beam 44
+      sheaf 12
 notes: |
   13-21 | sexual | Moses tells how the elders must judge when a husband accuses his new wife.
   22-30 | sexual | Moses gives laws that guard marriage, and says that a woman who is attacked has done no wrong.

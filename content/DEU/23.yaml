@@ -11,15 +11,42 @@ scenes:
   - from: 1
     title: A curse turned into a blessing
     alt: Balaam stands on a height with his donkey as a dark cloud turns to golden light over Israel’s tents.
+    picture: |
+      summit afternoon
+      cloud 18 dark y:20 size:1.2
+      light 72 opening
+      camp 72 far
+      balaam 52 blessing amazed focus
+      donkey 20 size:0.8
+      sparkles 78 y:48
   - from: 9
     title: Keep the camp clean
-    alt: A soldier carries a little shovel out of a tidy camp where God’s light shines.
+    alt: A soldier takes a shovel out of a tidy camp where God’s light shines.
+    picture: |
+      camp dawn
+      soldier 58 walking happy size:1.2 focus
+      shovel 76 size:1.5 y:90
+      glory-cloud 26 y:28 size:0.6
+      tent 20 middle size:0.6
   - from: 15
     title: A runaway finds a home
     alt: A family opens its door to a tired servant who has run away from his chains.
+    picture: |
+      hills dusk
+      doorway 76 open
+      woman 78 left welcoming happy size:0.9
+      servant 34 running tired focus
+      chains 12 size:1.3
+      girl 57 left offering happy holding:bread
   - from: 21
     title: Eat your fill
     alt: Two children eat grapes in a neighbor’s vineyard and leave their basket empty.
+    picture: |
+      vineyard afternoon close
+      vine 50 size:1.15
+      girl 22 raising joyful holding:grapes focus
+      boy 80 left offering joyful holding:grapes
+      basket 50 empty y:99 size:1.3
 notes: |
   1-2 | bodily | Moses names some who may not enter the LORD’s assembly.
   10-11 | bodily | A soldier who becomes unclean stays outside the camp, washes, and returns at sunset.

@@ -10,12 +10,30 @@ scenes:
   - from: 1
     title: A year at home
     alt: A new husband brings flowers to his wife at her millstone, his spear left leaning on the house.
+    picture: |
+      hills morning
+      house 34 middle size:0.85
+      spear 7
+      man 34 offering joyful holding:flowers focus
+      bride 82 left kneeling joyful
+      millstone 60 size:1.3
   - from: 10
     title: Give back his coat by sunset
     alt: As the sun goes down, a lender hands a warm cloak back to a poor man.
+    picture: |
+      street sunset close
+      man 22 offering happy holding:cloak focus
+      poor-man 78 left reaching joyful
+      mat 60 y:99 size:0.7
   - from: 19
     title: Leave it for the widow
     alt: A widow and her child find a great sheaf left in the field, beside an olive tree.
+    picture: |
+      field afternoon
+      sheaf 52 size:2.1 focus
+      widow 20 reaching joyful
+      boy 78 left praising
+      olive-tree 86 middle
 echoes: |
   5 cheer his wife
   13 when the sun goes down

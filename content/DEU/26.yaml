@@ -10,12 +10,35 @@ scenes:
   - from: 1
     title: Put it in a basket
     alt: A family sets a huge basket of first fruits before the priest and the altar.
+    picture: |
+      tabernacle-court morning
+      basket 50 fruit size:2.8 focus
+      man 13 praising joyful
+      girl 28 y:98 offering happy holding:grapes
+      priest 87 left welcoming joyful
+      bronze-altar 66 back
   - from: 12
     title: That they may eat and be filled
     alt: A Levite, a foreigner, a widow and an orphan eat at a full table while the farmer prays.
+    picture: |
+      street afternoon
+      table 50 y:97 focus
+      basket 44 on:table bread
+      stew 58 on:table
+      levite 12 seated happy
+      stranger 36 middle happy holding:bread
+      widow 62 middle left happy
+      boy 74 left reaching joyful y:97
+      man 89 left looking-up peaceful
   - from: 16
     title: God’s very own people
-    alt: Moses blesses the people as they stand high on a hilltop in golden light.
+    alt: Moses blesses the people high on a hilltop, with a crown of honor shining in the golden light above them.
+    picture: |
+      summit sunset
+      light 55 burst
+      moses 14 blessing joyful
+      crowd 62 several praising joyful size:0.85 focus
+      crown 60 flying y:24 size:1.8
 echoes: |
   2 put it in a basket
   15 bless your people

@@ -34,12 +34,46 @@ scenes:
   - from: 1
     title: Great white stones
     alt: A man writes the law on tall, white-plastered stones beside an altar of rough rocks.
+    picture: |
+      hills morning
+      plastered-stone 46 size:1.15 focus
+      plastered-stone 72 middle size:1.15
+      man 15 reaching calm holding:pen-and-ink
+      stone-heap 83 size:0.6 y:96
+      fire on:stone-heap
+      bucket 30 y:99
   - from: 9
     title: Six tribes on each mountain
     alt: Six banners fly on a green mountain and six on a bare one, with Moses and the priests between.
+    picture: |
+      pasture morning wide
+      gerizim-and-ebal
+      moses 50 welcoming size:1.3 focus
+      priest 30 size:1.2
+      priest 70 left size:1.2
+      banner 7 back y:42 tower size:0.8
+      banner 13 back y:37 gems size:0.8
+      banner 19 back y:35 lion size:0.8
+      banner 25 back y:35 donkey size:0.8
+      banner 31 back y:38 grain size:0.8
+      banner 37 back y:44 wolf size:0.8
+      banner 63 back y:42 waves size:0.8
+      banner 69 back y:37 tents size:0.8
+      banner 75 back y:35 olive size:0.8
+      banner 81 back y:35 ship size:0.8
+      banner 87 back y:35 serpent size:0.8
+      banner 93 back y:39 deer size:0.8
   - from: 14
     title: Amen!
-    alt: Levites call out with loud voices, and a great crowd throws up its hands to answer.
+    alt: A Levite calls out from a rock, and a great crowd throws up its hands to answer.
+    picture: |
+      valley noon
+      rock 16 size:1.2
+      levite on:rock speaking stern size:0.8
+      crowd 66 middle many left praising size:0.9
+      man 50 left praising focus
+      girl 69 left praising
+      woman 87 left praising
 notes: |
   20-23 | sexual | The people say Amen to four warnings against sins that dishonor marriage and the body.
 echoes: |

@@ -13,21 +13,64 @@ scenes:
   - from: 1
     title: Your basket shall be blessed
     alt: Light pours on a happy family at their door, with full baskets, fresh bread, a calf and lambs.
+    picture: |
+      pasture morning
+      doorway 24 open size:0.9
+      light 55
+      woman 24 offering joyful holding:dough size:0.9
+      man 62 praising joyful y:88
+      basket 42 bread size:1.5 y:97 focus
+      basket 66 fruit y:97 size:1.3
+      calf 85 middle left
+      lamb 88 left y:96
   - from: 15
     title: A sky of bronze
-    alt: Dust falls from a bronze sky on a farmer and his empty basket.
+    alt: Under a sky of bronze, a farmer stands in his dusty field beside an empty basket.
+    picture: |
+      plowed-field noon drought
+      man 34 shrugging sad size:1.15 focus
+      metal-sky color:bronze
+      basket 62 empty size:1.7
+      withered-grain 86 size:1.4
+      smoke 78 back color:d9bd8a size:1.6
+      withered-grain 10
   - from: 25
     title: The donkey is led away
-    alt: Soldiers lead away a family’s donkey and sheep while the family reaches after them.
+    alt: A soldier leads away a family’s donkey and lamb while the family reaches after them.
+    picture: |
+      road afternoon cloudy
+      donkey 56 walking bare size:0.85 focus
+      assyrian 86 walking stern holding:rope
+      man 12 reaching crying
+      girl 29 weeping
+      lamb 72 walking y:99
   - from: 38
-    title: Locusts in the vineyard
-    alt: Huge locusts swarm over bare vines and trees as a farmer holds his head.
+    title: Locusts in the field
+    alt: Huge locusts swarm over bare fields and trees as a farmer holds his head.
+    picture: |
+      plowed-field afternoon drought
+      locust 64 size:2.8 left focus
+      locust 58 flying count:16 y:30 spread:76 left
+      man 18 shielding afraid
+      olive-tree 78 middle bare
+      fig-tree 46 back bare
   - from: 47
     title: As the eagle flies
     alt: A great eagle swoops over a walled city with an army at its gates.
+    picture: |
+      city-walls sunset cloudy
+      eagle 50 y:22 size:1.5 focus
+      crowd 22 assyrians several stern size:0.6
+      crowd 78 assyrians several left stern size:0.6
   - from: 58
     title: Far from home
     alt: A ship carries a few sad people across a dark sea toward the pyramids.
+    picture: |
+      sea dusk cloudy
+      pyramid 84 far y:56 size:0.9
+      boat 42 size:1.3 focus
+      man 30 on:boat sitting sad size:0.55
+      woman 54 on:boat weeping size:0.5
 notes: |
   26 | violent | Many will die, with no one to bury them.
   30 | sexual | Others will take the bride, the house and the vineyard that a man had hoped for.

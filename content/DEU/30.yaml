@@ -10,12 +10,35 @@ scenes:
   - from: 1
     title: He will bring you back
     alt: Families with bundles come home from every side and run into each other’s arms.
+    picture: |
+      road dawn
+      house 50 back
+      light 50
+      man 40 embracing joyful focus
+      woman 58 left embracing joyful
+      boy 19 running joyful
+      girl 80 left running joyful
+      stranger 8 middle carrying happy holding:bundle
+      woman 92 middle left balancing happy holding:bundle
   - from: 11
     title: The word is very near
     alt: A ladder reaches for the sky and a boat sails over the sea, but a child on the shore holds the glowing scroll.
+    picture: |
+      seashore morning
+      ladder 14 size:1.25
+      cloud 16 y:12
+      boat 82 size:0.55
+      glow 50
+      girl 48 offering joyful holding:scroll size:1.5 focus
+      glowing-heart 52 y:26 size:0.7
   - from: 15
     title: Two roads
     alt: Moses stands where the road forks, and a child runs toward the blossoming side, away from the dead trees.
+    picture: |
+      pasture morning
+      forked-road
+      moses 42 pointing happy holding:staff size:0.95 y:95 focus
+      girl 70 running joyful y:86
 echoes: |
   4 he will bring you back
   14 very near to you

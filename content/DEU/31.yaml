@@ -15,18 +15,43 @@ scenes:
     title: Moses calls Joshua
     event: true
     alt: In front of all Israel, old Moses blesses Joshua, who kneels before him.
+    picture: |
+      camp morning close
+      crowd 50 back many happy
+      moses 28 blessing happy
+      joshua 66 left kneeling calm focus
+      light-beam 66
   - from: 9
     title: Read it to the little ones
     event: true
-    alt: Moses gives a great open scroll to the priests while children sit and listen.
+    alt: Moses gives a great open scroll to a priest while children sit and listen.
+    picture: |
+      camp afternoon
+      moses 16 reaching happy
+      scroll 47 flying y:56 size:2.2 focus
+      priest 78 left reaching happy
+      girl 36 sitting amazed y:97
+      boy 60 left sitting happy y:97
   - from: 14
     title: The cloud at the door
     event: true
     alt: Moses and Joshua stand before the Tent as the pillar of cloud towers over its door.
+    picture: |
+      tabernacle-court dusk
+      pillar-of-cloud 50 middle focus
+      glow 50
+      moses 17 looking-up peaceful holding:staff
+      joshua 83 left looking-up amazed
   - from: 24
     title: The book beside the ark
     event: true
     alt: A Levite kneels to lay the finished scroll beside the golden ark as Moses points.
+    picture: |
+      tent-interior afternoon
+      ark-of-covenant 74 size:1.1
+      glow 74
+      levite 36 kneeling peaceful holding:scroll focus
+      moses 12 pointing calm
 notes: |
   16 | sexual | God tells Moses that after he dies, the people will be unfaithful and follow other gods.
 echoes: |

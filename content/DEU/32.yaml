@@ -14,19 +14,55 @@ scenes:
     title: Like rain on tender grass
     event: true
     alt: Moses sings beside a mighty rock as soft rain falls on grass and flowers.
+    picture: |
+      pasture morning rain
+      rock 74 middle size:2.8
+      moses 20 welcoming joyful focus
+      melody 56 y:30
+      wildflowers 52 size:1.3
+      wildflowers 84 size:1.3
+      grass 68 y:99
   - from: 7
     title: On eagle’s wings
     alt: A great eagle spreads her wings over the chicks in her nest, high above the desert.
+    picture: |
+      wilderness dawn
+      light 50 burst
+      mother-eagle 50 y:34 focus
+      rock 50 size:2.2 y:112
+      eyrie 50 y:80 size:1.05
   - from: 15
     title: They forgot the Rock
     alt: Under storm clouds, people feast and dance around an idol with their backs to the great rock.
+    picture: |
+      wilderness sunset cloudy
+      rock 16 middle size:2.6
+      glow 16 middle
+      idol 88 left size:1.5 color:gold
+      merchant 46 dancing holding:cup focus
+      woman 68 dancing
+      meat 26 y:98
+      cloud 72 dark y:16 size:1.5
   - from: 28
     title: There is no god with me
     alt: A snake coils by a bitter vine and a fallen idol as light breaks out over God’s people.
+    picture: |
+      hills dawn storm
+      light 72 opening
+      vine 18 color:olive
+      snake 32 y:98 focus
+      fallen-idol 66 y:98
+      crowd 74 middle few praising joyful
   - from: 44
     title: Go up Mount Nebo
     event: true
     alt: Moses leaves Joshua and looks up at the path to a shining mountaintop.
+    picture: |
+      mountain-foot sunset
+      glory-cloud 50 y:18 size:0.5
+      footprint-trail
+      moses 54 looking-up peaceful holding:staff focus
+      joshua 16 waving sad
 notes: |
   24-25 | violent | Hunger, sickness and war will come on young and old.
   42 | violent | God will utterly defeat the enemy.

@@ -18,18 +18,58 @@ scenes:
     title: Moses blesses the tribes
     event: true
     alt: Moses lifts his hands over the tribes and their banners as light rises behind Mount Sinai.
+    picture: |
+      mountain-foot dawn
+      light 50 burst
+      moses 20 blessing joyful focus
+      banner 50 middle lion
+      banner 70 middle waves
+      banner 89 middle gems
+      crowd 68 several left kneeling happy size:0.8
   - from: 8
     title: Levi and little Benjamin
     alt: A priest of Levi offers incense, while a small boy rides safely on his father’s shoulders.
+    picture: |
+      camp morning
+      priest 14 offering peaceful holding:censer
+      incense-altar 40
+      smoke on:incense-altar size:0.7
+      boy 80 left riding joyful y:56 size:0.95
+      man 75 left walking happy focus
+      light-beam 76
   - from: 13
     title: Precious things for Joseph
     alt: A mighty horned ox stands among fruit and grain, under both the sun and the moon.
+    picture: |
+      orchard afternoon
+      sun 20 y:16
+      moon 80 y:16
+      ox 50 size:1.25 focus
+      sheaf 9 size:1.2
+      basket 86 fruit y:99 size:1.3
+      grapes 26 y:99
+      grain-heap 56 y:100 size:0.7
   - from: 18
     title: Sea treasure and a lion’s cub
     alt: A lion’s cub leaps beside a lioness on the shore, near a ship and treasure in the sand.
+    picture: |
+      seashore morning
+      boat 76 size:0.7
+      lion 22 lioness lying
+      lion 52 cub flying y:62 rotate:-18 size:1.3 focus
+      chest 82 open size:1.2
+      jewels 64 y:98
   - from: 26
     title: Israel dwells in safety
     alt: A family sleeps beside a fountain, cradled in a great curve of shining cloud.
+    picture: |
+      pasture night starry
+      cloud-cradle 50 y:98
+      spring 50 back size:1.4
+      man 32 sitting asleep y:84 size:0.9
+      woman 68 left sitting asleep y:84 size:0.9
+      girl 50 sitting asleep y:85 focus
+      sparkles 50 y:32
 echoes: |
   3 he loves the people
   12 all day long

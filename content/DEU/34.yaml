@@ -9,14 +9,34 @@ scenes:
     title: The view from Mount Nebo
     event: true
     alt: From a high cliff, Moses gazes over the winding Jordan, the palms of Jericho and green hills reaching to the sea.
+    picture: |
+      summit noon
+      nebo-view
+      moses 22 y:80 looking-up happy holding:staff size:0.9 focus
   - from: 5
     title: Israel weeps for Moses
     event: true
     alt: Families weep among their tents at dusk, with one bright star above the quiet mountain.
+    picture: |
+      mountain-foot dusk
+      star 50 y:12 size:1.3
+      camp 50 back
+      man 16 mourning
+      woman 42 weeping focus
+      girl 60 left weeping
+      elder 84 left mourning
   - from: 9
     title: Joshua leads the way
     event: true
     alt: In the morning light, Joshua points toward the Jordan and the people rise to follow.
+    picture: |
+      river dawn
+      joshua 64 pointing happy holding:staff size:1.15 focus
+      light-beam 64
+      man 10 walking happy
+      woman 27 walking happy
+      boy 43 walking joyful
+      city 86 far size:0.7
 echoes: |
   3 the city of palm trees
   4 This is the land

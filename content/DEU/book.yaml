@@ -3,4 +3,4 @@ canonOrder: 5
 version: 1
 source: npm
 summary: At the edge of the promised land, Moses says goodbye.
-cover: '1:1'
+cover: '34:1'

@@ -10,12 +10,31 @@ scenes:
   - from: 1
     title: A bull from the herd
     alt: Light shines over the Tent of Meeting as Moses listens and a man lays his hand on the head of a great bull.
+    picture: |
+      tabernacle-court morning
+      bull 66 left size:0.95 focus
+      man 27 blessing peaceful
+      moses 9 middle looking-up amazed holding:staff
+      glory-cloud 50 y:18 size:0.8
   - from: 10
     title: A gift from the flock
     alt: A shepherd leads his best ram and goat to the altar, where a priest has laid wood on the fire.
+    picture: |
+      camp afternoon
+      bronze-altar 68 middle
+      smoke on:bronze-altar
+      priest 90 middle left offering holding:firewood
+      shepherd 14 walking happy holding:crook
+      ram 42 walking focus
+      goat 74 walking speckled
   - from: 14
     title: Even a little dove
     alt: A poor mother and her child bring two turtledoves to a smiling priest.
+    picture: |
+      tabernacle-court dawn close
+      poor-woman 18 offering happy holding:dove+perched
+      girl 46 offering happy holding:dove+perched focus
+      priest 83 left speaking happy
 echoes: |
   1 the Tent of Meeting
   13 a pleasant aroma

@@ -10,12 +10,37 @@ scenes:
   - from: 1
     title: A handful of fine flour
     alt: A woman pours golden oil onto a great bowl of white flour while a priest waits by the altar.
+    picture: |
+      camp noon close
+      bronze-altar 58 back
+      woman 20 pouring happy holding:oil
+      flour 47 size:2.3 focus
+      oil-stream 42 y:66 size:0.7
+      priest 83 left offering happy holding:incense
   - from: 4
     title: Oven, griddle and pan
-    alt: A mother and her children bake flat cakes at a clay oven and a griddle outside their tent.
+    alt: A mother and her daughter bake flat cakes at a clay oven and a griddle outside their tent.
+    picture: |
+      camp morning
+      tent 30 back
+      oven 50 size:1.6 focus
+      woman 16 offering happy holding:flatbread
+      girl 85 left offering joyful holding:cakes
+      pan 70 y:97 size:1.4
+      flatbread on:pan size:0.8
+      dough 30 y:98
+      smoke 50 middle
   - from: 11
     title: Do not forget the salt
-    alt: A girl brings a big dish of salt for the fresh grain, while the honey pot stays behind.
+    alt: A girl reaches for a big dish of salt beside the fresh grain, while the honey pot stays off the table.
+    picture: |
+      tent-interior morning close
+      table 62 size:1.1
+      salt 56 on:table size:1.9 focus
+      wheat 77 on:table
+      girl 20 reaching joyful
+      honey 88 y:98
+      sheaf 92 middle
 echoes: |
   1 pour oil on it
   4 baked in the oven

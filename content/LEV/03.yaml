@@ -10,12 +10,33 @@ scenes:
   - from: 1
     title: From the herd
     alt: A glad family leads a cow through the camp toward the rising smoke of the altar.
+    picture: |
+      camp morning
+      bronze-altar 85 back
+      smoke on:bronze-altar size:1.5
+      cow 42 walking focus
+      man 76 walking joyful
+      woman 12 middle walking happy
+      girl 10 dancing
+      dove 45 y:25
   - from: 6
     title: A woolly lamb
-    alt: A boy and his father choose a woolly lamb from their flock in the morning pasture.
+    alt: At dawn, a boy and his father choose a woolly lamb from their flock.
+    picture: |
+      pasture dawn close
+      lamb 51 size:1.3 focus
+      boy 22 reaching joyful
+      shepherd 82 left kneeling happy holding:crook
+      sheep 48 back count:4 grazing
   - from: 12
     title: The best part is the LORD’s
-    alt: An old man lays his hand on a goat’s head as the altar fire glows at sunset.
+    alt: An old man kneels beside his white goat as the altar fire glows at sunset.
+    picture: |
+      tabernacle-court sunset
+      bronze-altar 78 middle
+      smoke on:bronze-altar
+      elder 20 kneeling peaceful
+      goat 52 left size:1.25 color:white focus
 echoes: |
   1 peace offerings
   7 a lamb

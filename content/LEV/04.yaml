@@ -11,15 +11,40 @@ scenes:
   - from: 1
     title: When the priest does wrong
     alt: The high priest kneels, sorry, with a bowl before the veil and the golden altar of incense.
+    picture: |
+      holy-place close
+      aaron 28 vestments kneeling sad holding:bowl focus
+      incense-altar 70
+      smoke on:incense-altar size:0.6
   - from: 13
     title: When everyone does wrong
     alt: Gray-haired elders lay their hands on one young bull while all the people look on.
+    picture: |
+      camp noon
+      crowd 50 back many sad
+      bull 50 size:0.9 focus
+      elder 14 blessing sad
+      elder 86 left blessing sad
+      elder 36 middle blessing sad
+      elder 68 middle left blessing sad
   - from: 22
     title: When a ruler does wrong
     alt: A ruler in fine robes kneels humbly beside the goat that he has brought to the priest.
+    picture: |
+      tabernacle-court afternoon cloudy
+      king 20 praying sad focus
+      goat 52 dark
+      priest 84 left welcoming calm
   - from: 27
     title: And he will be forgiven
     alt: A plain farmer brings a lamb, and the priest lifts his hands over him in a beam of light.
+    picture: |
+      tabernacle-court dawn close
+      light-beam 30
+      poor-man 27 kneeling joyful focus
+      lamb 54
+      priest 80 left blessing happy
+      sparkles 30 y:28
 echoes: |
   6 seven times
   20 they shall be forgiven

@@ -10,12 +10,32 @@ scenes:
   - from: 1
     title: Say what you did
     alt: Between the tents, a man kneels with bowed head and tells a listening priest what he has done.
+    picture: |
+      camp dusk close
+      man 30 mourning sad focus
+      priest 72 left seated peaceful
+      lantern 51
   - from: 7
     title: Two doves, or a little flour
     alt: One poor man brings two doves, and a poorer widow holds out only a small bowl of flour.
+    picture: |
+      tabernacle-court noon
+      poor-man 14 offering holding:dove+perched
+      dove 30 perched
+      widow 48 offering happy holding:flour focus
+      priest 83 left welcoming happy
+      light-beam 48
   - from: 14
     title: Pay it back, and more
     alt: A man brings a ram and weighs silver on the priest’s scales to pay for a holy thing.
+    picture: |
+      camp afternoon
+      table 52
+      scales on:table size:1.4 focus
+      man 17 offering worried holding:coins
+      priest 86 left pointing
+      ram 42 y:99 size:0.8
+      coins 66 y:98
 echoes: |
   4 to do good
   7 two turtledoves

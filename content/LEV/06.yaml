@@ -12,15 +12,42 @@ scenes:
   - from: 1
     title: Give it back
     alt: A sorry man hands a jar back to his surprised neighbor, with extra coins besides.
+    picture: |
+      street morning close
+      man 24 offering sad holding:jar focus
+      man 77 left welcoming amazed
+      coins 50 size:1.4
+      money-bag 60 y:97
   - from: 8
     title: All night until the morning
     alt: Under the stars, a priest in white linen carries wood to the blazing altar.
+    picture: |
+      tabernacle-court night starry
+      bronze-altar 64 size:1.15 focus
+      glow 64
+      fire 64 y:64 size:1.7
+      priest 17 offering peaceful holding:firewood
+      firewood 33 y:99
   - from: 14
     title: Bread for the priests
     alt: Aaron and his sons sit in the courtyard, sharing flat bread from a griddle.
+    picture: |
+      tabernacle-court afternoon
+      aaron 20 vestments sitting happy holding:flatbread
+      eleazar 80 linen left sitting happy holding:flatbread
+      priest 52 middle sitting joyful
+      pan 50 size:2
+      flatbread on:pan focus
   - from: 24
     title: Clay pots and bronze pots
     alt: A priest scrubs a shining bronze pot beside the pieces of a broken clay one.
+    picture: |
+      camp morning close
+      priest 24 gleaning calm holding:cloth
+      pot 56 size:1.7 color:bronze focus
+      sparkles 57 y:62 size:0.7
+      broken-jar 84 y:97 size:1.2
+      basin 82 middle
 echoes: |
   5 restore it in full
   13 it shall not go out

@@ -11,22 +11,59 @@ scenes:
     title: Washed and dressed
     event: true
     alt: Beside the bronze basin, Moses dresses Aaron in the blue robe, jeweled breastplate and turban while the people watch.
+    picture: |
+      tabernacle-court morning
+      crowd 14 back amazed
+      basin 16
+      aaron 50 vestments welcoming happy size:1.15 focus
+      moses 84 left offering happy holding:sash
+      glow 50 far size:3
   - from: 10
     title: Oil on Aaron’s head
     event: true
     alt: Aaron kneels as Moses pours golden oil on his head.
+    picture: |
+      tabernacle-court afternoon close
+      moses 22 pointing-up peaceful
+      aaron 56 vestments left praying size:0.92 focus
+      oil-horn 46 flying y:30 rotate:50 size:1.1
+      oil-stream 56 y:37 size:0.85
+      basin 86 middle
   - from: 14
     title: A bull and two rams
     event: true
     alt: Aaron and his sons lay their hands on a bull while two rams wait beside the altar.
+    picture: |
+      camp afternoon
+      bronze-altar 66 back
+      bull 58 left size:0.85 focus
+      aaron 26 vestments blessing
+      nadab 8 middle blessing
+      abihu 46 middle blessing
+      ram 87 middle left
+      ram 86 left y:99 size:0.8
   - from: 22
     title: Ear, thumb, toe and bread
     event: true
     alt: Moses fills Aaron’s hands with cakes from a great basket of unleavened bread.
+    picture: |
+      tabernacle-court sunset close
+      moses 20 offering happy holding:flatbread
+      aaron 80 vestments left offering amazed holding:cakes
+      basket 50 bread size:1.8 focus
   - from: 30
     title: Seven days at the door
     event: true
     alt: Aaron and his sons sit at the door of the Tent by night, with a cooking pot and a basket of bread.
+    picture: |
+      tabernacle-court night starry
+      aaron 20 vestments sitting peaceful focus
+      nadab 36 middle sitting
+      abihu 64 middle left sitting asleep
+      eleazar 83 linen left sitting tired
+      campfire 50
+      pot 50 y:94
+      basket 66 bread y:99
 echoes: |
   9 the holy crown
   11 seven times

@@ -11,14 +11,40 @@ scenes:
     title: The eighth day
     event: true
     alt: At sunrise Moses calls Aaron forward, with a calf, a ram, a goat and a lamb waiting in a row.
+    picture: |
+      camp dawn
+      moses 30 middle pointing happy holding:staff
+      aaron 62 middle vestments left walking amazed focus
+      calf 15 y:97 size:0.9
+      ram 43 y:97 size:0.85
+      goat 69 y:97 size:0.85
+      lamb 90 y:97 size:0.9
   - from: 8
     title: Aaron’s first offering
     event: true
     alt: Aaron lifts a bowl at the altar while his sons hand him the offerings.
+    picture: |
+      tabernacle-court noon
+      bronze-altar 75 size:0.85
+      smoke on:bronze-altar
+      aaron 40 vestments raising peaceful holding:bowl focus
+      eleazar 12 linen offering holding:flour
+      ithamar 26 middle offering holding:jug
   - from: 22
     title: The glory appears
     event: true
     alt: Fire streams from the shining cloud onto the altar as Aaron lifts his hands and the people fall on their faces.
+    picture: |
+      tabernacle-court dusk wide
+      fire-torrent 50 y:72
+      bronze-altar 50 size:1.2 focus
+      glory-cloud 50 y:15 size:1.3
+      aaron 22 vestments praising amazed size:1.2 y:86
+      moses 79 left praising amazed size:1.2 y:86
+      crowd 14 back kneeling amazed
+      crowd 86 back left kneeling amazed
+      man 17 prostrate y:98
+      woman 83 left prostrate y:98
 echoes: |
   1 On the eighth day
   17 filled his hand

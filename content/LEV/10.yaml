@@ -14,12 +14,33 @@ scenes:
   - from: 1
     title: Nadab and Abihu
     alt: Two young priests carry smoking censers toward the Tent, where a fierce light is gathering.
+    picture: |
+      tabernacle-court dusk cloudy
+      nadab 16 offering sly holding:censer size:1.1
+      abihu 48 offering sly holding:censer size:1.1 focus
+      smoke 31 color:green y:58 size:0.6
+      smoke 63 color:green y:58 size:0.6
+      pillar-of-fire 84 back
   - from: 8
     title: The LORD speaks to Aaron
     alt: Aaron kneels alone in a beam of light, with a wine jar and cup left far from the Tent.
+    picture: |
+      tabernacle-court night close
+      light-beam 34
+      aaron 34 vestments kneeling sad focus
+      jug 78 size:1.4 color:purple
+      cup 91
   - from: 12
     title: Moses listens to his brother
     alt: Aaron sits weeping beside his uneaten food while Moses comforts him and two sons stand near.
+    picture: |
+      camp sunset
+      aaron 38 vestments mourning crying focus
+      moses 68 left kneeling sad
+      eleazar 12 middle linen weeping
+      ithamar 90 middle left sad
+      platter 18 y:98 size:1.4
+      meat on:platter size:0.8
 echoes: |
   3 I will be glorified
   11 teach the children

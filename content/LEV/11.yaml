@@ -12,18 +12,57 @@ scenes:
   - from: 1
     title: Look at their feet
     alt: A camel, a pig and a hare line up while a child bends to look at their feet.
+    picture: |
+      oasis morning
+      camel 68 left size:1.05 focus
+      pig 44 y:99 left size:0.9
+      rabbit 86 y:99 left
+      girl 14 gleaning amazed
+      cow 22 back
   - from: 9
     title: Fins and scales
     alt: Bright, scaly fish swim above a crab and an octopus under the sea.
+    picture: |
+      underwater
+      fish 36 y:34 size:2.8 color:orange focus
+      fish 76 y:20 count:5
+      fish 72 y:47 left size:1.7 color:gold
+      crab 26 size:1.2
+      octopus 72 size:1.15
   - from: 13
     title: Owls, storks and grasshoppers
     alt: An owl, a stork, an eagle and a bat gather at dusk as a big grasshopper hops by.
+    picture: |
+      oasis sunset
+      rock 18 size:1.2
+      owl on:rock size:1.7 focus
+      stork 80 left size:1.5
+      eagle 28 y:20
+      bat 72 y:22
+      locust 50 size:1.9
   - from: 24
     title: A lizard in the pot
-    alt: A woman throws up her hands at a lizard on her clay pot, while a mouse runs past the oven.
+    alt: A woman throws up her hands at a lizard on her clay pot, while another runs past the oven.
+    picture: |
+      house-interior morning close
+      jar 56 size:1.9
+      lizard on:jar left size:0.9 focus
+      woman 20 shrugging afraid
+      oven 85 middle
+      lizard 82 y:98 color:orange left
   - from: 41
     title: Be holy, for I am holy
     alt: A family prays over its supper while a snake and a many-footed centipede creep away.
+    picture: |
+      camp sunset
+      light 50
+      table 50 middle
+      bread on:table
+      man 26 middle praying
+      woman 74 middle left praying
+      girl 88 middle left praying
+      snake 22 left y:98
+      centipede 70 y:97 size:1.5 focus
 echoes: |
   3 chews the cud
   9 fins and scales

@@ -9,9 +9,23 @@ scenes:
   - from: 1
     title: Quiet days at home
     alt: Inside a lamplit tent, a mother rests with her newborn baby while the family gathers near.
+    picture: |
+      tent-interior dusk close
+      woman 40 cradling peaceful holding:baby focus
+      man 84 left kneeling joyful
+      girl 14 reaching happy
+      cradle 62 y:98 size:0.9
   - from: 6
     title: A mother’s gift
     alt: A mother carries her baby to the priest at the Tent, with a lamb and two turtledoves.
+    picture: |
+      tabernacle-court morning
+      woman 30 cradling happy holding:baby color:blue focus
+      priest 82 left welcoming happy
+      lamb 10
+      dove 51 perched
+      dove 65 perched left
+      light 30
 notes: |
   2-5 | bodily | After a baby is born, the mother waits at home for a set number of days before she comes to the holy place.
   7 | bodily | The priest offers her gift to the LORD, and she may join in worship again.

@@ -12,22 +12,58 @@ speeches: |
 scenes:
   - from: 1
     title: A spot on the skin
-    alt: Aaron bends to look at white spots on a worried man’s outstretched arm.
+    alt: Aaron looks closely at white spots on a worried man’s outstretched arm.
+    picture: |
+      pasture morning portrait
+      tent 50 back
+      poor-man 25 pointing worried
+      aaron 80 vestments left thinking focus
+      skin-spots 46 y:50 size:0.3
+      skin-spots 53 y:48.7 size:0.28
+      skin-spots 11.5 y:73 size:0.28
   - from: 9
     title: White from head to foot
     alt: A priest raises his hands over a man whose skin has turned white from head to foot, and calls him clean.
+    picture: |
+      camp noon close
+      pale-man 30 welcoming amazed focus
+      priest 76 left blessing happy
+      sparkles 30 y:25
   - from: 18
     title: Wait seven days
-    alt: A man with a bandaged burn sits by his tent, counting seven suns across the sky.
+    alt: A man sits alone by his tent, waiting, while seven suns cross the sky.
+    picture: |
+      desert afternoon
+      seven-suns 50 y:24 focus
+      tent 68 middle size:0.8
+      poor-man 24 sitting tired
+      jug 45
+      bread 58
   - from: 29
     title: He is bald, he is clean
     alt: A bald man cheers as the priest looks at his shiny head and smiles.
+    picture: |
+      camp afternoon portrait
+      bald-man 29 praising joyful focus
+      priest 77 left pointing-up happy
+      sparkles 30 y:24 size:0.7
   - from: 45
     title: Outside the camp
-    alt: A man in torn clothes sits alone at dusk, far from the tents of the camp.
+    alt: A man in patched clothes sits alone at dusk, far from the tents of the camp.
+    picture: |
+      wilderness dusk
+      camp 76 far
+      poor-man 28 sitting sad size:1.25 focus
+      bowl 52
+      sparrow 68 perched left
   - from: 47
     title: Spots on a coat
     alt: A priest points at green and red patches on a tunic that hangs from a line.
+    picture: |
+      camp noon
+      washing-line 62 mildew focus
+      priest 16 pointing stern
+      woman 91 left thinking worried
 echoes: |
   6 and be clean
   21 seven days

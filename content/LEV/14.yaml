@@ -12,18 +12,56 @@ scenes:
   - from: 1
     title: Into the open field
     alt: A priest lets a bird fly free over a field as a healed man lifts his arms for joy.
+    picture: |
+      pasture dawn
+      dove 56 y:24 size:2.2 focus
+      priest 22 raising happy holding:hyssop
+      healed-man 78 left praising joyful
+      bowl 44
+      scarlet-cord 57
+      light 56 burst
+      wildflowers 50 middle
   - from: 10
     title: Ear, thumb and big toe
     alt: A priest touches oil to the ear of a kneeling, clean-shaven man, with three lambs nearby.
+    picture: |
+      tabernacle-court morning close
+      priest 20 pointing happy holding:oil
+      healed-man 56 left kneeling joyful focus
+      lamb 86 left y:98 size:0.9
+      lamb 88 middle left
+      lamb 76 back left
   - from: 21
     title: What he can afford
     alt: A poor man with a shaved head comes to the Tent with one lamb, two doves and a little jug of oil.
+    picture: |
+      tabernacle-court sunset
+      healed-man 26 offering happy holding:oil color:brown focus
+      lamb 52
+      dove 70 perched
+      dove 85 perched left
+      priest 80 middle left welcoming happy
   - from: 33
     title: Something is wrong with my house
     alt: A family carries its things outside while a priest looks at green and red streaks on the wall.
+    picture: |
+      hills afternoon cloudy
+      house 52 middle mildew size:1.1 focus
+      priest 88 left pointing stern
+      man 14 left carrying worried holding:sack
+      girl 34 left balancing holding:jar
+      stool 62 y:98
   - from: 48
     title: A clean house again
     alt: A family dances before its freshly plastered house as a bird flies over the roof.
+    picture: |
+      hills morning
+      house 50 middle clean color:white
+      dove 66 y:16 size:1.6
+      man 16 dancing
+      woman 84 left dancing holding:tambourine
+      girl 60 dancing focus
+      sparkles 45 y:45
 echoes: |
   7 let the living bird go
   14 the big toe

@@ -9,13 +9,34 @@ speeches: |
 scenes:
   - from: 1
     title: Washing day in the camp
-    alt: A family scrubs clothes in a tub and hangs them out to dry beside a bed mat and water jars.
+    alt: A family scrubs clothes in a tub and hangs them out to dry in the wind.
+    picture: |
+      camp morning wind
+      washing-line 60 middle size:1.25 focus
+      woman 18 gleaning happy holding:cloth
+      trough 48
+      boy 80 left pouring happy holding:pitcher
+      jar 93
   - from: 13
     title: Running water
-    alt: A man kneels to wash in a sparkling stream among the reeds.
+    alt: A man washes joyfully in a sparkling stream among the reeds, with clean clothes waiting on the bank.
+    picture: |
+      river morning close
+      man 46 water praising joyful focus
+      reeds 12
+      reeds 90
+      tunic 68 size:0.6
+      sandals 38
+      sparkles 48 y:52
   - from: 28
     title: Back to God’s Tent
     alt: A woman who is well again walks gladly to the shining tabernacle with two doves.
+    picture: |
+      desert dawn
+      tabernacle 68 back size:0.85
+      glory-cloud 68 y:32 size:0.7
+      woman 24 walking joyful holding:dove+perched size:1.15 focus
+      dove 50 y:66
 notes: |
   2-4 | bodily | When a man has a certain kind of sickness, he and the things he lies or sits on are counted unclean.
   6-9 | bodily | Anyone who touches him or his seat must wash and wait until evening.

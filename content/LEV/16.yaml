@@ -11,15 +11,43 @@ scenes:
   - from: 1
     title: Two goats at the door
     alt: Aaron, dressed in plain white linen, stands between two goats at the door of the Tent.
+    picture: |
+      tabernacle-court dawn
+      aaron 50 linen offering calm holding:lots size:1.1 focus
+      goat 19 size:1.2 color:white
+      goat 82 left dark size:1.2
   - from: 11
     title: Behind the veil
     alt: Aaron holds a censer before the golden ark as a cloud of incense covers the mercy seat.
+    picture: |
+      most-holy-place
+      ark-of-covenant 64 size:1.4 focus
+      glory-cloud 62 y:30
+      aaron 17 linen offering amazed holding:censer
+      smoke 33 y:68 color:white
+      glow 64
   - from: 20
     title: The scapegoat goes away
     alt: A goat walks off alone into the wide wilderness while a man watches it go.
+    picture: |
+      wilderness sunset
+      footprint-trail
+      goat 62 walking dark size:1.7 focus
+      man 20 back waving
+      camp 16 far size:0.7
+      thornbush 12 size:0.7
   - from: 29
     title: Clean from all your sins
     alt: Families kneel quietly among their tents, their tools laid down, under a clear and shining sky.
+    picture: |
+      camp dawn
+      light 50 opening
+      man 22 praying color:white
+      girl 48 praying color:white focus
+      woman 76 left praying color:white
+      crowd 50 back many praying
+      sickle 36 y:99 size:0.8
+      hammer 62 y:99 size:0.8
 echoes: |
   7 the two goats
   12 sweet incense

@@ -10,12 +10,40 @@ scenes:
   - from: 1
     title: Not like Egypt, not like Canaan
     alt: A family walks a sunlit path between the pyramids of Egypt and a city of Canaan.
+    picture: |
+      desert morning wide
+      pyramid 16 back
+      city 84 back size:0.7
+      light-beam 50
+      man 38 walking happy holding:staff size:1.3 focus
+      woman 60 cradling happy holding:baby size:1.3
+      boy 78 walking joyful size:1.3
+      sphinx 14 middle size:0.5
+      idol 92 middle
   - from: 6
     title: Every family kept safe
-    alt: Grandparents, parents, children and a baby gather safely around the fire outside their tent.
+    alt: A grandfather, parents, a girl and a baby gather safely around the fire outside their tent.
+    picture: |
+      camp night
+      tent 50 middle lit
+      elder 11 seated happy
+      woman 31 cradling happy holding:baby focus
+      campfire 51
+      girl 68 left sitting joyful
+      man 88 left welcoming happy
   - from: 24
     title: Do not spoil the land
     alt: People leave a withered land of dead trees and idols under a dark sky.
+    picture: |
+      wilderness afternoon drought
+      oak 22 middle bare
+      cloud 30 dark y:14 size:1.6
+      cloud 76 dark y:22 size:1.3
+      idol 12
+      fallen-idol 36
+      man 64 carrying sad holding:bundle focus
+      woman 86 walking sad
+      asherah-pole 46 back
 notes: |
   6-23 | sexual | God gives laws that honor marriage and protect children and everyone in a family from harm.
 echoes: |

@@ -11,15 +11,46 @@ scenes:
   - from: 1
     title: Leave some for the poor
     alt: A farmer waves a poor mother and child toward the grain and grapes left at the corner of his field.
+    picture: |
+      field morning
+      vine 48 middle size:1.1
+      standing-grain 46 focus
+      man 15 welcoming happy holding:sickle
+      poor-woman 86 left offering joyful holding:basket
+      girl 68 left gleaning joyful
+      grapes 34 y:99 size:0.8
   - from: 11
     title: Love your neighbor
-    alt: A boy lifts a big stone out of the path while a girl leads a blind man by the hand.
+    alt: A boy clears stones from the path while a girl guides a blind man, under a glowing heart.
+    picture: |
+      road afternoon
+      boy 84 left offering happy holding:stone
+      elder 22 reaching blind holding:staff focus
+      girl 52 left reaching happy
+      glowing-heart 62 y:28 size:1.2
+      stone 70 y:98
   - from: 19
     title: Wait for the fruit
     alt: A child waters the smallest of five trees that grow taller in a row, the last one full of fruit.
+    picture: |
+      plowed-field morning
+      fruit-tree 74 size:0.85 focus
+      oak 50 middle size:0.5
+      oak 30 middle size:0.36
+      oak 10 middle size:0.25
+      oak 42 size:0.15 y:98
+      girl 20 pouring happy holding:pitcher y:99
   - from: 32
     title: Gray heads and honest scales
-    alt: Children stand to greet an old man in the market, where a seller weighs fairly for a stranger.
+    alt: A boy bows to an old man in the market, where a seller weighs fairly for a stranger.
+    picture: |
+      street morning
+      elder 15 walking joyful holding:staff
+      boy 40 left bowing happy focus
+      table 68 size:0.7
+      scales on:table size:1.5
+      merchant 54 middle happy
+      stranger 90 left speaking happy
 notes: |
   20-22 | sexual | A man who wrongs a slave woman promised in marriage must answer for it and seek forgiveness.
   29 | sexual | A father must protect his daughter’s honor.

@@ -9,13 +9,37 @@ speeches: |
 scenes:
   - from: 1
     title: Children are not for idols
-    alt: A mother and father carry their children away from a dark idol, toward the light.
+    alt: A mother and father take their children away from a dark idol, toward the light.
+    picture: |
+      hills dawn
+      idol 12 middle size:1.9 color:black
+      cloud 14 dark y:22
+      light 85
+      woman 46 cradling peaceful holding:baby focus
+      man 70 walking calm
+      boy 89 running happy
   - from: 9
     title: Honor in the family
-    alt: A bride and groom bow to their old father and mother under a wedding canopy.
+    alt: Under a wedding canopy, a bride and groom receive the blessing of an old father and mother.
+    picture: |
+      orchard afternoon
+      canopy 34
+      bride 24 happy focus
+      man 44 offering happy color:white holding:flowers
+      elder 72 left blessing happy
+      woman 90 old left joyful
   - from: 22
     title: Milk and honey
     alt: A great jug of milk and a dripping honeycomb stand in a green land, with bees and happy children.
+    picture: |
+      pasture morning
+      milk 34 size:2.6
+      honey 66 size:2.6 focus
+      bee 62 y:36 count:5
+      girl 9 dancing
+      boy 91 left praising
+      cow 30 back grazing
+      beehive 80 back size:1.5
 notes: |
   2-6 | violent | God forbids giving children to the idol Molech or turning to wizards, and sets the heaviest punishment.
   9 | violent | Cursing a father or mother is a very grave sin.

@@ -10,12 +10,32 @@ scenes:
   - from: 1
     title: Holy to their God
     alt: Bearded priests in white walk in a line, carrying bread to the altar.
+    picture: |
+      camp dawn
+      priest 12 offering peaceful holding:bread
+      priest 36 balancing holding:basket+bread focus
+      priest 58 offering peaceful holding:flatbread
+      bronze-altar 83 middle size:0.8
+      smoke on:bronze-altar
   - from: 10
     title: The high priest’s crown
     alt: The high priest stands close, in his turban and golden crown, beside the anointing oil in the sanctuary.
+    picture: |
+      holy-place portrait
+      aaron 50 vestments speaking peaceful focus
+      stool 14 middle size:1.5
+      oil-horn on:stool
+      sparkles 50 y:24
   - from: 16
     title: A place at the table
     alt: A young priest brings holy bread to a lame priest and a blind priest seated at the table.
+    picture: |
+      tent-interior afternoon
+      table 44
+      basket on:table bread size:1.25 focus
+      priest 13 old seated happy holding:staff
+      priest 68 left seated blind
+      priest 89 youth left offering happy holding:bread
 notes: |
   7 | sexual | A priest must choose his wife with special care, because he is holy to God.
   9 | sexual | A priest’s daughter who lives shamefully is severely punished.

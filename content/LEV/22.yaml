@@ -10,16 +10,47 @@ speeches: |
 scenes:
   - from: 1
     title: When the sun is down
-    alt: A priest washes at a water jar and watches the sun go down, his bread waiting beside him.
+    alt: A priest washes at a basin and watches the sun go down, his bread waiting beside him.
+    picture: |
+      desert sunset close
+      priest 26 pouring peaceful holding:pitcher focus
+      basin 54 size:0.85
+      basket 84 bread size:1.2
+      sun 72 y:42
   - from: 10
     title: Home to her father’s table
     alt: An old priest welcomes his widowed daughter home to a table set with bread.
+    picture: |
+      house-interior dusk close
+      widow 30 embracing happy focus
+      priest 54 old left embracing joyful
+      table 84 size:0.7
+      bread on:table size:1.8
+      bundle 10 y:98
   - from: 17
     title: The best of the flock
     alt: A shepherd and his girl pick out one splendid, shining ram from all their sheep.
+    picture: |
+      pasture noon
+      glow 52
+      rock 52 size:1.3
+      ram on:rock size:0.9 focus
+      sparkles 52 y:45
+      shepherd 14 pointing happy holding:crook
+      girl 86 left praising
+      sheep 80 back count:4
   - from: 26
     title: Seven days with its mother
     alt: A newborn calf, lamb and kid each stay close beside their mothers.
+    picture: |
+      pasture dawn
+      cow 34 middle size:1.2
+      calf 28 lying y:96 focus
+      sheep 82 left
+      lamb 60 y:97
+      goat 84 back left size:1.3
+      goat 70 back size:0.8
+      butterfly 66 y:42
 notes: |
   4 | bodily | A priest who is sick or unclean must wait before he eats the holy food.
   24 | bodily | An animal that has been maimed must not be offered.

@@ -10,12 +10,29 @@ scenes:
   - from: 1
     title: Light from evening to morning
     alt: Aaron fills the seven lamps of the golden lamp stand with olive oil.
+    picture: |
+      holy-place night close
+      lampstand 66 size:1.25 focus
+      glow 66
+      aaron 20 vestments pouring peaceful holding:oil
+      olives 42 y:98
   - from: 5
     title: Twelve loaves in two rows
     alt: A priest sets twelve round loaves in two rows of six on the golden table.
+    picture: |
+      holy-place close
+      showbread-table 62 size:1.35 focus
+      priest 16 offering happy holding:incense
+      sparkles 62 y:40
   - from: 10
     title: A fight in the camp
     alt: Two men quarrel between the tents as a mother weeps and Moses lifts his hand to stop them.
+    picture: |
+      camp noon wind
+      man 30 wrestling angry focus
+      egyptian-man 54 left wrestling angry
+      shelomith 9 middle weeping
+      moses 86 left refusing stern
 notes: |
   14 | violent | God says that the man who cursed must be punished.
   16 | violent | Anyone who blasphemes the LORD’s name faces the heaviest punishment.

@@ -12,18 +12,60 @@ scenes:
   - from: 1
     title: The land takes a rest
     alt: A farmer naps beside his plow while deer and sheep graze in a field of wildflowers.
+    picture: |
+      pasture afternoon
+      man 16 sitting asleep size:1.15
+      plow 52 size:1.05 focus
+      sparrow 48 perched y:84 size:0.8
+      deer 80 middle left
+      sheep 50 back grazing
+      wildflowers 70 y:100 size:0.9
+      rabbit 90 y:98 left
+      wildflowers 38 y:101 size:0.8
+      butterfly 50 y:42 count:3
   - from: 8
     title: Sound the trumpet!
     alt: A priest blows a great ram’s horn from a hilltop and people dance for joy.
+    picture: |
+      hills dawn
+      light 30 burst
+      rock 20 size:1.5
+      priest on:rock blowing holding:shofar size:0.72 focus
+      melody 66 y:22 size:1.15
+      woman 56 dancing holding:tambourine
+      boy 74 dancing
+      man 88 left praising joyful
+      crowd 66 back many dancing
+      chains 70 y:99
   - from: 23
     title: The family field comes back
     alt: A kinsman pays a bag of silver so that a poor family can go back to its house and field.
+    picture: |
+      field morning
+      house 76 back
+      man 17 offering happy holding:money-bag
+      merchant 46 left speaking calm focus
+      poor-man 72 middle praising joyful
+      girl 88 running joyful
   - from: 35
     title: Hold your brother up
     alt: A man reaches down to lift a poor neighbor from the street while his daughter brings bread.
+    picture: |
+      street afternoon close
+      poor-man 52 left kneeling amazed focus
+      man 22 gleaning happy
+      girl 84 left offering happy holding:basket+bread
   - from: 47
     title: Free, with his children
     alt: A father and his children run from a rich man’s gate to their uncle, leaving a broken chain behind.
+    picture: |
+      city-gate morning
+      merchant 9 middle calm
+      chains 16 y:98 size:1.5
+      poor-man 44 running joyful focus
+      girl 64 running joyful
+      boy 22 running joyful y:88
+      elder 86 left speaking joyful holding:money-bag
 echoes: |
   4 rest for the land
   9 sound the loud trumpet

@@ -11,15 +11,47 @@ scenes:
   - from: 1
     title: Rain in its season
     alt: Children dance in gentle rain among fruit trees, sheaves and overflowing baskets.
+    picture: |
+      orchard morning rain
+      girl 36 dancing size:1.2 focus
+      boy 62 left dancing size:1.2
+      sheaf 11 size:1.3
+      basket 86 fruit size:1.6
+      basket 50 grain y:99
+      grain-heap 82 middle
+      light 50 opening
   - from: 14
     title: A sky like iron
     alt: Under an iron-gray sky, hungry women line up on cracked ground at one small oven.
+    picture: |
+      plowed-field noon drought
+      oven 82 size:1.1 focus
+      metal-sky
+      poor-woman 58 offering sad holding:dough
+      woman 34 tired
+      widow 12 sad
+      crowd 40 back women sad
+      fig-tree 86 back bare
   - from: 27
     title: Afraid of a leaf
     alt: People run from a single blowing leaf, past the ruins of an empty town.
+    picture: |
+      wilderness dusk wind
+      driven-leaf 22 y:58 size:1.1 focus
+      city 34 back ruined
+      man 60 running afraid
+      woman 85 running afraid
   - from: 40
     title: I will remember
     alt: A family kneels by a river in a far country as dawn light breaks through the clouds.
+    picture: |
+      river dawn cloudy
+      light 60 opening
+      ziggurat 20 far
+      man 26 praying focus
+      woman 52 kneeling amazed
+      boy 76 pointing-up joyful
+      bundle 8
 notes: |
   29-30 | violent | There will be terrible hunger and death, and the idols will be torn down.
 echoes: |

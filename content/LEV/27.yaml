@@ -11,15 +11,52 @@ scenes:
   - from: 1
     title: A promise weighed in silver
     alt: A family lines up from baby to grandfather while a priest weighs silver on the scales.
+    picture: |
+      tabernacle-court afternoon
+      table 66 size:0.9
+      scales on:table size:1.3 focus
+      priest 90 left speaking happy
+      elder 8 happy holding:staff
+      woman 25 cradling happy holding:baby
+      boy 42 offering happy holding:coins
   - from: 9
     title: A donkey or a house
     alt: A farmer shows a priest the donkey and the house that he has promised to God.
+    picture: |
+      hills morning
+      house 60 back size:1.4
+      donkey 50 bare size:0.9 focus
+      man 13 pointing happy
+      priest 88 left thinking
   - from: 16
     title: A field of barley
     alt: A priest counts sacks of seed at the edge of a field of barley.
+    picture: |
+      field afternoon
+      priest 18 pointing calm holding:scroll
+      sack 44 open size:1.4 focus
+      sack 60 size:1.3
+      measure 52 y:99
+      man 86 left offering happy holding:wheat
+      boundary-stone 56 middle
   - from: 26
     title: Under the shepherd’s rod
-    alt: Ten sheep walk in a line under a shepherd’s rod, and the tenth one shines.
+    alt: Ten sheep line up at a shepherd’s rod, and the tenth one shines.
+    picture: |
+      pasture morning wide
+      shepherd 86 left reaching happy holding:crook size:1.5
+      glow 62
+      lamb 62 size:2.2 color:gold focus
+      sparkles 62 y:66
+      sheep 38 walking
+      sheep 16 walking
+      sheep 8 middle
+      sheep 22 middle
+      sheep 36 middle
+      sheep 14 back left
+      sheep 26 back left
+      sheep 38 back left
+      sheep 50 back left
 echoes: |
   3 fifty shekels of silver
   17 the Year of Jubilee

@@ -3,4 +3,4 @@ canonOrder: 3
 version: 1
 source: npm
 summary: A rescued people learns to worship God and love its neighbors.
-cover: '1:1'
+cover: '9:22'

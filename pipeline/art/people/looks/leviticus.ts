@@ -4,4 +4,11 @@ export const LEVITICUS_LOOKS: LookTable = {
   mishael: createMan('cream', 'teal', 'teal', 'cap', 'shortBeard'),
   elzaphan: createMan('cream', 'brown', 'camel', 'turban', 'shortBeard'),
   shelomith: createWoman('gray', 'plum', 'sand', 'banded'),
+  'bald-man': createMan('teal', 'cream', 'gold', 'shaved', 'shortBeard', 'striped'),
+  'healed-man': createMan('white', 'sky', 'blue', 'shaved', 'beardless', 'barefoot'),
+  'pale-man': {
+    ...createMan('olive', 'sand', 'brown', 'tunic', 'barefoot', 'shortBeard'),
+    skinColor: '#f6ebe2',
+    hairColor: '#dcd8d4',
+  },
 };
