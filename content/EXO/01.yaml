@@ -15,14 +15,36 @@ scenes:
     title: A family fills the land
     event: true
     alt: Hebrew parents with babies and many children crowd happily beside the Nile, with pyramids behind them.
+    picture: |
+      nile morning
+      crowd 25 back many waving
+      crowd 76 back many waving left
+      woman 36 cradling focus
+      man 14 cradling
+      boy 52 dancing
+      girl 66 waving
+      woman 85 cradling left
   - from: 8
     title: Bricks and mortar
     event: true
     alt: Weary Hebrew slaves carry bricks up to a half-built city wall while an Egyptian taskmaster points.
+    picture: |
+      brickfield noon
+      crowd 40 back workers carrying tired holding:bricks
+      poor-man 42 left carrying tired holding:bricks focus
+      poor-woman 20 left balancing sad holding:bricks
+      egyptian-guard 80 left pointing angry holding:whip
+      bricks 60 size:1.2
   - from: 15
     title: Two brave midwives
     event: true
     alt: Shiphrah and Puah, each holding a baby safe, stand bravely before an angry Pharaoh on his throne.
+    picture: |
+      palace
+      throne 80
+      pharaoh-of-the-oppression on:throne left pointing angry
+      shiphrah 38 cradling calm focus
+      puah 15 cradling
 
 notes: |
   16 | violent | The king gives the midwives a cruel order not to let the Hebrew baby boys live.

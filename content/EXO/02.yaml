@@ -22,18 +22,44 @@ scenes:
     title: A basket in the reeds
     event: true
     alt: A mother sets her baby afloat in a basket among the tall reeds while his sister watches.
+    picture: |
+      nile dawn
+      river-reeds
+      jochebed 20 kneeling sad size:1.25 y:96
+      miriam 88 child middle left thinking worried y:70
+      reed-basket 58 size:2.1 y:89 focus
   - from: 5
     title: The princess finds a baby
     event: true
-    alt: Pharaoh’s daughter lifts the baby from the open basket at the riverside, with her maids behind her, as his sister runs up.
+    alt: Pharaoh’s daughter cradles the baby beside the empty basket at the river, as his sister runs up.
+    picture: |
+      nile morning
+      maid 10 standing amazed holding:fan
+      pharaohs-daughter 36 cradling size:1.15 focus
+      reed-basket 60 empty size:1.3
+      reeds 94
+      miriam 81 child left running happy
   - from: 11
     title: Moses runs away
     event: true
     alt: Young Moses, dressed as an Egyptian prince, runs off in fear as one of two quarreling brickmakers points at him.
+    picture: |
+      brickfield afternoon
+      moses 77 prince running afraid focus
+      poor-man 35 pointing angry
+      servant 12 shielding
+      bricks 54
   - from: 16
     title: Seven sisters at the well
     event: true
     alt: Moses draws water at a well for the thirsty sheep of seven sisters.
+    picture: |
+      well afternoon
+      crowd 76 middle women happy left size:0.9
+      moses 20 adult pouring happy focus
+      trough 44
+      sheep 68 left grazing
+      lamb 88 left
 
 echoes: |
   3 by the river’s bank

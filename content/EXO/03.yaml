@@ -22,13 +22,36 @@ scenes:
     title: A bush that does not burn up
     event: true
     alt: Moses the shepherd stops among his sheep and stares at a green bush blazing with fire.
+    picture: |
+      mountain-foot afternoon
+      burning-bush 72 middle focus
+      moses 22 amazed holding:crook
+      sheep 48
+      lamb 72
+      sheep 8 middle grazing
+      lamb 90 left
   - from: 5
     title: Holy ground
     event: true
-    alt: Moses kneels barefoot and hides his face before the great burning bush, his sandals beside him.
+    alt: Moses kneels and hides his face before the great burning bush, his sandals beside him.
+    picture: |
+      mountain-foot dusk
+      burning-bush 66 size:1.2 focus
+      moses 18 mourning afraid
+      sandals 38 y:97
   - from: 16
     title: A land of milk and honey
-    alt: Jars of milk and a dripping honeycomb stand in a green land with cows and goats, under a beam of light.
+    alt: Milk and honey stand in a green land with a cow, a goat and buzzing bees.
+    picture: |
+      pasture morning
+      light 50
+      cow 24 middle grazing
+      goat 84 middle left
+      milk 34 size:2.7 focus
+      honey 68 size:2.7
+      bee 72 count:4 y:42
+      wildflowers 8
+      wildflowers 92
 
 echoes: |
   4 Here I am

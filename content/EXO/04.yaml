@@ -29,18 +29,44 @@ scenes:
   - from: 1
     title: The rod becomes a snake
     event: true
-    alt: Moses jumps back from a big snake on the ground where his rod fell, near the burning bush.
+    alt: Moses runs from a big snake whose tail is still his wooden rod, near the burning bush.
+    picture: |
+      mountain-foot sunset
+      burning-bush 88 back
+      rod-serpent 64 left size:1.1 focus
+      moses 20 left running afraid
+      sheep 42 back left
   - from: 10
     title: Please send someone else
     alt: Moses, close up and worried, puts his hand to his mouth in the firelight, while far away Aaron is already walking toward him.
+    picture: |
+      wilderness dusk portrait
+      moses 27 thinking worried focus
+      burning-bush 80 middle size:0.8
+      aaron 54 far left walking
   - from: 18
     title: Back to Egypt
     event: true
-    alt: Moses, rod in hand, leads a donkey carrying Zipporah and their little son while Jethro waves goodbye.
+    alt: Moses, rod in hand, leads a donkey carrying Zipporah and their baby while Jethro waves goodbye.
+    picture: |
+      desert morning
+      tent 8 back
+      jethro 9 middle waving
+      donkey 44 walking focus
+      zipporah on:donkey cradling
+      moses 84 walking holding:staff
+      gershom 18 walking happy
   - from: 27
     title: Two brothers meet
     event: true
     alt: Moses and Aaron hug each other at the foot of God’s mountain.
+    picture: |
+      mountain-foot dawn close
+      moses 40 embracing joyful focus
+      aaron 60 left embracing joyful
+      bundle 14
+      staff 86 rotate:12
+      wildflowers 80
 
 notes: |
   24-26 | bodily | On the way Moses’ life is in danger, and Zipporah saves him by giving their son the sign of God’s covenant.

@@ -23,15 +23,36 @@ scenes:
   - from: 1
     title: Pharaoh says no
     event: true
-    alt: Moses and Aaron ask, and Pharaoh on his golden throne angrily points them to the door.
+    alt: Moses and Aaron ask, and Pharaoh on his golden throne angrily holds up his hand to say no.
+    picture: |
+      palace noon
+      throne 80
+      pharaoh on:throne left refusing angry focus
+      moses 36 speaking stern holding:staff
+      aaron 13 speaking
   - from: 6
     title: No more straw
     event: true
     alt: Tired slaves stoop to gather wisps of stubble in a bare field, beside rows of mud bricks and a shouting taskmaster.
+    picture: |
+      brickfield afternoon drought
+      egyptian-guard 84 middle left pointing angry
+      poor-woman 20 gleaning tired holding:wheat focus
+      poor-man 58 gleaning sad holding:straw
+      withered-grain 40
+      withered-grain 76
+      basket 90 empty
+      brick-mold 46 middle
   - from: 15
     title: Moses asks why
     event: true
     alt: At dusk Moses kneels to pray beside a stack of bricks while the angry foremen walk away.
+    picture: |
+      brickfield dusk close
+      crowd 80 back men few walking angry
+      light-beam 36
+      moses 36 kneeling crying focus
+      bricks 70 size:1.4
 
 echoes: |
   1 Let my people go

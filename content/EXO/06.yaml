@@ -16,13 +16,34 @@ scenes:
   - from: 1
     title: God remembers his promise
     alt: Moses looks up into a great beam of light, in which a heavy chain snaps in two.
+    picture: |
+      egypt night
+      light-beam 50
+      snapped-chain 50 y:27 size:1.15 focus
+      moses 50 looking-up amazed holding:staff size:0.9
+      bricks 20
+      bricks 82
   - from: 9
     title: Too tired to listen
     event: true
     alt: Moses holds out his hands, but the worn-out slaves sit slumped by their bricks with their backs to him.
+    picture: |
+      brickfield sunset
+      moses 17 welcoming worried
+      poor-man 50 sitting tired focus
+      poor-woman 76 mourning sad
+      servant 64 middle sitting tired
+      bricks 92
   - from: 14
     title: The family of Moses and Aaron
     alt: Amram and Jochebed stand under a big family tree with little Aaron, Miriam and baby Moses.
+    picture: |
+      nile afternoon
+      fruit-tree 50 size:1.2
+      amram 22 happy speaking
+      jochebed 58 left cradling focus
+      aaron 40 child waving
+      miriam 80 child left happy
 
 echoes: |
   1 by a strong hand

@@ -14,14 +14,39 @@ scenes:
     title: Two old brothers
     event: true
     alt: Moses and Aaron, small and gray-bearded, walk up to the towering gate of Pharaoh’s palace.
+    picture: |
+      desert morning wide
+      palace 60 middle size:1.15 focus
+      obelisk 10 middle
+      moses 30 walking holding:staff
+      aaron 15 walking holding:staff
+      egyptian-guard 78 left holding:spear
+      egyptian-guard 92 left holding:spear
   - from: 8
     title: Serpents in the palace
     event: true
     alt: Aaron’s great serpent rears over the magicians’ little snakes before Pharaoh’s throne.
+    picture: |
+      palace
+      throne 84 middle
+      pharaoh on:throne left shielding amazed
+      aaron 11 pointing stern
+      rod-serpent 46 size:1.15 focus
+      snake 74 left size:0.6 color:purple
+      snake 90 left size:0.55 color:orange
   - from: 14
     title: The Nile is struck
     event: true
     alt: Aaron strikes the Nile with his rod and the whole river turns red, while Pharaoh stares from the bank.
+    picture: |
+      nile morning water:red
+      red-river
+      pharaoh 78 back left shielding size:1.3 y:66
+      egyptian-guard 92 back left amazed size:1.2 y:66
+      moses 11 pointing stern
+      aaron 36 working stern holding:staff focus y:96
+      fish 88 rotate:180 y:80
+      fish 56 rotate:170 y:76
 
 echoes: |
   3 my signs and my wonders

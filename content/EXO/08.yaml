@@ -22,15 +22,41 @@ scenes:
   - from: 1
     title: Frogs everywhere
     event: true
-    alt: Big green frogs leap over Pharaoh’s bed and bowls while he throws up his hands.
+    alt: Big green frogs leap all over Pharaoh’s bed, and one sits on his head.
+    picture: |
+      palace
+      bed 66
+      pharaoh 22 praising afraid focus
+      frog on:pharaoh size:1.2
+      frog 56 on:bed size:1.6
+      frog 82 on:bed left size:1.8
+      frog 64 flying count:7 spread:56 y:38 size:1.5 rotate:-20
+      frog 42 size:1.7 y:99
+      frog 8 size:1.3 y:98
+      frog 68 left size:1.4 y:99
+      frog 90 left size:1.5 y:99
   - from: 16
     title: The dust becomes lice
     event: true
     alt: Aaron strikes the ground, and clouds of tiny lice rise around the squirming magicians and a donkey.
+    picture: |
+      egypt noon
+      donkey 76 middle left bare speaking
+      aaron 18 working stern holding:staff focus
+      egyptian-magician 64 left shielding
+      egyptian-magician 87 left pointing-up afraid
+      lice-cloud
   - from: 20
     title: Swarms of flies
     event: true
     alt: Big buzzing flies swarm over the houses of Egypt as people run from them.
+    picture: |
+      egypt afternoon
+      fly-plague
+      egyptian-woman 22 left running afraid
+      egyptian-man 52 shielding focus
+      basket 80 fruit size:1.7
+      fly 80 count:5 y:72 spread:26
 
 echoes: |
   6 the frogs came up

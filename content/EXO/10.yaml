@@ -23,14 +23,35 @@ scenes:
     title: The servants beg Pharaoh
     event: true
     alt: Pharaoh’s servants kneel and plead around his throne while Moses and Aaron walk out.
+    picture: |
+      palace afternoon
+      moses 10 back left walking holding:staff size:1.3
+      aaron 24 back left walking size:1.3
+      throne 58
+      pharaoh on:throne left thinking angry focus
+      egyptian-man 28 kneeling crying
+      egyptian-magician 87 left praying worried
   - from: 12
     title: The wind brings locusts
     event: true
     alt: A cloud of big locusts blows in over the pyramids and strips the trees bare.
+    picture: |
+      egypt afternoon wind
+      locust-plague
+      fruit-tree 80 bare middle
+      moses 16 raising
+      locust 56 size:2.6 y:85 focus
+      locust 85 left size:1.7 y:88
+      withered-grain 38
   - from: 21
     title: Three days of darkness
     event: true
     alt: Egyptians grope through black darkness, while one Israelite family’s home glows with light.
+    picture: |
+      egypt night darkness
+      light-in-goshen
+      egyptian-man 14 reaching afraid
+      egyptian-woman 38 left shielding focus
 
 echoes: |
   9 We will go

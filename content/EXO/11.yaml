@@ -13,9 +13,22 @@ scenes:
     title: Silver and gold
     event: true
     alt: An Egyptian woman at her door hands gold and silver jewelry to her Hebrew neighbor and a little girl.
+    picture: |
+      egypt morning
+      doorway 84 open
+      egyptian-woman 72 left offering happy holding:jewels focus
+      woman 36 offering happy holding:necklace
+      girl 13 happy holding:silver-cup
+      chest 54 open
   - from: 4
     title: About midnight
     alt: Under the midnight moon, a dog lies quietly outside an Israelite home as Moses strides away from the palace.
+    picture: |
+      egypt night starry
+      moon 50 full y:15
+      doorway 84 open middle
+      moses 18 left walking angry holding:staff
+      dog 62 lying left size:2 focus
 
 echoes: |
   2 jewels of gold

@@ -14,20 +14,57 @@ scenes:
   - from: 1
     title: A meal eaten in haste
     alt: A family stands around the Passover table by lamplight, with sandals on and staffs in hand.
+    picture: |
+      house-interior night
+      man 14 holding:staff
+      woman 87 left holding:bundle
+      girl 40 middle holding:flatbread size:1.3
+      boy 62 middle left holding:staff size:1.3
+      table 50 size:1.35 y:97 focus
+      meat 50 on:table
+      flatbread 35 on:table
+      herbs 65 on:table
   - from: 15
     title: Bread without yeast
     alt: A mother bakes flat bread at a clay oven while her children sweep the house clean.
+    picture: |
+      house-interior morning
+      oven 54 size:1.4
+      woman 26 offering happy holding:flatbread focus
+      boy 86 left working happy holding:straw-broom size:1.15
+      flatbread 40 size:1.5 y:98
+      flatbread 12 size:1.3 y:98
   - from: 21
     title: The mark on the door
     event: true
     alt: Under a full moon, a father brushes red on his doorposts with hyssop while his son holds the bowl.
+    picture: |
+      egypt night
+      moon 14 full y:14
+      passover-door
+      man 31 reaching calm holding:hyssop focus
+      boy 11 offering holding:bowl
   - from: 29
     title: Pharaoh says go
     alt: In the dark palace, a weeping Pharaoh points Moses and Aaron away.
+    picture: |
+      palace night
+      throne 88 middle
+      pharaoh 70 left pointing crying focus
+      moses 32 left walking sad holding:staff
+      aaron 12 left walking sad holding:torch
+      cradle 90
   - from: 37
     title: Free at last
     event: true
     alt: At dawn, families with flocks and bundles stream joyfully away from the pyramids.
+    picture: |
+      egypt dawn
+      exodus-procession
+      moses 82 walking joyful holding:staff focus
+      woman 58 balancing happy holding:dough
+      girl 40 dancing y:97
+      lamb 22 walking y:97
 
 notes: |
   29-30 | violent | At midnight the firstborn of Egypt die, as Moses had warned, and the whole land weeps.

@@ -12,14 +12,37 @@ speeches: |
 scenes:
   - from: 1
     title: Tell your son
-    alt: A father sits by a plate of flat bread and tells his little son the story, pointing back to the far pyramids.
+    alt: A father kneels by the flat bread and tells his little son how they walked away from the pyramids.
+    picture: |
+      desert sunset close
+      pyramid 86 far
+      pyramid 68 far size:0.6
+      man 28 kneeling happy focus
+      boy 72 left sitting amazed
+      flatbread 52 size:1.5
+      dream 62 size:0.85
+      pyramid in:dream
+      crowd in:dream few walking happy
   - from: 11
     title: The firstborn belong to God
     alt: A mother holds her first baby while the father brings a lamb, beside a donkey and her foal.
+    picture: |
+      camp morning
+      donkey 76 middle left bare
+      donkey 84 left bare size:0.55
+      light-beam 20
+      woman 18 cradling
+      man 46 cradling holding:lamb focus
   - from: 17
     title: God leads the way
     event: true
     alt: A towering pillar of fire lights the night desert, and the people follow it.
+    picture: |
+      desert night starry
+      exodus-procession
+      pillar-of-fire 78 middle focus
+      moses 56 pointing-up holding:staff size:0.8
+      girl 40 looking-up amazed size:0.8 y:96
 
 echoes: |
   3 Remember this day

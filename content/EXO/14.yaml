@@ -17,18 +17,42 @@ scenes:
     title: Pharaoh gives chase
     event: true
     alt: Pharaoh’s horses and chariots race across the desert in a cloud of dust.
+    picture: |
+      desert afternoon wind
+      pyramid 10 far
+      egyptian-chariot 24 back guard
+      egyptian-chariot 78 back guard
+      egyptian-chariot 52 size:0.92 y:96 focus
   - from: 10
     title: Trapped by the sea
     event: true
     alt: Frightened families huddle on the shore with Moses, while the pillar of cloud stands between them and the chariots.
+    picture: |
+      seashore dusk
+      egyptian-chariot 14 guard size:0.36 y:86
+      pillar-of-cloud 38 size:0.9
+      moses 58 blessing calm holding:staff focus
+      crowd 84 few left afraid size:0.9
   - from: 21
     title: Walls of water
     event: true
     alt: Moses lifts his rod and the people walk on dry ground between two towering walls of water full of fish.
+    picture: |
+      parted-sea morning
+      sea-crossing
+      moses 31 raising y:97 size:0.95 focus
+      girl 72 pointing amazed y:97 size:0.9
+      lamb 56 y:97 size:0.8
   - from: 26
     title: Safe on the other side
     event: true
     alt: At sunrise great waves roll back over loose chariot wheels, while Moses and the people stand safe on the shore.
+    picture: |
+      seashore dawn
+      sun 78 y:40
+      closing-sea
+      crowd 86 middle few left amazed
+      moses 68 left raising y:97 focus
 
 echoes: |
   9 horses and chariots

@@ -14,14 +14,33 @@ scenes:
     title: I will sing to the LORD
     event: true
     alt: Moses and the people sing with their arms raised beside the sparkling sea in the morning sun.
+    picture: |
+      seashore morning
+      light 50 burst
+      crowd 18 men few praising size:0.85
+      crowd 82 few praising left size:0.85
+      moses 50 praising size:1.1 focus
   - from: 19
     title: Miriam’s tambourine
     event: true
     alt: Miriam leads the women and girls in a dance on the beach, shaking tambourines.
+    picture: |
+      seashore sunset
+      woman 14 dancing holding:tambourine size:0.9
+      miriam 46 dancing holding:tambourine size:1.2 focus
+      girl 70 dancing left holding:cymbals
+      woman 87 dancing left holding:tambourine size:0.9
   - from: 22
     title: Bitter water made sweet
     event: true
-    alt: Moses throws a tree branch into a murky pool, and it turns clear and blue for the thirsty people.
+    alt: Moses throws a leafy branch into a desert pool, and it sparkles clear and blue for the thirsty people.
+    picture: |
+      oasis noon
+      moses 18 reaching
+      branch 50 flying size:2.2 rotate:70 y:56 focus
+      sparkles 54 y:72
+      girl 70 left kneeling happy holding:cup
+      woman 88 left holding:jar amazed
 
 echoes: |
   2 my strength and song

@@ -24,19 +24,51 @@ scenes:
   - from: 1
     title: Empty pots
     event: true
-    alt: Hungry Israelites show Moses and Aaron their empty bowls beside an empty cooking pot.
+    alt: Hungry Israelites show Moses their empty bowls and dream of the stew and bread of Egypt.
+    picture: |
+      desert noon drought
+      moses 12 worried holding:staff
+      aaron 28 middle worried
+      pot 46 size:1.5
+      man 66 left offering angry holding:bowl focus
+      boy 86 left offering sad holding:bowl
+      dream 50 left size:0.8
+      stew in:dream
+      bread in:dream
   - from: 11
     title: Quail in the evening
     event: true
     alt: Plump quail flutter down all over the camp at sunset, and children run after them.
+    picture: |
+      camp sunset
+      quail 50 flying count:12 spread:84 y:30 size:1.2
+      boy 18 running joyful
+      girl 84 left reaching joyful
+      quail 50 size:2.2 focus
+      quail 50 middle count:5 spread:50
   - from: 14
     title: What is it?
     event: true
     alt: White manna falls in the dawn light, and delighted children gather it into baskets.
+    picture: |
+      camp dawn
+      manna-fall
+      girl 46 praising size:1.3 focus
+      boy 18 gleaning happy size:1.2
+      woman 82 left offering amazed holding:manna
+      manna 64 size:1.5 y:97
+      manna 32 y:98
   - from: 27
     title: A pot to remember
     event: true
     alt: Aaron holds out his hands to a gleaming golden pot heaped with manna as Moses points to it.
+    picture: |
+      tent-interior
+      glow 50 y:62
+      stool 50
+      manna-pot on:stool size:1.5 focus
+      aaron 20 offering happy
+      moses 84 left pointing happy
 
 echoes: |
   4 bread from the sky

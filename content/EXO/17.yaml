@@ -20,10 +20,23 @@ scenes:
     title: Moses strikes the rock
     event: true
     alt: Moses strikes a great rock, and water gushes out for thirsty children and sheep.
+    picture: |
+      wilderness noon
+      gushing-rock 52 size:1.1 focus
+      moses 13 striking
+      girl 76 left praising
+      boy 90 left offering joyful holding:bowl
+      lamb 40 grazing y:99
   - from: 8
     title: Steady until sunset
     event: true
     alt: Moses sits on a hilltop stone at sunset while Aaron and Hur hold up his arms.
+    picture: |
+      desert sunset
+      sun 50 y:42
+      sinai-heights
+      crowd 86 far soldiers many holding:spear y:84
+      upheld-arms 40 y:94 focus
 
 echoes: |
   2 Give us water to drink

@@ -17,14 +17,39 @@ scenes:
     title: The family together again
     event: true
     alt: Moses opens his arms as his two boys run to him, with Zipporah and old Jethro behind them.
+    picture: |
+      mountain-foot morning
+      jethro 90 middle left waving
+      zipporah 73 middle left happy walking
+      moses 20 welcoming joyful focus
+      gershom 50 left running joyful
+      boy 68 left running joyful size:0.85
   - from: 13
     title: From morning to evening
     event: true
     alt: A tired Moses sits before a very long line of waiting people, while Jethro raises a hand to advise him.
+    picture: |
+      camp sunset
+      crowd 80 back many left tired
+      crowd 76 middle left arguing
+      stool 36
+      moses on:stool thinking tired focus
+      jethro 12 speaking worried
   - from: 24
     title: Sharing the load
     event: true
     alt: New judges sit listening to small groups while Moses waves goodbye to Jethro on his camel.
+    picture: |
+      camp morning
+      camel 76 middle walking
+      jethro on:camel left waving
+      moses 44 middle waving
+      stool 12
+      judge on:stool speaking focus
+      woman 34 left sitting
+      stool 88
+      elder on:stool left speaking
+      man 64 sitting
 
 echoes: |
   10 Blessed be the LORD

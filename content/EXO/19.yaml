@@ -17,14 +17,34 @@ scenes:
   - from: 1
     title: On eagles’ wings
     alt: A great eagle carries its chick on its back, high over the tents at Mount Sinai.
+    picture: |
+      mountain-foot dawn wide
+      camp 50 middle
+      eagle-with-chick 50 size:1.45 y:34 focus
+      crowd 24 few looking-up amazed size:0.8
+      moses 76 left pointing-up size:0.8
   - from: 10
     title: Getting ready
     event: true
     alt: Families wash their clothes and hang them to dry, behind a line of stones around the mountain.
+    picture: |
+      mountain-foot noon
+      stone 50 back count:12 spread:90
+      sinai-washing-line 60 middle focus
+      woman 16 offering happy holding:cloth
+      trough 44
+      girl 68 left pouring happy
+      basket 88
   - from: 16
     title: God comes down on Sinai
     event: true
     alt: Mount Sinai blazes with fire, smoke and lightning above the tiny, trembling people.
+    picture: |
+      mountain-foot sunset wide
+      sinai-ablaze
+      crowd 17 shielding size:0.7 y:98
+      crowd 83 left shielding size:0.7 y:98
+      moses 50 raising amazed size:0.8 y:94 focus
 
 notes: |
   15 | sexual | Moses tells the people to keep themselves ready for the third day.

@@ -13,13 +13,31 @@ scenes:
   - from: 1
     title: Love God
     alt: Two great stone tablets numbered one to ten shine in rays of light above the mountain.
+    picture: |
+      mountain-foot dusk wide
+      numbered-tablets 50 flying size:2.3 y:38 focus
+      crowd 22 looking-up amazed size:0.7 y:97
+      crowd 78 left looking-up amazed size:0.7 y:97
   - from: 12
     title: Love your neighbor
     alt: A boy and a girl bring bread and water to their smiling father and mother outside the family tent.
+    picture: |
+      camp morning
+      tent 78 middle
+      numbered-tablets 26 flying size:0.6 y:22
+      girl 12 offering happy holding:jug
+      boy 34 offering happy holding:bread focus
+      woman 62 left welcoming
+      man 86 left happy
   - from: 18
     title: Moses draws near
     event: true
     alt: The people shrink back while Moses walks alone toward a thick, dark cloud flashing with lightning.
+    picture: |
+      mountain-foot dusk
+      sinai-cloud 64 dark y:30 size:1.15
+      moses 66 middle walking holding:staff focus
+      crowd 20 few shielding
 
 echoes: |
   6 loving kindness

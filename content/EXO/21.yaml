@@ -10,12 +10,32 @@ scenes:
   - from: 1
     title: Free in the seventh year
     alt: A freed servant and his wife walk happily away with their bundle while the master waves from his door.
+    picture: |
+      road morning
+      doorway 14 middle open
+      elder 16 middle waving
+      chains 30 size:1.3
+      maid 54 walking joyful holding:bundle
+      servant 79 praising focus
   - from: 12
     title: Until he is healed
     alt: A hurt man gets up from his bed with a staff, and the sorry man who hit him brings food and coins.
+    picture: |
+      house-interior
+      bed 26 middle
+      man 30 walking tired holding:staff focus
+      shepherd 72 left offering sad holding:basket+bread
+      coins 52 size:1.2
+      money-bag 90
   - from: 28
     title: Cover your pit
     alt: A donkey peers out of an open pit, while the man who dug it hands coins to its owner.
+    picture: |
+      plowed-field afternoon
+      man 62 middle offering sad holding:coins
+      elder 88 middle left shrugging
+      donkey-in-pit 36 size:1.2 y:96 focus
+      shovel 80 rotate:70 y:97
 
 notes: |
   6 | violent | A servant who chooses to stay is given a mark on his ear.

@@ -10,12 +10,31 @@ scenes:
   - from: 1
     title: Four sheep for one
     alt: An ashamed man brings four sheep to the neighbor whose one sheep he stole.
+    picture: |
+      pasture morning
+      man 10 bowing sad
+      four-sheep 50 size:0.9 focus
+      shepherd 90 left amazed holding:crook
   - from: 6
     title: Making it right
     alt: Two neighbors run with water jars toward a fire that has spread from the thorns to the sheaves of grain.
+    picture: |
+      field afternoon wind
+      smoke 78 middle
+      sheaf 88 size:1.3
+      thornbush 70 middle
+      fire 72 size:1.8 focus
+      man 38 running afraid holding:bucket
+      woman 14 running worried holding:jar
   - from: 21
     title: A cloak for the night
-    alt: As the sun sets, a man hands a warm striped cloak back to his poor neighbor, while a widow and her child look on.
+    alt: As the sun sets, a man hands a warm cloak back to his poor neighbor, while a widow with her baby looks on.
+    picture: |
+      street sunset
+      widow 88 middle left cradling
+      man 24 offering happy
+      cloak 47 flying y:66 size:1.2 focus
+      poor-man 70 left reaching joyful
 
 notes: |
   16-17 | sexual | A man must take responsibility for a young woman he has treated as his wife.

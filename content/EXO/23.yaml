@@ -9,13 +9,34 @@ speeches: |
 scenes:
   - from: 1
     title: The fallen donkey
-    alt: A man hurries to lift the sacks from a fallen donkey, to the surprise of its scowling owner.
+    alt: A man lifts a heavy sack off a fallen donkey, to the surprise of its owner.
+    picture: |
+      road noon
+      merchant 86 middle left shrugging amazed
+      donkey 58 lying loaded left size:1.15 focus
+      man 18 carrying happy
+      sack 90 rotate:70
   - from: 10
     title: Three feasts a year
-    alt: A family celebrates in a field beside flat bread, a sheaf of grain and baskets of grapes.
+    alt: A family celebrates beside flat bread, a sheaf of grain and a basket of fruit.
+    picture: |
+      vineyard afternoon
+      man 18 middle praising
+      girl 36 middle dancing
+      woman 80 middle left dancing holding:tambourine
+      flatbread 18 size:2
+      sheaf 54 size:1.6 focus
+      basket 82 fruit size:1.8
   - from: 20
     title: An angel before you
     alt: A tall, shining angel leads a family along a winding road toward green hills.
+    picture: |
+      road dawn
+      glow 70
+      angel 70 pointing size:1.25 focus
+      man 10 walking holding:staff size:0.8
+      woman 25 cradling size:0.8
+      girl 40 walking happy size:0.8
 
 echoes: |
   4 bring it back

@@ -15,15 +15,35 @@ scenes:
   - from: 1
     title: Twelve pillars and a promise
     event: true
-    alt: Moses reads from a scroll beside an altar ringed by twelve standing stones, and the people raise their hands.
+    alt: Moses reads from a scroll beside an altar and twelve stones, and the people raise their hands.
+    picture: |
+      mountain-foot morning
+      crowd 80 middle few left praising
+      altar 46 middle burning
+      moses 16 speaking holding:scroll
+      twelve-stones 62 size:1.25 focus
   - from: 9
     title: A pavement of sapphire
     event: true
     alt: The elders sit and eat on the mountain beneath a shining pavement of clear blue stone.
+    picture: |
+      mountain-foot noon
+      sapphire-pavement
+      crowd 50 middle elders ten sitting amazed
+      moses 14 kneeling amazed
+      aaron 86 left sitting amazed holding:cup
+      bread 42
+      jug 58
   - from: 12
     title: Forty days and forty nights
     event: true
     alt: Moses climbs up into a glowing, fiery cloud on the mountaintop while Joshua waits below.
+    picture: |
+      mountain-foot sunset
+      sinai-cloud 54 y:32 size:1.15
+      moses 52 back walking holding:staff y:60 size:1.1 focus
+      rock 88
+      joshua 18 looking-up amazed
 
 echoes: |
   3 with one voice

@@ -10,15 +10,38 @@ scenes:
   - from: 1
     title: Gifts from willing hearts
     alt: Heaps of gold, jewels, oil jars and blue, purple and scarlet cloth shine before Moses on the mountain.
+    picture: |
+      desert morning
+      sinai-heights
+      light 60
+      gift-heap 48 focus size:0.95
+      moses 11 amazed speaking
   - from: 10
     title: The ark of the covenant
     alt: The golden ark glows among clouds, with two cherubim spreading their wings over its lid.
+    picture: |
+      heavens dusk still-life
+      light 50 burst y:45
+      ark-of-covenant 50 focus
+      sparkles 18 y:30
+      sparkles 82 y:34
   - from: 23
     title: The golden table
     alt: A golden table holds two stacks of bread, with golden bowls and a pitcher.
+    picture: |
+      holy-place close
+      showbread-table 50 size:1.35 focus
+      pitcher 10 color:gold
+      bowl 89 color:gold
   - from: 31
     title: A lamp like an almond tree
-    alt: A golden lamp stand with seven flames shines in the night between blossoming almond trees.
+    alt: A golden lamp stand with seven flames shines in the night between blossoming almond branches.
+    picture: |
+      hills night starry close
+      glow 50 y:50 size:1.6
+      lampstand 50 size:1.35 focus
+      budding-rod 10 size:1.1
+      budding-rod 90 left size:1.1
 
 echoes: |
   4 blue, purple, scarlet

@@ -10,12 +10,27 @@ scenes:
   - from: 1
     title: Loops and golden clasps
     alt: Long curtains of blue, purple and scarlet hang side by side, joined by blue loops and golden clasps.
+    picture: |
+      desert morning
+      clasped-curtains 50 focus
+      yarn 14 color:blue y:99
+      yarn 86 color:scarlet y:99
   - from: 15
     title: Boards standing tall
     alt: A row of tall golden boards stands in silver sockets, held by long bars, with Moses looking up at them.
+    picture: |
+      desert noon
+      boards 62 size:1.35 focus
+      moses 13 looking-up amazed size:0.85
+      sparkles 70 y:22
   - from: 31
     title: The veil
     alt: A great veil woven with cherubim hangs on four golden pillars, with the lamp stand and the table before it.
+    picture: |
+      most-holy-place
+      veil 50 size:1.15 y:86 focus
+      lampstand 16 size:0.85 y:98
+      showbread-table 83 size:0.85 y:98
 
 echoes: |
   4 loops of blue

@@ -10,12 +10,31 @@ scenes:
   - from: 1
     title: Aaron and his four sons
     alt: Aaron stands in splendid blue and gold robes between his four sons in white.
+    picture: |
+      mountain-foot morning
+      glow 50
+      nadab 10 size:0.85 happy
+      abihu 27 size:0.85 happy
+      eleazar 73 left size:0.85 happy
+      ithamar 90 left size:0.85 happy
+      aaron 50 vestments welcoming size:1.25 focus
   - from: 15
     title: Twelve shining stones
     alt: The square breastplate hangs on golden chains, sparkling with four rows of colored jewels.
+    picture: |
+      tent-interior still-life
+      light 50 burst y:50
+      breastplate 50 focus
+      sparkles 14 y:40
+      sparkles 86 y:56
   - from: 31
     title: A bell and a pomegranate
     alt: The high priest’s blue robe is spread wide, with golden bells and red pomegranates all around its hem.
+    picture: |
+      holy-place close
+      priest-robe 50 size:1.8 focus
+      bell 12 size:1.5
+      pomegranate 88 size:1.5
 
 echoes: |
   2 for glory and for beauty

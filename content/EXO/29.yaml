@@ -10,15 +10,42 @@ scenes:
   - from: 1
     title: Oil on Aaron’s head
     alt: Moses pours oil from a horn over the head of Aaron, who kneels in his new robes.
+    picture: |
+      tabernacle-court morning close
+      aaron 62 left vestments praying focus
+      moses 30 blessing holding:oil-horn
+      basket 88 bread
   - from: 10
     title: A bull and two rams
     alt: Aaron and his sons reach out their hands to a young bull, with two rams waiting behind it.
+    picture: |
+      tabernacle-court noon
+      ram 74 middle left
+      ram 92 middle left
+      nadab 10 middle blessing
+      bull 64 left focus
+      aaron 24 vestments blessing
   - from: 23
     title: The basket of bread
     alt: Aaron and his sons sit at the door of the holy tent, sharing a basket of bread beside a steaming pot.
+    picture: |
+      tabernacle-court afternoon
+      aaron 18 vestments sitting happy holding:bread
+      eleazar 84 left sitting happy holding:flatbread
+      ithamar 68 middle left sitting happy
+      stew 62 size:1.3
+      basket 43 bread size:1.5 focus
   - from: 38
     title: Morning and evening
     alt: Two lambs stand on either side of the altar, one under the rising sun and one under the moon.
+    picture: |
+      desert dawn
+      sun 14 y:32 size:0.8
+      moon 86 y:20
+      bronze-altar 50 middle size:1.15 focus
+      smoke on:bronze-altar
+      lamb 18 size:1.6
+      lamb 82 left size:1.6
 
 echoes: |
   3 into one basket

@@ -14,15 +14,38 @@ scenes:
   - from: 1
     title: The altar of incense
     alt: Curls of sweet smoke rise from a small golden altar as Aaron prays before the veil.
+    picture: |
+      holy-place
+      incense-altar 60 size:1.45 focus
+      smoke on:incense-altar color:white size:0.7
+      aaron 24 vestments praising peaceful
   - from: 11
     title: The same for rich and poor
-    alt: A rich man and a poor man each hold out one small silver coin over the same bowl.
+    alt: A rich man and a poor man each hold out the same small gift of money over one bowl.
+    picture: |
+      camp noon close
+      merchant 22 offering happy holding:coins
+      poor-man 78 left offering happy holding:coins
+      stool 50
+      bowl on:stool size:1.6 color:silver focus
   - from: 17
     title: Clean hands and feet
     alt: Two priests wash at a big bronze basin of splashing water.
+    picture: |
+      tabernacle-court morning
+      basin 50 size:1.6 focus
+      aaron 17 vestments offering happy
+      eleazar 84 left pouring happy holding:pitcher
   - from: 22
     title: The perfumer’s art
     alt: A perfumer works among cinnamon sticks, bowls of colored spices and a great flask of golden oil.
+    picture: |
+      tent-interior
+      bezalel 14 offering happy holding:mortar
+      table 62 size:1.7 focus
+      cinnamon 44 on:table
+      spices 62 on:table size:0.9
+      oil 81 on:table size:1.6
 
 echoes: |
   7 sweet spices

@@ -11,10 +11,25 @@ scenes:
   - from: 1
     title: Bezalel and Oholiab
     alt: Light shines down on Bezalel with his hammer and Oholiab with his colored cloth at a workbench.
+    picture: |
+      camp morning
+      light-beam 22
+      light-beam 78
+      bezalel 22 looking-up joyful holding:hammer focus
+      oholiab 79 left offering joyful holding:cloth
+      table 50
+      gold-bars 44 on:table
+      jewels 57 on:table
   - from: 12
     title: A day of rest, and two tablets
     event: true
     alt: On the starry mountaintop Moses kneels to receive two stone tablets out of a bright cloud.
+    picture: |
+      desert night starry
+      sinai-heights
+      glory-cloud 66 y:18
+      numbered-tablets 60 flying y:48 size:0.8 focus
+      moses 28 kneeling amazed
 
 echoes: |
   2 called by name

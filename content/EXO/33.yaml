@@ -21,14 +21,33 @@ scenes:
     title: No more jewelry
     event: true
     alt: Sad Israelites lay their necklaces and rings in a heap on the sand.
+    picture: |
+      mountain-foot afternoon cloudy close
+      woman 22 offering sad holding:necklace focus
+      man 80 left offering sad holding:bracelets
+      jewels 50 size:1.3
+      earrings 38 y:98
+      ring 64 y:98 size:0.7
   - from: 7
     title: The cloud at the door
     event: true
     alt: The pillar of cloud stands at the door of a small tent with Moses, while families bow by their own tents.
+    picture: |
+      desert morning
+      tent 62 middle size:0.8
+      pillar-of-cloud 70 middle focus
+      moses 46 speaking happy
+      camp 16 far
+      crowd 14 back bowing
+      joshua 90 youth left praying
   - from: 12
     title: In the cleft of the rock
     event: true
     alt: Moses shelters in a crack of a huge rock as dazzling light sweeps past.
+    picture: |
+      wilderness morning
+      rock-cleft
+      moses 30 shielding amazed y:90 focus
 
 echoes: |
   3 milk and honey

@@ -15,16 +15,43 @@ scenes:
     title: Two new tablets
     event: true
     alt: At sunrise Moses chisels two new, blank stone tablets, and chips of stone fly.
+    picture: |
+      mountain-foot dawn
+      chiseled-tablets 66 size:1.15 focus
+      moses 22 striking calm holding:hammer
   - from: 10
     title: The promise made again
     alt: Carved idol poles and pillars lie toppled on a green hill, while a family turns to pray toward the light.
+    picture: |
+      hills afternoon
+      light 85
+      asherah-pole 22 middle rotate:-70
+      fallen-idol 24 size:1.4 focus
+      man 62 praying
+      girl 76 praying
+      woman 89 praying
   - from: 18
     title: Rest, even at harvest
     alt: A farmer and his ox rest under a tree beside the plow and the ripe wheat.
+    picture: |
+      field noon
+      oak 24 middle
+      plow 84 middle
+      ox 68 lying left
+      man 24 sitting peaceful focus
+      sheaf 7
   - from: 27
     title: A face full of light
     event: true
     alt: Moses comes down with the tablets, his face shining like the sun, and Aaron and the people shrink back.
+    picture: |
+      mountain-foot dusk
+      light 50 burst y:42
+      glow 50 y:44
+      moses 50 shining cradling peaceful holding:tablets size:1.2 focus
+      aaron 17 shielding
+      woman 80 left shielding
+      boy 93 left amazed
 
 notes: |
   15-16 | sexual | God warns his people not to be unfaithful to him by joining their neighbors in worshiping other gods.

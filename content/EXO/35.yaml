@@ -13,14 +13,39 @@ scenes:
     title: Who has a willing heart?
     event: true
     alt: Moses shows the people a big drawing of God’s tent, with empty baskets waiting at his feet.
+    picture: |
+      camp morning
+      tabernacle-plan 52 size:1.1 focus
+      moses 12 pointing happy
+      basket 38 empty
+      basket 58 empty
+      girl 78 left pointing-up amazed
+      man 92 left happy
   - from: 20
     title: Brooches, rings and thread
     event: true
     alt: Women spin blue, purple and scarlet thread into big balls, while a girl brings gold rings and a goat looks on.
+    picture: |
+      camp afternoon
+      goat 56 middle left
+      woman 16 sitting happy holding:spindle size:1.15 focus
+      woman 86 left happy holding:spindle
+      girl 68 left offering happy holding:bracelets
+      yarn 30 color:blue size:1.2 y:98
+      yarn 44 color:purple size:1.3
+      yarn 56 color:scarlet size:1.2 y:99
   - from: 30
     title: Two teachers
     event: true
     alt: Bezalel and Oholiab show young helpers how to cut sparkling jewels at a low table.
+    picture: |
+      tent-interior
+      bezalel 13 speaking happy holding:chisel
+      boy 40 middle amazed size:1.3
+      girl 60 middle left happy size:1.3
+      table 50 y:96 size:1.15 focus
+      jewels on:table size:1.6
+      oholiab 87 left pointing happy
 
 echoes: |
   5 a willing heart

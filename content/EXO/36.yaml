@@ -13,14 +13,33 @@ scenes:
     title: Too many gifts
     event: true
     alt: Moses holds up his hands to stop the givers beside a heap of gifts taller than he is.
+    picture: |
+      camp morning
+      gift-heap 50 middle size:1.5 focus
+      moses 15 refusing amazed
+      woman 88 left carrying happy
+      boy 70 left offering happy holding:cloth
   - from: 8
     title: Weaving the curtains
     event: true
     alt: Two weavers work blue, purple and scarlet cloth on a great wooden loom.
+    picture: |
+      tent-interior
+      loom 50 size:1.35 focus
+      oholiab 14 reaching happy
+      man 87 left offering happy holding:yarn
+      yarn 30 color:purple y:99
+      yarn 70 color:blue y:99
   - from: 20
     title: Sawing the boards
     event: true
     alt: Carpenters saw a long acacia plank, with finished golden boards standing behind them.
+    picture: |
+      camp noon
+      boards 76 middle
+      bezalel 16 wrestling happy
+      sawhorse 54 focus
+      boy 90 left carrying happy holding:firewood
 
 echoes: |
   5 much more than enough

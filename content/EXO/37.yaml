@@ -8,14 +8,34 @@ scenes:
     title: Making the ark
     event: true
     alt: Bezalel lifts his hammer to finish the golden ark and its two winged cherubim in his workshop.
+    picture: |
+      tent-interior night
+      glow 62 y:62 size:1.4
+      ark-of-covenant 63 size:1.5 focus
+      bezalel 17 striking happy holding:hammer
+      sparkles 66 y:36
   - from: 10
     title: Dishes, spoons and bowls
     event: true
     alt: A young helper carries a golden pitcher to the new golden table, where Bezalel sets out bowls.
+    picture: |
+      camp afternoon
+      showbread-table 50 size:1.15 focus
+      bezalel 16 offering happy holding:bowl
+      boy 86 left offering happy holding:pitcher size:1.15
+      ladle 36 color:gold y:99
+      platter 62 color:gold y:99
   - from: 17
     title: Hammering golden flowers
     event: true
     alt: By the glow of a furnace, Bezalel kneels to hammer the seven-branched lamp stand, with the little incense altar nearby.
+    picture: |
+      camp night
+      oven 10 middle
+      incense-altar 90 middle
+      glow 60 y:60
+      lampstand 60 size:1.45 focus
+      bezalel 24 kneeling happy holding:hammer
 
 echoes: |
   2 inside and outside

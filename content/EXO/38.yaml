@@ -8,14 +8,36 @@ scenes:
     title: The women’s mirrors
     event: true
     alt: Women bring their shiny hand mirrors to Bezalel, who stands by the new bronze basin.
+    picture: |
+      camp morning
+      bezalel 88 left welcoming
+      basin 66 size:1.1
+      woman 12 happy holding:mirror
+      woman 36 reaching happy holding:mirror
+      mirror 52 size:1.5 y:99 rotate:20 focus
   - from: 9
     title: Pillars, hooks and pins
     event: true
     alt: Workers hammer in pins and stretch white linen between silver-topped pillars.
+    picture: |
+      desert afternoon
+      curtains 28 middle
+      curtains 74 middle focus
+      man 24 kneeling happy holding:hammer
+      tent-peg 44
+      rope 60
+      oholiab 84 left offering happy holding:rope
   - from: 21
     title: Ithamar counts it all
     event: true
     alt: Ithamar writes on a scroll beside big scales and heaps of gold, silver and bronze.
+    picture: |
+      tent-interior
+      ithamar 16 speaking holding:scroll
+      scales 60 size:2.3 focus
+      gold-bars 38 y:99
+      gold-bars 62 color:silver y:99
+      gold-bars 86 color:bronze y:99
 
 echoes: |
   3 the pots, the shovels

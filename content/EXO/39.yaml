@@ -11,18 +11,46 @@ scenes:
     title: Threads of gold
     event: true
     alt: Bezalel beats gold flat on an anvil, and a girl draws out a long golden thread.
+    picture: |
+      camp sunset
+      bezalel 16 striking happy holding:hammer
+      anvil 42 size:1.4
+      gold-bars on:anvil size:0.6
+      gold-thread 62 y:68 focus
+      girl 88 left reaching joyful size:1.2
   - from: 8
     title: Setting the jewels
     event: true
     alt: Oholiab sets the last jewel into the breastplate on his workbench, among balls of colored thread.
+    picture: |
+      tent-interior night close
+      oholiab 20 offering happy holding:jewels
+      table 66
+      glow 66 y:52
+      breastplate on:table size:1.8 focus
+      yarn 54 color:blue y:99
+      yarn 78 color:scarlet y:99
   - from: 22
     title: Sewing on the bells
     event: true
     alt: A woman kneels to sew bells on the blue robe hanging from a stand, while a child rings one.
+    picture: |
+      camp morning
+      robe-stand 52 size:1.15 focus
+      woman 18 kneeling happy holding:pomegranate
+      girl 86 left dancing holding:bell size:1.15
   - from: 32
     title: Moses blesses the workers
     event: true
     alt: Moses lifts his hands to bless the workers, with the ark, lamp stand, table and folded curtains laid out before him.
+    picture: |
+      mountain-foot sunset
+      crowd 78 middle left happy
+      moses 16 blessing joyful focus
+      ark-of-covenant 44 size:0.75
+      lampstand 70 size:0.7 y:97
+      cloth 88 color:purple y:98
+      showbread-table 42 back size:1.3
 
 echoes: |
   10 four rows of stones

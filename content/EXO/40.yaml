@@ -10,14 +10,36 @@ scenes:
   - from: 1
     title: A place for everything
     alt: Moses holds a horn of oil over the basin, the altar and the lamp stand, lined up in the morning light.
+    picture: |
+      desert dawn
+      light 60
+      bronze-altar 76 middle unlit
+      moses 15 blessing holding:oil-horn focus
+      basin 42
+      lampstand 66 size:0.8 y:98
+      incense-altar 89 size:0.85 y:98
   - from: 17
     title: Up goes the tabernacle
     event: true
     alt: Moses and his helpers haul on ropes to pull the red covering over the golden boards.
+    picture: |
+      camp morning wide
+      rising-tabernacle 42 size:1.25 y:86 focus
+      man 86 left wrestling happy
+      bezalel 94 left reaching happy y:97
+      moses 24 pointing-up happy y:98
+      tent-peg 50 y:98 size:0.7
+      rope 64 y:98
   - from: 34
     title: The glory of the LORD
     event: true
     alt: A vast, shining cloud with fire in it rests on the tabernacle, and the people kneel all around.
+    picture: |
+      camp dusk starry wide
+      glory-on-tabernacle
+      crowd 18 kneeling amazed size:0.8 y:98
+      crowd 82 left kneeling amazed size:0.8 y:98
+      moses 50 praising size:0.8 y:98 focus
 
 echoes: |
   4 light its lamps

@@ -3,4 +3,4 @@ canonOrder: 2
 version: 1
 source: npm
 summary: God frees his people from Egypt and comes to live among them.
-cover: '1:1'
+cover: '14:21'
