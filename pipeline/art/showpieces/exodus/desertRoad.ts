@@ -38,7 +38,9 @@ const drawBirdHead = (color: string): string =>
 
 const drawEagleWithChick = (): string =>
   drawMirrored(drawEagleWing()) +
-  drawRepeated(5, (index) => applyTransform({ y: -90, rotation: (index - 2) * 17 }, drawSolid('M-12 0L-20 84Q0 104 20 84L12 0Z', LINEN))) +
+  drawRepeated(5, (index) =>
+    applyTransform({ y: -90, rotation: (index - 2) * 17 }, drawSolid('M-12 0L-20 84Q0 104 20 84L12 0Z', LINEN)),
+  ) +
   drawMirrored(drawSolid('M20-250Q60-300 74-280Q66-236 24-226Z', WHITE)) +
   drawOval(0, -236, 38, 42, WHITE) +
   applyTransform({ y: -290, scale: 0.66 }, drawBirdHead(WHITE)) +
@@ -48,10 +50,13 @@ const drawEagleWithChick = (): string =>
 const drawWashingLine = (): string =>
   drawMirrored(drawRod('M330 0V-400', WOOD, 14)) +
   drawStroke('M-330-385Q0-350 330-385', DARK_WOOD, 5) +
-  [WHITE, SCARLET, YELLOW, TEAL].map((color, index) => drawKitPart('tunic', { x: -237 + index * 158, y: -232, scale: 0.76 }, color)).join('');
+  [WHITE, SCARLET, YELLOW, TEAL]
+    .map((color, index) => drawKitPart('tunic', { x: -237 + index * 158, y: -232, scale: 0.76 }, color))
+    .join('');
 
 const drawDonkeyInPit = (): string =>
-  drawKitPart('pit', {}) + applyClip('M-200-400H220V-50Q0-14-200-50Z', drawKitPart('donkey bare speaking', { x: 10, y: 130, rotation: -16 }));
+  drawKitPart('pit', {}) +
+  applyClip('M-200-400H220V-50Q0-14-200-50Z', drawKitPart('donkey bare speaking', { x: 10, y: 130, rotation: -16 }));
 
 const drawFourSheep = (): string =>
   drawRepeated(4, (index) =>
@@ -60,7 +65,11 @@ const drawFourSheep = (): string =>
 
 export const DESERT_ROAD_PARTS: PartTable = {
   'manna-fall': defineCanvasPart('backdrop', drawMannaFall),
-  'manna-pot': { width: 130, height: 150, draw: () => applyTransform({ scale: 1.5 }, EXODUS_TREASURES['pot-of-manna'].draw()) },
+  'manna-pot': {
+    width: 130,
+    height: 150,
+    draw: () => applyTransform({ scale: 1.5 }, EXODUS_TREASURES['pot-of-manna'].draw()),
+  },
   'upheld-arms': { width: 580, height: 400, draw: drawUpheldArms },
   'eagle-with-chick': { width: 780, height: 330, anchor: 'air', draw: drawEagleWithChick },
   'sinai-washing-line': { width: 680, height: 405, isOpenwork: true, draw: drawWashingLine },

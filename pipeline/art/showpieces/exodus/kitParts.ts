@@ -20,7 +20,10 @@ export function drawKitPart(description: string, transform: Transform, color?: s
     ]),
   );
   const getRandom = createSeededRandom(`${description}/${transform.x}/${transform.y}`);
-  return applyTransform(transform, part.draw({ options, color, getRandom, support: supportName ? KIT_PARTS[supportName] : undefined }));
+  return applyTransform(
+    transform,
+    part.draw({ options, color, getRandom, support: supportName ? KIT_PARTS[supportName] : undefined }),
+  );
 }
 
 /** Defines a part that draws in canvas coordinates, in colors that the hour does not tint. */

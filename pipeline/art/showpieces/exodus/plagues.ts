@@ -3,7 +3,19 @@ import { STRAW, WOOD } from '../../materials/palette';
 import { drawRod, drawSolid, drawSphere } from '../../materials/surfaces';
 import { drawBillows, drawLightning, type Billow } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
-import { applyClip, applyOpacity, applyTransform, createGradient, drawCircle, drawGlow, drawPath, drawRect, drawRepeated, drawStroke, type Point } from '../../svg';
+import {
+  applyClip,
+  applyOpacity,
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawGlow,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  type Point,
+} from '../../svg';
 import { defineCanvasPart, drawKitPart } from './kitParts';
 import { drawProcession } from './procession';
 
@@ -26,7 +38,18 @@ const drawInsectStream = (insect: string, { getRandom }: PartContext): string =>
   });
 
 const drawLiceCloud = ({ getRandom }: PartContext): string =>
-  applyOpacity(0.55, drawBillows([[500, 1090, 60], [590, 1060, 70], [700, 1090, 56]], '#e0c08c', '#b08a58')) +
+  applyOpacity(
+    0.55,
+    drawBillows(
+      [
+        [500, 1090, 60],
+        [590, 1060, 70],
+        [700, 1090, 56],
+      ],
+      '#e0c08c',
+      '#b08a58',
+    ),
+  ) +
   drawRepeated(260, () => {
     const progress = Math.sqrt(getRandom());
     const x = 480 + progress * 700 * getRandom() ** 0.7;
@@ -34,7 +57,19 @@ const drawLiceCloud = ({ getRandom }: PartContext): string =>
     return applyTransform({ x, y: 1110 - progress * 900 * getRandom() ** 0.5, scale: 0.7 + getRandom() * 0.8 }, louse);
   });
 
-const SORE_POSITIONS: Point[] = [[-14, -318], [30, -312], [8, -356], [-58, -208], [-84, -222], [62, -208], [88, -226], [-18, -226], [16, -204], [-20, -36], [22, -52]];
+const SORE_POSITIONS: Point[] = [
+  [-14, -318],
+  [30, -312],
+  [8, -356],
+  [-58, -208],
+  [-84, -222],
+  [62, -208],
+  [88, -226],
+  [-18, -226],
+  [16, -204],
+  [-20, -36],
+  [22, -52],
+];
 
 const drawSoreMagician = (): string =>
   drawKitPart('egyptian-magician shrugging crying', {}) +
@@ -47,7 +82,9 @@ function drawAshPlume({ getRandom }: PartContext): string {
   });
   return (
     applyOpacity(0.9, drawBillows(billows, '#77707c', '#4c4658')) +
-    drawRepeated(150, () => drawCircle(620 + getRandom() * 580, 240 + getRandom() * 380, 2 + getRandom() * 4, '#4c4658', 0.7))
+    drawRepeated(150, () =>
+      drawCircle(620 + getRandom() * 580, 240 + getRandom() * 380, 2 + getRandom() * 4, '#4c4658', 0.7),
+    )
   );
 }
 
@@ -56,7 +93,8 @@ const drawHailstorm = ({ getRandom }: PartContext): string =>
   applyTransform({ x: 1060, y: 640, scale: 1.15, isFlipped: true }, drawLightning()) +
   drawRepeated(34, () => {
     const radius = 12 + getRandom() * 20;
-    const hailstone = drawPath(`M${-radius} 0L0 ${-radius * 6}L${radius} 0Z`, '#dcecff', 0.3) + drawSphere(0, 0, radius, '#e4f2ff');
+    const hailstone =
+      drawPath(`M${-radius} 0L0 ${-radius * 6}L${radius} 0Z`, '#dcecff', 0.3) + drawSphere(0, 0, radius, '#e4f2ff');
     return applyTransform({ x: getRandom() * 1200, y: 60 + getRandom() * 860, rotation: 20 }, hailstone);
   }) +
   drawRepeated(46, (index) => drawSphere(getRandom() * 1200, 940 + index * 5.5, 10 + index * 0.4, '#e4f2ff'));
@@ -93,14 +131,29 @@ const drawLightInGoshen = (): string =>
 
 const drawRedRiver = ({ getRandom }: PartContext): string =>
   drawPath('M0 800Q600 770 1200 800V1200H0Z', createGradient(['#d8484a', '#8a1830'])) +
-  drawRepeated(26, () => drawStroke(`M${getRandom() * 1150} ${830 + getRandom() * 360}q40 12 80 0`, '#f49a8c', 5, 0.6)) +
+  drawRepeated(26, () =>
+    drawStroke(`M${getRandom() * 1150} ${830 + getRandom() * 360}q40 12 80 0`, '#f49a8c', 5, 0.6),
+  ) +
   drawPath('M0 900Q420 940 590 1200H0Z', '#dcc078') +
-  drawRepeated(3, (index) => drawStroke(`M${740 - index * 60} ${1010 + index * 22}q${90 + index * 60} ${50 + index * 20} ${180 + index * 120} 0`, '#ffc4b4', 8, 0.8)) +
-  drawRepeated(7, (index) => applyTransform({ x: 830, y: 1010, rotation: (index - 3) * 24 + 180 }, drawDroplet(0, 100, 15, '#f06a62')));
+  drawRepeated(3, (index) =>
+    drawStroke(
+      `M${740 - index * 60} ${1010 + index * 22}q${90 + index * 60} ${50 + index * 20} ${180 + index * 120} 0`,
+      '#ffc4b4',
+      8,
+      0.8,
+    ),
+  ) +
+  drawRepeated(7, (index) =>
+    applyTransform({ x: 830, y: 1010, rotation: (index - 3) * 24 + 180 }, drawDroplet(0, 100, 15, '#f06a62')),
+  );
 
 const drawBroom = (): string =>
   drawRod('M0 0V-210', WOOD, 10) +
-  drawSolid('M-10-200L-42-290Q0-304 42-290L10-200Z', STRAW, drawStroke('M-4-200L-22-300M0-200V-300M4-200L22-300', WOOD, 2));
+  drawSolid(
+    'M-10-200L-42-290Q0-304 42-290L10-200Z',
+    STRAW,
+    drawStroke('M-4-200L-22-300M0-200V-300M4-200L22-300', WOOD, 2),
+  );
 
 export const PLAGUE_PARTS: PartTable = {
   'red-river': defineCanvasPart('backdrop', drawRedRiver),
@@ -114,7 +167,9 @@ export const PLAGUE_PARTS: PartTable = {
   'passover-door': defineCanvasPart('backdrop', drawPassoverDoor),
   'straw-broom': { width: 84, height: 300, draw: drawBroom },
   'exodus-procession': {
-    ...defineCanvasPart('backdrop', () => drawProcession(46, { farPoint: [160, 750], nearPoint: [420, 1030], nearScale: 0.85, sway: 190 })),
+    ...defineCanvasPart('backdrop', () =>
+      drawProcession(46, { farPoint: [160, 750], nearPoint: [420, 1030], nearScale: 0.85, sway: 190 }),
+    ),
     isLuminous: false,
   },
 };

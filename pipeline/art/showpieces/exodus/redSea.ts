@@ -2,7 +2,16 @@ import { drawMirrored } from '../../materials/ornaments';
 import { drawFirePillar } from '../../nature/fire';
 import { drawBillows, drawRays, type Billow } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
-import { applyOpacity, applyTransform, createGradient, drawCircle, drawPath, drawRect, drawRepeated, drawStroke } from '../../svg';
+import {
+  applyOpacity,
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+} from '../../svg';
 import { defineCanvasPart, drawKitPart } from './kitParts';
 import { drawProcession } from './procession';
 
@@ -21,12 +30,20 @@ function drawWave(colors: readonly string[], getRandom: () => number): string {
     return [x, -985 + Math.max(0, x + 130) ** 2 / 290 + getRandom() * 18, 18 + getRandom() * 22];
   });
   return (
-    drawPath('M0 0C-30-250-110-520-80-740C-66-840 0-890 56-860C30-980-100-1000-200-980H-1900V0Z', createGradient(colors)) +
+    drawPath(
+      'M0 0C-30-250-110-520-80-740C-66-840 0-890 56-860C30-980-100-1000-200-980H-1900V0Z',
+      createGradient(colors),
+    ) +
     drawRepeated(4, (index) =>
-      applyTransform({ x: -index * 62 }, drawStroke('M-30-60C-60-280-136-520-110-740C-100-830-60-890-10-910', FOAM_COLOR, 7, 0.3 - index * 0.06)),
+      applyTransform(
+        { x: -index * 62 },
+        drawStroke('M-30-60C-60-280-136-520-110-740C-100-830-60-890-10-910', FOAM_COLOR, 7, 0.3 - index * 0.06),
+      ),
     ) +
     drawBillows(foam, FOAM_COLOR, '#a8e0e4') +
-    drawRepeated(16, () => drawCircle(getRandom() * 110 - 10, -780 - getRandom() * 260, 3 + getRandom() * 7, FOAM_COLOR))
+    drawRepeated(16, () =>
+      drawCircle(getRandom() * 110 - 10, -780 - getRandom() * 260, 3 + getRandom() * 7, FOAM_COLOR),
+    )
   );
 }
 
@@ -38,11 +55,17 @@ const drawSeaCrossing = ({ getRandom }: PartContext): string =>
   applyTransform({ x: 600, y: 675, scale: 0.72 }, drawFirePillar(getRandom)) +
   applyTransform(
     { x: 600 },
-    WALL_LAYERS.map(({ colors, ...transform }) => drawMirrored(applyTransform(transform, drawWave(colors, getRandom)))).join(''),
+    WALL_LAYERS.map(({ colors, ...transform }) =>
+      drawMirrored(applyTransform(transform, drawWave(colors, getRandom))),
+    ).join(''),
   ) +
   applyOpacity(0.85, drawKitPart('whale', { x: 1180, y: 640, scale: 0.46, isFlipped: true, rotation: 16 })) +
   drawRepeated(6, (index) =>
-    drawKitPart('fish', { x: 50 + (index % 2) * 50, y: 330 + index * 95, scale: 0.9 }, index % 2 ? '#ffb43c' : '#f2706a'),
+    drawKitPart(
+      'fish',
+      { x: 50 + (index % 2) * 50, y: 330 + index * 95, scale: 0.9 },
+      index % 2 ? '#ffb43c' : '#f2706a',
+    ),
   ) +
   drawRepeated(3, (index) =>
     drawKitPart('fish', { x: 1060 + (index % 2) * 70, y: 800 + index * 100, scale: 1.1, isFlipped: true }, '#ffc84a'),
@@ -55,12 +78,32 @@ const drawClosingSea = ({ getRandom }: PartContext): string =>
   applyTransform({ x: 340, y: 1120, scale: 0.92 }, drawWave(['#2fa8c8', '#1c5c94'], getRandom)) +
   drawKitPart('wheel', { x: 470, y: 980, scale: 2, rotation: -14 }, '#e8b53e') +
   drawKitPart('chariot', { x: 190, y: 1070, scale: 0.9, rotation: 24 }) +
-  drawBillows(Array.from({ length: 20 }, (_, index): Billow => [index * 36, 1100 - index * 9 + getRandom() * 30, 30 + getRandom() * 24]), FOAM_COLOR, '#a8e0e4') +
+  drawBillows(
+    Array.from({ length: 20 }, (_, index): Billow => [
+      index * 36,
+      1100 - index * 9 + getRandom() * 30,
+      30 + getRandom() * 24,
+    ]),
+    FOAM_COLOR,
+    '#a8e0e4',
+  ) +
   drawStroke('M380 1200Q620 900 1200 830', FOAM_COLOR, 36) +
   drawPath('M380 1200Q620 900 1200 830V1200Z', createGradient(['#f6d494', '#dca468']));
 
 const drawWarChariot = ({ options }: PartContext): string =>
-  applyOpacity(0.8, drawBillows([[-400, -50, 46], [-350, -70, 56], [-290, -40, 42], [-450, -34, 30]], '#f2dcb0', '#d0a870')) +
+  applyOpacity(
+    0.8,
+    drawBillows(
+      [
+        [-400, -50, 46],
+        [-350, -70, 56],
+        [-290, -40, 42],
+        [-450, -34, 30],
+      ],
+      '#f2dcb0',
+      '#d0a870',
+    ),
+  ) +
   drawKitPart(`${options.driver === 'royal' ? 'pharaoh' : 'egyptian-guard'} pointing angry`, { x: -240, y: -100 }) +
   drawKitPart('chariot', { x: -130 }) +
   drawKitPart('horse walking', { x: 150, y: -22, rotation: -10 }, options.driver === 'royal' ? '#f6eee0' : undefined) +

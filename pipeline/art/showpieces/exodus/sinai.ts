@@ -2,9 +2,26 @@ import { drawMirrored } from '../../materials/ornaments';
 import { drawPanel } from '../../materials/surfaces';
 import { drawFire } from '../../nature/fire';
 import { drawMountain } from '../../nature/landforms';
-import { drawBillows, drawCloud, drawCurl, drawLightning, drawRays, drawSparkle, type Billow } from '../../nature/skyShapes';
+import {
+  drawBillows,
+  drawCloud,
+  drawCurl,
+  drawLightning,
+  drawRays,
+  drawSparkle,
+  type Billow,
+} from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
-import { applyClip, applyTransform, createGradient, drawGlow, drawPath, drawRect, drawRepeated, drawStroke } from '../../svg';
+import {
+  applyClip,
+  applyTransform,
+  createGradient,
+  drawGlow,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+} from '../../svg';
 import { defineCanvasPart, drawKitPart } from './kitParts';
 
 const TABLET_COLOR = '#cfc4b8';
@@ -18,7 +35,10 @@ const CLOUD_COLORS: Record<string, [body: string, rim: string]> = {
 
 const drawNumeral = (numeral: string, y: number): string =>
   drawRepeated(numeral.length, (index) =>
-    applyTransform({ x: (index - (numeral.length - 1) / 2) * 20, y }, drawStroke(NUMERAL_STROKES[numeral[index]], '#5a4038', 6)),
+    applyTransform(
+      { x: (index - (numeral.length - 1) / 2) * 20, y },
+      drawStroke(NUMERAL_STROKES[numeral[index]], '#5a4038', 6),
+    ),
   );
 
 const drawTablet = (numerals: string[]): string =>
@@ -33,7 +53,10 @@ const drawCommandments = (): string =>
 
 const drawStoneChips = (getRandom: () => number): string =>
   drawRepeated(11, (index) =>
-    applyTransform({ rotation: index * 16 - 80 }, applyTransform({ y: -60 - getRandom() * 70 }, drawPanel('M-7 0L0-16L9-3L2 5Z', TABLET_COLOR))),
+    applyTransform(
+      { rotation: index * 16 - 80 },
+      applyTransform({ y: -60 - getRandom() * 70 }, drawPanel('M-7 0L0-16L9-3L2 5Z', TABLET_COLOR)),
+    ),
   );
 
 const drawBlankTablets = ({ getRandom }: PartContext): string =>
@@ -46,7 +69,10 @@ const drawSplitTablet = (numerals: string[], direction: number): string =>
   applyTransform(
     { x: direction * 84, y: -16, rotation: direction * 16, scale: 0.8 },
     applyClip('M-90 10V-110L-40-140L-10-100L40-150L95-120V10Z', drawTablet(numerals)) +
-      applyTransform({ x: -direction * 16, y: -44, rotation: direction * 14 }, applyClip('M-90-300V-110L-40-140L-10-100L40-150L95-120V-300Z', drawTablet(numerals))),
+      applyTransform(
+        { x: -direction * 16, y: -44, rotation: direction * 14 },
+        applyClip('M-90-300V-110L-40-140L-10-100L40-150L95-120V-300Z', drawTablet(numerals)),
+      ),
   );
 
 const drawShatteringTablets = ({ getRandom }: PartContext): string =>
@@ -59,7 +85,11 @@ function drawThickCloud(tone: string, getRandom: () => number): string {
   const [bodyColor, rimColor] = CLOUD_COLORS[tone];
   return [4, 6, 5]
     .map((count, rowIndex) => {
-      const billows = Array.from({ length: count }, (_, index): Billow => [(index - (count - 1) / 2) * 108, -290 + rowIndex * 95 + getRandom() * 34, 76 + getRandom() * 24]);
+      const billows = Array.from({ length: count }, (_, index): Billow => [
+        (index - (count - 1) / 2) * 108,
+        -290 + rowIndex * 95 + getRandom() * 34,
+        76 + getRandom() * 24,
+      ]);
       return drawBillows(billows, bodyColor, rimColor) + drawCurl(billows[rowIndex + 1], rimColor);
     })
     .join('');
@@ -69,16 +99,26 @@ const drawSinaiCloud = ({ options, getRandom }: PartContext): string =>
   applyTransform({ y: -200 }, drawRays(22, 900, 360, '#ffe29a', 0.8)) +
   (options.tone === 'dark'
     ? drawMirrored(applyTransform({ x: 270, y: 240, scale: 0.7, rotation: -20 }, drawLightning()))
-    : drawRepeated(3, (index) => applyTransform({ x: (index - 1) * 150, y: -290, rotation: (index - 1) * 24, scale: index === 1 ? 1 : 0.8 }, drawFire(getRandom)))) +
+    : drawRepeated(3, (index) =>
+        applyTransform(
+          { x: (index - 1) * 150, y: -290, rotation: (index - 1) * 24, scale: index === 1 ? 1 : 0.8 },
+          drawFire(getRandom),
+        ),
+      )) +
   drawThickCloud(options.tone, getRandom);
 
 const drawSinaiAblaze = ({ getRandom }: PartContext): string =>
   drawRect(0, 0, 1200, 1000, createGradient(['#1c1840', '#6a2c50', '#e8783c'])) +
   applyTransform({ x: 600, y: 400 }, drawRays(24, 900, 360, '#ffc870', 0.9)) +
-  [140, 1060, 600].map((x) => applyTransform({ x, y: x === 600 ? 330 : 250 }, drawThickCloud('dark', getRandom))).join('') +
+  [140, 1060, 600]
+    .map((x) => applyTransform({ x, y: x === 600 ? 330 : 250 }, drawThickCloud('dark', getRandom)))
+    .join('') +
   applyTransform(
     { x: 600 },
-    drawMirrored(applyTransform({ x: 440, y: 760, scale: 1.1, rotation: -14 }, drawLightning()) + applyTransform({ x: 110, y: 610, scale: 1.3, rotation: 24 }, drawFire(getRandom))) +
+    drawMirrored(
+      applyTransform({ x: 440, y: 760, scale: 1.1, rotation: -14 }, drawLightning()) +
+        applyTransform({ x: 110, y: 610, scale: 1.3, rotation: 24 }, drawFire(getRandom)),
+    ) +
       applyTransform({ y: 560, scale: 2 }, drawFire(getRandom)) +
       applyTransform({ y: 980 }, drawMountain(1400, 570, '#7a4444', getRandom)) +
       drawGlow(0, 450, 300, '#ffb84d', 0.8),
@@ -87,7 +127,9 @@ const drawSinaiAblaze = ({ getRandom }: PartContext): string =>
 
 const drawSinaiHeights = ({ getRandom }: PartContext): string =>
   drawRect(0, 690, 1200, 510, createGradient(['#e8c098', '#c89868'])) +
-  [120, 620, 1100].map((x) => applyTransform({ x, y: 800 }, drawMountain(760, 250 + getRandom() * 90, '#a888a8', getRandom))).join('') +
+  [120, 620, 1100]
+    .map((x) => applyTransform({ x, y: 800 }, drawMountain(760, 250 + getRandom() * 90, '#a888a8', getRandom)))
+    .join('') +
   drawKitPart('camp', { x: 1010, y: 900, scale: 0.28 }) +
   [80, 460, 800, 1180].map((x) => applyTransform({ x, y: 790 + getRandom() * 30 }, drawCloud('#fff4e8'))).join('') +
   drawPath('M0 850L170 880L330 940L660 960L800 1040L860 1130L960 1200H0Z', createGradient(['#b07a5c', '#7a5048'])) +
@@ -100,7 +142,11 @@ const drawSapphirePavement = ({ getRandom }: PartContext): string =>
   drawRepeated(5, (index) => drawStroke(`M0 ${318 + index * index * 10 + index * 22}H1200`, '#d8f4ff', 4, 0.7)) +
   applyTransform({ x: 600, y: 170 }, drawRays(24, 900, 360, '#ffffff', 1) + drawGlow(0, 0, 330, '#ffffff', 1)) +
   drawRepeated(16, () => drawSparkle(getRandom() * 1200, 330 + getRandom() * 220, 12 + getRandom() * 20, '#ffffff')) +
-  drawBillows(Array.from({ length: 19 }, (_, index): Billow => [index * 68, 610 + getRandom() * 20, 40 + getRandom() * 14]), '#fffaf0', '#c8d4f0');
+  drawBillows(
+    Array.from({ length: 19 }, (_, index): Billow => [index * 68, 610 + getRandom() * 20, 40 + getRandom() * 14]),
+    '#fffaf0',
+    '#c8d4f0',
+  );
 
 const drawRockCleft = ({ getRandom }: PartContext): string =>
   drawRect(0, 0, 1200, 1200, createGradient(['#b0583c', '#ffc060', '#fff6d0'], 'horizontal')) +
@@ -115,7 +161,16 @@ const drawRockCleft = ({ getRandom }: PartContext): string =>
 export const SINAI_PARTS: PartTable = {
   'sinai-ablaze': defineCanvasPart('backdrop', drawSinaiAblaze),
   'sinai-heights': { ...defineCanvasPart('backdrop', drawSinaiHeights), isLuminous: false },
-  'sinai-cloud': { width: 700, height: 400, anchor: 'air', isLuminous: true, isTranslucent: true, hasCanvasScale: true, options: { tone: Object.keys(CLOUD_COLORS) }, draw: drawSinaiCloud },
+  'sinai-cloud': {
+    width: 700,
+    height: 400,
+    anchor: 'air',
+    isLuminous: true,
+    isTranslucent: true,
+    hasCanvasScale: true,
+    options: { tone: Object.keys(CLOUD_COLORS) },
+    draw: drawSinaiCloud,
+  },
   'numbered-tablets': { width: 340, height: 270, isLuminous: true, draw: drawCommandments },
   'chiseled-tablets': { width: 350, height: 300, draw: drawBlankTablets },
   'shattering-tablets': { width: 400, height: 280, isOpenwork: true, draw: drawShatteringTablets },

@@ -4,7 +4,17 @@ import { createOvalPath, drawCord, drawPanel, drawRod } from '../../materials/su
 import { drawCloudPillar, drawFire } from '../../nature/fire';
 import { drawRays } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
-import { applyTransform, createGradient, drawCircle, drawGlow, drawPath, drawRect, drawRepeated, drawStroke, type Point } from '../../svg';
+import {
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawGlow,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  type Point,
+} from '../../svg';
 import { defineCanvasPart, drawKitPart } from './kitParts';
 
 const CURTAIN_COLORS = [BLUE, PURPLE, SCARLET];
@@ -48,11 +58,17 @@ const drawCourtFromAbove = (): string =>
   drawKitPart('bronze-altar', { x: 600, y: 920, scale: 0.62 }) +
   drawKitPart('priest walking', { x: 360, y: 880, scale: 0.45 }) +
   drawLinenFence([70, 1080], [1130, 1080], 10) +
-  [...CURTAIN_COLORS, BLUE].map((color, index) => drawLinenFence([388 + index * 106, 1080], [494 + index * 106, 1080], 1, color)).join('');
+  [...CURTAIN_COLORS, BLUE]
+    .map((color, index) => drawLinenFence([388 + index * 106, 1080], [494 + index * 106, 1080], 1, color))
+    .join('');
 
 const drawRisingTabernacle = (): string =>
   drawMirrored(drawKitPart('boards', { x: 180 })) +
-  drawPanel('M-390-30L-370-380H60Q120-330 150-300Q-40-300-130-190Q-240-60-390-30Z', SCARLET, drawStroke('M-360-90Q-220-300 80-340M-360-220Q-240-340-60-360', '#84203f', 7)) +
+  drawPanel(
+    'M-390-30L-370-380H60Q120-330 150-300Q-40-300-130-190Q-240-60-390-30Z',
+    SCARLET,
+    drawStroke('M-360-90Q-220-300 80-340M-360-220Q-240-340-60-360', '#84203f', 7),
+  ) +
   drawCord('M150-300Q260-220 380-190M60-376Q260-330 470-190', STRAW, 8);
 
 const drawGloryOnTabernacle = ({ getRandom }: PartContext): string =>

@@ -5,7 +5,16 @@ import { drawFire } from '../../nature/fire';
 import { drawPapyrus, drawReeds } from '../../nature/plants';
 import { drawRays, drawSparkle } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
-import { applyTransform, createGradient, drawCircle, drawEllipse, drawGlow, drawPath, drawRepeated, drawStroke } from '../../svg';
+import {
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawEllipse,
+  drawGlow,
+  drawPath,
+  drawRepeated,
+  drawStroke,
+} from '../../svg';
 import { defineCanvasPart, drawKitPart } from './kitParts';
 
 const drawBushBranch = (): string =>
@@ -34,11 +43,16 @@ const drawLotus = (x: number, y: number, scale: number): string =>
 
 const drawRiverReeds = ({ getRandom }: PartContext): string =>
   drawPath('M0 730Q600 700 1200 730V1200H0Z', createGradient(['#7fd0d8', '#1d7fa8'])) +
-  drawRepeated(22, () => drawStroke(`M${getRandom() * 1150} ${760 + getRandom() * 420}q40 12 80 0`, '#d8f6f0', 5, 0.5)) +
+  drawRepeated(22, () =>
+    drawStroke(`M${getRandom() * 1150} ${760 + getRandom() * 420}q40 12 80 0`, '#d8f6f0', 5, 0.5),
+  ) +
   drawPath('M860 810Q1000 740 1200 750V900Q960 900 860 810Z', '#7fae54') +
   drawPath('M0 980Q330 990 470 1200H0Z', '#8fb85a') +
   drawRepeated(6, (index) =>
-    applyTransform({ x: 20 + index * 165, y: 830 + (index % 2) * 30, scale: 1.3 + getRandom() * 0.5 }, index % 2 ? drawPapyrus('#3f8f52') : drawReeds('#56a052', getRandom)),
+    applyTransform(
+      { x: 20 + index * 165, y: 830 + (index % 2) * 30, scale: 1.3 + getRandom() * 0.5 },
+      index % 2 ? drawPapyrus('#3f8f52') : drawReeds('#56a052', getRandom),
+    ),
   ) +
   applyTransform({ x: 1170, y: 1210, scale: 1.4 }, drawReeds('#2f7a4a', getRandom)) +
   drawStroke('M420 1030Q690 1130 960 1030M480 1090Q690 1160 900 1090', '#eafcf6', 8, 0.7) +
@@ -54,7 +68,11 @@ const drawRodSerpent = (): string =>
   drawRod(SERPENT_BODY, '#3f9a58', 48) +
   `<path d="${SERPENT_BODY}" fill="none" stroke="#f0c65a" stroke-width="40" stroke-dasharray="9 34"/>` +
   drawSolid('M10-190C-70-240-50-330 26-336C110-330 112-240 10-190Z', '#2a7a4c') +
-  drawSolid('M8-186C-10-240 0-300 30-312C64-296 56-236 8-186Z', '#f6d878', drawRepeated(6, (index) => drawStroke(`M-20 ${-292 + index * 17}h100`, '#c89838', 3))) +
+  drawSolid(
+    'M8-186C-10-240 0-300 30-312C64-296 56-236 8-186Z',
+    '#f6d878',
+    drawRepeated(6, (index) => drawStroke(`M-20 ${-292 + index * 17}h100`, '#c89838', 3)),
+  ) +
   drawStroke('M112-316l36 8l18-12m-18 12l14 16', '#d8323a', 6) +
   drawSolid('M-4-330C0-384 84-380 120-330C112-296 10-284-4-330Z', '#4aa860') +
   drawStroke('M62-316Q92-308 116-322', '#1c4a30', 4) +
@@ -63,7 +81,10 @@ const drawRodSerpent = (): string =>
 
 const drawChainHalf = (): string =>
   drawRepeated(4, (index) =>
-    applyTransform({ x: 92 + index * 48, y: -130 + index * index * 7 + index * 10, rotation: 12 + index * 15 }, drawRod(createOvalPath(0, 0, 36, index % 2 ? 9 : 22), IRON, 14)),
+    applyTransform(
+      { x: 92 + index * 48, y: -130 + index * index * 7 + index * 10, rotation: 12 + index * 15 },
+      drawRod(createOvalPath(0, 0, 36, index % 2 ? 9 : 22), IRON, 14),
+    ),
   ) +
   drawRod('M32-166C84-170 84-104 32-106', IRON, 14) +
   drawRod('M22-204l14-16M20-66l12 16', IRON, 10);
