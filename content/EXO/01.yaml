@@ -30,11 +30,10 @@ scenes:
     alt: Weary Hebrew slaves carry bricks up to a half-built city wall while an Egyptian taskmaster points.
     picture: |
       brickfield noon
-      crowd 40 back workers carrying tired holding:bricks
-      poor-man 42 left carrying tired holding:bricks focus
-      poor-woman 20 left balancing sad holding:bricks
-      egyptian-guard 80 left pointing angry holding:whip
-      bricks 60 size:1.2
+      poor-man 44 left offering tired holding:bricks focus
+      poor-woman 16 left balancing sad holding:bricks
+      egyptian-guard 82 left pointing angry holding:whip
+      bricks 62 size:1.2
   - from: 15
     title: Two brave midwives
     event: true

@@ -24,32 +24,31 @@ scenes:
     alt: Moses the shepherd stops among his sheep and stares at a green bush blazing with fire.
     picture: |
       mountain-foot afternoon
-      burning-bush 72 middle focus
-      moses 22 amazed holding:crook
-      sheep 48
-      lamb 72
-      sheep 8 middle grazing
-      lamb 90 left
+      burning-bush 72 middle size:0.9 focus
+      moses 26 amazed holding:crook
+      sheep 50 size:0.8 y:98
+      sheep 8 size:0.7 y:98
+      lamb 90 left y:99 size:0.8
   - from: 5
     title: Holy ground
     event: true
     alt: Moses kneels and hides his face before the great burning bush, his sandals beside him.
     picture: |
       mountain-foot dusk
-      burning-bush 66 size:1.2 focus
-      moses 18 mourning afraid
-      sandals 38 y:97
+      burning-bush 71 y:88 focus
+      moses 19 mourning afraid y:95
+      sandals 42 y:98 size:1.1
   - from: 16
     title: A land of milk and honey
     alt: Milk and honey stand in a green land with a cow, a goat and buzzing bees.
     picture: |
       pasture morning
       light 50
-      cow 24 middle grazing
-      goat 84 middle left
-      milk 34 size:2.7 focus
+      cow 18 back size:1.4
+      goat 88 middle left
+      milk 36 size:2.7 focus
       honey 68 size:2.7
-      bee 72 count:4 y:42
+      bee 66 count:4 y:46
       wildflowers 8
       wildflowers 92
 

@@ -38,35 +38,35 @@ scenes:
       sheep 42 back left
   - from: 10
     title: Please send someone else
-    alt: Moses, close up and worried, puts his hand to his mouth in the firelight, while far away Aaron is already walking toward him.
+    alt: A worried Moses touches his mouth by the burning bush and thinks of Aaron, who speaks well.
     picture: |
       wilderness dusk portrait
-      moses 27 thinking worried focus
-      burning-bush 80 middle size:0.8
-      aaron 54 far left walking
+      moses 24 thinking worried focus
+      burning-bush 76 size:0.5 middle y:94
+      dream 70 size:0.9 y:25
+      aaron in:dream speaking happy
   - from: 18
     title: Back to Egypt
     event: true
     alt: Moses, rod in hand, leads a donkey carrying Zipporah and their baby while Jethro waves goodbye.
     picture: |
       desert morning
-      tent 8 back
+      pyramid 88 far
       jethro 9 middle waving
-      donkey 44 walking focus
+      donkey 42 walking focus
       zipporah on:donkey cradling
-      moses 84 walking holding:staff
-      gershom 18 walking happy
+      moses 79 walking holding:staff
+      gershom 16 walking happy
   - from: 27
     title: Two brothers meet
     event: true
     alt: Moses and Aaron hug each other at the foot of God’s mountain.
     picture: |
       mountain-foot dawn close
-      moses 40 embracing joyful focus
-      aaron 60 left embracing joyful
+      moses 39 embracing joyful focus
+      aaron 62 left embracing joyful
       bundle 14
-      staff 86 rotate:12
-      wildflowers 80
+      waterskin 86
 
 notes: |
   24-26 | bodily | On the way Moses’ life is in danger, and Zipporah saves him by giving their son the sign of God’s covenant.

@@ -42,7 +42,6 @@ scenes:
       withered-grain 40
       withered-grain 76
       basket 90 empty
-      brick-mold 46 middle
   - from: 15
     title: Moses asks why
     event: true

@@ -41,12 +41,12 @@ scenes:
     picture: |
       nile morning water:red
       red-river
-      pharaoh 78 back left shielding size:1.3 y:66
-      egyptian-guard 92 back left amazed size:1.2 y:66
-      moses 11 pointing stern
-      aaron 36 working stern holding:staff focus y:96
-      fish 88 rotate:180 y:80
-      fish 56 rotate:170 y:76
+      pharaoh 78 back left shielding size:1.3 y:64
+      egyptian-guard 92 back left amazed size:1.2 y:64
+      moses 10 stern
+      aaron 35 working stern holding:staff focus y:97
+      fish 88 rotate:180 y:84
+      fish 64 rotate:170 y:74
 
 echoes: |
   3 my signs and my wonders

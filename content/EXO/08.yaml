@@ -38,11 +38,10 @@ scenes:
   - from: 16
     title: The dust becomes lice
     event: true
-    alt: Aaron strikes the ground, and clouds of tiny lice rise around the squirming magicians and a donkey.
+    alt: Aaron strikes the ground, and clouds of tiny lice rise around Pharaoh’s frightened magicians.
     picture: |
       egypt noon
-      donkey 76 middle left bare speaking
-      aaron 18 working stern holding:staff focus
+      aaron 20 working stern holding:staff focus
       egyptian-magician 64 left shielding
       egyptian-magician 87 left pointing-up afraid
       lice-cloud

@@ -16,17 +16,15 @@ scenes:
   - from: 1
     title: The animals fall sick
     event: true
-    alt: Egypt’s cattle lie sick beside a sad farmer, while Israel’s sheep and cows stand healthy on green grass.
+    alt: A thin cow and a camel lie sick beside a weeping Egyptian, while an Israelite’s sheep stand healthy behind them.
     picture: |
-      pasture morning
-      cow 76 back left grazing
-      sheep 84 middle count:2 left
-      shepherd 94 back left happy
-      pyramid 14 far
-      egyptian-man 12 weeping
-      cow 46 thin lying left focus
-      camel 36 middle lying bare
-      donkey 82 lying bare left size:0.8
+      egypt noon drought
+      grass 76 back count:6 spread:36
+      sheep 72 back count:3 spread:20
+      shepherd 92 back left happy
+      egyptian-man 13 weeping
+      camel 38 middle lying bare size:0.85
+      cow 56 thin lying left focus
   - from: 8
     title: Ashes in the air
     event: true
@@ -44,12 +42,14 @@ scenes:
     alt: Under gathering black clouds, an Egyptian family hurries its animals toward the house.
     picture: |
       egypt afternoon cloudy
-      cloud 25 dark size:1.6 y:12
-      cloud 72 dark size:1.8 y:16
+      cloud 20 dark y:12
+      cloud 78 dark y:10
+      cloud 50 dark y:24
+      lightning 46 y:38 size:0.4
       doorway 82 open middle
       egyptian-woman 84 middle left waving worried
-      cow 46 walking focus
-      egyptian-man 13 running worried
+      cow 48 walking focus
+      egyptian-man 14 running worried
       sheep 78 walking
   - from: 22
     title: The great hailstorm

@@ -36,13 +36,13 @@ scenes:
     event: true
     alt: A cloud of big locusts blows in over the pyramids and strips the trees bare.
     picture: |
-      egypt afternoon wind
+      nile noon drought
       locust-plague
-      fruit-tree 80 bare middle
-      moses 16 raising
-      locust 56 size:2.6 y:85 focus
-      locust 85 left size:1.7 y:88
-      withered-grain 38
+      fruit-tree 84 bare back
+      moses 22 raising
+      locust 58 size:2.8 y:88 focus
+      locust 87 left size:1.7 y:91
+      withered-grain 40
   - from: 21
     title: Three days of darkness
     event: true

@@ -26,7 +26,7 @@ scenes:
       herbs 65 on:table
   - from: 15
     title: Bread without yeast
-    alt: A mother bakes flat bread at a clay oven while her children sweep the house clean.
+    alt: A mother bakes flat bread at a clay oven while her son sweeps the house clean.
     picture: |
       house-interior morning
       oven 54 size:1.4
@@ -49,11 +49,10 @@ scenes:
     alt: In the dark palace, a weeping Pharaoh points Moses and Aaron away.
     picture: |
       palace night
-      throne 88 middle
-      pharaoh 70 left pointing crying focus
-      moses 32 left walking sad holding:staff
-      aaron 12 left walking sad holding:torch
-      cradle 90
+      pharaoh 72 left pointing crying focus
+      moses 36 left walking sad
+      aaron 16 left walking sad holding:torch
+      cradle 88
   - from: 37
     title: Free at last
     event: true

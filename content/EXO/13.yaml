@@ -15,12 +15,10 @@ scenes:
     alt: A father kneels by the flat bread and tells his little son how they walked away from the pyramids.
     picture: |
       desert sunset close
-      pyramid 86 far
-      pyramid 68 far size:0.6
       man 28 kneeling happy focus
-      boy 72 left sitting amazed
+      boy 72 left sitting amazed color:teal
       flatbread 52 size:1.5
-      dream 62 size:0.85
+      dream 64
       pyramid in:dream
       crowd in:dream few walking happy
   - from: 11

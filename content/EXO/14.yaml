@@ -18,21 +18,21 @@ scenes:
     event: true
     alt: Pharaoh’s horses and chariots race across the desert in a cloud of dust.
     picture: |
-      desert afternoon wind
-      pyramid 10 far
-      egyptian-chariot 24 back guard
-      egyptian-chariot 78 back guard
-      egyptian-chariot 52 size:0.92 y:96 focus
+      desert afternoon wind wide
+      pyramid 12 far size:1.4
+      egyptian-chariot 22 guard middle y:70 size:0.85
+      egyptian-chariot 80 guard middle y:69 size:0.8
+      egyptian-chariot 52 size:1.15 y:97 focus
   - from: 10
     title: Trapped by the sea
     event: true
     alt: Frightened families huddle on the shore with Moses, while the pillar of cloud stands between them and the chariots.
     picture: |
-      seashore dusk
-      egyptian-chariot 14 guard size:0.36 y:86
-      pillar-of-cloud 38 size:0.9
-      moses 58 blessing calm holding:staff focus
-      crowd 84 few left afraid size:0.9
+      seashore dusk wide
+      egyptian-chariot 18 size:0.58 y:92
+      pillar-of-cloud 44 size:0.85
+      moses 60 speaking calm holding:staff size:1.2 focus
+      crowd 85 few left afraid size:1.1
   - from: 21
     title: Walls of water
     event: true
@@ -62,7 +62,7 @@ echoes: |
 
 questions: |
   100 | 21 | What happened when Moses stretched his hand over the sea so that Israel could escape? | The waters divided | A bridge appeared | Boats came | The waves froze
-  200 | 9 | What did Pharaoh’s army ride as they chased Israel to the sea? | Horses and chariots | Camels and carts | Ships and rafts | Donkeys and mules
+  200 | 22 | What were the waters like on each side as Israel crossed the sea? | A wall | A blanket | A rainbow | A staircase
   300 | 25 | What did the Egyptian army lose in the middle of the sea, so that it could hardly move? | Wheels | Helmets | Saddles | Sandals
   400 | 21 | What did God use all night to drive back the sea? | A strong east wind | A great earthquake | A burning heat | A heavy hailstorm
   500 | 7 | How many chosen chariots did Pharaoh take after Israel? | Six hundred | Three hundred | Nine hundred | Twelve hundred

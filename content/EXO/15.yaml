@@ -25,11 +25,11 @@ scenes:
     event: true
     alt: Miriam leads the women and girls in a dance on the beach, shaking tambourines.
     picture: |
-      seashore sunset
-      woman 14 dancing holding:tambourine size:0.9
-      miriam 46 dancing holding:tambourine size:1.2 focus
-      girl 70 dancing left holding:cymbals
-      woman 87 dancing left holding:tambourine size:0.9
+      seashore morning
+      woman 17 dancing holding:tambourine size:0.8
+      miriam 48 old dancing holding:tambourine size:1.2 focus
+      girl 70 dancing left holding:cymbals y:97
+      woman 85 dancing left holding:tambourine size:0.8
   - from: 22
     title: Bitter water made sweet
     event: true

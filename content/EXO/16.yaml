@@ -64,7 +64,7 @@ scenes:
     alt: Aaron holds out his hands to a gleaming golden pot heaped with manna as Moses points to it.
     picture: |
       tent-interior
-      glow 50 y:62
+      glow 50
       stool 50
       manna-pot on:stool size:1.5 focus
       aaron 20 offering happy

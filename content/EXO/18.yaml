@@ -27,11 +27,11 @@ scenes:
   - from: 13
     title: From morning to evening
     event: true
-    alt: A tired Moses sits before a very long line of waiting people, while Jethro raises a hand to advise him.
+    alt: A tired Moses sits before a great crowd of waiting people, while Jethro raises a hand to advise him.
     picture: |
       camp sunset
-      crowd 80 back many left tired
-      crowd 76 middle left arguing
+      crowd 70 back many left tired y:62
+      crowd 76 middle left arguing y:88 size:0.9
       stool 36
       moses on:stool thinking tired focus
       jethro 12 speaking worried
@@ -40,16 +40,16 @@ scenes:
     event: true
     alt: New judges sit listening to small groups while Moses waves goodbye to Jethro on his camel.
     picture: |
-      camp morning
-      camel 76 middle walking
+      desert morning
+      camel 62 back walking y:63 size:0.9
       jethro on:camel left waving
-      moses 44 middle waving
-      stool 12
+      moses 38 back waving y:64
+      stool 16
       judge on:stool speaking focus
-      woman 34 left sitting
-      stool 88
+      woman 39 left sitting size:0.85 y:97
+      stool 86
       elder on:stool left speaking
-      man 64 sitting
+      man 61 sitting size:0.85 y:97
 
 echoes: |
   10 Blessed be the LORD

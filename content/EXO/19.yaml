@@ -26,7 +26,7 @@ scenes:
   - from: 10
     title: Getting ready
     event: true
-    alt: Families wash their clothes and hang them to dry, behind a line of stones around the mountain.
+    alt: A mother and daughter wash clothes and hang them to dry at the foot of Mount Sinai.
     picture: |
       mountain-foot noon
       stone 50 back count:12 spread:90

@@ -34,10 +34,11 @@ scenes:
     event: true
     alt: The people shrink back while Moses walks alone toward a thick, dark cloud flashing with lightning.
     picture: |
-      mountain-foot dusk
-      sinai-cloud 64 dark y:30 size:1.15
-      moses 66 middle walking holding:staff focus
-      crowd 20 few shielding
+      desert dusk
+      sinai-ascent
+      sinai-cloud 58 dark y:24 size:1.3
+      moses 56 middle walking holding:staff y:82 size:0.85 focus
+      crowd 18 few shielding size:0.85 y:98
 
 echoes: |
   6 loving kindness

@@ -17,7 +17,7 @@ scenes:
       shepherd 90 left amazed holding:crook
   - from: 6
     title: Making it right
-    alt: Two neighbors run with water jars toward a fire that has spread from the thorns to the sheaves of grain.
+    alt: Two neighbors run with water toward a fire that is spreading to the sheaves of grain.
     picture: |
       field afternoon wind
       smoke 78 middle
@@ -31,10 +31,10 @@ scenes:
     alt: As the sun sets, a man hands a warm cloak back to his poor neighbor, while a widow with her baby looks on.
     picture: |
       street sunset
-      widow 88 middle left cradling
-      man 24 offering happy
-      cloak 47 flying y:66 size:1.2 focus
-      poor-man 70 left reaching joyful
+      widow 91 middle left cradling size:0.9
+      man 20 offering happy
+      cloak 43 flying y:68 size:1.1 focus
+      poor-man 68 left offering joyful
 
 notes: |
   16-17 | sexual | A man must take responsibility for a young woman he has treated as his wife.

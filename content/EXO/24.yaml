@@ -15,13 +15,13 @@ scenes:
   - from: 1
     title: Twelve pillars and a promise
     event: true
-    alt: Moses reads from a scroll beside an altar and twelve stones, and the people raise their hands.
+    alt: Moses reads from a scroll beside an altar ringed by twelve standing stones, and the people raise their hands.
     picture: |
       mountain-foot morning
       crowd 80 middle few left praising
-      altar 46 middle burning
-      moses 16 speaking holding:scroll
-      twelve-stones 62 size:1.25 focus
+      altar 50 middle burning
+      moses 18 middle speaking holding:scroll size:1.15
+      twelve-pillars 50 y:98 focus
   - from: 9
     title: A pavement of sapphire
     event: true
@@ -39,11 +39,11 @@ scenes:
     event: true
     alt: Moses climbs up into a glowing, fiery cloud on the mountaintop while Joshua waits below.
     picture: |
-      mountain-foot sunset
-      sinai-cloud 54 y:32 size:1.15
-      moses 52 back walking holding:staff y:60 size:1.1 focus
-      rock 88
-      joshua 18 looking-up amazed
+      desert sunset
+      sinai-ascent
+      sinai-cloud 57 y:33 size:1.15
+      moses 52 back walking holding:staff y:70 size:1.1 focus
+      joshua 16 looking-up amazed size:0.85 y:98
 
 echoes: |
   3 with one voice

@@ -38,7 +38,7 @@ scenes:
     alt: A golden lamp stand with seven flames shines in the night between blossoming almond branches.
     picture: |
       hills night starry close
-      glow 50 y:50 size:1.6
+      glow 50
       lampstand 50 size:1.35 focus
       budding-rod 10 size:1.1
       budding-rod 90 left size:1.1

@@ -13,8 +13,8 @@ scenes:
     picture: |
       desert morning
       clasped-curtains 50 focus
-      yarn 14 color:blue y:99
-      yarn 86 color:scarlet y:99
+      yarn 14 y:99
+      yarn 86 y:99
   - from: 15
     title: Boards standing tall
     alt: A row of tall golden boards stands in silver sockets, held by long bars, with Moses looking up at them.

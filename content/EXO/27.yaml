@@ -11,11 +11,12 @@ scenes:
     title: The bronze altar
     alt: A big square bronze altar with four horns and carrying poles stands with its pots and shovels.
     picture: |
-      mountain-foot afternoon
-      bronze-altar 50 unlit size:1.45 y:88 focus
+      desert dusk starry
+      glow 50
+      bronze-altar 50 size:1.45 y:86 focus
       pot 18 color:bronze y:98
       shovel 52 rotate:80 color:bronze y:99
-      pan 84 color:bronze y:97
+      bowl 84 color:bronze y:97
   - from: 9
     title: A fence of white linen
     alt: Seen from above, a long fence of white linen with a colorful gate surrounds God’s tent.
@@ -29,7 +30,7 @@ scenes:
       camp night starry
       olive-tree 16
       girl 26 offering happy holding:oil size:1.15
-      glow 54 y:68
+      glow 54
       stool 54
       lamp on:stool size:2.4 focus
       aaron 84 left vestments welcoming

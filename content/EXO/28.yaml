@@ -17,7 +17,7 @@ scenes:
       abihu 27 size:0.85 happy
       eleazar 73 left size:0.85 happy
       ithamar 90 left size:0.85 happy
-      aaron 50 vestments welcoming size:1.25 focus
+      aaron 50 vestments happy size:1.25 focus
   - from: 15
     title: Twelve shining stones
     alt: The square breastplate hangs on golden chains, sparkling with four rows of colored jewels.

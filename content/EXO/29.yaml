@@ -11,20 +11,21 @@ scenes:
     title: Oil on Aaron’s head
     alt: Moses pours oil from a horn over the head of Aaron, who kneels in his new robes.
     picture: |
-      tabernacle-court morning close
-      aaron 62 left vestments praying focus
-      moses 30 blessing holding:oil-horn
+      tabernacle-court morning
+      aaron 61 left vestments praying size:1.1 y:96 focus
+      moses 30 raising calm holding:oil-horn size:1.3 y:96
+      oil-stream 58 y:43 size:1.5
       basket 88 bread
   - from: 10
     title: A bull and two rams
-    alt: Aaron and his sons reach out their hands to a young bull, with two rams waiting behind it.
+    alt: Aaron and his son reach out their hands to a young bull, with two rams waiting beside it.
     picture: |
       tabernacle-court noon
-      ram 74 middle left
-      ram 92 middle left
-      nadab 10 middle blessing
-      bull 64 left focus
-      aaron 24 vestments blessing
+      nadab 9 middle blessing
+      bull 62 left y:86 focus
+      aaron 24 vestments blessing y:90
+      ram 58 left size:0.75 y:99
+      ram 85 left size:0.75 y:99
   - from: 23
     title: The basket of bread
     alt: Aaron and his sons sit at the door of the holy tent, sharing a basket of bread beside a steaming pot.
@@ -40,7 +41,7 @@ scenes:
     alt: Two lambs stand on either side of the altar, one under the rising sun and one under the moon.
     picture: |
       desert dawn
-      sun 14 y:32 size:0.8
+      sun 16 y:20 size:0.8
       moon 86 y:20
       bronze-altar 50 middle size:1.15 focus
       smoke on:bronze-altar

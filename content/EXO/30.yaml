@@ -38,7 +38,7 @@ scenes:
       eleazar 84 left pouring happy holding:pitcher
   - from: 22
     title: The perfumer’s art
-    alt: A perfumer works among cinnamon sticks, bowls of colored spices and a great flask of golden oil.
+    alt: A perfumer works among cinnamon sticks, bowls of colored spices and a great flask of olive oil.
     picture: |
       tent-interior
       bezalel 14 offering happy holding:mortar

@@ -28,14 +28,13 @@ scenes:
     event: true
     alt: People dance around a gleaming golden calf on a pedestal while Aaron looks on uneasily.
     picture: |
-      mountain-foot afternoon
-      glow 50 y:50
-      aaron 92 middle left worried thinking
-      altar 50
-      golden-calf on:altar size:1.3 focus
-      woman 12 dancing holding:tambourine size:0.9
-      man 80 left dancing size:0.9
-      earrings 30 y:98
+      mountain-foot sunset
+      altar 54
+      golden-calf on:altar size:1.3 left focus
+      woman 12 dancing holding:tambourine size:0.75 y:88
+      man 27 dancing size:0.75 y:99
+      aaron 87 left worried thinking size:0.9
+      earrings 72 y:99 size:0.8
   - from: 7
     title: Moses begs for the people
     event: true
@@ -43,31 +42,32 @@ scenes:
     picture: |
       desert sunset
       sinai-heights
-      sinai-cloud 62 y:28
-      golden-calf 86 back y:88
-      crowd 76 far few dancing y:86
+      sinai-cloud 62 y:30
+      golden-calf 86 back y:93
+      crowd 74 far few dancing y:87
       moses 30 kneeling crying size:1.15 focus
   - from: 15
     title: The broken tablets
     event: true
     alt: An angry Moses throws down the tablets, which shatter on the rocks in front of the golden calf.
     picture: |
-      mountain-foot dusk storm
-      golden-calf 80 back size:1.6 y:66
-      crowd 56 back few dancing
+      mountain-foot afternoon cloudy
+      golden-calf 82 back size:1.7 y:64
+      crowd 56 back few dancing y:63 size:0.8
       moses 20 praising angry size:1.1
-      shattering-tablets 64 y:96 focus
+      shattering-tablets 64 y:97 focus
   - from: 30
     title: Please forgive them
     event: true
     alt: Moses climbs the mountain again at dawn, while the sorry people kneel beside the broken tablets.
     picture: |
-      mountain-foot dawn
-      light-beam 54
-      moses 54 back walking sad holding:staff y:60
-      man 14 mourning
-      woman 86 left mourning
-      broken-tablets 50 size:1.3 focus
+      desert dawn
+      sinai-ascent
+      light 58
+      moses 52 back walking sad holding:staff y:70 size:1.1
+      man 14 mourning y:98
+      woman 86 left mourning y:98
+      broken-tablets 50 size:1.3 y:98 focus
 
 notes: |
   27-29 | violent | The Levites carry out a terrible punishment in the camp, and many people die that day.

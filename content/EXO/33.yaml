@@ -31,15 +31,14 @@ scenes:
   - from: 7
     title: The cloud at the door
     event: true
-    alt: The pillar of cloud stands at the door of a small tent with Moses, while families bow by their own tents.
+    alt: The pillar of cloud stands at the door of a small tent, and Moses talks with God while families bow far off.
     picture: |
       desert morning
-      tent 62 middle size:0.8
-      pillar-of-cloud 70 middle focus
-      moses 46 speaking happy
-      camp 16 far
-      crowd 14 back bowing
-      joshua 90 youth left praying
+      pillar-of-cloud 48 middle size:1.05 y:84 focus
+      tent 76 size:0.62 y:88
+      crowd 14 back bowing size:0.8 y:62
+      moses 24 speaking happy y:97
+      joshua 84 youth left praying y:98 size:0.8
   - from: 12
     title: In the cleft of the rock
     event: true

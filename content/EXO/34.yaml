@@ -21,7 +21,7 @@ scenes:
       moses 22 striking calm holding:hammer
   - from: 10
     title: The promise made again
-    alt: Carved idol poles and pillars lie toppled on a green hill, while a family turns to pray toward the light.
+    alt: A stone idol and a carved pole lie toppled on a green hill, while a family turns to pray toward the light.
     picture: |
       hills afternoon
       light 85
@@ -36,9 +36,9 @@ scenes:
     picture: |
       field noon
       oak 24 middle
-      plow 84 middle
-      ox 68 lying left
-      man 24 sitting peaceful focus
+      plow 76 y:99 size:0.75
+      ox 68 lying left middle size:1.15
+      man 26 sitting peaceful focus
       sheaf 7
   - from: 27
     title: A face full of light
@@ -47,11 +47,9 @@ scenes:
     picture: |
       mountain-foot dusk
       light 50 burst y:42
-      glow 50 y:44
-      moses 50 shining cradling peaceful holding:tablets size:1.2 focus
-      aaron 17 shielding
-      woman 80 left shielding
-      boy 93 left amazed
+      moses 50 shining cradling happy holding:tablets size:1.2 focus
+      aaron 15 shielding
+      woman 85 left shielding
 
 notes: |
   15-16 | sexual | God warns his people not to be unfaithful to him by joining their neighbors in worshiping other gods.

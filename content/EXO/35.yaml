@@ -31,9 +31,9 @@ scenes:
       woman 16 sitting happy holding:spindle size:1.15 focus
       woman 86 left happy holding:spindle
       girl 68 left offering happy holding:bracelets
-      yarn 30 color:blue size:1.2 y:98
-      yarn 44 color:purple size:1.3
-      yarn 56 color:scarlet size:1.2 y:99
+      yarn 30 size:1.2 y:98
+      yarn 44 size:1.3
+      yarn 56 size:1.2 y:99
   - from: 30
     title: Two teachers
     event: true

@@ -28,12 +28,12 @@ scenes:
       loom 50 size:1.35 focus
       oholiab 14 reaching happy
       man 87 left offering happy holding:yarn
-      yarn 30 color:purple y:99
-      yarn 70 color:blue y:99
+      yarn 30 y:99
+      yarn 70 y:99
   - from: 20
     title: Sawing the boards
     event: true
-    alt: Carpenters saw a long acacia plank, with finished golden boards standing behind them.
+    alt: Bezalel saws a long acacia plank, with finished golden boards standing behind him.
     picture: |
       camp noon
       boards 76 middle

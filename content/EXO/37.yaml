@@ -10,16 +10,16 @@ scenes:
     alt: Bezalel lifts his hammer to finish the golden ark and its two winged cherubim in his workshop.
     picture: |
       tent-interior night
-      glow 62 y:62 size:1.4
+      glow 62
       ark-of-covenant 63 size:1.5 focus
       bezalel 17 striking happy holding:hammer
       sparkles 66 y:36
   - from: 10
     title: Dishes, spoons and bowls
     event: true
-    alt: A young helper carries a golden pitcher to the new golden table, where Bezalel sets out bowls.
+    alt: A young helper carries a pitcher to the new golden table, where Bezalel sets out bowls.
     picture: |
-      camp afternoon
+      tent-interior
       showbread-table 50 size:1.15 focus
       bezalel 16 offering happy holding:bowl
       boy 86 left offering happy holding:pitcher size:1.15
@@ -33,7 +33,7 @@ scenes:
       camp night
       oven 10 middle
       incense-altar 90 middle
-      glow 60 y:60
+      glow 60
       lampstand 60 size:1.45 focus
       bezalel 24 kneeling happy holding:hammer
 

@@ -26,14 +26,14 @@ scenes:
       tent-interior night close
       oholiab 20 offering happy holding:jewels
       table 66
-      glow 66 y:52
+      glow 66
       breastplate on:table size:1.8 focus
-      yarn 54 color:blue y:99
-      yarn 78 color:scarlet y:99
+      yarn 54 y:99
+      yarn 78 y:99
   - from: 22
     title: Sewing on the bells
     event: true
-    alt: A woman kneels to sew bells on the blue robe hanging from a stand, while a child rings one.
+    alt: A woman kneels to sew a pomegranate on the blue robe hanging from a stand, while a child rings a bell.
     picture: |
       camp morning
       robe-stand 52 size:1.15 focus
@@ -44,13 +44,13 @@ scenes:
     event: true
     alt: Moses lifts his hands to bless the workers, with the ark, lamp stand, table and folded curtains laid out before him.
     picture: |
-      mountain-foot sunset
-      crowd 78 middle left happy
-      moses 16 blessing joyful focus
-      ark-of-covenant 44 size:0.75
-      lampstand 70 size:0.7 y:97
-      cloth 88 color:purple y:98
-      showbread-table 42 back size:1.3
+      mountain-foot afternoon
+      crowd 76 middle left happy
+      moses 20 blessing joyful focus
+      ark-of-covenant 46 size:0.75 y:96
+      lampstand 72 size:0.7 y:98
+      cloth 89 color:purple y:98
+      showbread-table 44 back size:1.3
 
 echoes: |
   10 four rows of stones

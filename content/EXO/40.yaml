@@ -11,13 +11,13 @@ scenes:
     title: A place for everything
     alt: Moses holds a horn of oil over the basin, the altar and the lamp stand, lined up in the morning light.
     picture: |
-      desert dawn
+      camp morning
       light 60
-      bronze-altar 76 middle unlit
-      moses 15 blessing holding:oil-horn focus
-      basin 42
-      lampstand 66 size:0.8 y:98
-      incense-altar 89 size:0.85 y:98
+      bronze-altar 74 middle unlit y:74
+      moses 20 blessing holding:oil-horn focus
+      basin 42 y:97
+      lampstand 68 size:0.75 y:98
+      incense-altar 90 size:0.8 y:98
   - from: 17
     title: Up goes the tabernacle
     event: true

@@ -29,7 +29,7 @@ echoes: |
   54 so they did
 
 questions: |
-  100 | 2-3 | What did God tell Moses to do with the people at the start of Numbers? | Count them | Hide them | Send them home | Teach them a song
+  100 | 52 | What did the Israelites live in at Sinai? | Tents | Castles | Log cabins | Tree houses
   200 | 50 | Who were chosen at the first census to carry and care for the tabernacle? | The Levites | The Egyptians | The Danites | The Midianites
   300 | 3 | From what age were men counted in the census at Sinai? | Twenty | Twelve | Thirty | Fifty
   400 | 27 | Which tribe was the largest at Sinai, with 74,600 men? | Judah | Reuben | Dan | Ephraim

@@ -33,10 +33,10 @@ echoes: |
   38 toward the sunrise
 
 questions: |
-  100 | 6 | Which tribe did God give to Aaron as helpers? | Levi | Dan | Gad | Asher
+  100 | 6 | Which priest were the Levites given to as helpers at Sinai? | Aaron | Jethro | Melchizedek | Eli
   200 | 15 | From what age were the Levite boys counted at Sinai? | A month | Five years | Twelve years | Twenty years
   300 | 12 | God took the Levites for himself in place of whom? | All the firstborn | All the elders | All the shepherds | All the soldiers
-  400 | 38 | Who camped right in front of the tabernacle, toward the sunrise? | Moses, Aaron and his sons | The families of Gershon | The families of Merari | Joshua, Caleb and Hur
+  400 | 38 | Who camped right in front of the tabernacle, toward the sunrise? | Moses and the priests | The families of Gershon | The families of Merari | Joshua, Caleb and Hur
   500 | 47 | How many shekels were paid for each person left over after the Levites were counted? | Five | Two | Ten | Thirty
 
 puzzleWords: |

@@ -17,10 +17,10 @@ const drawMannaFall = ({ getRandom }: PartContext): string =>
   drawRepeated(18, () => drawSparkle(getRandom() * 1200, getRandom() * 700, 12 + getRandom() * 14, WHITE));
 
 const drawUpheldArms = (): string =>
-  drawKitPart('aaron reaching worried', { x: -205, y: -6, scale: 0.92 }) +
-  drawKitPart('hur reaching worried', { x: 215, y: -6, scale: 0.92, isFlipped: true }) +
-  drawKitPart('rock', { x: -10, scale: 1 }) +
-  drawKitPart('moses praising tired', {}, undefined, 'stool');
+  drawKitPart('rock', { x: -10, scale: 0.9 }) +
+  drawKitPart('moses praising tired', { y: -100 }, undefined, 'stool') +
+  drawKitPart('aaron reaching worried', { x: -215, scale: 0.92 }) +
+  drawKitPart('hur reaching worried', { x: 205, scale: 0.92, isFlipped: true });
 
 const drawEagleWing = (): string =>
   drawRepeated(10, (index) =>

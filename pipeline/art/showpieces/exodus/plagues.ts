@@ -29,12 +29,16 @@ const drawInsectStream = (insect: string, { getRandom }: PartContext): string =>
   drawRepeated(38, (index) => {
     const progress = index / 37;
     const lane = ((index * 0.618) % 1) - 0.5;
-    return drawKitPart(insect, {
-      x: 40 + progress * 1080,
-      y: 540 - progress * 200 + lane * (260 + progress * 340),
-      scale: (0.4 + progress * 1.7) * (insect === 'fly' ? 1.5 : 1),
-      rotation: getRandom() * 50 - 35,
-    });
+    return drawKitPart(
+      insect,
+      {
+        x: 40 + progress * 1080,
+        y: 540 - progress * 200 + lane * (260 + progress * 340),
+        scale: (0.4 + progress * 1.7) * (insect === 'fly' ? 1.5 : 1),
+        rotation: getRandom() * 50 - 35,
+      },
+      insect === 'locust' ? '#5c6a1e' : undefined,
+    );
   });
 
 const drawLiceCloud = ({ getRandom }: PartContext): string =>
@@ -58,22 +62,19 @@ const drawLiceCloud = ({ getRandom }: PartContext): string =>
   });
 
 const SORE_POSITIONS: Point[] = [
-  [-14, -318],
-  [30, -312],
-  [8, -356],
-  [-58, -208],
-  [-84, -222],
-  [62, -208],
-  [88, -226],
-  [-18, -226],
-  [16, -204],
-  [-20, -36],
-  [22, -52],
+  [-20, -312],
+  [34, -308],
+  [8, -366],
+  [-16, -356],
+  [-62, -232],
+  [-86, -240],
+  [64, -234],
+  [88, -244],
 ];
 
 const drawSoreMagician = (): string =>
   drawKitPart('egyptian-magician shrugging crying', {}) +
-  SORE_POSITIONS.map(([x, y]) => drawCircle(x, y, 8, '#d8404a') + drawCircle(x - 1, y - 1, 3, '#f8b0a8')).join('');
+  SORE_POSITIONS.map(([x, y]) => drawCircle(x, y, 7, '#d8404a') + drawCircle(x - 1, y - 1, 3, '#f8b0a8')).join('');
 
 function drawAshPlume({ getRandom }: PartContext): string {
   const billows = Array.from({ length: 26 }, (_, index): Billow => {
@@ -137,14 +138,14 @@ const drawRedRiver = ({ getRandom }: PartContext): string =>
   drawPath('M0 900Q420 940 590 1200H0Z', '#dcc078') +
   drawRepeated(3, (index) =>
     drawStroke(
-      `M${740 - index * 60} ${1010 + index * 22}q${90 + index * 60} ${50 + index * 20} ${180 + index * 120} 0`,
+      `M${610 - index * 60} ${1010 + index * 22}q${90 + index * 60} ${50 + index * 20} ${180 + index * 120} 0`,
       '#ffc4b4',
       8,
       0.8,
     ),
   ) +
   drawRepeated(7, (index) =>
-    applyTransform({ x: 830, y: 1010, rotation: (index - 3) * 24 + 180 }, drawDroplet(0, 100, 15, '#f06a62')),
+    applyTransform({ x: 700, y: 1030, rotation: (index - 3) * 24 + 180 }, drawDroplet(0, 100, 15, '#f06a62')),
   );
 
 const drawBroom = (): string =>
@@ -163,12 +164,12 @@ export const PLAGUE_PARTS: PartTable = {
   'sore-magician': { width: 220, height: 400, draw: drawSoreMagician },
   'egypt-hailstorm': defineCanvasPart('backdrop', drawHailstorm),
   'locust-plague': defineCanvasPart('backdrop', (context) => drawInsectStream('locust', context)),
-  'light-in-goshen': defineCanvasPart('backdrop', drawLightInGoshen),
+  'light-in-goshen': defineCanvasPart('overlay', drawLightInGoshen),
   'passover-door': defineCanvasPart('backdrop', drawPassoverDoor),
   'straw-broom': { width: 84, height: 300, draw: drawBroom },
   'exodus-procession': {
     ...defineCanvasPart('backdrop', () =>
-      drawProcession(46, { farPoint: [160, 750], nearPoint: [420, 1030], nearScale: 0.85, sway: 190 }),
+      drawProcession(46, { farPoint: [250, 700], nearPoint: [400, 1080], nearScale: 0.72, sway: 270 }),
     ),
     isLuminous: false,
   },

@@ -1,16 +1,9 @@
+import { tintColor } from '../../color';
 import { drawMirrored } from '../../materials/ornaments';
 import { drawPanel } from '../../materials/surfaces';
 import { drawFire } from '../../nature/fire';
 import { drawMountain } from '../../nature/landforms';
-import {
-  drawBillows,
-  drawCloud,
-  drawCurl,
-  drawLightning,
-  drawRays,
-  drawSparkle,
-  type Billow,
-} from '../../nature/skyShapes';
+import { drawBillows, drawCloud, drawLightning, drawRays, drawSparkle, type Billow } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
 import {
   applyClip,
@@ -28,9 +21,9 @@ const TABLET_COLOR = '#cfc4b8';
 const TABLET_OUTLINE = 'M-80 0V-190C-80-290 80-290 80-190V0Z';
 const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'];
 const NUMERAL_STROKES: Record<string, string> = { I: 'M0-13V13', V: 'M-8-13L0 13L8-13', X: 'M-8-13L8 13M8-13L-8 13' };
-const CLOUD_COLORS: Record<string, [body: string, rim: string]> = {
-  fiery: ['#ffe2a0', '#f59a3c'],
-  dark: ['#3a3454', '#f0a04c'],
+const CLOUD_COLORS: Record<string, [body: string, rim: string, tintStep: number]> = {
+  fiery: ['#ffc860', '#f59a3c', 0.48],
+  dark: ['#2c2648', '#c87848', 0.09],
 };
 
 const drawNumeral = (numeral: string, y: number): string =>
@@ -47,7 +40,7 @@ const drawTablet = (numerals: string[]): string =>
   numerals.map((numeral, index) => drawNumeral(numeral, -208 + index * 43)).join('');
 
 const drawCommandments = (): string =>
-  applyTransform({ y: -140 }, drawRays(24, 520, 360, '#fff0b0', 1) + drawGlow(0, 0, 320, '#fff0b0')) +
+  applyTransform({ y: -140 }, drawRays(24, 380, 360, '#fff0b0', 1) + drawGlow(0, 0, 320, '#fff0b0')) +
   applyTransform({ x: -84 }, drawTablet(NUMERALS.slice(0, 5))) +
   applyTransform({ x: 84 }, drawTablet(NUMERALS.slice(5)));
 
@@ -82,7 +75,7 @@ const drawShatteringTablets = ({ getRandom }: PartContext): string =>
 
 /** A cloud 700 wide and 400 high, with its origin at the center of its base. */
 function drawThickCloud(tone: string, getRandom: () => number): string {
-  const [bodyColor, rimColor] = CLOUD_COLORS[tone];
+  const [bodyColor, rimColor, tintStep] = CLOUD_COLORS[tone];
   return [4, 6, 5]
     .map((count, rowIndex) => {
       const billows = Array.from({ length: count }, (_, index): Billow => [
@@ -90,13 +83,13 @@ function drawThickCloud(tone: string, getRandom: () => number): string {
         -290 + rowIndex * 95 + getRandom() * 34,
         76 + getRandom() * 24,
       ]);
-      return drawBillows(billows, bodyColor, rimColor) + drawCurl(billows[rowIndex + 1], rimColor);
+      return drawBillows(billows, tintColor(bodyColor, rowIndex * tintStep), rimColor);
     })
     .join('');
 }
 
 const drawSinaiCloud = ({ options, getRandom }: PartContext): string =>
-  applyTransform({ y: -200 }, drawRays(22, 900, 360, '#ffe29a', 0.8)) +
+  applyTransform({ y: -200 }, drawRays(22, 620, 360, '#ffe29a', 0.8)) +
   (options.tone === 'dark'
     ? drawMirrored(applyTransform({ x: 270, y: 240, scale: 0.7, rotation: -20 }, drawLightning()))
     : drawRepeated(3, (index) =>
@@ -134,6 +127,21 @@ const drawSinaiHeights = ({ getRandom }: PartContext): string =>
   [80, 460, 800, 1180].map((x) => applyTransform({ x, y: 790 + getRandom() * 30 }, drawCloud('#fff4e8'))).join('') +
   drawPath('M0 850L170 880L330 940L660 960L800 1040L860 1130L960 1200H0Z', createGradient(['#b07a5c', '#7a5048'])) +
   drawPath('M660 960L800 1040L860 1130L960 1200H780L760 1080Z', '#5e3e44');
+
+const drawSinaiAscent = ({ getRandom }: PartContext): string =>
+  applyTransform({ x: 680, y: 1130 }, drawMountain(1700, 860, '#9a6254', getRandom)) +
+  drawPath(
+    'M180 1130Q760 1010 520 880Q420 800 690 700Q760 650 640 480H670Q830 660 720 730Q540 810 660 870Q900 1020 480 1130Z',
+    '#e0b080',
+  );
+
+const drawTwelvePillars = (): string =>
+  drawRepeated(12, (index) =>
+    applyTransform(
+      { x: (index - 5.5) * 60, y: -((index - 5.5) ** 2) * 2 },
+      drawPanel('M-23 0L-20-100Q0-134 20-100L23 0Z', TABLET_COLOR, drawPath('M8-130H30V0H12Z', '#85787a', 0.5)),
+    ),
+  );
 
 const drawSapphirePavement = ({ getRandom }: PartContext): string =>
   drawRect(0, 0, 1200, 320, createGradient(['#fff8dc', '#ffe29a'])) +
@@ -174,6 +182,8 @@ export const SINAI_PARTS: PartTable = {
   'numbered-tablets': { width: 340, height: 270, isLuminous: true, draw: drawCommandments },
   'chiseled-tablets': { width: 350, height: 300, draw: drawBlankTablets },
   'shattering-tablets': { width: 400, height: 280, isOpenwork: true, draw: drawShatteringTablets },
+  'sinai-ascent': { ...defineCanvasPart('backdrop', drawSinaiAscent), isLuminous: false },
+  'twelve-pillars': { width: 710, height: 180, isOpenwork: true, draw: drawTwelvePillars },
   'sapphire-pavement': defineCanvasPart('backdrop', drawSapphirePavement),
   'rock-cleft': defineCanvasPart('backdrop', drawRockCleft),
 };

@@ -47,13 +47,14 @@ function drawLinenFence([startX, startY]: Point, [endX, endY]: Point, panelCount
 }
 
 const drawCourtFromAbove = (): string =>
-  drawRect(0, 0, 1200, 1200, createGradient(['#ecc890', '#d09c60'])) +
-  [200, 620, 1040].map((x) => drawKitPart('camp', { x, y: 150, scale: 0.34 })).join('') +
-  drawPath('M290 320H910L1130 1080H70Z', '#f6dca8') +
-  drawLinenFence([290, 320], [910, 320], 10) +
-  drawLinenFence([290, 320], [70, 1080], 12) +
-  drawLinenFence([910, 320], [1130, 1080], 12) +
-  drawKitPart('tabernacle', { x: 600, y: 590, scale: 0.5 }) +
+  drawRect(0, 0, 1200, 1200, createGradient(['#d8a468', '#b8804c'])) +
+  [200, 620, 1040].map((x) => drawKitPart('camp', { x, y: 210, scale: 0.34 })).join('') +
+  drawPath('M390 380H810L1130 1080H70Z', '#e2b878') +
+  drawLinenFence([390, 380], [810, 380], 6) +
+  drawLinenFence([390, 380], [70, 1080], 7) +
+  drawLinenFence([810, 380], [1130, 1080], 7) +
+  [-90, 1290].map((x) => drawKitPart('camp', { x, y: 440, scale: 0.5 })).join('') +
+  drawKitPart('tabernacle', { x: 600, y: 600, scale: 0.46 }) +
   drawKitPart('basin', { x: 700, y: 720, scale: 0.55 }) +
   drawKitPart('bronze-altar', { x: 600, y: 920, scale: 0.62 }) +
   drawKitPart('priest walking', { x: 360, y: 880, scale: 0.45 }) +

@@ -24,7 +24,7 @@ const drawBushBranch = (): string =>
   );
 
 const drawBurningBush = ({ getRandom }: PartContext): string =>
-  applyTransform({ y: -190 }, drawRays(22, 900, 360, '#ffe29a', 0.9)) +
+  applyTransform({ y: -190 }, drawRays(22, 620, 360, '#ffe29a', 0.9)) +
   drawMirrored(applyTransform({ x: 80, y: -24, scale: 1.25, rotation: 16 }, drawFire(getRandom))) +
   applyTransform({ y: -10, scale: 1.95 }, drawFire(getRandom)) +
   drawRepeated(7, (index) =>
