@@ -48,9 +48,8 @@ scenes:
     picture: |
       desert dusk close
       pillar-of-fire 82 back
-      man 32 offering happy focus
-      boy 48 left sitting asleep y:66 size:0.85
-      donkey 10 back loaded size:0.7
+      man 38 cradling happy holding:boy+sitting+asleep focus
+      donkey 12 back loaded size:0.7
   - from: 34
     title: The children will go in
     alt: Joshua and Caleb stand with the little children, pointing to the green land far away.

@@ -23,8 +23,8 @@ scenes:
     alt: In a dark street, a young man shows his friend a little hidden idol, and the friend says no.
     picture: |
       street dusk portrait
-      man 29 youth offering sly holding:household-idols
-      man 78 youth left refusing stern focus
+      man 26 youth offering sly holding:household-idols
+      man 75 youth left refusing stern focus
   - from: 12
     title: Find out what is true
     alt: Elders with a scroll ask careful questions at the gate of a town that has set up idols.

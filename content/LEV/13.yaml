@@ -15,7 +15,6 @@ scenes:
     alt: Aaron looks closely at white spots on a worried man’s outstretched arm.
     picture: |
       pasture morning portrait
-      tent 50 back
       poor-man 25 pointing worried
       aaron 80 vestments left thinking focus
       skin-spots 46 y:50 size:0.3

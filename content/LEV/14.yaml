@@ -23,14 +23,14 @@ scenes:
       wildflowers 50 middle
   - from: 10
     title: Ear, thumb and big toe
-    alt: A priest touches oil to the ear of a kneeling, clean-shaven man, with three lambs nearby.
+    alt: A priest touches oil to the head of a kneeling, clean-shaven man, with three lambs nearby.
     picture: |
       tabernacle-court morning close
-      priest 20 pointing happy holding:oil
-      healed-man 56 left kneeling joyful focus
+      priest 18 pointing happy holding:oil
+      healed-man 52 left kneeling joyful focus
       lamb 86 left y:98 size:0.9
       lamb 88 middle left
-      lamb 76 back left
+      lamb 82 back left y:64
   - from: 21
     title: What he can afford
     alt: A poor man with a shaved head comes to the Tent with one lamb, two doves and a little jug of oil.
