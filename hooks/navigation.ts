@@ -13,3 +13,7 @@ export function openPerformance(sessionId: string): void {
 export function openLibraryChapter({ bookId, chapter }: ChapterRef): void {
   router.navigate({ pathname: '/library', params: { bookId, chapter } });
 }
+
+export function openLibraryBook(bookId: string): void {
+  router.navigate({ pathname: '/library', params: { bookId } });
+}

@@ -30,7 +30,7 @@ export interface Bounds {
   bottom: number;
 }
 
-/** `x` and `y` are the map position, in map units, at the center of the viewport. `scale` is points per map unit. */
+/** `x` and `y` are the viewport position of the map's top left corner, in points. `scale` is points per map unit. */
 export interface Camera extends Position {
   scale: number;
 }

@@ -12,6 +12,8 @@ export interface SampleFamily {
   name: string;
   members: MemberInput[];
   readings: SampleReading[];
+  /** Books whose places are all found, although `readings` does not cover them. */
+  exploredBookIds?: string[];
 }
 
 const TANNOUS_MEMBERS: MemberInput[] = [
@@ -51,6 +53,18 @@ export const SAMPLE_FAMILIES = {
       { bookId: 'RUT', chapter: 1, daysAgo: 1 },
       { bookId: 'RUT', chapter: 2, daysAgo: 0, pauseAtLine: 14 },
     ],
+  },
+  genesisMap: {
+    name: 'Tannous',
+    members: TANNOUS_MEMBERS,
+    readings: [{ bookId: 'GEN', chapter: 1, daysAgo: 0 }],
+    exploredBookIds: ['GEN'],
+  },
+  fullMap: {
+    name: 'Tannous',
+    members: TANNOUS_MEMBERS,
+    readings: [{ bookId: 'GEN', chapter: 1, daysAgo: 0 }],
+    exploredBookIds: ['GEN', 'EXO', 'LEV', 'NUM', 'DEU', 'JOS', 'JDG', 'RUT', 'TOB'],
   },
   class: { name: 'St. Mark Sunday School', members: createMembers(CLASS_NAMES), readings: [] },
   longNames: {

@@ -5,6 +5,7 @@ import { createServices } from '../../services/createServices';
 import type { Adapters, ClockAdapter } from '../../types/adapters';
 import type { Services } from '../../types/services';
 import type { SampleFamily, SampleReading } from './samples';
+import { unlockBookPlaces } from './unlockBookPlaces';
 
 async function performReading(
   services: Services,
@@ -39,4 +40,5 @@ export async function seedSampleFamily(adapters: Adapters, sample: SampleFamily)
   } finally {
     await services.close();
   }
+  if (sample.exploredBookIds) await unlockBookPlaces(adapters, sample.exploredBookIds);
 }

@@ -4,3 +4,4 @@ export { family } from './family';
 export { home } from './home';
 export { library } from './library';
 export { tv } from './tv';
+export { map } from './map';

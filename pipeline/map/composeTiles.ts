@@ -1,6 +1,6 @@
+import { hasOverlap } from '../../rules/map/geometry';
 import {
   getPixelsPerUnit,
-  hasOverlap,
   listTiles,
   MAP_BOUNDS,
   MAP_HEIGHT,

@@ -1,5 +1,5 @@
 // The sprites that have fixed positions: monuments, animals, ships, the compass, and a site for each place.
-import { hasOverlap } from '../../rules/map/tiles';
+import { hasOverlap } from '../../rules/map/geometry';
 import { readPlaceEntries, type PlaceEntry } from '../places/placeEntries';
 import { COMPASS } from './frame';
 import { createPartGlyph } from './glyphs/kitParts';

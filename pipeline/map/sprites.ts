@@ -1,8 +1,8 @@
 // Positions glyphs on the map. Close zooms get their own, smaller sprites in Canaan, so detail appears on zooming in.
-import { containsPosition, expandBounds, hasOverlap, MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
+import { containsPosition, expandBounds, getDistance, hasOverlap } from '../../rules/map/geometry';
+import { MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Position } from '../../types/map';
 import { createSeededRandom } from '../random';
-import { getDistance } from './geometry';
 import { SCENERY, type Glyph } from './glyphs/scenery';
 import { BANK_WIDTH_RATIO, type Waters } from './waters';
 import { DESERT, RIVERBANK, ZONES, type Biome } from './zones';

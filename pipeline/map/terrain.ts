@@ -1,8 +1,15 @@
-import { expandBounds, getEnclosingBounds, hasOverlap, MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
+import {
+  expandBounds,
+  getEnclosingBounds,
+  hasOverlap,
+  traceClosedCurve,
+  traceOpenCurve,
+} from '../../rules/map/geometry';
+import { MAP_HEIGHT, MAP_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Position } from '../../types/map';
 import { mixColors, shadeColor, tintColor } from '../art/color';
 import { applyTransform, drawPath, drawRect, drawStroke } from '../art/svg';
-import { cropPath, traceClosedCurve, traceOpenCurve } from './geometry';
+import { cropPath } from './paths';
 import { BANK_WIDTH_RATIO, type Waters } from './waters';
 import { DESERT, RIVERBANK, ZONES } from './zones';
 
@@ -14,7 +21,7 @@ const SHALLOWS_WIDTHS = [120, 70, 36, 13];
 const CROP_MARGIN = 80;
 
 const drawPaperLayer = (outline: string, color: string): string =>
-  outline && applyTransform({ x: 0.5, y: 1.2 }, drawPath(outline, shadeColor(color, 0.13))) + drawPath(outline, color);
+  outline && applyTransform({ x: 0.3, y: 0.7 }, drawPath(outline, shadeColor(color, 0.13))) + drawPath(outline, color);
 
 /** The sea is painted over the land's layers through a hole, so those layers need not follow the coast. */
 function drawSea(coast: string): string {

@@ -2,10 +2,11 @@
 import { readFileSync } from 'node:fs';
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
-import { expandBounds, getEnclosingBounds, MAP_BOUNDS } from '../../rules/map/tiles';
+import { expandBounds, getEnclosingBounds } from '../../rules/map/geometry';
+import { MAP_BOUNDS } from '../../rules/map/tiles';
 import type { Bounds, Position } from '../../types/map';
 import { createSeededRandom } from '../random';
-import { createContainmentTest, cropPath, roughenPath, simplifyPath } from './geometry';
+import { createContainmentTest, cropPath, roughenPath, simplifyPath } from './paths';
 import { projectLocation, projectPath } from './projection';
 
 export interface River {

@@ -1,7 +1,7 @@
 // The paper layers of the land, bottom first. Each has a color and the glyphs that are scattered over it.
 import type { Position } from '../../types/map';
 import { createSeededRandom } from '../random';
-import { createContainmentTest, roughenPath } from './geometry';
+import { createContainmentTest, roughenPath } from './paths';
 import type { SceneryName } from './glyphs/scenery';
 import { projectPath } from './projection';
 
@@ -38,7 +38,7 @@ const DELTA: Biome = { ...RIVERBANK, density: 0.35 };
 const HILLS: Biome = {
   color: '#a0c47a',
   scenery: ['hill', 'hill', 'olive', 'vineyard', 'oak', 'cypress', 'flowers'],
-  density: 0.4,
+  density: 0.3,
 };
 const FOREST: Biome = { color: '#86b572', scenery: ['oak', 'oak', 'oak', 'cypress', 'hill'], density: 0.75 };
 const CEDARS: Biome = { color: '#7aab72', scenery: ['cedar', 'cedar', 'cypress'], density: 0.9 };

@@ -15,6 +15,7 @@ const INPUT_FILES = [
   'package-lock.json',
   'constants/emblems.ts',
   'types/packSchema.ts',
+  'rules/map/geometry.ts',
   'rules/map/tiles.ts',
   'rules/readingTime.ts',
   'rules/verseRef.ts',

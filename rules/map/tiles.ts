@@ -1,5 +1,6 @@
 // The map's geometry, shared by the pipeline that renders the tiles and the screen that shows them.
 import type { Bounds, Position, Tile, TileLevel } from '../../types/map';
+import { containsPosition, hasOverlap, intersectBounds } from './geometry';
 
 export const MAP_WIDTH = 2400;
 export const MAP_HEIGHT = 1800;
@@ -24,33 +25,6 @@ export const toMapPosition = ({ x, y }: Position): Position => ({ x: x * MAP_WID
 
 export const getPixelsPerUnit = (level: TileLevel): number => (level.gridSize * TILE_PIXEL_WIDTH) / MAP_WIDTH;
 
-export const containsPosition = (bounds: Bounds, { x, y }: Position): boolean =>
-  x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom;
-
-export const hasOverlap = (first: Bounds, second: Bounds): boolean =>
-  first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
-
-export const expandBounds = ({ left, top, right, bottom }: Bounds, margin: number): Bounds => ({
-  left: left - margin,
-  top: top - margin,
-  right: right + margin,
-  bottom: bottom + margin,
-});
-
-export const getEnclosingBounds = (positions: readonly Position[]): Bounds => ({
-  left: Math.min(...positions.map(({ x }) => x)),
-  top: Math.min(...positions.map(({ y }) => y)),
-  right: Math.max(...positions.map(({ x }) => x)),
-  bottom: Math.max(...positions.map(({ y }) => y)),
-});
-
-const intersectBounds = (first: Bounds, second: Bounds): Bounds => ({
-  left: Math.max(first.left, second.left),
-  top: Math.max(first.top, second.top),
-  right: Math.min(first.right, second.right),
-  bottom: Math.min(first.bottom, second.bottom),
-});
-
 /** Lists the tiles of `level` that overlap `area`. */
 export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = MAP_BOUNDS): Tile[] {
   if (!hasOverlap(bounds, area)) return [];
@@ -68,21 +42,13 @@ export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = MAP_BO
   return tiles;
 }
 
-/**
- * Returns the levels to mount, bottom first: the overview, which shows while other tiles decode, the level for
- * `scale`, and any level between them that fills the part of `area` where deeper levels have no tiles.
- */
-export function selectTileLevels(scale: number, area: Bounds): TileLevel[] {
-  const { left, top, right, bottom } = intersectBounds(area, MAP_BOUNDS);
-  const [overview, ...deeperLevels] = TILE_LEVELS;
-  const levels: TileLevel[] = [];
-  for (const level of deeperLevels.filter((_, index) => scale > TILE_LEVELS[index].maxScale).reverse()) {
-    levels.unshift(level);
-    const corners = [
-      { x: left, y: top },
-      { x: right, y: bottom },
-    ];
-    if (corners.every((corner) => containsPosition(level.bounds, corner))) break;
-  }
-  return [overview, ...levels];
+/** The level for `scale`, over its parent and the overview, which show while it decodes and where it has no tiles. */
+export function selectTileLevels(scale: number): TileLevel[] {
+  const levelIndex = TILE_LEVELS.slice(0, -1).filter((level) => scale >= level.maxScale).length;
+  return TILE_LEVELS.filter((_, index) => [0, levelIndex - 1, levelIndex].includes(index));
+}
+
+export function getDeepestLevel(position: Position): TileLevel {
+  'worklet';
+  return TILE_LEVELS.filter((level) => containsPosition(level.bounds, position)).pop() ?? TILE_LEVELS[0];
 }

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import { listBooks } from '../../pipeline/content/books';
-import { getDistance } from '../../pipeline/map/geometry';
 import { composePlaceDrawings } from '../../pipeline/map/placeDrawings';
 import { projectLocation } from '../../pipeline/map/projection';
 import { loadWaters } from '../../pipeline/map/waters';
@@ -11,7 +10,8 @@ import { readPlaceEntries } from '../../pipeline/places/placeEntries';
 import { loadBookVerses } from '../../pipeline/source/loadBookVerses';
 import { MissingSourceError } from '../../pipeline/source/swordSource';
 import { getVerseText } from '../../pipeline/source/verse';
-import { containsPosition, TILE_LEVELS, toMapPosition } from '../../rules/map/tiles';
+import { getDistance } from '../../rules/map/geometry';
+import { getDeepestLevel, toMapPosition } from '../../rules/map/tiles';
 import { parseVerseRef } from '../../rules/verseRef';
 
 const books = listBooks();
@@ -109,12 +109,12 @@ describe('places', () => {
   });
 
   test('pins are a touch target apart at the closest zoom', () => {
-    const crowdedPairs = places.flatMap((place, index) => {
+    const crowdedPairs = places.flatMap((place) => {
       const position = toMapPosition(place);
-      const { maxScale } = TILE_LEVELS.findLast((level) => containsPosition(level.bounds, position));
-      const neighbors = places
-        .slice(index + 1)
-        .filter((other) => getDistance(position, toMapPosition(other)) * maxScale < 48);
+      const { maxScale } = getDeepestLevel(position);
+      const neighbors = places.filter(
+        (other) => other !== place && getDistance(position, toMapPosition(other)) * maxScale < 48,
+      );
       return neighbors.map((neighbor) => `${place.id} ${neighbor.id}`);
     });
     expect(crowdedPairs).toEqual([]);

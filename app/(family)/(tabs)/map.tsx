@@ -1,9 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/ui/Screen';
-import { TitleBar } from '../../../components/ui/TitleBar';
+import { MapScreen } from '../../../components/map/MapScreen';
 
 export default function MapRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<TitleBar title={t('screens.map')} />} />;
+  const { placeId } = useLocalSearchParams<{ placeId?: string }>();
+  return <MapScreen placeId={placeId} />;
 }

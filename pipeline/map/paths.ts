@@ -1,24 +1,5 @@
+import { getDistance } from '../../rules/map/geometry';
 import type { Bounds, Position } from '../../types/map';
-
-export const getDistance = (from: Position, to: Position): number => Math.hypot(to.x - from.x, to.y - from.y);
-
-const getMidpoint = (from: Position, to: Position): Position => ({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
-
-const formatPosition = ({ x, y }: Position): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
-
-/** Returns SVG path data for a smooth line that uses `points` as control points. */
-export function traceOpenCurve(points: readonly Position[]): string {
-  const segments = points
-    .slice(1, -1)
-    .map((point, index) => `Q${formatPosition(point)} ${formatPosition(getMidpoint(point, points[index + 2]))}`);
-  return `M${formatPosition(points[0])}${segments.join('')}L${formatPosition(points[points.length - 1])}`;
-}
-
-export function traceClosedCurve(ring: readonly Position[]): string {
-  const midpoints = ring.map((point, index) => getMidpoint(point, ring[(index + 1) % ring.length]));
-  const segments = ring.map((point, index) => `Q${formatPosition(point)} ${formatPosition(midpoints[index])}`);
-  return `M${formatPosition(midpoints[ring.length - 1])}${segments.join('')}Z`;
-}
 
 /** Drops each point that is within `minDistance` of the last point kept. */
 export function simplifyPath(points: readonly Position[], minDistance: number): Position[] {
@@ -39,7 +20,10 @@ export function cropPath(points: readonly Position[], { left, top, right, bottom
       getOutcode(keptPoints[keptPoints.length - 1]) & getOutcode(points[index]) & getOutcode(points[index + 1]);
     if (sharedOutcode === 0) keptPoints.push(points[index]);
   }
-  return [...keptPoints, points[points.length - 1]];
+  // A doubled control point is a sharp corner, so a curve along a long remaining edge cannot swing into `bounds`.
+  return [...keptPoints, points[points.length - 1]].flatMap((point) =>
+    getOutcode(point) === 0 ? [point] : [point, point],
+  );
 }
 
 /** Inserts a point about every `spacing` units, displaced to alternate sides, so that a straight line undulates. */

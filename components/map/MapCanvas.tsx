@@ -1,0 +1,116 @@
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useMapCamera, ZOOM_FACTOR } from '../../hooks/useMapCamera';
+import { useMapDesktopInput } from '../../hooks/useMapDesktopInput';
+import type { CameraTarget } from '../../rules/map/camera';
+import { containsPosition, expandBounds } from '../../rules/map/geometry';
+import type { MapJourney } from '../../rules/map/journeys';
+import { DRAWING_SIZE, getZoomStepIndex, layoutMarkers, type Marker } from '../../rules/map/markers';
+import type { MapPlace } from '../../rules/map/places';
+import { selectTileLevels } from '../../rules/map/tiles';
+import type { Bounds, Size } from '../../types/map';
+import { IconButton } from '../ui/IconButton';
+import { JourneyLayer } from './JourneyLayer';
+import { MapMarker } from './MapMarker';
+import { TileLayer } from './TileLayer';
+
+interface MapCanvasProps {
+  viewport: Size;
+  /** The part of the viewport that no panel or filter covers. */
+  area: Bounds;
+  target: CameraTarget;
+  places: MapPlace[];
+  journeys: MapJourney[];
+  selectedPlaceId?: string;
+  selectedJourneyId?: string;
+  latestPlaceId?: string;
+  onPressMarker: (marker: Marker, currentScale: number) => void;
+}
+
+/** Larger labels would cover the map. The list and the card follow the full text size. */
+const MAX_LABEL_SCALE = 1.4;
+
+export function MapCanvas({
+  viewport,
+  area,
+  target,
+  places,
+  journeys,
+  selectedPlaceId,
+  selectedJourneyId,
+  latestPlaceId,
+  onPressMarker,
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation('map');
+  const canvasRef = useRef<View>(null);
+  const mapCamera = useMapCamera(viewport, area, target);
+  useMapDesktopInput(canvasRef, mapCamera);
+  const { camera, renderWindow, gesture, hasDragged, zoomBy } = mapCamera;
+
+  const labelScale = Math.max(1, Math.min(useLayout().textScale, MAX_LABEL_SCALE));
+  const stepIndex = getZoomStepIndex(renderWindow.scale);
+  const featuredPlaceId = selectedPlaceId ?? latestPlaceId;
+  const markers = useMemo(
+    () => layoutMarkers(places, { stepIndex, labelScale, featuredPlaceId }),
+    [places, stepIndex, labelScale, featuredPlaceId],
+  );
+  const markerBounds = expandBounds(renderWindow.bounds, DRAWING_SIZE / renderWindow.scale);
+
+  const handlePressMarker = useCallback(
+    (marker: Marker) => {
+      // A pin moves with the pointer, so a browser reports a drag that began on it as a click.
+      if (Platform.OS === 'web' && hasDragged.get()) return;
+      onPressMarker(marker, camera.get().scale);
+    },
+    [camera, hasDragged, onPressMarker],
+  );
+
+  const cameraStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = camera.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <>
+      <View ref={canvasRef} role="group" aria-label={t('canvas')} tabIndex={0} style={styles.canvas}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.canvas}>
+            <Animated.View aria-hidden style={[styles.art, cameraStyle]}>
+              {selectTileLevels(renderWindow.scale).map((level) => (
+                <TileLayer key={level.gridSize} level={level} bounds={renderWindow.bounds} />
+              ))}
+              <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
+            </Animated.View>
+            {markers
+              .filter((marker) => containsPosition(markerBounds, marker.place.position))
+              .map((marker) => (
+                <MapMarker
+                  key={marker.place.id}
+                  marker={marker}
+                  camera={camera}
+                  labelScale={labelScale}
+                  isSelected={marker.place.id === selectedPlaceId}
+                  onPress={handlePressMarker}
+                />
+              ))}
+          </View>
+        </GestureDetector>
+      </View>
+      <View style={[styles.zoomButtons, { right: viewport.width - area.right, bottom: viewport.height - area.bottom }]}>
+        <IconButton icon="add" label={t('zoomIn')} allowRepeat onPress={() => zoomBy(ZOOM_FACTOR)} />
+        <IconButton icon="remove" label={t('zoomOut')} allowRepeat onPress={() => zoomBy(1 / ZOOM_FACTOR)} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', inset: 0, overflow: 'hidden', outlineOffset: -3 },
+  art: { position: 'absolute', width: 1, height: 1, transformOrigin: 'left top', pointerEvents: 'none' },
+  zoomButtons: { position: 'absolute', gap: spacing.sm, margin: spacing.md },
+});

@@ -1,0 +1,60 @@
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { applyAlpha, colors, radii, sizes, spacing } from '../../constants/theme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Entrance } from '../ui/motion';
+
+interface MapPanelProps {
+  /** The accessible name. */
+  label: string;
+  hasHeading: boolean;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A card that floats over the map, which stays usable beside it. */
+export function MapPanel({
+  label,
+  hasHeading,
+  onClose,
+  style,
+  children,
+}: PropsWithChildren<MapPanelProps>): ReactElement {
+  const { t } = useTranslation();
+  const panelRef = useRef<View>(null);
+  // The control that opened the panel is gone, so the keyboard focus would otherwise be lost.
+  useEffect(() => {
+    panelRef.current?.focus();
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
+  return (
+    <Entrance style={[styles.shadow, style]}>
+      <View ref={panelRef} role="region" aria-label={label} tabIndex={-1} style={styles.panel}>
+        <IconButton icon="close" label={t('close')} onPress={onClose} style={styles.closeButton} />
+        {hasHeading && (
+          <AppText variant="title" role="heading" aria-level={2} style={styles.heading}>
+            {label}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  shadow: { flexShrink: 1, borderRadius: radii.lg, boxShadow: `0 4px 16px ${applyAlpha(colors.night, 0.25)}` },
+  panel: {
+    flexShrink: 1,
+    borderRadius: radii.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm, zIndex: 1 },
+  heading: { padding: spacing.lg, paddingRight: sizes.touchTarget + spacing.lg },
+});

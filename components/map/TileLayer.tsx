@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../providers/ServicesContext';
+import { getPixelsPerUnit, listTiles, TILE_PIXEL_HEIGHT, TILE_PIXEL_WIDTH } from '../../rules/map/tiles';
+import type { Bounds, Tile, TileLevel } from '../../types/map';
+
+const TileImage = memo(function TileImage({ id, column, row }: Omit<Tile, 'bounds'>): ReactElement {
+  const { collection } = useServices();
+  return (
+    <Image
+      source={collection.getPicture(id)}
+      accessibilityLabel=""
+      contentFit="fill"
+      loading="eager"
+      style={[styles.tile, { left: column * TILE_PIXEL_WIDTH, top: row * TILE_PIXEL_HEIGHT }]}
+    />
+  );
+});
+
+/** The tiles of `level` that overlap `bounds`, at one point per map unit. */
+export function TileLayer({ level, bounds }: { level: TileLevel; bounds: Bounds }): ReactElement {
+  return (
+    <View style={[styles.layer, { transform: [{ scale: 1 / getPixelsPerUnit(level) }] }]}>
+      {listTiles(level, bounds).map(({ id, column, row }) => (
+        <TileImage key={id} id={id} column={column} row={row} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, top: 0, width: 1, height: 1, transformOrigin: 'left top' },
+  // The extra pixel covers the antialiased seam between two tiles.
+  tile: { position: 'absolute', width: TILE_PIXEL_WIDTH + 1, height: TILE_PIXEL_HEIGHT + 1 },
+});

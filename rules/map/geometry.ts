@@ -1,0 +1,62 @@
+import type { Bounds, Position } from '../../types/map';
+
+export function containsPosition(bounds: Bounds, { x, y }: Position): boolean {
+  'worklet';
+  return x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom;
+}
+
+export const hasOverlap = (first: Bounds, second: Bounds): boolean =>
+  first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
+
+export const expandBounds = ({ left, top, right, bottom }: Bounds, margin: number): Bounds => ({
+  left: left - margin,
+  top: top - margin,
+  right: right + margin,
+  bottom: bottom + margin,
+});
+
+export const getEnclosingBounds = (positions: readonly Position[]): Bounds => ({
+  left: Math.min(...positions.map(({ x }) => x)),
+  top: Math.min(...positions.map(({ y }) => y)),
+  right: Math.max(...positions.map(({ x }) => x)),
+  bottom: Math.max(...positions.map(({ y }) => y)),
+});
+
+export const intersectBounds = (first: Bounds, second: Bounds): Bounds => ({
+  left: Math.max(first.left, second.left),
+  top: Math.max(first.top, second.top),
+  right: Math.min(first.right, second.right),
+  bottom: Math.min(first.bottom, second.bottom),
+});
+
+export function getCenter({ left, top, right, bottom }: Bounds): Position {
+  'worklet';
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+export const getDistance = (from: Position, to: Position): number => Math.hypot(to.x - from.x, to.y - from.y);
+
+const getMidpoint = (from: Position, to: Position): Position => ({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+
+const formatPosition = ({ x, y }: Position): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+/** Returns SVG path data for a smooth line that uses `points` as control points. */
+export function traceOpenCurve(points: readonly Position[]): string {
+  const segments = points
+    .slice(1, -1)
+    .map((point, index) => `Q${formatPosition(point)} ${formatPosition(getMidpoint(point, points[index + 2]))}`);
+  return `M${formatPosition(points[0])}${segments.join('')}L${formatPosition(points[points.length - 1])}`;
+}
+
+export function traceClosedCurve(ring: readonly Position[]): string {
+  const midpoints = ring.map((point, index) => getMidpoint(point, ring[(index + 1) % ring.length]));
+  const segments = ring.map((point, index) => `Q${formatPosition(point)} ${formatPosition(midpoints[index])}`);
+  return `M${formatPosition(midpoints[ring.length - 1])}${segments.join('')}Z`;
+}
+
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  'worklet';
+  return (
+    inner.left >= outer.left && inner.right <= outer.right && inner.top >= outer.top && inner.bottom <= outer.bottom
+  );
+}

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import { getButton } from '../browser/support/app';
+import { defineShots, type Shot } from './defineShots';
+
+const selectFilter = (page: Page, title: string) => page.getByRole('radio', { name: title }).click();
+
+async function showClosestZoom(page: Page) {
+  await getButton(page, 'Zoom in').click({ clickCount: 2 });
+  await getButton(page, 'Close').click();
+}
+
+const STATES = [
+  ['empty', 'new'],
+  ['part', 'genesisMap'],
+  ['full', 'fullMap'],
+] as const;
+
+defineShots('map', [
+  ...STATES.flatMap(([state, sample]): Shot[] => [
+    { name: `${state}-far`, sample, path: '/map', prepare: (page) => selectFilter(page, 'All places') },
+    { name: `${state}-opening`, sample, path: '/map' },
+    { name: `${state}-close`, sample, path: '/map?placeId=bethel', prepare: showClosestZoom },
+  ]),
+  { name: 'card', sample: 'genesisMap', path: '/map?placeId=bethel' },
+  { name: 'card-large-text', sample: 'genesisMap', path: '/map?placeId=beer-lahai-roi', textScale: 2 },
+  { name: 'locked', sample: 'new', path: '/map?placeId=nineveh' },
+  { name: 'list', sample: 'tannous', path: '/map', prepare: (page) => getButton(page, 'List').click() },
+  { name: 'journeys', sample: 'genesisMap', path: '/map', prepare: (page) => getButton(page, 'Journeys').click() },
+  {
+    name: 'journey',
+    sample: 'genesisMap',
+    path: '/map',
+    prepare: async (page) => {
+      await getButton(page, 'Journeys').click();
+      await getButton(page, 'Abraham’s journey').click();
+    },
+  },
+]);
