@@ -2,6 +2,7 @@ import { useActiveFamily } from '../providers/FamilyContext';
 import { createDefaultCastSetup } from '../rules/defaultCast';
 import type { ChapterText } from '../types/library';
 import type { CastSetup, NextReading } from '../types/reading';
+import type { Family } from '../types/records';
 import type { Services } from '../types/services';
 import { useServiceQuery, type QueryResult } from './useServiceQuery';
 
@@ -19,7 +20,8 @@ export interface HomeTotals {
   treasureTotal: number;
 }
 
-async function loadHomeReading(services: Services, familyId: string): Promise<HomeReading | null> {
+async function loadHomeReading(services: Services, family: Family): Promise<HomeReading | null> {
+  const familyId = family.id;
   const next = await services.progress.getNextReading(familyId);
   if (!next) return null;
   if (!next.summary) return { ...next, text: null, castSetup: null };
@@ -30,7 +32,7 @@ async function loadHomeReading(services: Services, familyId: string): Promise<Ho
     services.reading.getCastingHistory(familyId),
   ]);
   const canStartDirectly = !next.session && !next.summary.hasSensitivePassages;
-  return { ...next, text, castSetup: canStartDirectly ? createDefaultCastSetup(text, members, history) : null };
+  return { ...next, text, castSetup: canStartDirectly ? createDefaultCastSetup(text, members, history, family) : null };
 }
 
 async function loadHomeTotals({ collection, progress }: Services, familyId: string): Promise<HomeTotals> {
@@ -49,11 +51,11 @@ async function loadHomeTotals({ collection, progress }: Services, familyId: stri
 }
 
 export function useHomeReading(): QueryResult<HomeReading | null> {
-  const familyId = useActiveFamily().family.id;
+  const { family } = useActiveFamily();
   return useServiceQuery({
-    key: [familyId],
+    key: [family.id, family.shareLongParts, family.speakCues],
     topics: ['family', 'session', 'progress', 'content'],
-    load: (services) => loadHomeReading(services, familyId),
+    load: (services) => loadHomeReading(services, family),
   });
 }
 

@@ -42,6 +42,9 @@ export interface CastingOptions {
   passagePolicy: PassagePolicy;
 }
 
+/** The options that a family keeps from one reading to the next. */
+export type CastingPreferences = Pick<CastingOptions, 'shareLongParts' | 'speakCues'>;
+
 /** UTC ISO timestamps. A missing field means never. */
 export interface ReaderHistory {
   lastReadAt?: string;

@@ -1,5 +1,5 @@
 // What a family stores. Timestamps are UTC ISO strings; a `LocalDate` is the device's calendar date.
-import type { Cast, CastingOptions, ReadingLevel } from './casting';
+import type { Cast, CastingOptions, CastingPreferences, ReadingLevel } from './casting';
 
 /** `yyyy-MM-dd`. */
 export type LocalDate = string;
@@ -13,7 +13,7 @@ export interface StreakState {
   meetingDays: number[];
 }
 
-export interface Family extends StreakState {
+export interface Family extends StreakState, CastingPreferences {
   id: string;
   name: string;
   createdAt: string;

@@ -1,6 +1,6 @@
 // The API that hooks call. A refusal rejects with `ServiceError` (services/serviceError.ts).
 import type { Adapters, HapticEffect } from './adapters';
-import type { CastingHistory } from './casting';
+import type { CastingHistory, CastingPreferences } from './casting';
 import type {
   BookPack,
   ChapterGameContent,
@@ -51,7 +51,7 @@ export interface SettingsService {
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
 
-export type FamilyChanges = Partial<Pick<Family, 'name' | 'meetingDays' | 'sceneCountsForDay'>>;
+export type FamilyChanges = Partial<Pick<Family, 'name' | 'meetingDays' | 'sceneCountsForDay'> & CastingPreferences>;
 
 export interface FamilyService {
   listFamilies(): Promise<Family[]>;

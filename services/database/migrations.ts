@@ -11,7 +11,9 @@ CREATE TABLE families (
   streakLongest INTEGER NOT NULL DEFAULT 0,
   lastReadDate TEXT,
   meetingDays TEXT NOT NULL DEFAULT '[0,1,2,3,4,5,6]',
-  sceneCountsForDay INTEGER NOT NULL DEFAULT 0
+  sceneCountsForDay INTEGER NOT NULL DEFAULT 0,
+  shareLongParts INTEGER NOT NULL DEFAULT 1,
+  speakCues INTEGER NOT NULL DEFAULT 1
 );
 
 CREATE TABLE members (

@@ -71,14 +71,21 @@ export function createFamilyService(
           name = family.name,
           meetingDays = family.meetingDays,
           sceneCountsForDay = family.sceneCountsForDay,
+          shareLongParts = family.shareLongParts,
+          speakCues = family.speakCues,
         } = changes;
         if (name !== family.name) await assertValidFamilyName(transaction, familyId, name);
-        await transaction.run('UPDATE families SET name = ?, meetingDays = ?, sceneCountsForDay = ? WHERE id = ?', [
-          normalizeName(name),
-          JSON.stringify(normalizeMeetingDays(meetingDays)),
-          Number(sceneCountsForDay),
-          familyId,
-        ]);
+        await transaction.run(
+          'UPDATE families SET name = ?, meetingDays = ?, sceneCountsForDay = ?, shareLongParts = ?, speakCues = ? WHERE id = ?',
+          [
+            normalizeName(name),
+            JSON.stringify(normalizeMeetingDays(meetingDays)),
+            Number(sceneCountsForDay),
+            Number(shareLongParts),
+            Number(speakCues),
+            familyId,
+          ],
+        );
         transaction.emitOnCommit('family');
       }),
 

@@ -2,10 +2,17 @@ import type { Family } from '../../types/records';
 import type { SqlReader } from '../database/database';
 import { ServiceError } from '../serviceError';
 
-type FamilyRow = Omit<Family, 'meetingDays' | 'sceneCountsForDay'> & { meetingDays: string; sceneCountsForDay: number };
+type BooleanColumn = 'sceneCountsForDay' | 'shareLongParts' | 'speakCues';
+type FamilyRow = Omit<Family, 'meetingDays' | BooleanColumn> & { meetingDays: string } & Record<BooleanColumn, number>;
 
 function parseFamilyRow(row: FamilyRow): Family {
-  return { ...row, meetingDays: JSON.parse(row.meetingDays), sceneCountsForDay: row.sceneCountsForDay === 1 };
+  return {
+    ...row,
+    meetingDays: JSON.parse(row.meetingDays),
+    sceneCountsForDay: row.sceneCountsForDay === 1,
+    shareLongParts: row.shareLongParts === 1,
+    speakCues: row.speakCues === 1,
+  };
 }
 
 export async function selectFamilies(reader: SqlReader): Promise<Family[]> {
