@@ -27,7 +27,7 @@ scenes:
       void
       serpent-tree focus
       adam 7 thinking worried y:80 size:0.62
-      eve 25 reaching amazed y:94 size:0.95
+      eve 26 reaching amazed y:92 size:0.96
       garden-border
   - from: 7
     title: Where are you?

@@ -34,14 +34,13 @@ scenes:
   - from: 8
     title: Where is your brother?
     event: true
-    alt: Cain turns away from a beam of light in a stormy field, where Abel’s sheep stand around a fallen shepherd’s staff.
+    alt: Cain turns away from a beam of light in a dark field, where Abel’s sheep stand beside a fallen shepherd’s staff.
     picture: |
-      plowed-field dusk storm
+      plowed-field dusk cloudy
       light 24 opening
       sheep 14 middle
       lamb 40 middle left
-      crook 30 rotate:84 size:0.8
-      lamb 13 lying y:98
+      crook 34 rotate:84 size:0.8 y:95
       cain 72 shrugging angry size:1.2 focus
   - from: 17
     title: Tents, harps and hammers

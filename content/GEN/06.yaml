@@ -16,8 +16,8 @@ scenes:
     picture: |
       street dusk cloudy
       light-beam 80 middle
-      man 14 striking angry holding:club
-      man 47 left refusing angry
+      man 13 pointing angry color:red
+      man 50 left refusing angry color:brown
       broken-jar 31
       broken-jar 66 y:98
       noah 80 middle left praying focus
@@ -37,7 +37,7 @@ scenes:
   - from: 18
     title: Food for everyone
     event: true
-    alt: Noah’s family piles up sacks, hay and baskets of fruit beside the finished ship.
+    alt: Noah and his wife pile up sacks, hay and baskets of fruit beside the finished ship.
     picture: |
       pasture afternoon
       noahs-ark 52 back y:64 size:0.95

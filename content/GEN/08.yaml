@@ -19,14 +19,14 @@ scenes:
   - from: 6
     title: The dove comes back
     event: true
-    alt: At evening, a white dove with an olive leaf flies to Noah’s hand at the window of the ship.
+    alt: At evening, a white dove with an olive leaf flies to Noah at the window of the ship.
     picture: |
       void close
       evening-sea
-      noah 22 reaching joyful y:92 size:0.92
-      dove 68 left y:40 size:1.8 focus
-      olive-sprig 51 y:49 size:0.9
-      raven 88 y:14 size:0.45
+      noah 20 waving joyful y:90 size:0.88
+      dove 76 left y:40 size:1.7 focus
+      olive-sprig 57 y:46 size:1
+      raven 88 y:12 size:0.45
       ark-wall
   - from: 13
     title: Dry ground at last
@@ -50,15 +50,15 @@ scenes:
     event: true
     alt: Noah and his family kneel around a stone altar as its smoke rises, with the empty ship far behind.
     picture: |
-      summit afternoon
-      noahs-ark 80 far size:0.7
-      altar 50 burning size:0.9
+      pasture afternoon wide
+      noahs-ark 76 far y:61 size:1.15
+      altar 48 burning size:1.4
       smoke on:altar
-      shem 27 middle praying
-      ham 74 middle left praying
-      japheth 92 middle left praying
-      noah 15 praising focus
-      noahs-wife 82 left praying y:98
+      noah 18 praising size:1.4 focus
+      shem 7 praying y:98
+      ham 70 left praying y:87
+      japheth 90 left praying y:88
+      noahs-wife 79 left praying size:1.15 y:98
 
 echoes: |
   1 God remembered Noah

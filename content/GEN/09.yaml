@@ -15,7 +15,7 @@ scenes:
   - from: 1
     title: A fresh start
     event: true
-    alt: Light shines on Noah and his three sons beside a stream as deer bound away, birds fly and fish leap.
+    alt: Light shines on Noah and his three sons beside a stream, where a deer walks, birds fly and a fish leaps.
     picture: |
       river
       light 40
@@ -51,8 +51,7 @@ scenes:
     picture: |
       vineyard afternoon
       tent 84 back
-      vine 13 size:0.9
-      grapes 26 y:98
+      basket 16 fruit size:1.3
       shem 44 left walking peaceful focus
       japheth 76 left walking peaceful
       cloak 60 flying y:70 size:1.25 color:red

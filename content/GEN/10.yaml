@@ -12,17 +12,16 @@ scenes:
     alt: Families sail in little boats toward green islands dotted with houses.
     picture: |
       sea noon wide
-      island 76 y:64 size:0.95
-      village on:island size:0.3
-      island 20 y:60 size:0.65
-      house on:island size:0.3
-      boat 36 y:92 size:1.9 focus
+      island 74 far y:62 size:3.8
+      village on:island size:0.32
+      island 12 far y:54 size:2
+      boat 36 y:92 size:1.7 focus
       japheth on:boat 48 pointing happy size:0.55
-      woman on:boat 22 waving size:0.55
-      boat 84 y:86 size:0.8
+      woman on:boat 24 waving size:0.55
+      boat 84 y:88 size:0.8
   - from: 6
     title: Ham’s family and mighty Nimrod
-    alt: Nimrod the hunter stands with his great bow before the walled cities that he built, as a deer leaps away.
+    alt: Nimrod the hunter lifts his great bow before the walled city that he built, as a deer walks away.
     picture: |
       hills afternoon
       city 72 back size:0.7
@@ -32,15 +31,14 @@ scenes:
       deer 80 walking size:0.9
   - from: 21
     title: Shem’s family in the east
-    alt: At a signpost below a great mountain, families with camels part and go two different ways.
+    alt: At a signpost below the mountains, families with camels part and go two different ways.
     picture: |
-      mountain-foot dawn wide
-      camp 50 far
-      signpost 50 size:0.9
-      camel 20 middle left loaded walking
-      camel 80 middle loaded walking
-      crowd 22 few left walking happy focus
-      crowd 78 few walking happy
+      valley dawn wide
+      camel 36 left loaded walking y:72 size:0.6
+      camel 64 loaded walking y:72 size:0.6
+      signpost 50 size:0.85 y:96
+      crowd 19 few left walking happy y:96 focus
+      crowd 81 few walking happy y:96
 
 echoes: |
   5 the islands

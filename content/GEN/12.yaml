@@ -16,29 +16,29 @@ scenes:
     alt: Abram points toward a bright light down the road, leading Sarai on a camel, Lot and their sheep.
     picture: |
       road dawn wide
-      light 84 burst y:36
-      camel 27 walking size:1.15
+      light 84 burst y:30
+      camel 24 walking size:1.1
       sarah on:camel riding happy
-      lot 52 middle walking holding:crook
-      abraham 66 pointing happy size:1.4 focus
-      sheep 88 middle walking
-      lamb 88 walking
+      lot 51 walking holding:crook
+      abraham 72 pointing happy size:1.4 focus
+      sheep 91 middle walking
+      lamb 90 walking
   - from: 6
     title: An altar in a new land
     event: true
     alt: Abram carries a stone to build an altar under a great oak, with his tent pitched on the hill.
     picture: |
       hills
-      tent 86 far
-      oak 32 middle size:1.15
-      altar 32
-      stone 54 count:3
-      abraham 72 left offering happy holding:stone focus
-      sarah 91 middle left
+      tent 88 far y:58
+      oak 30 middle size:1.15
+      altar 28
+      stone 50 count:3
+      abraham 66 left offering happy holding:stone focus
+      sarah 89 middle left sitting happy
   - from: 10
     title: Down to Egypt
     event: true
-    alt: On cracked, dry ground, a worried Abram whispers to Sarai as the pyramids of Egypt come into view.
+    alt: In a dry land with one thin cow, a worried Abram talks to Sarai as the pyramids of Egypt come into view.
     picture: |
       desert drought
       pyramid 72 back size:0.65

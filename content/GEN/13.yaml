@@ -38,10 +38,10 @@ scenes:
     picture: |
       summit afternoon wide
       light 50
-      oak 12 middle size:0.8
+      oak 10 middle size:0.8
       oak 90 middle size:0.7
-      rock 50 size:2
-      abraham on:rock welcoming amazed size:0.7 focus
+      rock 50 size:2.4
+      abraham 49 praising y:72 size:1.3 focus
       sheep 18
       lamb 80 left
 

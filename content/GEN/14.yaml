@@ -35,18 +35,17 @@ scenes:
       wilderness night
       crowd 18 middle few men running holding:torch
       abraham 42 running stern holding:torch focus
-      chest 88 middle open
-      sack 70 middle
-      lot 78 left sitting joyful
-      rope 66 y:97
+      lot 74 left sitting joyful y:88
+      sack 92 y:88
+      chest 84 open y:99 size:0.9
+      rope 64 y:95
   - from: 17
     title: Bread and wine
     event: true
     alt: King Melchizedek brings out bread and a golden cup of wine and blesses Abram, who kneels.
     picture: |
       valley afternoon
-      city 84 far
-      glow 76
+      city 42 far size:0.8
       abraham 18 kneeling happy
       table 49
       bread on:table 43 size:1.5

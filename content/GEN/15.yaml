@@ -42,13 +42,18 @@ scenes:
     alt: While Abram sleeps, a smoking furnace and a flaming torch float through the darkness between two rows of stones.
     picture: |
       wilderness night
-      stone 62 middle count:6 spread:56
-      glow 66 y:55
-      oven 56 flying y:62
-      smoke 56 y:54 size:0.7
-      torch 80 flying y:56 size:1.7 focus
-      stone 72 count:5 spread:44 y:90
-      abraham 26 sleeping size:0.9 y:97
+      stone 42 middle
+      stone 56 middle
+      stone 70 middle
+      stone 84 middle
+      glow 66 y:84
+      oven 54 flying y:58
+      smoke 54 y:50 size:0.7
+      torch 78 flying y:54 size:1.7 focus
+      stone 58 y:92
+      stone 72 y:92
+      stone 86 y:92
+      abraham 26 sleeping size:0.9 y:96
 
 echoes: |
   1 I am your shield

@@ -28,7 +28,7 @@ scenes:
       abraham 46 prostrate size:1.4 focus
   - from: 9
     title: A sign for every generation
-    alt: Abraham holds a newborn boy, and a ring of light circles the men and boys of his camp.
+    alt: Abraham holds a newborn boy in a ring of light, among the men and boys of his camp.
     picture: |
       camp dawn
       light 50 rings y:50 size:1.6

@@ -52,23 +52,23 @@ scenes:
     picture: |
       pasture noon close
       oak 76 back size:1.2
-      angel 60 back seated
-      angel 90 back left seated
-      angel 76 back left speaking y:63
-      table 75 back y:69
-      sarah 30 thinking joyful size:1.1 y:102 focus
+      angel 76 back left speaking y:66 color:c8504a
+      angel 60 back seated y:70 color:f2c25e
+      angel 91 back left seated y:70 color:5aa88a
+      table 75 back y:72
+      sarah 33 thinking joyful size:1.1 y:102 focus
       tent-flap
   - from: 16
     title: Looking toward Sodom
     event: true
     alt: Abraham walks with the three visitors to a hilltop, where they look down at a faraway city.
     picture: |
-      summit afternoon
-      city 84 far size:0.6 y:60
-      angel 16 middle walking
-      angel 40 middle walking
-      angel 63 middle pointing focus
-      abraham 26 walking worried holding:staff y:101 size:0.85
+      summit afternoon wide
+      city 84 far size:1.1 y:60
+      angel 14 walking size:1.15 color:5aa88a
+      angel 36 walking size:1.15 color:f2c25e
+      angel 58 pointing size:1.15 color:c8504a focus
+      abraham 79 walking worried holding:staff y:97 size:1.1
   - from: 22
     title: What if there are ten?
     event: true

@@ -36,11 +36,11 @@ scenes:
     alt: At dawn, two angels hurry Lot, his wife and his two daughters away from the city.
     picture: |
       road dawn wide
-      city 18 back size:0.8
-      lots-wife 10 walking worried size:1.1
-      woman 24 youth running afraid size:1.1
-      angel 44 running size:1.1 y:86
-      woman 46 youth running afraid size:1.1 y:98
+      city 18 back size:0.8 y:64
+      lots-wife 8 walking worried size:1.1
+      angel 42 running size:1.1 y:84
+      lots-elder-daughter 24 running afraid size:1.1 y:96
+      lots-younger-daughter 46 running afraid size:1.1 y:98
       lot 64 running afraid size:1.15 y:96 focus
       angel 86 pointing size:1.15
   - from: 23
@@ -48,15 +48,13 @@ scenes:
     alt: A white pillar of salt faces the smoke of the faraway city while Lot and his daughters hurry on.
     picture: |
       desert sunset
-      city 16 far burning
-      smoke 10 far size:2.4
-      smoke 24 far size:2
-      lots-wife 36 left salt shielding peaceful size:1.1 focus
-      salt 30 y:96
-      salt 42 y:96
-      woman 66 middle youth walking sad
-      woman 78 middle youth walking sad
-      lot 91 middle walking sad
+      city 14 far burning size:0.8
+      smoke 8 far size:2.4
+      smoke 20 far size:2
+      lots-wife 40 left salt standing peaceful size:1.1 focus
+      lots-younger-daughter 62 middle walking sad
+      lots-elder-daughter 76 middle walking sad
+      lot 90 middle walking sad
   - from: 30
     title: A cave in the mountain
     alt: Lot and his two daughters shelter with their bundles by a small fire at the mouth of a mountain cave.
@@ -64,8 +62,8 @@ scenes:
       cave dusk
       lot 20 sitting sad focus
       campfire 46
-      woman 68 youth left sitting sad
-      woman 87 youth left thinking worried
+      lots-younger-daughter 68 left sitting sad
+      lots-elder-daughter 87 left thinking worried
       bundle 32 y:99
 
 notes: |

@@ -42,13 +42,13 @@ scenes:
     alt: Sarah runs back to Abraham, and the king gives them sheep, cattle and a chest of silver.
     picture: |
       pasture
-      palace 78 far
-      cow 60 back
+      city 76 far
       abimelech 86 middle left welcoming
+      cow 66 middle left size:0.6
       abraham 17 welcoming joyful
-      sarah 48 left running joyful focus
-      chest 70 open
-      sheep 88 left y:99 size:0.8
+      sarah 44 left running joyful focus
+      chest 66 open y:97
+      sheep 85 left y:96 size:0.8
 
 echoes: |
   3 a dream of the night

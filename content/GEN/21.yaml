@@ -40,15 +40,15 @@ scenes:
   - from: 15
     title: A well in the desert
     event: true
-    alt: Ishmael lies under a shrub while an angel in the sky shows Hagar a well of water.
+    alt: Thirsty Ishmael rests under a shrub while an angel in the sky shows Hagar a well of water.
     picture: |
       desert drought
-      angel 70 flying left pointing happy y:26 size:0.7
+      angel 52 flying pointing happy y:26 size:0.7 rotate:24
       glow 82 middle
       well 82 middle size:0.8
-      bush 16 size:1.1 y:88
-      ishmael 22 lying tired size:0.85 y:97
-      hagar 54 kneeling amazed focus
+      bush 18 size:1.5 y:86
+      ishmael 20 sitting tired color:cream y:95
+      hagar 55 kneeling amazed focus
   - from: 22
     title: Seven lambs
     event: true

@@ -27,33 +27,33 @@ scenes:
     alt: Isaac carries wood up a mountain beside Abraham and his torch, while two young men wait below with the donkey.
     picture: |
       mountain-foot dawn
-      donkey 14 back
-      servant 6 back y:74
-      servant 28 back sitting
-      isaac 46 youth carrying holding:firewood focus
-      abraham 74 walking sad holding:torch y:90
+      donkey 14 far size:1.2 y:66
+      servant 4 far y:67 size:1.2
+      servant 25 far left y:67 size:1.2
+      isaac 48 youth carrying holding:firewood size:1.15 y:98 focus
+      abraham 76 walking sad holding:torch y:92 size:1.1
   - from: 9
     title: A ram in the thicket
     event: true
     alt: Abraham hugs Isaac by the altar as an angel points to a ram caught by its horns in a bush.
     picture: |
       summit
-      angel 62 flying pointing happy y:26 size:0.68 rotate:20
+      angel 56 flying pointing happy y:28 size:0.68 rotate:42
       altar 48 back wood size:1.3
       abraham 15 embracing joyful
       isaac 31 youth left embracing
-      bush 76 size:1.2 y:86
-      ram 74 left size:1.15 focus
-      thornbush 72 size:1.05 y:96
+      bush 76 size:1.3 y:84
+      thornbush 68 size:1.1 y:84
+      ram 76 left size:1.15 focus
+      thorns 58 y:95
   - from: 15
     title: Like the stars and the sand
     alt: Abraham and Isaac look out over a long sandy seashore under a sky full of stars.
     picture: |
-      seashore starry
-      stars 50 y:20
-      stars 40 y:30 left
-      abraham 34 pointing-up joyful focus
-      isaac 62 youth looking-up amazed
+      void
+      starlit-shore
+      abraham 30 pointing-up joyful focus
+      isaac 58 youth looking-up amazed
   - from: 20
     title: News from far away
     alt: A messenger with a camel tells Abraham about his brother’s many children and a little girl named Rebekah.

@@ -35,15 +35,15 @@ scenes:
   - from: 1
     title: Ten camels set out
     event: true
-    alt: Old Abraham waves from his tent as his servant leads a long line of ten camels over the dunes.
+    alt: Old Abraham waves from his tent as his servant leads ten camels away over the hills.
     picture: |
-      desert dawn wide
-      tent 8 back
-      camel 62 far count:5 spread:60 loaded walking size:1.2
-      camel 60 back count:4 spread:60 loaded walking y:75
-      abraham 12 waving size:1.15
-      camel 52 loaded walking y:98 focus
-      eliezer 84 walking holding:staff y:98
+      hills dawn wide
+      tent 6 back
+      camel 62 far count:5 spread:60 loaded walking size:1.1 y:57
+      camel 62 back count:4 spread:58 loaded walking y:72 size:0.9
+      abraham 13 waving size:1.2
+      camel 52 loaded walking y:98 size:0.8 focus
+      eliezer 80 walking holding:staff y:98 size:0.9
   - from: 11
     title: Water for the camels
     event: true
@@ -62,12 +62,12 @@ scenes:
     alt: The servant holds out a shining gold ring and two bracelets to a surprised Rebekah as Laban comes running.
     picture: |
       well dusk close
-      laban 90 back left running amazed
-      eliezer 18 offering happy
-      glow 50 y:60 size:0.6
-      bracelets 47 flying y:64 size:1.4 focus
-      ring 50 flying y:50 size:0.8
-      rebekah 76 left speaking amazed
+      laban 92 back left running amazed size:0.9
+      eliezer 17 offering happy
+      glow 46 y:76 size:0.6
+      bracelets 45 flying y:62 size:1.4 focus
+      ring 46 flying y:49 size:0.8
+      rebekah 70 left speaking amazed
   - from: 34
     title: The servant’s story
     event: true
@@ -102,9 +102,9 @@ scenes:
     alt: In a field at sunset, Isaac walks to meet Rebekah, who has climbed down from her camel.
     picture: |
       field sunset
-      camel 14 middle
-      rebekah 36 walking happy focus
-      isaac 76 left welcoming joyful
+      camel 16 middle size:0.85
+      rebekah 43 walking happy focus
+      isaac 78 left welcoming joyful
 
 echoes: |
   7 he will send his angel

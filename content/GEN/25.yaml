@@ -15,7 +15,7 @@ scenes:
   - from: 1
     title: Abraham, full of years
     event: true
-    alt: Isaac and Ishmael stand together with bowed heads at the cave where Abraham is buried beside Sarah.
+    alt: Isaac and Ishmael weep together at the cave where Abraham is buried beside Sarah.
     picture: |
       hills afternoon cloudy
       tomb 50 middle sealed size:0.85

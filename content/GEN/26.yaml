@@ -38,12 +38,12 @@ scenes:
     alt: Isaac digs a new well that sparkles with water while herdsmen argue over two other wells behind him.
     picture: |
       valley noon
-      well 16 back size:0.8
-      well 84 back size:0.8
-      shepherd 32 back left refusing angry
-      shepherd 68 back pointing angry
-      isaac 30 working happy holding:shovel y:98 focus
-      spring 68 y:96
+      well 42 back size:0.7 y:65
+      well 90 back size:0.7 y:65
+      shepherd 58 back refusing angry y:65
+      shepherd 75 back left pointing angry y:65
+      isaac 20 working happy y:96 size:1.1 focus
+      spring 64 y:98
   - from: 23
     title: A feast of peace
     event: true
@@ -51,12 +51,12 @@ scenes:
     picture: |
       camp sunset
       isaac 12 seated happy
-      phicol 58 middle left standing happy
+      phicol 36 middle left standing happy
       table 36 size:0.9 focus
       meat on:table 31
       cup on:table 43
       abimelech 60 left seated happy
-      servant 86 left running joyful holding:bucket
+      servant 88 left running joyful holding:bucket
 
 notes: |
   10 | sexual | The king tells Isaac that his lie could have led someone to do a great wrong.

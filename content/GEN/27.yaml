@@ -57,21 +57,21 @@ scenes:
     alt: Blind old Isaac reaches out to feel the goat fur on Jacob, who kneels in Esau’s clothes with a dish of food.
     picture: |
       tent-interior close
-      bed 74 left size:0.62
-      isaac 72 left old blessing blind y:90 size:0.9
-      jacob 30 disguised kneeling worried focus
-      stew 52 y:98
+      stool 72 left
+      jacob 34 disguised kneeling worried focus
+      isaac on:stool old offering blind
+      stew 14 y:98
   - from: 30
     title: Bless me too!
     event: true
     alt: Red-haired Esau kneels crying before blind old Isaac, his bow and his dish of food on the floor.
     picture: |
       tent-interior sunset
-      bed 74 left size:0.8
-      isaac on:bed old sitting blind size:1.25
-      esau 26 mourning size:1.3 focus
-      meat 50 y:98
-      bow 76 y:100 rotate:85
+      bed 72 middle left
+      isaac 76 left old shrugging blind
+      esau 30 mourning size:1.2 focus
+      meat 54 y:95
+      bow 7 rotate:-8
   - from: 41
     title: Run to Haran
     event: true

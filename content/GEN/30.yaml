@@ -53,14 +53,13 @@ scenes:
       reuben 20 child offering joyful holding:flowers+purple size:1.4 focus
       leah 58 left kneeling happy
       rachel 84 left reaching worried
-      sheaf 8 middle
   - from: 22
     title: God remembers Rachel
     event: true
     alt: Rachel holds baby Joseph in golden light while Jacob points out the road home to Laban.
     picture: |
       road close
-      glow 28
+      glow 28 back size:2 y:88
       rachel 28 cradling joyful focus
       laban 62 middle shrugging size:0.8
       jacob 82 middle pointing size:0.8

@@ -35,7 +35,7 @@ scenes:
   - from: 17
     title: Across the river
     event: true
-    alt: Jacob hurries his family’s camels away from a wide river toward the mountains.
+    alt: Jacob hurries along a wide river, ahead of the camels that carry Rachel and Leah.
     picture: |
       river dawn wide
       camel 19 walking
@@ -77,10 +77,10 @@ scenes:
     alt: Jacob and Laban raise their hands in a promise on either side of a big heap of stones and a pillar.
     picture: |
       summit sunset
-      standing-stone 50 middle size:1.2
-      stone-heap 50 size:0.85 focus
+      standing-stone 64 middle size:1.1
+      stone-heap 46 size:0.85 focus
       jacob 15 waving calm
-      laban 85 left waving calm
+      laban 86 left waving calm
       bread 32 y:99
 
 notes: |

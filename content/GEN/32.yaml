@@ -43,33 +43,33 @@ scenes:
     alt: Jacob kneels and prays between his two camps as Esau’s men appear far away on the hills.
     picture: |
       valley dusk
-      crowd 50 far many soldiers walking y:56
+      crowd 68 far many soldiers left walking y:59
       tent 10 back lit size:0.7
-      tent 90 back lit size:0.7
-      sheep 14 middle
-      camel 86 middle left kneeling size:0.7
-      jacob 48 praying afraid size:1.15 y:99 focus
+      tent 92 back lit size:0.6 y:74
+      sheep 12 middle
+      camel 78 left kneeling size:0.55
+      jacob 38 praying afraid size:1.15 y:96 focus
   - from: 13
     title: A present for Esau
     event: true
     alt: Jacob sends off herd after herd of goats, sheep, camels, cows and donkeys.
     picture: |
       hills afternoon wide
-      camel 66 back count:3 walking y:62
-      cow 44 back count:2 walking y:72 size:1.2
-      donkey 82 back count:2 walking y:74 size:1.2
-      sheep 66 middle count:4 walking y:85
-      goat 62 count:3 walking y:98
-      jacob 14 pointing worried size:1.5 y:96 focus
+      camel 68 back count:3 spread:36 walking y:60
+      cow 52 back count:2 spread:12 walking y:72 size:1.2
+      donkey 84 back count:2 walking y:75 size:1.2
+      sheep 68 middle count:4 spread:40 walking y:85
+      goat 66 count:3 spread:36 speckled walking y:99 size:0.9
+      jacob 19 pointing worried size:1.4 y:96 focus
   - from: 22
     title: I won’t let you go
     event: true
     alt: Beside a stream, Jacob wrestles with a shining stranger as the dawn breaks.
     picture: |
       river dawn close
-      light 62 burst y:40
-      jacob 33 wrestling focus
-      angel 64 left wrestling calm
+      light 50 burst y:22
+      jacob 30 wrestling stern focus
+      angel 70 left wrestling calm
 
 echoes: |
   2 This is God’s army

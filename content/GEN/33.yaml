@@ -32,14 +32,15 @@ scenes:
     alt: Jacob shows a smiling Esau his bowing children and the animals that he has brought as a gift.
     picture: |
       pasture
-      camel 60 back
+      camel 64 far size:1.2
       leah 8 middle bowing
       rachel 28 middle standing happy
-      jacob 52 speaking happy
-      esau 84 left welcoming joyful focus
+      jacob 48 speaking happy
+      esau 83 left speaking joyful focus
       joseph 12 child plain bowing
-      dinah 30 child bowing
-      lamb 68 y:99
+      dinah 28 child bowing
+      lamb 66 y:97
+      goat 66 middle size:0.7
   - from: 16
     title: Shelters at Succoth
     event: true

@@ -51,7 +51,7 @@ scenes:
     picture: |
       hills storm
       city 50 far
-      jacob 18 pointing angry focus
+      jacob 21 pointing angry focus
       sword 48 rotate:180
       sword 56 rotate:172
       simeon 70 left refusing

@@ -21,7 +21,7 @@ scenes:
       oak 56 middle size:1.2
       leah 78 middle left
       rachel 91 middle left
-      jacob 18 working holding:shovel
+      jacob 18 working
       pit 58 size:0.9 y:96
       household-idols 56 size:1.6 y:92 focus
       earrings 82 y:97 size:0.8

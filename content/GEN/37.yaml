@@ -66,17 +66,17 @@ scenes:
     event: true
     alt: Traders with camels lead Joseph away toward Egypt while his brothers stand over a pile of silver.
     picture: |
-      desert sunset wide
-      pyramid 88 far
-      camel 72 middle count:2 loaded walking y:76
+      road sunset wide
+      pyramid 42 far size:0.6 y:60
+      camel 70 middle count:2 spread:26 loaded walking y:68 size:0.85
       josephs-brothers 15 three stern size:1.1
       coins 33 y:97 size:1.2
-      joseph 56 plain walking crying size:1.35 y:97 focus
-      merchant 82 walking holding:rope size:1.25 y:97
+      joseph 52 plain walking crying size:1.2 y:98 focus
+      merchant 78 walking holding:rope size:1.05 y:98
   - from: 31
     title: A father’s tears
     event: true
-    alt: Old Jacob kneels and weeps over the torn coat of many colors while his sons look away.
+    alt: Old Jacob kneels and weeps over the coat of many colors while his sons look away.
     picture: |
       tent-interior dusk
       josephs-brothers 80 middle three worried

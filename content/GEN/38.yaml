@@ -33,10 +33,10 @@ scenes:
     picture: |
       hills
       house 70 back
-      judah 14 speaking happy focus
-      woman 34 happy
-      boy 56 left size:1.35
-      boy 73 left size:1.1
+      judah 17 standing happy focus
+      woman 36 happy
+      boy 57 left size:1.25
+      boy 73 left size:1.05
       boy 88 left waving size:0.85
   - from: 11
     title: Tamar waits

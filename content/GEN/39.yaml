@@ -39,9 +39,8 @@ scenes:
     picture: |
       prison
       light-beam 28
-      poor-man 52 back sitting
       joseph 26 prisoner offering happy size:1.15
-      key-ring 53 flying y:66 size:1.3 focus
+      key-ring 56 flying y:71 size:1.3 focus
       jailer 78 left offering happy
 
 notes: |

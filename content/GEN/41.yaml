@@ -53,7 +53,7 @@ scenes:
       pharaoh-of-joseph on:throne shrugging
       joseph 76 left servant kneeling calm
       dream 66 size:1.1 y:26 focus
-      seven-ears in:dream
+      seven-ears in:dream size:1.15
       seven-ears in:dream withered
   - from: 25
     title: Seven years and seven years
@@ -71,12 +71,12 @@ scenes:
     alt: Joseph rides in a golden chariot, wearing fine linen and a gold chain, while the people bow.
     picture: |
       egypt noon wide
-      crowd 50 back many egyptians praising
-      horse 70 walking size:1.25 y:88 color:white
-      chariot 30 size:1.35 y:88
+      horse 72 walking size:1.1 y:80 color:white
+      chariot 36 size:1.25 y:80
       joseph on:chariot vizier waving joyful focus
-      egyptian-man 18 prostrate y:100
-      egyptian-woman 84 left prostrate y:100
+      egyptian-man 14 bowing y:97
+      egyptian-woman 60 left praying y:99
+      egyptian-man 82 left bowing y:99
   - from: 46
     title: Grain like the sand
     event: true

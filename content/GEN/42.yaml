@@ -30,21 +30,21 @@ scenes:
     event: true
     alt: Beside empty baskets, old Jacob keeps Benjamin close and points his other sons toward Egypt.
     picture: |
-      camp drought
-      pyramid 90 far size:0.5
-      josephs-brothers 76 middle five walking worried
+      desert drought
+      pyramid 86 far size:0.55 y:58
+      josephs-brothers 74 five walking worried size:0.62 y:90
       benjamin 10 worried
       jacob 28 old pointing stern focus
-      basket 52 empty
-      basket 70 empty y:98
+      basket 46 empty y:96
+      basket 60 empty y:99
   - from: 6
     title: You are spies!
     event: true
-    alt: Ten brothers bow to the floor before Joseph, who points sternly in his Egyptian clothes.
+    alt: Ten worried brothers kneel before Joseph, who frowns at them in his Egyptian clothes.
     picture: |
       palace
-      josephs-brothers 36 ten prostrate worried size:0.62
-      joseph 84 left vizier pointing stern size:1.15 focus
+      josephs-brothers 36 ten praying worried size:0.7
+      joseph 82 left vizier refusing stern size:1.1 focus
   - from: 18
     title: Joseph hides his tears
     event: true

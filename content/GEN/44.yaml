@@ -17,7 +17,7 @@ scenes:
   - from: 1
     title: A secret in the sack
     event: true
-    alt: By lamplight, Joseph points as his steward slips a silver cup into the last sack of a long row.
+    alt: By night, Joseph points as his steward slips a silver cup into the last sack of a long row.
     picture: |
       palace night
       sack 24 count:4 spread:36 y:97
@@ -31,8 +31,7 @@ scenes:
     alt: On the road, the silver cup gleams in Benjamin’s open sack, and his brothers cry out.
     picture: |
       road dawn
-      pyramid 8 far size:0.6
-      josephs-brothers 56 middle five left shielding
+      josephs-brothers 56 middle five left shielding size:0.85 y:72
       steward 14 pointing stern
       sack 52 open size:1.4 y:99
       silver-cup on:sack size:1.7 focus
@@ -40,10 +39,10 @@ scenes:
   - from: 14
     title: Back before Joseph
     event: true
-    alt: Joseph holds up the silver cup while Benjamin trembles and his brothers fall to the floor.
+    alt: Joseph holds up the silver cup while Benjamin trembles and his brothers weep on their knees.
     picture: |
       palace
-      josephs-brothers 24 five prostrate sad size:0.65
+      josephs-brothers 22 five mourning size:0.7
       benjamin 52 standing afraid
       joseph 82 left vizier raising stern holding:silver-cup focus
   - from: 18

@@ -38,14 +38,14 @@ scenes:
   - from: 21
     title: Joseph is still alive
     event: true
-    alt: Old Jacob lifts his hands for joy as his sons run up with wagons and loaded donkeys from Egypt.
+    alt: Old Jacob lifts his hands for joy as his sons run up with a wagon and a loaded donkey from Egypt.
     picture: |
       hills
-      cart 74 middle left covered size:1.1
-      donkey 46 back left loaded
+      cart 82 back left covered size:1.3 y:66
+      donkey 54 back left loaded size:0.9 y:66
       jacob 18 old praising size:1.1 focus
-      benjamin 50 left running joyful y:97
-      judah 86 left running joyful y:102 size:0.85
+      benjamin 48 left running joyful y:98 size:0.8
+      judah 78 left running joyful y:99 size:0.8
 
 echoes: |
   3 I am Joseph

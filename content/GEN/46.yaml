@@ -44,8 +44,8 @@ scenes:
       nile afternoon
       horse 88 left size:0.7 color:white y:88
       chariot 14 size:0.65
-      jacob 43 old embracing crying size:1.15 y:97 focus
-      joseph 62 left vizier embracing size:1.15 y:97
+      jacob 41 old embracing crying size:1.15 y:97 focus
+      joseph 64 left vizier embracing size:1.15 y:97
 
 echoes: |
   2 Jacob, Jacob

@@ -35,28 +35,28 @@ scenes:
   - from: 13
     title: Animals for bread
     event: true
-    alt: Hungry Egyptians bring a horse, a cow and a donkey to Joseph in exchange for baskets of bread.
+    alt: A hungry Egyptian brings his horse and his thin cow to Joseph in exchange for bread.
     picture: |
       egypt drought
-      horse 18 middle bare
-      donkey 48 back bare
+      horse 16 middle bare
       cow 20 thin size:0.7 y:99
-      egyptian-man 48 reaching sad
+      egyptian-man 48 offering sad
       basket 66 bread size:1.3 y:98
-      joseph 85 left vizier offering holding:bread focus
+      joseph 82 left vizier offering holding:bread focus
   - from: 20
     title: Here is seed
     event: true
-    alt: Joseph hands out seed to farmers beside five sheaves, four for them and one set apart with a crown for Pharaoh.
+    alt: Joseph hands seed to a farmer beside five sheaves, four for the farmer and one set apart with a crown for Pharaoh.
     picture: |
-      nile
-      egyptian-man 18 offering joyful y:84 size:0.9
-      joseph 50 left vizier offering happy holding:seeds y:84 size:0.95 focus
-      sheaf 10 y:101 size:0.8
-      sheaf 24 y:101 size:0.8
-      sheaf 38 y:101 size:0.8
-      sheaf 52 y:101 size:0.8
-      sheaf 84 y:98
+      plowed-field
+      pyramid 82 far size:0.7
+      egyptian-man 16 offering joyful y:78 size:0.9
+      joseph 54 left vizier offering happy holding:seeds y:78 size:0.95 focus
+      sheaf 14 y:97 size:0.72
+      sheaf 28 y:97 size:0.72
+      sheaf 42 y:97 size:0.72
+      sheaf 56 y:97 size:0.72
+      sheaf 84 y:94 size:0.8
       crown on:sheaf
   - from: 27
     title: Joseph’s promise

@@ -44,10 +44,10 @@ scenes:
     alt: A fruitful vine climbs over a wall beside a spring, with a strong bow nearby and a wolf on the hill.
     picture: |
       hills
-      wolf 88 back left y:56
-      stone-wall 48 size:1.2 y:84
-      climbing-vine 46 y:88 focus
-      spring 26 size:0.7 y:99
+      wolf 90 back left y:54
+      stone-wall 48 middle size:1.6 y:82
+      climbing-vine 46 y:90 focus
+      spring 44 size:0.6 y:98
       bow 82 y:98
   - from: 28
     title: Jacob’s last wish

@@ -18,16 +18,16 @@ scenes:
   - from: 1
     title: The long road to Canaan
     event: true
-    alt: Joseph leads a long, slow line of mourners and chariots behind the wagon that carries Jacob home.
+    alt: Joseph leads a slow line of mourners and a chariot beside the wagon that carries Jacob home.
     picture: |
       desert sunset wide
-      crowd 30 back many egyptians walking sad size:1.2
-      chariot 68 back
-      horse 86 back walking
+      crowd 28 back many egyptians walking sad size:1.2 y:68
+      chariot 64 back y:66
+      horse 80 back walking y:66 color:white
       cart 36 size:1.2
       coffin on:cart size:0.7 focus
-      ox 70 walking size:0.8
-      joseph 91 vizier weeping size:1.15
+      ox 66 walking size:0.8
+      joseph 90 vizier weeping y:97
       judah 8 weeping size:1.05
   - from: 15
     title: Don’t be afraid

@@ -3,5 +3,5 @@ canonOrder: 1
 version: 1
 source: npm
 summary: The world begins, and God calls one family to bless it.
-cover: '1:1'
+cover: '9:8'
 bundled: true

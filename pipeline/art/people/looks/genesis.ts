@@ -42,6 +42,8 @@ export const GENESIS_LOOKS: LookTable = {
       salt: { ...createOutfit('white', 'white', 'white', 'barefoot'), skinColor: DYES.white, hairColor: DYES.white },
     },
   },
+  'lots-elder-daughter': createWoman('coral', 'indigo', 'cream', 'youth', 'kerchief'),
+  'lots-younger-daughter': createWoman('sky', 'saffron', 'cream', 'youth', 'braids', 'headband'),
   hagar: createWoman('orange', 'teal', 'cream', 'kerchief', 'blackHair', 'darkSkin', 'necklace'),
   ishmael: createMan('camel', 'teal', 'red', 'youth', 'tunic', 'curly', 'headband', 'brownSkin', 'blackHair'),
   melchizedek: createMan('white', 'purple', 'gold', 'old', 'longBeard', 'crown', 'mantle', 'wavy'),

@@ -47,8 +47,8 @@ function drawPeacock(): string {
 }
 
 const drawTortoise = (): string =>
-  drawStroke('M-42-24V-10M30-24V-10M50-34L72-52', '#a8c060', 22) +
-  drawEllipse(80, -58, 23, 19, '#a8c060') +
+  drawStroke('M-42-24V-10M30-24V-10M50-34L72-52', '#dcd684', 22) +
+  drawEllipse(80, -58, 23, 19, '#dcd684') +
   drawSolid(
     'M-72-22C-72-112 60-112 60-22Z',
     '#b8783a',

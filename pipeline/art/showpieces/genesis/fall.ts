@@ -72,8 +72,8 @@ function drawSerpentTree({ getRandom }: PartContext): string {
     drawOrchard(
       [
         [1130, 870, 0.55],
-        [70, 840, 0.5],
-        [560, 830, 0.3],
+
+        [630, 840, 0.32],
       ],
       getRandom,
     ),

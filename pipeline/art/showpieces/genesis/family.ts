@@ -108,8 +108,8 @@ function drawTwins({ options }: PartContext): string {
 function drawCrossedBlessing(): string {
   const crossedArms: Pose = {
     stance: 'upright',
-    near: [[10, 56], [112, 44], 'relaxed'],
-    far: [[-10, 56], [-112, 44], 'relaxed'],
+    near: [[-50, 92], [112, 44], 'relaxed'],
+    far: [[50, 92], [-112, 44], 'relaxed'],
   };
   const jacob = applyAge(GENESIS_LOOKS.jacob, 'old');
   const drawGrandson = (name: string, x: number): string =>
@@ -118,7 +118,7 @@ function drawCrossedBlessing(): string {
       drawFigure({ look: applyAge(GENESIS_LOOKS[name], 'child'), pose: POSES.praying, feeling: 'peaceful' }),
     );
   // A figure's far arm is drawn behind its body, so both sleeves are drawn again in front.
-  const sleeve = 'M-34-268Q-30-214 104-226';
+  const sleeve = 'M-34-262L-50-174L104-224';
   const arm =
     drawStroke(sleeve, shadeColor(jacob.accentColor, 0.3), 34) +
     drawStroke(sleeve, jacob.accentColor, 29) +

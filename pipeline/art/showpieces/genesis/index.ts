@@ -8,6 +8,7 @@ import { FLOOD_PARTS } from './flood';
 import { JOSEPH_PARTS } from './joseph';
 import { NATION_PARTS } from './nations';
 import { PROP_PARTS } from './props';
+import { SEA_LIFE_PARTS } from './seaLife';
 import { VISION_PARTS } from './visions';
 
 export const GENESIS_PARTS: PartTable = {
@@ -20,5 +21,6 @@ export const GENESIS_PARTS: PartTable = {
   ...JOSEPH_PARTS,
   ...NATION_PARTS,
   ...PROP_PARTS,
+  ...SEA_LIFE_PARTS,
   ...VISION_PARTS,
 };

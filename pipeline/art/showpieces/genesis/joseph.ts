@@ -1,6 +1,7 @@
 // Joseph's coat, the pit and the dreams.
 import { shadeColor } from '../../color';
-import { drawGrainEar } from '../../materials/ornaments';
+import { drawMirrored } from '../../materials/ornaments';
+import { drawOval } from '../../materials/surfaces';
 import { drawRock } from '../../nature/landforms';
 import { drawGrainStalk, drawGrapeCluster, drawPapyrus } from '../../nature/plants';
 import { drawCrescent } from '../../nature/skyShapes';
@@ -125,12 +126,16 @@ function drawRiverDream(): string {
 
 function drawSevenEars({ options }: PartContext): string {
   const isWithered = options.health === 'withered';
-  const color = isWithered ? '#8c7460' : '#f2b92e';
+  const color = isWithered ? '#8c7460' : '#f0a81e';
+  const kernel = applyTransform({ rotation: 30 }, drawOval(0, -16, 9, 17, color));
+  const ear =
+    drawOval(0, -96, 9, 17, color) +
+    drawRepeated(4, (index) => applyTransform({ y: index * 21 - 63 }, drawMirrored(kernel)));
   const ears = drawRepeated(7, (index) =>
     applyTransform(
       { y: -130, rotation: (index - 3) * 25 },
       drawStroke('M0 0V-80', shadeColor(color, 0.15), 5) +
-        drawGrainEar(0, -76, isWithered ? 56 : 100, isWithered ? (index - 2.5) * 26 : 0, color),
+        applyTransform({ y: -70, scale: isWithered ? 0.6 : 1, rotation: isWithered ? (index - 2.5) * 30 : 0 }, ear),
     ),
   );
   return drawStroke('M0 0V-130', shadeColor(color, 0.15), 9) + ears;

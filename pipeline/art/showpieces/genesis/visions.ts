@@ -16,7 +16,15 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { createBackdrop, drawAtPositions, drawGradientSky, drawHalo, drawMeadow, drawSparkleField } from './scenery';
+import {
+  createBackdrop,
+  drawAtPositions,
+  drawGradientSky,
+  drawHalo,
+  drawMeadow,
+  drawSparkleField,
+  drawWaveRows,
+} from './scenery';
 
 const NIGHT_SKY_COLORS = ['#0c1040', '#232878', '#5a449c'];
 
@@ -71,6 +79,19 @@ function drawCountlessStars({ getRandom }: PartContext): string {
     drawSparkleField(70, [0, 0, 1200, 880], getRandom) +
     brightStars +
     drawNightGround(980)
+  );
+}
+
+function drawStarlitShore(context: PartContext): string {
+  const { getRandom } = context;
+  const sandGrains = drawRepeated(500, (index) =>
+    drawCircle(getRandom() * 1200, 930 + getRandom() * 270, 1.5 + getRandom() * 2.5, index % 2 ? '#fff6dc' : '#b8844c'),
+  );
+  return (
+    drawCountlessStars(context) +
+    drawWaveRows(740, 5, ['#4468b8', '#1c3c84']) +
+    drawPaperLayer('M-20 880Q400 850 700 900T1220 890', '#f0cc88') +
+    sandGrains
   );
 }
 
@@ -140,6 +161,7 @@ function drawStairway({ getRandom }: PartContext): string {
 export const VISION_PARTS: PartTable = {
   'shining-path': createBackdrop(drawShiningPath),
   'countless-stars': createBackdrop(drawCountlessStars),
+  'starlit-shore': createBackdrop(drawStarlitShore),
   'shield-of-light': { width: 310, height: 380, anchor: 'air', isLuminous: true, draw: drawShieldOfLight },
   'oak-of-mamre': createBackdrop(drawOakOfMamre),
   'heavenly-stairway': createBackdrop(drawStairway),
