@@ -1,0 +1,75 @@
+import type { Static } from '@sinclair/typebox';
+import type { GameSchema, QuizClueSchema, WordPuzzleSchema } from './gameSchema';
+import type { ChapterRef, GameResult, GameType } from './records';
+
+/** A game in progress: the JSON in `games_in_progress.state`. */
+export type Game = Static<typeof GameSchema>;
+export type GameOfType<Type extends GameType> = Extract<Game, { gameType: Type }>;
+
+export type QuizGame = GameOfType<'jeopardy'>;
+export type QuizColumn = QuizGame['columns'][number];
+export type QuizClue = Static<typeof QuizClueSchema>;
+export type QuizMark = QuizGame['marks'][number];
+
+export type WordGame = GameOfType<'word'>;
+export type WordRound = WordGame['rounds'][number];
+export type WordPuzzle = Static<typeof WordPuzzleSchema>;
+
+export type QuotationGame = GameOfType<'whoSaid'>;
+export type QuotationRound = QuotationGame['rounds'][number];
+
+export type StoryGame = GameOfType<'storyOrder'>;
+export type StoryRound = StoryGame['rounds'][number];
+export type StoryCard = StoryRound['cards'][number];
+
+export interface TeamResult {
+  memberIds: string[];
+  score: number;
+  isWinner: boolean;
+}
+
+/** A row of `game_results` with its `game_scores`, in which each member holds their team's index and score. */
+export interface TeamGameResult extends GameResult {
+  teams: TeamResult[];
+}
+
+/** Enough of a chapter's game content to choose chapters without loading them. */
+export interface ChapterIndexEntry extends ChapterRef {
+  story: string | null;
+  /** The distinct values of the chapter's questions. */
+  questionValues: number[];
+  /** The role id of each quotation. */
+  speakerIds: string[];
+  words: string[];
+  eventSceneCount: number;
+}
+
+export interface GameAvailability {
+  /** Zero once the family has finished enough chapters. */
+  chaptersUntilUnlock: number;
+  /** The games that can be dealt now. */
+  readyTypes: GameType[];
+  /** The books that hold finished chapters but are not installed. */
+  missingBookIds: string[];
+}
+
+export interface StartGameInput {
+  familyId: string;
+  gameType: GameType;
+  teams: string[][];
+}
+
+export interface GameService {
+  /** Changes with `progress` and `content`. */
+  getAvailability(familyId: string): Promise<GameAvailability>;
+  /** At most one of each type. A stored game that is invalid, or whose pictures were deleted, is left out. */
+  listGamesInProgress(familyId: string): Promise<Game[]>;
+  /** Deals a game, which replaces any in progress of its type. Rejects with `gameUnavailable` or `invalidInput`. */
+  startGame(input: StartGameInput): Promise<Game>;
+  /** Does nothing when `game` has ended or was replaced. */
+  saveGame(familyId: string, game: Game): Promise<void>;
+  /** Stores the result of `game` and awards its points. Idempotent. */
+  endGame(familyId: string, game: Game): Promise<TeamGameResult>;
+  /** The latest `limit` results, newest first. */
+  listResults(familyId: string, limit: number): Promise<TeamGameResult[]>;
+}
