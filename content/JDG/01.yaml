@@ -18,21 +18,55 @@ scenes:
     title: Judah and Simeon go together
     event: true
     alt: Two soldiers greet each other under Judah’s lion banner and Simeon’s tower banner.
+    picture: |
+      hills dawn
+      banner 14 lion
+      banner 86 tower
+      soldier 38 offering happy focus
+      soldier 63 left offering happy
   - from: 11
     title: Achsah asks for water
     event: true
     alt: Achsah has climbed off her donkey to ask old Caleb for a blessing, and two springs bubble up behind them.
+    picture: |
+      desert afternoon
+      spring 62 back size:1.1
+      donkey 16 middle saddled size:0.9
+      achsah 42 kneeling happy focus
+      spring 66 size:0.55
+      caleb 88 old left blessing happy
   - from: 16
     title: Chariots of iron
     event: true
     alt: A soldier of Judah stops short at the sight of horses and iron chariots in the valley.
+    picture: |
+      valley noon
+      chariot 80 middle left color:gray
+      soldier on:chariot stern holding:spear
+      horse 46 middle left color:black
+      chariot 70 left color:gray y:99 focus
+      soldier 13 shielding
   - from: 22
     title: The way into Bethel
     event: true
     alt: At dusk a man shows two crouching scouts the way into the walled city of Bethel.
+    picture: |
+      hills dusk
+      city 68 back size:0.8
+      man 56 pointing sly holding:lantern focus
+      soldier 12 kneeling
+      soldier 33 kneeling sly
+      bush 20 y:100 size:0.8
   - from: 27
     title: The work left unfinished
-    alt: An Israelite soldier naps beside his shield while Canaanites and their idol stay in the city by the sea.
+    alt: An Israelite soldier naps beside his shield while a Canaanite and his idol stay by their city.
+    picture: |
+      hills afternoon
+      city 70 back size:0.7
+      soldier 30 sitting asleep size:1.15 focus
+      shield 11
+      idol 66 size:1.2
+      merchant 88 left happy size:0.85
 
 notes: |
   6-7 | violent | A cruel king named Adoni-Bezek is caught, and he admits that he is being treated as he treated others.

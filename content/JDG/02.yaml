@@ -12,13 +12,35 @@ scenes:
     title: Tears at Bochim
     event: true
     alt: An angel speaks, and men, women and children burst into tears.
+    picture: |
+      valley cloudy
+      glow 22
+      angel-of-judges 22 speaking sad focus
+      man 86 left weeping
+      woman 66 left mourning
+      boy 48 left weeping
+      crowd 66 back families weeping left
   - from: 6
     title: A generation that did not know
     event: true
     alt: Young people bow to an idol while the scroll of the law lies forgotten by Joshua’s tomb.
+    picture: |
+      hills dusk
+      tomb 22 back sealed
+      idol 82 left size:1.8 focus
+      man 54 youth bowing
+      woman 30 youth praying
+      scroll 10 rotate:20
   - from: 16
     title: Around and around
     alt: Arrows go around in a circle, from an idol to chains, to a prayer, to a rescuer’s trumpet.
+    picture: |
+      hills afternoon
+      cycle-arrows 50 y:50 focus
+      idol 50 y:35 size:0.85
+      chains 80 flying y:52 size:1.5
+      woman 50 praying y:91 size:0.75
+      shofar 20 flying y:49 size:1.5
 
 echoes: |
   1 out of Egypt

@@ -15,18 +15,43 @@ scenes:
     title: Othniel, the first judge
     event: true
     alt: Light falls on Othniel as he lifts his shield to protect a praying family.
+    picture: |
+      hills storm
+      light-beam 62
+      othniel 62 raising holding:shield size:1.1 focus
+      woman 14 praying
+      boy 34 praying
   - from: 12
     title: A secret message for the king
     event: true
     alt: Ehud brings a chest of tribute to big, round King Eglon on his throne.
+    picture: |
+      hall noon
+      throne 72 left size:1.2
+      eglon on:throne left happy
+      ehud 18 speaking sly focus
+      chest 42 open
+      fan 93 middle
   - from: 23
     title: The locked doors
     event: true
     alt: Two puzzled servants wait outside the locked doors with a great big key.
+    picture: |
+      hall afternoon
+      doorway 50 closed size:0.95
+      servant 16 shrugging
+      servant 86 left offering worried
+      key 64 flying y:62 size:1.8 color:gold rotate:-75 focus
   - from: 26
     title: A trumpet and an ox goad
     event: true
     alt: Ehud blows a horn in the hills, and Shamgar stands ready with his ox and goad.
+    picture: |
+      hills dawn
+      rock 22 size:1.3
+      ehud on:rock blowing size:0.8 focus
+      ox 62 middle left
+      shamgar 85 left stern holding:goad
 
 notes: |
   21-22 | violent | Ehud kills King Eglon with his hidden sword.

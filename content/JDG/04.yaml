@@ -18,14 +18,36 @@ scenes:
     title: The judge under the palm
     event: true
     alt: Deborah sits under her tall palm tree and gives Barak God’s message.
+    picture: |
+      hills morning
+      palm 32 size:1.05
+      glow 32
+      stool 32
+      deborah on:stool pointing happy focus
+      barak 74 left speaking worried
+      crowd 56 back families few left
   - from: 10
     title: Down from Mount Tabor
     event: true
     alt: Deborah points the way from Mount Tabor, Barak charges, and Sisera runs from his chariot.
+    picture: |
+      valley cloudy wide
+      mount-tabor 32 back size:1.35
+      deborah 30 pointing y:37 size:0.85
+      barak 32 running stern holding:sword size:1.2 focus
+      crowd 12 middle soldiers few running
+      chariot 60 color:gray rotate:14
+      sisera 85 running afraid size:1.2
   - from: 17
     title: Jael’s tent
     event: true
-    alt: At the door of her tent Jael offers a bowl of milk to tired Sisera.
+    alt: At the door of her tent Jael offers milk to tired Sisera.
+    picture: |
+      pasture sunset
+      tent 30 middle size:0.9
+      jael 34 offering holding:milk focus
+      sisera 70 left walking tired
+      goat 90 middle left
 
 notes: |
   21-22 | violent | Jael kills Sisera while he sleeps, and shows Barak that his enemy is dead.

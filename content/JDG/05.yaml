@@ -11,15 +11,39 @@ scenes:
     title: Awake, awake, Deborah!
     event: true
     alt: Deborah and Barak sing with tambourine and harp as a rider passes on a white donkey.
+    picture: |
+      road morning
+      donkey 82 middle left saddled color:white
+      man on:donkey waving
+      deborah 46 dancing holding:tambourine focus
+      barak 17 joyful holding:harp
+      sparkles 46 y:26
   - from: 13
     title: Who came, and who stayed home
-    alt: Soldiers hurry to help while Reuben sits piping to his sheep and Dan stays in his ship.
+    alt: A soldier hurries to help while Reuben sits piping to his sheep and Dan stays in his ship.
+    picture: |
+      seashore afternoon
+      boat 76 water size:0.65
+      man on:boat sitting asleep
+      shepherd 52 sitting peaceful holding:flute focus
+      sheep 82 left lying
+      soldier 16 left running holding:spear
   - from: 19
     title: The stars and the river fight
     alt: Under shooting stars, the river Kishon sweeps Sisera’s empty chariots away.
+    picture: |
+      sea night starry
+      fighting-stars
+      river-wave 32 y:74 size:1.2
+      chariot 72 water color:gray rotate:24 size:1.2 y:76 focus
+      wheel 50 water y:92
   - from: 24
     title: Like the rising sun
     alt: A great sun rises over an empty road while Sisera’s mother watches from her lattice window.
+    picture: |
+      road dawn
+      halted-sun 28 y:42
+      lattice-window 75 left focus
 
 notes: |
   26-27 | violent | The song tells how Jael killed Sisera.

@@ -30,22 +30,56 @@ scenes:
     title: Raiders on camels
     event: true
     alt: A family hides in a cave while Midian’s camels carry off the harvest.
+    picture: |
+      cave noon
+      camel 52 back loaded walking size:1.4
+      zebah 68 back carrying holding:sheaf
+      woman 14 cradling worried focus
+      boy 32 sitting afraid
+      man 84 left kneeling afraid
   - from: 11
     title: A mighty man in hiding
     event: true
     alt: Under an oak, an angel surprises Gideon, who is beating out wheat in a winepress.
+    picture: |
+      hills afternoon
+      oak 80 middle
+      winepress 32 empty size:0.8
+      gideon 30 striking amazed y:84 size:0.85 focus
+      sheaf 12 y:98
+      angel-of-judges 80 left blessing happy
+      grain-heap 52 size:0.7 y:98
   - from: 19
     title: Fire from the rock
     event: true
     alt: The angel touches the meal with his staff, and fire leaps out of the rock.
+    picture: |
+      hills dusk
+      oak 16 middle
+      rock 52 size:1.4
+      fire 52 size:2.3 y:76
+      flatbread on:rock size:0.8
+      angel-of-judges 20 striking holding:staff
+      gideon 84 left shielding amazed focus
   - from: 25
     title: The idol comes down
     event: true
     alt: By torchlight Gideon swings an axe at the wooden pole, beside the fallen idol and his father’s bull.
+    picture: |
+      hills night
+      asherah-pole 54 rotate:14 size:1.2
+      gideon 28 striking holding:axe stern focus
+      fallen-idol 76 y:97
+      bull 84 middle left size:0.8
+      servant 9 middle holding:torch
   - from: 33
     title: A bowl full of dew
     event: true
     alt: At dawn Gideon wrings a dripping, woolly fleece into a bowl.
+    picture: |
+      threshing-floor dawn close
+      gideon 30 offering amazed size:1.1
+      dripping-fleece 62 size:1.15 focus
 
 echoes: |
   12 The LORD is with you

@@ -26,22 +26,59 @@ scenes:
     title: A gentle answer
     event: true
     alt: Gideon holds out a big bunch of grapes to calm the angry men of Ephraim.
+    picture: |
+      vineyard morning
+      gideon 20 armored offering happy
+      grapes 42 flying y:60 size:1.9 focus
+      man 66 left refusing angry
+      soldier 87 left thinking
   - from: 4
     title: Tired, hungry and turned away
     event: true
     alt: Below a tower, a prince keeps his basket of bread from Gideon’s weary men.
+    picture: |
+      desert noon
+      tower 84 middle size:0.85
+      gideon 38 armored offering tired focus
+      soldier 13 sitting tired
+      merchant 68 left refusing
+      basket 88 bread size:1.4
   - from: 10
     title: Two kings are caught
     event: true
-    alt: Gideon leads the two kings of Midian and their camel back across the desert.
+    alt: Gideon marches the two kings of Midian and their camel back across the desert, their crowns in the sand.
+    picture: |
+      desert sunset
+      camel 78 middle saddled walking
+      zebah 38 walking sad
+      zalmunna 60 walking sad
+      gideon 15 armored walking stern focus
+      crown 80
+      crown 90 rotate:30
   - from: 22
     title: No crown for Gideon
     event: true
     alt: Gideon refuses a crown and points to heaven, beside a cloak heaped with golden earrings.
+    picture: |
+      street morning
+      man 18 offering happy holding:crown
+      gideon 78 left pointing-up focus
+      cloth 48 color:purple size:1.8
+      earrings 48 count:6 y:91
+      light 60
   - from: 28
     title: Forty quiet years
     event: true
     alt: Old Gideon sits outside his house, surrounded by a great many children.
+    picture: |
+      pasture afternoon
+      house 50 back
+      stool 50
+      gideon on:stool old welcoming focus
+      crowd 20 middle children several waving
+      crowd 80 middle children several left dancing
+      boy 18 sitting happy
+      boy 82 left sitting happy
 
 notes: |
   7 | violent | Gideon warns the leaders of Succoth that he will punish them.

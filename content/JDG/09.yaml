@@ -23,24 +23,63 @@ scenes:
     title: Abimelech grabs a crown
     event: true
     alt: By the oak and pillar of Shechem, Abimelech lifts a crown for himself, with silver at his feet.
+    picture: |
+      hills sunset cloudy
+      oak 76 middle
+      standing-stone 78
+      abimelech-son-of-gideon 34 raising sly holding:crown focus
+      coins 56
+      money-bag 12
   - from: 7
     title: The trees choose a king
     event: true
     alt: A prickly bramble wears a crown, while the olive tree, fig tree and vine look on and Jotham tells the tale.
+    picture: |
+      hills morning
+      olive-tree 22 middle size:0.8
+      fig-tree 56 back size:1.4
+      vine 84 middle size:0.9
+      thornbush 58 size:1.4 y:97 focus
+      crown 58 y:69 size:1.7
+      jotham 12 pointing
   - from: 22
     title: Gaal’s big boast
     event: true
     alt: At the grape harvest Gaal lifts his cup and boasts, while Zebul scowls.
+    picture: |
+      vineyard afternoon
+      winepress 50 middle grapes size:0.8
+      gaal 24 raising joyful holding:cup focus
+      zebul 84 left thinking angry
   - from: 34
     title: Only shadows?
     event: true
     alt: At dawn Gaal points to soldiers coming down the mountain, and Zebul shrugs.
+    picture: |
+      hills dawn
+      mountain 74 back size:0.7
+      crowd 76 back soldiers few left walking y:62
+      gate 10 middle size:0.7
+      gaal 44 pointing afraid focus
+      zebul 18 shrugging sly
   - from: 42
     title: Branches from Mount Zalmon
     alt: Grim Abimelech and his men cut branches in the forest and carry them off.
+    picture: |
+      forest dusk
+      abimelech-son-of-gideon 62 carrying stern holding:firewood focus
+      soldier 30 balancing holding:firewood
+      axe 86
+      branch 10
   - from: 50
     title: The tower of Thebez
     alt: A woman holds a millstone at the top of a strong tower, and Abimelech looks up from below.
+    picture: |
+      hills afternoon wide
+      village 20 back
+      tower 62 size:0.85 focus
+      woman 60 left offering stern holding:millstone y:37 size:0.95
+      abimelech-son-of-gideon 34 looking-up afraid holding:torch size:1.1
 
 notes: |
   5 | violent | Abimelech kills his brothers, but Jotham, the youngest, hides and is safe.

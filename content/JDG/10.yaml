@@ -14,14 +14,41 @@ scenes:
     title: Thirty sons on thirty donkeys
     event: true
     alt: Jair’s sons ride past their villages in a long parade of young donkeys.
+    picture: |
+      road morning wide
+      village 22 far
+      village 76 far
+      donkey 50 back count:9 spread:85 walking
+      donkey 17 walking saddled
+      man on:donkey youth waving
+      donkey 50 walking saddled focus
+      man on:donkey youth riding happy
+      donkey 83 walking saddled
+      jair on:donkey waving
   - from: 6
     title: Too many idols
     event: true
     alt: Under a stormy sky, a worried man kneels among a whole row of idols that cannot help.
+    picture: |
+      hills storm
+      idol 10 size:1.4
+      asherah-pole 30 middle
+      idol 68 middle left color:gold size:1.4
+      idol 90 left color:bronze size:1.6
+      household-idols 70
+      man 44 kneeling worried focus
   - from: 15
     title: Putting the idols away
     event: true
     alt: A father throws the family’s idols into a pit while mother and child pray in the light.
+    picture: |
+      valley dawn
+      light-beam 20
+      woman 12 praying
+      girl 30 praying
+      man 50 reaching stern focus
+      pit 78 size:0.8
+      idol 74 flying y:66 rotate:70
 
 echoes: |
   4 thirty donkey colts

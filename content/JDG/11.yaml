@@ -24,20 +24,53 @@ scenes:
     title: Come and be our chief
     event: true
     alt: In the rocky land of Tob, the elders kneel and beg Jephthah to come home.
+    picture: |
+      wilderness afternoon
+      jephthah 76 left refusing focus
+      elder 44 kneeling worried
+      elder 16 offering worried holding:helmet
+      campfire 93 middle
   - from: 12
     title: A letter to the king of Ammon
     event: true
     alt: Jephthah writes a long letter at a table, remembering Israel’s journey from Egypt.
+    picture: |
+      tent-interior
+      jephthah 20 thinking focus
+      table 54
+      letter 48 on:table
+      pen-and-ink 62 on:table
+      dream 64
+      pyramid in:dream
+      crowd in:dream travelers few walking
   - from: 23
     title: The king will not listen
     event: true
     alt: A messenger holds out Jephthah’s scroll, but the king of Ammon refuses it from his throne.
+    picture: |
+      hall sunset
+      throne 74 left
+      king on:throne left refusing angry focus
+      servant 24 offering worried holding:scroll
   - from: 29
     title: Tambourines at the door
     alt: Jephthah’s daughter dances out of the house with a tambourine, and her father covers his face.
+    picture: |
+      hills afternoon
+      house 80 middle size:0.8
+      jephthahs-daughter 62 left dancing holding:tambourine focus
+      jephthah 20 weeping
+      shield 38
   - from: 37
     title: Remembered on the mountains
     alt: Jephthah’s daughter and her friends comfort one another among mountain flowers.
+    picture: |
+      summit dusk
+      jephthahs-daughter 44 embracing sad focus
+      woman 59 youth left embracing sad
+      woman 18 youth mourning
+      wildflowers 82 size:1.4
+      tambourine 32 y:98
 
 notes: |
   1 | sexual | Jephthah of Gilead is a mighty warrior, whose mother was not his father’s wife.

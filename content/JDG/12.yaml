@@ -18,13 +18,33 @@ scenes:
     title: A quarrel between brothers
     event: true
     alt: Angry men of Ephraim wave a torch outside Jephthah’s house as he tries to explain.
+    picture: |
+      street sunset
+      man 14 raising angry holding:torch
+      soldier 42 pointing angry focus
+      jephthah 82 left shrugging
   - from: 5
     title: The password at the river
     alt: A guard with a spear stops a worried traveler at the river, and their speech bubbles say SH and S.
+    picture: |
+      river noon
+      spear 10
+      soldier 26 refusing focus
+      stranger 74 left shrugging
+      password-bubble 28 sh y:26 size:1.3
+      password-bubble 72 s y:28 size:1.3
   - from: 8
     title: Ibzan, Elon and Abdon
     event: true
-    alt: Old Ibzan blesses a line of brides while one of Abdon’s grandsons rides by on a donkey.
+    alt: Old Ibzan blesses the brides of his family while one of Abdon’s grandsons rides by on a donkey.
+    picture: |
+      pasture morning
+      canopy 46 middle
+      ibzan 11 speaking happy
+      bride 36 left happy focus
+      bride 55 left happy holding:flowers
+      donkey 82 walking saddled size:0.7
+      boy on:donkey waving size:1.3
 
 notes: |
   6 | violent | The guards know the men of Ephraim because they say Sibboleth instead of Shibboleth, and very many lose their lives.

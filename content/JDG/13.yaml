@@ -24,18 +24,43 @@ scenes:
     title: You will have a son
     event: true
     alt: An angel tells Manoah’s amazed wife about a baby, pictured in a golden cloud.
+    picture: |
+      house-interior
+      angel-of-judges 20 blessing happy
+      manoahs-wife 76 left kneeling amazed focus
+      dream 62 golden size:0.8
+      baby in:dream
+      jar 52
   - from: 8
     title: He has come again!
     event: true
     alt: Manoah runs after his wife across the field to where the visitor waits.
+    picture: |
+      field morning
+      manoah 13 running amazed
+      manoahs-wife 42 running joyful focus
+      glow 82 middle
+      angel-of-judges 82 middle left welcoming
   - from: 15
     title: Up in the flame
     event: true
     alt: The angel rises to the sky in the altar’s towering flame as Manoah and his wife fall to the ground.
+    picture: |
+      hills dusk
+      altar 50 unlit
+      ascending-flame 50 y:77 size:0.9
+      angel-of-judges 50 flying y:36 praising size:0.75 focus
+      manoah 17 prostrate size:0.8
+      manoahs-wife 85 left kneeling amazed
   - from: 24
     title: Baby Samson
     event: true
     alt: Samson’s mother rocks her new baby beside the cradle while Manoah praises God.
+    picture: |
+      house-interior close
+      manoahs-wife 30 cradling focus
+      manoah 76 left praising
+      cradle 52 y:98
 
 echoes: |
   9 God listened

@@ -21,18 +21,45 @@ scenes:
     title: A lion in the vineyard
     event: true
     alt: A huge young lion leaps roaring at long-haired Samson among the vines.
+    picture: |
+      vineyard afternoon
+      samson 22 wrestling size:1.1
+      lion 70 left roaring flying y:58 rotate:22 size:1.3 focus
+      glow 22
   - from: 8
     title: A handful of honey
     event: true
     alt: Bees buzz around Samson as he shares honey with his father and mother.
+    picture: |
+      road morning
+      samson 22 offering joyful holding:honey size:1.1 focus
+      manoahs-wife 62 left offering happy
+      manoah 86 left happy
+      bee 36 flying count:7 y:26 size:0.8
   - from: 10
     title: The riddle at the feast
     event: true
-    alt: At the wedding table Samson grins while the Philistine guests puzzle over his riddle.
+    alt: At the wedding table Samson points to a prize garment while the Philistine guests puzzle over his riddle.
+    picture: |
+      hall afternoon
+      samson 18 pointing-up sly focus
+      philistine 66 middle left thinking worried
+      philistine 85 left shrugging
+      table 48
+      fruit 41 on:table
+      cup 55 on:table
+      tunic 44 flying y:32 size:0.7
   - from: 15
     title: The secret slips out
     event: true
     alt: Samson’s bride weeps until he tells her the answer, a lion and honey.
+    picture: |
+      house-interior sunset
+      samson 22 shrugging tired
+      samsons-wife 68 left mourning focus
+      dream 62
+      lion in:dream
+      honey in:dream
 
 notes: |
   15 | violent | The guests frighten Samson’s wife with cruel threats, to make her find out the answer.

@@ -25,14 +25,35 @@ scenes:
     title: Foxes in the grain
     event: true
     alt: Foxes race away from Samson through the wheat as the Philistines’ field catches fire.
+    picture: |
+      field afternoon
+      fire 48 back size:2.2 y:62
+      fire 70 back size:2.8 y:62
+      fire 90 back size:2 y:62
+      samson 14 pointing angry
+      fox 46 walking size:1.4 focus
+      fox 81 walking size:1.4 y:97
+      sheaf 34 back size:1.5
   - from: 9
     title: The ropes snap
     event: true
     alt: Samson bursts his ropes and lifts a donkey’s jawbone, and the Philistines run.
+    picture: |
+      hills noon
+      samson 28 praising stern size:1.15 focus
+      snapped-ropes 28 y:68 size:0.95
+      jawbone 50 flying y:35 size:1.4 rotate:-25
+      philistine 84 running afraid
+      philistine 62 back running afraid
   - from: 18
     title: Water for Samson
     event: true
     alt: Thirsty Samson kneels as water gushes from a split rock.
+    picture: |
+      desert noon drought
+      gushing-rock 68 left size:0.9
+      samson 22 kneeling joyful size:1.15 focus
+      jawbone 12 y:99
 
 notes: |
   6 | violent | The Philistines learn that Samson did it, and they kill his wife and her father.

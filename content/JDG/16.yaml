@@ -33,22 +33,49 @@ scenes:
     title: The gates of Gaza
     event: true
     alt: Under the midnight moon Samson carries the city’s huge doors up a hill.
+    picture: |
+      hills night
+      city 14 far size:0.7
+      moon 88 full y:14
+      gate-doors 50 middle flying y:29 rotate:-8 size:1.3
+      samson 52 praising happy size:1.1 focus
   - from: 4
     title: Cords, ropes and a loom
     event: true
     alt: Samson laughs among snapped ropes while Delilah frowns beside her loom.
+    picture: |
+      house-interior
+      loom 60 middle size:1.2
+      samson 26 pushing joyful focus
+      snapped-ropes 26 y:66 size:0.9
+      delilah 85 left refusing angry
   - from: 15
     title: The secret of his hair
     event: true
     alt: Samson sleeps with his seven long locks cut off, and Delilah has her bag of silver.
+    picture: |
+      house-interior afternoon
+      samson 38 shorn sleeping y:80 size:1.1 focus
+      delilah 84 left sly holding:money-bag
+      seven-cut-locks 36 y:94 size:1.3
+      shears 72 y:98
   - from: 21
     title: His hair begins to grow
     event: true
     alt: In prison Samson pushes a heavy millstone, and his hair is growing back.
+    picture: |
+      prison
+      prison-mill 72 size:1.05
+      samson 26 captive wrestling asleep focus
+      sack 92 open y:99
   - from: 23
     title: Between the pillars
     event: true
     alt: Samson prays and pushes, and the two great pillars of the Philistines’ temple crack apart.
+    picture: |
+      hall
+      falling-temple
+      samson 50 captive pushing peaceful size:1.15 focus
 
 notes: |
   1 | sexual | Samson goes to the Philistine city of Gaza and stays where he should not.

@@ -17,14 +17,34 @@ scenes:
     title: The missing silver
     event: true
     alt: Micah hands a bag back to his astonished mother, beside a great heap of silver.
+    picture: |
+      house-interior close
+      micah 22 offering sad holding:money-bag focus
+      micahs-mother 80 left praising amazed
+      coins 52 count:6 color:silver
   - from: 4
     title: An idol from the silversmith
     event: true
     alt: A silversmith hammers at his anvil, making a silver idol for Micah’s mother.
+    picture: |
+      street afternoon
+      man 16 striking holding:hammer
+      anvil 48 size:1.2
+      idol on:anvil color:silver focus
+      micahs-mother 84 left offering happy holding:coins
+      brazier 68 middle
   - from: 7
     title: A priest for hire
     event: true
     alt: Outside his house Micah offers new clothes and coins to a young traveling Levite.
+    picture: |
+      hills morning
+      house 50 back
+      micah 18 offering happy focus
+      tunic 38 flying y:68 size:0.7
+      levite 80 youth left happy holding:staff
+      coins 54
+      bundle 93
 
 echoes: |
   9 Where did you come from

@@ -23,21 +23,56 @@ scenes:
     title: Five scouts at Micah’s house
     event: true
     alt: Five travelers with staffs stop to question the young Levite at Micah’s door.
+    picture: |
+      hills sunset wide
+      house 84 middle size:0.9
+      levite 88 youth left speaking size:1.25 focus
+      stranger 64 pointing amazed size:1.15
+      man 49 holding:staff size:1.15
+      man 35 holding:staff size:1.15
+      man 21 holding:bundle size:1.15
+      man 7 holding:staff size:1.15
   - from: 7
     title: Quiet Laish
     event: true
     alt: A scout peeks from behind a bush at a peaceful town with a spring and grazing sheep.
+    picture: |
+      pasture morning
+      snowy-hermon 62 far
+      village 66 back size:0.9
+      spring 58 middle size:0.7
+      sheep 84 grazing left
+      stranger 18 kneeling sly size:1.15 focus
+      bush 26 y:99 size:1.2
   - from: 14
     title: Hush, and come with us
     event: true
     alt: Men of Dan run off with Micah’s silver idol and ephod while the young priest stares.
+    picture: |
+      street dusk
+      levite 14 youth shrugging amazed
+      stranger 48 running sly holding:ephod
+      man 78 balancing sly holding:idol focus
   - from: 21
     title: You have taken my gods!
     event: true
     alt: Micah chases a cart that is carrying his idol away, and a soldier bars the road.
+    picture: |
+      road afternoon
+      micah 18 running crying
+      soldier 50 left refusing
+      cart 80 size:0.75
+      idol on:cart color:silver size:1.5 focus
   - from: 27
     title: A city called Dan
     alt: The silver idol stands under Dan’s serpent banner while men build a city on the ruins of Laish.
+    picture: |
+      hills afternoon
+      city 60 back ruined
+      banner 16 serpent
+      altar 46 unlit size:0.8
+      idol on:altar color:silver size:1.5 focus
+      man 84 left carrying holding:bricks
 
 echoes: |
   2 Go, explore the land

@@ -23,15 +23,42 @@ scenes:
   - from: 1
     title: Stay one more night
     alt: In Bethlehem a cheerful father urges his daughter and her husband to stay for one more meal.
+    picture: |
+      house-interior afternoon
+      elder 15 speaking happy
+      table 45 focus
+      bread 39 on:table
+      jug 53 on:table
+      levites-wife 70 left calm
+      levite-of-ephraim 89 left
   - from: 10
     title: The sun goes down
     alt: Three travelers and two donkeys pass the walls of Jebus as the sun sets.
+    picture: |
+      road sunset wide
+      city 62 back size:1.2
+      donkey 17 loaded walking
+      servant 38 youth walking tired
+      donkey 62 saddled walking focus
+      levites-wife on:donkey riding
+      levite-of-ephraim 86 pointing
   - from: 16
     title: One open door
     alt: An old man with a lantern welcomes the travelers who are sitting in the street with their donkey.
+    picture: |
+      street night
+      elder 18 speaking happy holding:lantern color:brown focus
+      donkey 78 middle left loaded
+      levite-of-ephraim 54 left sitting tired
+      levites-wife 82 left sitting tired
   - from: 22
     title: Israel grieves
     alt: One small lamp and some flowers lie by a closed door in the gray rain of dawn.
+    picture: |
+      street dawn rain
+      doorway 50 closed size:1.05
+      lamp 38 size:1.5 y:96 focus
+      flowers 62 size:1.3 y:96
 
 notes: |
   1-2 | sexual | A Levite’s wife leaves him and goes home to her father in Bethlehem.

@@ -22,18 +22,51 @@ scenes:
   - from: 1
     title: The tribes gather at Mizpah
     alt: Under many banners, a great crowd listens to the sorrowful Levite.
+    picture: |
+      hills cloudy wide
+      banner 42 middle lion size:1.3 y:72
+      banner 58 middle ship size:1.3 y:72
+      banner 74 middle ox size:1.3 y:72
+      banner 90 middle deer size:1.3 y:72
+      crowd 66 soldiers many left stern
+      rock 16 size:1.5
+      levite-of-ephraim on:rock speaking sad size:0.85 focus
   - from: 12
     title: Benjamin will not listen
     alt: Beside the wolf banner, a man of Benjamin whirls his sling and another turns the messenger away.
+    picture: |
+      city-walls noon
+      banner 87 wolf size:0.95
+      soldier 64 left raising stern holding:sling size:0.9 focus
+      soldier 36 left refusing size:0.9
+      servant 10 offering worried size:0.9
   - from: 18
     title: Tears before the ark
-    alt: At evening soldiers kneel and weep while Phinehas prays beside the ark.
+    alt: At evening a soldier kneels and weeps while Phinehas prays beside the ark.
+    picture: |
+      hills dusk
+      glow 52 middle
+      ark-of-covenant 52 middle size:1.3 focus
+      phinehas 84 left praying
+      soldier 16 mourning
   - from: 29
     title: A pillar of smoke
     alt: Soldiers of Benjamin look back from the highway at a tall pillar of smoke over Gibeah.
+    picture: |
+      road afternoon
+      city 62 far
+      pillar-of-cloud 62 far color:gray size:1.3 y:55
+      soldier 16 pointing-up afraid focus
+      soldier 86 left shielding
   - from: 41
     title: The rock of Rimmon
     alt: A few tired men huddle with their wolf banner on top of a great rock in the wilderness.
+    picture: |
+      wilderness sunset
+      flat-topped-cliff 50 size:0.95 focus
+      banner 62 wolf y:40 size:0.5
+      soldier 40 sitting tired y:40 size:0.6
+      soldier 54 left sitting sad y:40 size:0.6
 
 notes: |
   4-6 | sexual | The Levite tells the tribes how the men of Gibeah caused his wife’s death.

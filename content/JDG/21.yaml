@@ -20,15 +20,41 @@ scenes:
   - from: 1
     title: An empty place among the twelve
     alt: Eleven lamps burn and one has gone out, and the people weep beside them.
+    picture: |
+      hills dusk
+      tribal-lamps 50 size:1.15 y:96 focus
+      man 14 middle weeping
+      woman 86 middle left weeping
+      crowd 50 back families weeping y:64
   - from: 13
     title: Peace at the rock
     alt: A messenger holds out a leafy branch to a man of Benjamin at the rock of Rimmon, as a dove flies over.
+    picture: |
+      wilderness dawn
+      flat-topped-cliff 80 middle
+      servant 22 offering happy holding:branch focus
+      soldier 64 left kneeling amazed
+      dove 44 y:26 size:1.4
   - from: 19
     title: The feast at Shiloh
     alt: Young women dance with tambourines among the vineyards near God’s tent.
+    picture: |
+      vineyard afternoon
+      tabernacle 50 far size:1.2
+      woman 20 youth dancing holding:tambourine
+      woman 50 youth dancing focus
+      woman 80 youth left dancing holding:tambourine
   - from: 24
     title: No king in Israel
     alt: An empty throne stands in the road while people walk off in different directions.
+    picture: |
+      road sunset
+      throne 50 size:1.15 focus
+      crown on:throne
+      man 13 left walking holding:bundle
+      woman 88 balancing
+      man 74 back walking
+      elder 28 back left walking
 
 notes: |
   10-12 | violent | Israel’s soldiers destroy the town of Jabesh Gilead and bring four hundred young women to the camp.

@@ -3,4 +3,4 @@ canonOrder: 7
 version: 1
 source: npm
 summary: The people keep forgetting God, and he keeps sending rescuers.
-cover: '1:1'
+cover: '7:16'

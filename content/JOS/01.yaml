@@ -14,14 +14,38 @@ scenes:
     title: God calls Joshua
     event: true
     alt: Joshua kneels with the scroll of the law in a beam of light, under both the sun and the moon.
+    picture: |
+      river dawn close
+      joshua 48 kneeling amazed holding:scroll focus
+      light-beam 50
+      sun 16 y:13
+      moon 84 y:12
+      shield 82
+      helmet 16
   - from: 10
     title: Three days to get ready
     event: true
     alt: Joshua calls through the camp as a family packs bread, sacks and jars beside a loaded donkey.
+    picture: |
+      camp morning
+      joshua 14 pointing
+      donkey 62 middle loaded left focus
+      woman 88 left offering happy holding:basket+bread
+      boy 34 carrying happy
+      sack 52
+      jar 67
   - from: 12
     title: We will go with you
     event: true
-    alt: Soldiers of Reuben and Gad wave goodbye to their wives, little ones and sheep, and follow Joshua.
+    alt: A soldier of Reuben waves goodbye to his wife, little ones and sheep, as Joshua leads the way.
+    picture: |
+      pasture dawn
+      tent 22 back
+      soldier 64 left waving holding:spear focus
+      woman 14 cradling
+      girl 36 waving
+      sheep 42 middle
+      joshua 87 armored walking middle
 
 echoes: |
   6 Be strong and courageous

@@ -20,18 +20,43 @@ scenes:
     title: Hidden under the flax
     event: true
     alt: On a rooftop at night, Rahab hides two spies under bundles of flax.
+    picture: |
+      rooftop dusk
+      spies-under-flax 65 size:1.1 focus
+      rahab 18 offering worried holding:sheaf
+      lantern 35
+      moon 80
   - from: 8
     title: Rahab’s request
     event: true
     alt: Under the stars Rahab points to heaven and begs the two spies to save her family.
+    picture: |
+      rooftop night starry close
+      rahab 24 pointing-up worried focus
+      first-jericho-spy 60 left sitting
+      second-jericho-spy 87 left thinking
+      lamp 42
   - from: 15
     title: Out through the window
     event: true
     alt: A spy climbs down a scarlet cord from Rahab’s window, high in the city wall.
+    picture: |
+      hills night starry
+      rahabs-window
+      second-jericho-spy 41 reaching flying y:60 size:0.8 worried focus
+      first-jericho-spy 15 looking-up size:0.8
+      moon 14 y:16
   - from: 22
     title: Three days in the hills
     event: true
     alt: The two spies sit hidden in a mountain cave while the king’s soldiers search the wrong way.
+    picture: |
+      cave afternoon
+      first-jericho-spy 20 sitting sly size:1.15 focus
+      second-jericho-spy 80 left sitting happy size:1.15 holding:bread
+      soldier 44 back left shrugging
+      soldier 58 back pointing
+      waterskin 50
 
 notes: |
   1 | sexual | Joshua secretly sends two spies to Jericho, and they stay at the house of a woman named Rahab.

@@ -16,14 +16,31 @@ scenes:
     title: Follow the ark
     event: true
     alt: At dawn the priests lift the golden ark and lead the way out of the camp, as a child points.
+    picture: |
+      camp dawn
+      jordan-ark-bearers 57 size:0.92 focus
+      girl 9 pointing joyful
   - from: 7
     title: At the water’s edge
     event: true
-    alt: Joshua points to the wide, rushing Jordan, and the priests step into it with the ark.
+    alt: Joshua points to the wide Jordan, and the priests carry the ark to the water’s edge.
+    picture: |
+      river noon
+      jordan-ark-bearers 63 size:0.72 y:88 focus
+      joshua 12 pointing size:0.85 y:97
+      palm 88 back
   - from: 14
     title: Across on dry ground
     event: true
     alt: The river towers up in one heap while the priests hold the ark and families cross the dry riverbed.
+    picture: |
+      dry-jordan morning wide
+      jordan-ark-bearers 60 middle size:1.5 y:74 focus
+      light 60
+      crowd 20 families few walking amazed y:97
+      girl 52 dancing y:96
+      sheep 68 walking y:96
+      boy 85 running joyful y:96
 
 echoes: |
   5 the LORD will do wonders

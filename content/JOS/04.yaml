@@ -15,14 +15,33 @@ scenes:
     title: A stone on every shoulder
     event: true
     alt: Men heave big, smooth stones out of the dry riverbed, one for each tribe.
+    picture: |
+      dry-jordan noon
+      man 30 carrying holding:stone happy focus
+      man 58 balancing holding:stone
+      man 84 carrying holding:stone
+      stone 44 count:3
+      jordan-ark-bearers 70 far
   - from: 10
     title: The river comes back
     event: true
     alt: The priests carry the ark up the bank, and a great wave of the Jordan rushes back behind them.
+    picture: |
+      river afternoon
+      river-wave 35 middle size:1.15 y:80 focus
+      jordan-ark-bearers 68 size:0.68
+      fish 52 flying y:28 rotate:-30
   - from: 19
     title: What do these stones mean?
     event: true
     alt: At Gilgal a girl points at twelve stacked stones, and Joshua kneels to tell the children the story.
+    picture: |
+      oasis afternoon
+      twelve-stones 50 size:1.15 y:86 focus
+      joshua 86 left kneeling happy
+      girl 12 pointing amazed
+      boy 30 sitting y:98
+      camp 50 far
 
 echoes: |
   3 twelve stones

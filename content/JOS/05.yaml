@@ -16,14 +16,38 @@ scenes:
     title: The kings lose heart
     event: true
     alt: In their hall two kings of Canaan tremble as a messenger tells how the river dried up.
+    picture: |
+      hall afternoon
+      king 60 left shielding focus
+      adoni-zedek 85 left afraid shrugging
+      servant 16 kneeling afraid
+      dream 38 size:0.8
+      river-wave in:dream
+      jordan-ark-bearers in:dream
   - from: 10
     title: The first meal in the land
     event: true
     alt: At evening a family at Gilgal shares flat bread, grain and fruit beside an empty manna basket.
+    picture: |
+      camp sunset
+      table 50 size:1.2 focus
+      flatbread 41 on:table
+      grapes 58 on:table
+      man 15 offering joyful holding:sheaf
+      girl 82 left praising
+      basket 70 empty y:98
+      woman 88 middle left happy holding:figs
   - from: 13
     title: Holy ground
     event: true
     alt: Near Jericho, Joshua kneels beside his sandals before a shining commander with a drawn sword.
+    picture: |
+      wilderness dusk
+      walled-jericho 24 far size:0.42
+      glow 70 size:1.6
+      angel 70 left raising holding:sword size:1.2 focus
+      joshua 24 kneeling amazed
+      sandals 46
 
 notes: |
   2-5 | bodily | The men and boys who were born in the wilderness receive the sign of God’s covenant with Abraham.

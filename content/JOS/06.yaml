@@ -17,18 +17,47 @@ scenes:
     title: A city shut tight
     event: true
     alt: Joshua listens in a beam of light outside the barred gate of Jericho.
+    picture: |
+      desert morning
+      walled-jericho 56 back focus
+      joshua 18 armored looking-up
+      light-beam 18
+      palm 93 middle
   - from: 8
     title: Once around, and not a word
     event: true
-    alt: Priests with rams’ horns lead the golden ark around Jericho’s high, round walls.
+    alt: Priests with rams’ horns lead the golden ark around Jericho’s high walls.
+    picture: |
+      desert noon wide
+      walled-jericho 50 back
+      jordan-ark-bearers 28 focus
+      priest 62 blowing
+      priest 76 blowing
+      priest 90 blowing
   - from: 15
     title: The wall falls flat
     event: true
     alt: The horns blast, the people shout, and the towers of Jericho tumble in clouds of dust.
+    picture: |
+      desert noon wide
+      falling-jericho 50 back y:72 focus
+      priest 10 blowing y:98
+      priest 26 blowing y:98
+      joshua 50 armored praising y:99
+      priest 74 left blowing y:98
+      soldier 90 left praising y:98
   - from: 22
     title: A promise kept to Rahab
     event: true
     alt: A spy leads Rahab and her family safely away from the piece of wall where the scarlet cord hangs.
+    picture: |
+      wilderness morning
+      city 45 back ruined
+      rahabs-tower 12 middle size:1.7
+      rahab 60 walking joyful focus
+      second-jericho-spy 86 left speaking happy
+      elder 27 walking happy size:0.9
+      girl 43 walking happy
 
 notes: |
   17 | sexual | Joshua says that the city belongs to the LORD, and that Rahab and everyone in her house must be kept safe.

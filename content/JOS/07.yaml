@@ -18,14 +18,36 @@ scenes:
     title: Running from Ai
     event: true
     alt: Frightened soldiers of Israel drop their shields and run from the little town of Ai.
+    picture: |
+      hills afternoon cloudy
+      city 78 far
+      soldier 20 left running afraid focus
+      soldier 50 left running afraid
+      shield 74 rotate:60
+      helmet 88
+      crowd 78 back soldiers few left running angry
   - from: 6
     title: Joshua on his face
     event: true
     alt: At sunset Joshua lies face down before the ark while an elder mourns beside him.
+    picture: |
+      camp sunset
+      ark-of-covenant 74 middle size:1.3
+      glow 74 middle
+      joshua 46 prostrate sad focus
+      elder 13 mourning
   - from: 16
     title: Buried in the tent
     event: true
     alt: Achan hangs his head beside a hole in his tent floor, with a beautiful robe, silver and gold.
+    picture: |
+      tent-interior
+      achan 18 weeping sad
+      pit 55 size:1.05
+      cloak 50 color:purple y:90 size:1.1 focus
+      gold-bars 67 y:93
+      coins 41 y:95
+      joshua 86 left sad speaking
 
 notes: |
   15 | violent | God says that whoever took the forbidden things must be punished.

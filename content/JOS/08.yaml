@@ -13,18 +13,47 @@ scenes:
     title: Hiding behind the city
     event: true
     alt: By moonlight, soldiers crouch behind rocks and bushes outside Ai.
+    picture: |
+      hills night
+      city 66 back size:0.8
+      soldier 18 kneeling sly holding:spear focus
+      soldier 52 kneeling sly
+      bush 33 y:99
+      rock 72 y:98 size:1.3
+      moon 18
   - from: 10
     title: The gate left open
     event: true
     alt: The king of Ai races after Joshua and leaves his city gate wide open.
+    picture: |
+      valley morning
+      gate 20 back open size:1.2
+      king-of-ai 42 running angry holding:sword focus
+      soldier 16 middle running
+      joshua 82 armored running sly
   - from: 18
     title: The signal of the javelin
     event: true
     alt: Joshua holds his javelin high, and smoke rises from Ai in the distance.
+    picture: |
+      hills afternoon
+      city 72 far burning size:1.15
+      smoke 72 far size:4 y:52
+      joshua 26 armored raising stern holding:spear size:1.15 focus
+      crowd 72 back soldiers few running
   - from: 30
     title: The law between two mountains
     event: true
     alt: Between two mountains Joshua reads the law to mothers and children, beside an altar and a stone covered in writing.
+    picture: |
+      valley noon
+      mountain 14 far
+      mountain 86 far
+      altar 66 back unlit size:1.3
+      standing-stone 13 inscribed
+      joshua 37 speaking holding:scroll focus
+      girl 64 left sitting happy y:97
+      woman 88 left cradling
 
 notes: |
   22 | violent | The army of Ai is surrounded and defeated.

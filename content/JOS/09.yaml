@@ -19,14 +19,35 @@ scenes:
     title: Dressing up in rags
     event: true
     alt: Sly Gibeonites load a donkey with old sacks, worn-out sandals and a patched wineskin.
+    picture: |
+      street morning
+      donkey 50 loaded size:0.85
+      poor-man 17 carrying sly focus
+      poor-man 88 left thinking sly
+      waterskin 72 y:98 size:1.3
+      sandals 34 y:99
   - from: 6
     title: Just look at our bread
     event: true
     alt: A ragged traveler holds out a big, moldy loaf while Joshua rubs his chin.
+    picture: |
+      camp noon close
+      poor-man 22 offering sly
+      moldy-loaf 48 y:63 size:1.1 focus
+      joshua 80 left thinking worried
+      fly 48 flying y:36 count:3 size:0.5
+      sandals 50
   - from: 16
     title: Neighbors after all
     event: true
     alt: Outside Gibeon one man chops wood and another carries water, as Joshua looks on.
+    picture: |
+      hills afternoon
+      city 60 far
+      poor-man 20 striking holding:axe focus
+      firewood 42 size:1.3
+      poor-man 64 balancing
+      joshua 89 left thinking stern
 
 echoes: |
   5 dry and moldy

@@ -19,25 +19,66 @@ scenes:
     title: Five kings against Gibeon
     event: true
     alt: Five crowned kings point angrily at the city of Gibeon.
+    picture: |
+      hills sunset wide
+      city 74 back
+      king 8 angry size:1.1
+      king 21 angry size:1.1 color:green
+      king 34 angry size:1.1 color:blue
+      king 47 angry size:1.1 color:orange
+      adoni-zedek 61 pointing angry size:1.15 focus
+      tent 87 size:0.3
   - from: 7
     title: Hailstones from the sky
     event: true
     alt: Amorite soldiers run downhill with their shields over their heads as huge hailstones fall.
+    picture: |
+      road hail
+      great-hailstones
+      soldier 24 balancing afraid holding:shield focus
+      soldier 54 running afraid
+      soldier 82 balancing afraid holding:shield
   - from: 12
     title: Sun, stand still!
     event: true
     alt: Joshua lifts his arms between a huge blazing sun and the pale moon, both stopped in the sky.
+    picture: |
+      pasture noon
+      halted-sun 27 y:21
+      moon 83 y:18 size:1.3
+      city 20 far size:0.8
+      joshua 58 armored praising stern size:1.1 focus
+      crowd 86 back soldiers few left looking-up amazed
   - from: 16
     title: The cave at Makkedah
     event: true
     alt: Five kings peer out of a dark cave as a soldier rolls a great stone toward its mouth.
+    picture: |
+      wilderness afternoon
+      makkedah-cave 61 size:0.92 focus
+      soldier 11 wrestling size:0.85
+      rock 30 size:1.3 y:96
   - from: 28
     title: From city to city
     alt: Joshua’s soldiers bring a ladder to the walls of Lachish, with more cities on the hills beyond.
+    picture: |
+      hills noon wide
+      city-wall 72 middle size:0.9
+      ladder 56 rotate:14 y:86 focus
+      city 18 far
+      soldier 44 reaching
+      crowd 20 soldiers few walking
+      joshua 80 left armored pointing-up
   - from: 40
     title: Back to Gilgal
     event: true
     alt: A child runs to meet tired Joshua as he comes home to the tents and twelve stones of Gilgal.
+    picture: |
+      camp sunset close
+      joshua 26 armored welcoming tired focus
+      boy 72 left running joyful
+      twelve-stones 66 back size:1.5
+      shield 90
 
 notes: |
   24 | violent | Joshua shows his captains that the five kings are beaten.

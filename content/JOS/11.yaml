@@ -11,14 +11,35 @@ scenes:
     title: As many as the sand
     event: true
     alt: King Jabin gathers horses, chariots and a huge army beside the waters of Merom.
+    picture: |
+      river morning
+      crowd 56 back soldiers many left
+      chariot 30 size:0.9
+      jabin on:chariot pointing angry focus
+      horse 74 size:0.9
   - from: 6
     title: The chariots burn
     event: true
     alt: Joshua watches as the empty chariots of Hazor go up in flames.
+    picture: |
+      valley dusk
+      chariot 64 color:gray focus
+      fire 56 size:2.2 y:86
+      chariot 84 back
+      fire 82 back size:2
+      smoke 60 middle size:1.4 y:55
+      joshua 15 armored stern holding:spear
   - from: 16
     title: Rest from war
     event: true
-    alt: Below snowy Mount Hermon, Joshua sits with a lamb while a dove perches on his cast-off helmet.
+    alt: Below snowy Mount Hermon, Joshua rests with a lamb beside his cast-off helmet, as a dove flies by.
+    picture: |
+      pasture afternoon close
+      snowy-hermon 54 far size:1.2
+      joshua 24 sitting peaceful focus
+      lamb 56 lying left size:1.2
+      helmet 82 size:1.4 rotate:20
+      dove 66 y:48 left
 
 notes: |
   11-12 | violent | Hazor and the cities that joined it are destroyed, with their people.

@@ -6,10 +6,19 @@ talk: Israel counted, one by one, the times God had helped them. How many of God
 scenes:
   - from: 1
     title: Two kings toward the sunrise
-    alt: King Sihon and giant King Og stand beyond the river at sunrise, with Mount Hermon behind them.
+    alt: King Sihon and giant King Og stand by the river at sunrise, with snowy Mount Hermon behind them.
+    picture: |
+      river dawn
+      snowy-hermon 50 far size:1.3
+      sihon 22 stern holding:scepter size:0.85
+      og 74 left stern holding:spear focus
   - from: 7
     title: Count the crowns
     alt: Thirty-one crowns are stacked in rows, and a child points to count them.
+    picture: |
+      hills noon
+      thirty-one-crowns 58 focus
+      girl 10 pointing-up joyful size:1.15
 
 echoes: |
   1 toward the sunrise

@@ -10,15 +10,43 @@ scenes:
   - from: 1
     title: Much land still to go
     alt: From a mountaintop, white-haired Joshua looks toward the cedars of Lebanon in a stream of light.
+    picture: |
+      summit afternoon
+      joshua 24 old looking-up holding:staff focus
+      light 40
+      cedar 66 middle size:0.8
+      cedar 88 size:0.7
   - from: 8
     title: Levi’s special share
     alt: A Levite lifts his hands beside the altar fire, with the hills and villages of other tribes far behind.
+    picture: |
+      hills sunset
+      village 84 far size:0.7
+      bronze-altar 60 burning
+      levite 20 praising focus
+      glow 20
+      smoke on:bronze-altar
   - from: 15
     title: Reuben’s high plain
     alt: A shepherd girl and her sheep rest under Reuben’s banner, below the slopes of Pisgah.
+    picture: |
+      pasture morning
+      mountain 62 far size:1.3
+      banner 18 waves
+      girl 46 sitting happy holding:crook size:1.3 focus
+      sheep 76 left lying
+      sheep 74 middle grazing count:2
   - from: 24
     title: Gad’s riverbank and Bashan
     alt: Gad’s tent banner and Manasseh’s banner fly by the Jordan, with the cattle and oaks of Bashan.
+    picture: |
+      river afternoon
+      oak 50 back
+      banner 15 tents
+      banner 85 grain
+      cow 50 fat grazing focus
+      bull 30 back
+      cow 70 back left
 
 echoes: |
   1 very much land

@@ -11,14 +11,34 @@ scenes:
     title: Sharing by lot
     event: true
     alt: Eleazar the priest and old Joshua cast lots on a table beneath the banners of the tribes.
+    picture: |
+      camp noon
+      banner 32 middle lion
+      banner 50 middle ship
+      banner 68 middle deer
+      table 50
+      lots on:table size:2 focus
+      eleazar 13 vestments offering
+      joshua 87 old left offering
   - from: 6
     title: Eighty-five and still strong
     event: true
     alt: White-bearded Caleb lifts his staff high toward the hill country, and old Joshua is amazed.
+    picture: |
+      hills morning close
+      mountain 55 far
+      caleb 30 old raising joyful focus
+      joshua 78 old left shrugging amazed
   - from: 13
     title: Hebron for Caleb
     event: true
     alt: Joshua blesses kneeling Caleb among the grapevines of Hebron.
+    picture: |
+      vineyard sunset
+      city 70 far
+      joshua 28 old blessing happy
+      caleb 56 old left praying focus
+      basket 82 fruit size:1.3
 
 echoes: |
   5 they divided the land

@@ -12,16 +12,46 @@ scenes:
   - from: 1
     title: From the Salt Sea to the Great Sea
     alt: A boy follows a line of boundary stones from white heaps of salt on the shore, under Judah’s lion banner.
+    picture: |
+      seashore noon
+      salt-mounds 24 size:1.1 focus
+      boy 54 walking happy holding:staff size:1.2
+      boundary-stone 72 size:0.7 y:97
+      boundary-stone 91 size:0.6 y:94
+      banner 82 lion y:88
   - from: 13
     title: The upper and lower springs
     event: true
     alt: Achsah dances with her water jar beside two springs, one above the other, as Caleb smiles.
+    picture: |
+      desert morning
+      tiered-springs 50 middle size:1.35
+      achsah 18 dancing focus
+      jar 34
+      caleb 86 old left welcoming
   - from: 20
     title: Towns of the South and the lowland
     alt: A camel and a fox pass Judah’s lion banner, with little villages dotted all across the dry South.
+    picture: |
+      desert afternoon
+      village 22 far size:0.7
+      village 84 far size:0.7
+      village 84 back size:0.5
+      camel 48 walking saddled size:0.85 focus
+      boy on:camel waving
+      fox 86 walking
+      banner 12 middle lion
   - from: 48
     title: Hill towns and En Gedi
-    alt: Wild goats climb beside the waterfall of En Gedi, below Judah’s hilltop towns.
+    alt: Wild goats climb beside the spring of En Gedi, below one of Judah’s hilltop towns.
+    picture: |
+      hills sunset
+      flat-topped-cliff 26 back size:1.7
+      village on:flat-topped-cliff size:0.3
+      gushing-rock 66 left size:0.9
+      goat 78 left y:55 size:0.85 color:brown focus
+      goat 20 color:brown
+      salt-mounds 88 size:0.5 y:98
 
 echoes: |
   5 the Salt Sea

@@ -7,9 +7,24 @@ scenes:
   - from: 1
     title: Up from the waters of Jericho
     alt: A father and son of Joseph’s family set off uphill from the palm trees and spring of Jericho.
+    picture: |
+      oasis morning
+      palm 14 middle
+      spring 24 size:0.85
+      man 60 walking happy holding:staff focus
+      boy 82 pointing-up joyful
+      mountain 78 far
   - from: 5
     title: Along the brook of Kanah
     alt: Children splash among the reeds of a brook, beside Ephraim’s ox banner.
+    picture: |
+      river noon
+      boy 42 water praising size:1.5 focus
+      girl 66 water left waving size:1.5
+      banner 15 ox
+      reeds 88
+      frog 60
+      reeds 70 back count:3
 
 echoes: |
   1 through the hill country

@@ -15,13 +15,35 @@ scenes:
     title: Five sisters get their share
     event: true
     alt: Zelophehad’s five daughters rejoice as Eleazar the priest hands them their inheritance.
+    picture: |
+      field morning wide
+      mahlah 9 praising size:1.25
+      hoglah 25 waving size:1.25
+      milcah-daughter-of-zelophehad 39 joyful size:1.25
+      tirzah 52 dancing size:1.25
+      noah-daughter-of-zelophehad 67 offering joyful size:1.25 focus
+      eleazar 89 vestments left offering holding:scroll size:1.25
   - from: 7
     title: Manasseh reaches the sea
-    alt: Manasseh’s banner flies on the shore by the town of Dor, where a boy waves to a fishing boat.
+    alt: Manasseh’s banner flies on the seashore, where a boy waves to a fishing boat.
+    picture: |
+      seashore afternoon
+      boat 68 water size:0.85
+      man on:boat left waving size:0.7
+      banner 15 grain
+      boy 40 waving size:1.2 focus
+      net 66
+      fish 84 y:94
   - from: 14
     title: Go up to the forest
     event: true
     alt: Old Joshua points to the tall trees, and a man of Joseph’s family swings his axe.
+    picture: |
+      forest morning
+      cedar 84
+      man 52 striking holding:axe focus
+      joshua 15 old pointing happy
+      firewood 72 y:98
 
 echoes: |
   3 no sons, but daughters

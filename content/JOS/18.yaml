@@ -12,16 +12,44 @@ scenes:
     title: God’s tent at Shiloh
     event: true
     alt: Men hammer in the pegs of the Tent of Meeting among the green hills of Shiloh.
+    picture: |
+      hills morning
+      tabernacle 50 back size:1.25 focus
+      glory-cloud 50 y:24
+      man 22 working holding:hammer
+      tent-peg 42
+      levite 80 left kneeling happy holding:rope
   - from: 8
     title: A book of seven portions
     event: true
     alt: Two surveyors show a great map of the land, divided into seven colors.
+    picture: |
+      camp afternoon
+      allotment-map 50 portions size:1.05 y:86 focus
+      man 11 pointing happy size:0.9
+      man 90 left happy holding:staff size:0.9
+      pen-and-ink 60 y:97
   - from: 11
     title: Benjamin in the middle
     alt: A small boy stands by Benjamin’s wolf banner, between Judah’s lion and Joseph’s ox.
+    picture: |
+      hills noon
+      banner 15 middle lion
+      banner 85 middle ox
+      banner 54 wolf size:1.1 focus
+      boy 34 welcoming
+      boundary-stone 12
+      boundary-stone 86
   - from: 21
     title: Benjamin’s towns
-    alt: From a rooftop a girl points out Benjamin’s towns, from Jericho’s palms to the walls of Jerusalem.
+    alt: From a hilltop by the wolf banner, a girl points out Benjamin’s towns, from Jericho’s palms to Jerusalem’s walls.
+    picture: |
+      summit sunset
+      city 76 back size:0.55
+      village 44 far size:0.7
+      palm 44 back size:0.7
+      girl 30 pointing joyful size:1.35 focus
+      banner 12 wolf size:0.85
 
 echoes: |
   1 the Tent of Meeting

@@ -7,22 +7,62 @@ scenes:
   - from: 1
     title: Simeon’s wells
     alt: A girl draws water for her sheep at the well of Beersheba, where Simeon’s banner flies beside Judah’s.
+    picture: |
+      desert morning
+      banner 14 middle tower size:1.2
+      banner 86 middle lion
+      well 50 size:0.95 focus
+      girl 22 pouring happy size:1.15
+      sheep 82 left
   - from: 10
     title: Zebulun and Issachar by Mount Tabor
     alt: Round Mount Tabor rises between Zebulun’s ship banner and Issachar’s donkey banner, with a donkey in the grain.
+    picture: |
+      field morning
+      mount-tabor 50 back focus
+      banner 15 ship
+      banner 85 donkey
+      donkey 50 bare lying size:0.8
   - from: 24
     title: Asher by the sea
-    alt: A woman gathers olives under Asher’s tree banner, with the city of Tyre and a ship behind her.
+    alt: A woman gathers olives beside Asher’s banner, with the city of Tyre across the water.
+    picture: |
+      seashore morning
+      city 78 far y:50 size:0.8
+      olive-tree 26 size:0.9
+      woman 50 left reaching happy focus
+      banner 86 olive size:0.65
+      olives 30 y:97
+      oil 68
   - from: 32
     title: Naphtali’s oak and lake
     alt: A deer stands under a great oak beside the lake of Chinnereth and Naphtali’s banner.
+    picture: |
+      river dawn
+      oak 30 size:0.85
+      deer 52 size:1.1 focus
+      banner 85 deer
   - from: 40
     title: Dan moves north
-    alt: A family with a loaded cart follows Dan’s serpent banner away from the coast.
+    alt: A family with a loaded ox cart follows Dan’s serpent banner along the road north.
+    picture: |
+      road afternoon
+      banner 86 serpent
+      cart 26 loaded size:0.85
+      girl on:cart sitting happy
+      ox 62 walking size:0.75 focus
+      man 50 middle walking
   - from: 49
     title: A home for Joshua
     event: true
     alt: Old Joshua happily builds his own house in the hills, and a child brings him bricks.
+    picture: |
+      hills morning
+      house 30 middle size:0.75
+      ladder 10 middle size:0.8
+      joshua 44 old striking happy holding:hammer focus
+      boy 78 left offering happy holding:bricks size:1.2
+      bricks 62
 
 echoes: |
   9 in the middle

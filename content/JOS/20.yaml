@@ -10,9 +10,18 @@ scenes:
   - from: 1
     title: Run to the gate
     alt: A frightened man runs to a city gate, where an elder welcomes him with open arms.
+    picture: |
+      city-gate afternoon
+      man 26 running afraid focus
+      elder 72 left welcoming
+      signpost 9 middle
   - from: 7
     title: Three on each side of the river
     alt: A map shows six bright cities of refuge, three on each side of the winding Jordan.
+    picture: |
+      hills dawn
+      allotment-map 58 refuges size:1.2 focus
+      boy 11 pointing happy size:1.15
 
 echoes: |
   4 give him a place

@@ -11,18 +11,56 @@ scenes:
     title: The Levites ask for homes
     event: true
     alt: A Levite brings his sheep and goat to old Joshua at Shiloh to ask for pasture.
+    picture: |
+      pasture morning
+      tabernacle 60 far size:1.3
+      levite 36 speaking focus
+      joshua 85 old left welcoming
+      sheep 14
+      goat 60 size:0.85
   - from: 9
     title: Thirteen towns for the priests
     alt: A priest and his little son arrive at the gate of Hebron with a lamb.
+    picture: |
+      city-gate morning
+      priest 20 walking happy holding:bundle focus
+      boy 44 walking joyful color:white
+      lamb 62 walking
+      caleb 86 old left waving
   - from: 20
     title: Levites in every tribe
     alt: A Levite teaches children from a scroll while cows graze around the towns behind him.
+    picture: |
+      pasture afternoon
+      village 52 far size:0.7
+      village 84 far size:0.7
+      cow 56 back grazing
+      cow 84 back left grazing
+      levite 22 sitting happy holding:scroll size:1.2 focus
+      girl 58 left sitting happy
+      boy 82 left sitting amazed
   - from: 34
     title: Forty-eight towns in all
-    alt: A Levite family of Merari drives an ox wagon toward its new town, and a neighbor waves.
+    alt: A Levite of Merari’s family drives an ox wagon toward his new town, and a neighbor waves.
+    picture: |
+      road morning
+      village 74 back size:0.8
+      cart 26 covered size:0.9 focus
+      ox 64 walking size:0.75
+      levite 44 middle walking happy holding:goad
+      woman 90 left waving
   - from: 43
     title: Every promise kept
     alt: A family rests under its own fig tree at sunset, with milk, honey and grapes.
+    picture: |
+      orchard sunset
+      fig-tree 50 middle size:1.2
+      man 18 sitting peaceful focus
+      woman 82 left sitting happy
+      girl 62 middle dancing
+      milk 38
+      honey 51
+      grapes 64
 
 echoes: |
   13 with its pasture lands

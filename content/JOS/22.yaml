@@ -17,22 +17,56 @@ scenes:
     title: Going home at last
     event: true
     alt: Old Joshua blesses a soldier who sets off for home with a loaded camel and a chest of treasure.
+    picture: |
+      road morning
+      camel 74 middle loaded walking size:1.1
+      joshua 15 old blessing happy
+      soldier 44 left bowing focus
+      chest 76 open
   - from: 9
     title: A great altar by the river
     event: true
     alt: Men pile up an enormous stone altar beside the Jordan.
+    picture: |
+      river morning
+      witness-altar 54 size:1.05 focus
+      ladder 24 rotate:12 size:0.9
+      man 11 carrying holding:stone size:0.8
+      man 90 left balancing holding:stone size:0.8
   - from: 13
     title: What have you done?
     event: true
     alt: Phinehas and the princes point sternly at the great altar, and a man of Gad is startled.
+    picture: |
+      river cloudy
+      witness-altar 60 back size:1.7
+      elder 10 stern
+      phinehas 32 pointing angry focus
+      man 84 left shrugging amazed
   - from: 21
     title: It is for our children
     event: true
     alt: A father of Reuben kneels with his children by the great altar and explains, thinking of God’s tent.
+    picture: |
+      hills afternoon
+      witness-altar 18 middle size:0.75
+      man 40 kneeling happy focus
+      girl 64 left happy
+      boy 82 left looking-up
+      dream 68 size:0.9
+      tabernacle in:dream
   - from: 30
     title: Brothers again
     event: true
     alt: Phinehas hugs a man of Gad beside the river, their sword and shield laid on the ground.
+    picture: |
+      river sunset
+      witness-altar 82 back
+      phinehas 41 embracing joyful focus
+      man 58 left embracing joyful
+      shield 16
+      sword 76 rotate:85
+      dove 24 y:24
 
 echoes: |
   5 with all your heart

@@ -11,12 +11,31 @@ scenes:
     title: Old Joshua calls the leaders
     event: true
     alt: Very old Joshua sits among the elders and points to the sun going down over the great sea.
+    picture: |
+      seashore sunset
+      stool 22
+      joshua on:stool old pointing peaceful focus
+      elder 62 left sitting
+      judge 85 left sitting
   - from: 6
     title: Not to the right or the left
     alt: A child hugs the scroll of the law and walks straight down the road, past an idol on either side.
+    picture: |
+      road morning close
+      boy 50 cradling holding:scroll size:1.35 focus
+      light-beam 50
+      idol 12 middle
+      idol 88 middle left
   - from: 12
     title: The good land and the thorns
     alt: Joshua shows a boy a basket of good fruit on one side, and thorns and a net on the other.
+    picture: |
+      field cloudy
+      basket 13 fruit size:1.6
+      joshua 42 old shrugging focus
+      boy 62 left thinking
+      thornbush 83 size:0.85
+      net 84 y:99
 
 echoes: |
   6 be very courageous

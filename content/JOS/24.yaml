@@ -19,18 +19,49 @@ scenes:
     title: The whole story
     event: true
     alt: Old Joshua tells the children of Abraham, Egypt and the grapes of the promised land, pictured above him.
+    picture: |
+      hills dusk
+      joshua 16 old speaking happy focus
+      dream 62 golden size:1.1
+      abraham in:dream
+      pyramid in:dream
+      grapes in:dream size:1.3
+      girl 50 left sitting amazed
+      boy 76 left sitting happy
   - from: 14
     title: Choose today
     event: true
     alt: Joshua and his family lift their hands to God’s light, with a toppled idol at their feet.
+    picture: |
+      valley morning
+      light 50 opening
+      joshua 44 old praising focus
+      woman 20 old praising
+      girl 64 praising
+      boy 8 praising
+      fallen-idol 82 y:97
+      crowd 82 back families praising left
   - from: 25
     title: The stone under the oak
     event: true
     alt: Joshua points to a great stone standing under a spreading oak.
+    picture: |
+      hills afternoon
+      oak 66 middle size:1.25
+      standing-stone 50 focus
+      joshua 16 old pointing
+      girl 76 left looking-up
+      woman 90 left happy
   - from: 29
     title: At rest in the promised land
     event: true
     alt: A mother and child bring flowers to Joshua’s tomb, and Joseph’s Egyptian coffin has come home too.
+    picture: |
+      hills sunset
+      tomb 62 middle sealed size:0.8
+      coffin 72 size:0.95 focus
+      woman 13 peaceful
+      girl 33 offering holding:flowers
 
 echoes: |
   13 vineyards and olive groves

@@ -3,4 +3,4 @@ canonOrder: 6
 version: 1
 source: npm
 summary: Israel crosses the Jordan and finds a home.
-cover: '1:1'
+cover: '6:15'

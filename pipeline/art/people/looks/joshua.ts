@@ -2,6 +2,8 @@ import { createMan, createWoman, type LookTable } from '../look';
 
 export const JOSHUA_LOOKS: LookTable = {
   rahab: createWoman('red', 'plum', 'gold', 'kerchief', 'necklace', 'blackHair'),
+  'first-jericho-spy': createMan('brown', 'sand', 'cream', 'scarf', 'shortBeard'),
+  'second-jericho-spy': createMan('teal', 'cream', 'saffron', 'cap', 'curly', 'shortBeard'),
   achan: createMan('umber', 'saffron', 'gray', 'cap', 'shortBeard', 'striped'),
   'king-of-jericho': createMan('purple', 'orange', 'gold', 'crown', 'mantle'),
   'king-of-ai': createMan('olive', 'crimson', 'gold', 'crown', 'sash', 'squareBeard'),

@@ -3,6 +3,7 @@ import { createMan, createOutfit, createWoman, type LookTable } from '../look';
 export const JUDGES_LOOKS: LookTable = {
   othniel: createMan('blue', 'gold', 'gold', 'armor', 'headband', 'curly'),
   'adoni-bezek': createMan('wine', 'gray', 'gold', 'crown', 'banded'),
+  'angel-of-judges': createMan('white', 'gold', 'gold', 'beardless', 'wavy', 'sash', 'winged'),
   ehud: createMan('olive', 'brown', 'cream', 'mantle', 'shortBeard', 'headband'),
   eglon: createMan('plum', 'gold', 'gold', 'crown', 'mantle', 'balding', 'dotted', 'burly'),
   shamgar: createMan('camel', 'green', 'green', 'tunic', 'scarf'),
@@ -42,6 +43,8 @@ export const JUDGES_LOOKS: LookTable = {
   'manoahs-wife': createWoman('sky', 'rust', 'cream', 'banded'),
   'samsons-wife': createWoman('coral', 'white', 'teal', 'wreath', 'necklace'),
   delilah: createWoman('purple', 'teal', 'gold', 'diadem', 'necklace', 'blackHair', 'dotted', 'lightSkin'),
+  'levite-of-ephraim': createMan('cream', 'indigo', 'indigo', 'cap', 'mantle'),
+  'levites-wife': createWoman('green', 'saffron', 'cream', 'kerchief', 'braids'),
   micah: createMan('lilac', 'brown', 'sand', 'cap', 'striped'),
   'micahs-mother': createWoman('wine', 'gray', 'gold', 'old', 'necklace'),
 };
