@@ -34,7 +34,7 @@ scenes:
   - from: 12
     title: The wind brings locusts
     event: true
-    alt: A cloud of big locusts blows in over the pyramids and strips the trees bare.
+    alt: A cloud of big locusts blows in over the Nile and strips the trees bare.
     picture: |
       nile noon drought
       locust-plague
