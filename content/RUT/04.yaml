@@ -23,9 +23,9 @@ scenes:
     alt: At the city gate, the kinsman hands his sandal to Boaz while the elders watch.
     picture: |
       city-gate morning close
-      kinsman 22 waving holding:sandal focus
-      boaz 80 left offering happy
-      crowd 52 back elders sitting few
+      kinsman 24 offering holding:sandal focus
+      boaz 62 left speaking happy
+      elder 88 middle left sitting happy
   - from: 11
     title: A baby named Obed
     event: true

@@ -26,12 +26,12 @@ scenes:
   - from: 10
     title: Tobit’s eyes are opened
     event: true
-    alt: Tobias touches his father’s eyes, and light bursts around Tobit’s amazed face.
+    alt: Tobias reaches toward his father’s eyes, and rings of light and color burst around Tobit’s amazed face.
     picture: |
       street morning portrait
       returning-sight
-      tobit 70 left amazed focus
-      tobias 28 blessing joyful size:1.1
+      tobit 72 left amazed focus
+      tobias 22 reaching joyful
   - from: 16
     title: Welcome, daughter!
     event: true
