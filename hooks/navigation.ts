@@ -9,6 +9,11 @@ export function openPerformance(sessionId: string): void {
   router.push({ pathname: '/perform', params: { sessionId } });
 }
 
+/** Replaces the current screen, so that leaving the reading does not return to it. */
+export function replaceWithPerformance(sessionId: string): void {
+  router.replace({ pathname: '/perform', params: { sessionId } });
+}
+
 /** Opens the Library at the chapter, or at Get when its book is not installed. */
 export function openLibraryChapter({ bookId, chapter }: ChapterRef): void {
   router.navigate({ pathname: '/library', params: { bookId, chapter } });

@@ -13,6 +13,7 @@ import { MemberFields } from './MemberFields';
 
 interface MemberEditorSheetProps {
   title: string;
+  nameLabel?: string;
   saveLabel?: string;
   /** An existing member, or the result of `createMemberDraft`. */
   initialMember: MemberInput;
@@ -27,6 +28,7 @@ interface MemberEditorSheetProps {
 /** Mount it to open it. It asks before discarding edits. */
 export function MemberEditorSheet({
   title,
+  nameLabel,
   saveLabel,
   initialMember,
   otherNames,
@@ -66,6 +68,7 @@ export function MemberEditorSheet({
     >
       <MemberFields
         member={member}
+        nameLabel={nameLabel}
         nameError={nameError}
         nameInputRef={nameInputRef}
         onChange={changeMember}

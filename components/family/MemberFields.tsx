@@ -16,6 +16,7 @@ const READING_LEVELS: ReadingLevel[] = ['nonReader', 'beginner', 'confident', 'a
 
 interface MemberFieldsProps {
   member: MemberInput;
+  nameLabel?: string;
   nameError: string | null;
   nameInputRef?: Ref<TextInput>;
   /** Shows the colors and the avatars in one row each. */
@@ -26,6 +27,7 @@ interface MemberFieldsProps {
 
 export function MemberFields({
   member,
+  nameLabel,
   nameError,
   nameInputRef,
   isCompact,
@@ -41,7 +43,7 @@ export function MemberFields({
     <>
       <TextField
         ref={nameInputRef}
-        label={t('memberName.label')}
+        label={nameLabel ?? t('memberName.label')}
         placeholder={t('memberName.placeholder')}
         value={member.name}
         error={nameError}

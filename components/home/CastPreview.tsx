@@ -5,6 +5,7 @@ import { getMemberColor, spacing } from '../../constants/theme';
 import { openCasting } from '../../hooks/navigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useActiveFamily } from '../../providers/FamilyContext';
+import { getChapterRoleName } from '../../rules/casting';
 import type { Cast } from '../../types/casting';
 import type { ChapterText } from '../../types/library';
 import { AppText } from '../ui/AppText';
@@ -18,7 +19,7 @@ const MAX_LISTED_MEMBERS = 6;
 function listRoleNames(text: ChapterText, cast: Cast, memberId: string): string[] {
   return text.roles
     .filter(({ id }) => Array.isArray(cast[id]) && cast[id].includes(memberId))
-    .map(({ id, name }) => text.lines.find(({ roleId }) => roleId === id)?.label ?? name);
+    .map((role) => getChapterRoleName(text, role));
 }
 
 interface CastPreviewProps {

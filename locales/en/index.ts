@@ -1,4 +1,5 @@
 // Each export is one i18next namespace.
+export { casting } from './casting';
 export { common } from './common';
 export { family } from './family';
 export { home } from './home';

@@ -23,7 +23,7 @@ export function isCrowdLine(cast: Cast, line: MeasuredLine): boolean {
 }
 
 /** The members of `readers` that `assignment` names, in its order. */
-export function listAssignedReaders(readers: Reader[], assignment: RoleAssignment = []): Reader[] {
+export function listAssignedReaders<T extends Reader>(readers: T[], assignment: RoleAssignment = []): T[] {
   if (assignment === 'everyone') return readers;
   return assignment.flatMap((readerId) => readers.find((reader) => reader.id === readerId) ?? []);
 }

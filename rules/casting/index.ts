@@ -1,3 +1,4 @@
+export { listAssignedReaders } from './allocateLines';
 export { autoAssignCast } from './autoAssign';
 export { updateCastingHistory } from './history';
 export {
@@ -11,6 +12,15 @@ export {
   resolveLineIndex,
 } from './navigation';
 export { buildReadingPlan, listUnassignedRoleIds } from './plan';
+export { estimateShareFractions, getChapterRoleName, listUpcomingNotes, summarizeEchoes } from './preview';
+export { listIds, listPrimaryReaders } from './readers';
 export { recastFromLine } from './recast';
-export { DEFAULT_CASTING_OPTIONS, findLineNote, getChapterScript, listRoleParts, needsPassageDecision } from './script';
+export {
+  DEFAULT_CASTING_OPTIONS,
+  findLineNote,
+  getChapterScript,
+  listPassageReaders,
+  listRoleParts,
+  needsPassageDecision,
+} from './script';
 export { computeReaderShares, getLineReaderIds, measureFairness } from './shares';

@@ -7,7 +7,7 @@ export function listIds(readers: Reader[]): string[] {
   return readers.map((reader) => reader.id);
 }
 
-export function filterByLevel(readers: Reader[], ...levels: ReadingLevel[]): Reader[] {
+export function filterByLevel<T extends Reader>(readers: T[], ...levels: ReadingLevel[]): T[] {
   return readers.filter((reader) => levels.includes(reader.level));
 }
 
@@ -16,7 +16,7 @@ export function findMostFluentReader(readers: Reader[]): Reader {
 }
 
 /** The readers who divide the text evenly: adults and confident readers, or else the highest level present. */
-export function listPrimaryReaders(readers: Reader[]): Reader[] {
+export function listPrimaryReaders<T extends Reader>(readers: T[]): T[] {
   const { level } = findMostFluentReader(readers);
   return filterByLevel(readers, level, 'confident');
 }

@@ -1,9 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../../components/ui/Screen';
-import { navigateBack, TitleBar } from '../../../../components/ui/TitleBar';
+import { CastingScreen } from '../../../../components/casting/CastingScreen';
 
 export default function CastRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TitleBar title={t('appName')} onBack={navigateBack} />} />;
+  const { bookId, chapter } = useLocalSearchParams<{ bookId: string; chapter: string }>();
+  return <CastingScreen bookId={bookId} chapter={Number(chapter)} />;
 }

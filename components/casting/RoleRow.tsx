@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import type { CastEditor } from '../../hooks/useCastEditor';
+import { useLayout } from '../../hooks/useLayout';
+import { useNameList } from '../../hooks/useNameList';
+import { getChapterRoleName, listAssignedReaders } from '../../rules/casting';
+import type { RolePart } from '../../types/casting';
+import type { Participant } from '../../types/records';
+import { AppText } from '../ui/AppText';
+import { AvatarStack } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { MemberChip } from '../ui/MemberChip';
+import { Touchable } from '../ui/Touchable';
+
+const MAX_CHIP_COUNT = 5;
+
+function RoleReaders({ readers, isEveryone }: { readers: Participant[]; isEveryone: boolean }): ReactElement {
+  const { t } = useTranslation('casting');
+  if (readers.length === 0) {
+    return (
+      <View style={[styles.readers, styles.placeholder]}>
+        <Icon name="add" size={18} color={colors.accent} />
+        <AppText variant="label" color={colors.accent}>
+          {t('roles.choose')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.readers}>
+      {isEveryone || readers.length > MAX_CHIP_COUNT ? (
+        <AvatarStack members={readers} maxCount={MAX_CHIP_COUNT} />
+      ) : (
+        readers.map((reader) => <MemberChip key={reader.id} member={reader} />)
+      )}
+    </View>
+  );
+}
+
+interface RoleRowProps {
+  part: RolePart;
+  editor: CastEditor;
+  onPress: () => void;
+}
+
+export function RoleRow({ part: { role, lineCount }, editor: { input, setup }, onPress }: RoleRowProps): ReactElement {
+  const { t } = useTranslation('casting');
+  const { isLargeText } = useLayout();
+  const { formatNames } = useNameList();
+  const roleName = getChapterRoleName(input.script, role);
+  const readers = listAssignedReaders(input.readers, setup.cast[role.id]);
+  const isEveryone = setup.cast[role.id] === 'everyone';
+  const readerNames = isEveryone ? t('roles.everyone') : formatNames(readers) || t('roles.unassigned');
+  const turnKey = readers.length > 1 ? 'roles.shared' : 'roles.solo';
+  const lines = t('lines', { count: lineCount });
+  const description = t(isEveryone ? 'roles.together' : turnKey, { about: role.about, lines });
+
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={t('roles.accessibleLabel', { role: roleName, readers: readerNames })}
+      accessibilityHint={description}
+      allowRepeat
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.text, isLargeText && styles.fullWidth]}>
+        <AppText variant="heading">{roleName}</AppText>
+        <AppText variant="caption">{description}</AppText>
+      </View>
+      <RoleReaders readers={readers} isEveryone={isEveryone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  fullWidth: { flexBasis: '100%' },
+  readers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  placeholder: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+});
