@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
+import { TwoPane } from '../ui/TwoPane';
 import { MemberFields } from './MemberFields';
 import { SetupMemberList } from './SetupMemberList';
 import { WelcomePanel } from './WelcomePanel';
@@ -23,7 +24,8 @@ interface FamilySetupScreenProps {
 
 export function FamilySetupScreen({ header, onCreated, children }: FamilySetupScreenProps): ReactElement {
   const { t } = useTranslation('family');
-  const { isTwoPane, isShort, gutter } = useLayout();
+  const { isTwoPane, isShort, gutter, width, height } = useLayout();
+  const hasSidePane = isTwoPane && width > height;
   const form = useFamilySetupForm();
   const familyNameRef = useRef<TextInput>(null);
   const memberNameRef = useRef<TextInput>(null);
@@ -40,12 +42,54 @@ export function FamilySetupScreen({ header, onCreated, children }: FamilySetupSc
     if (result === 'created') onCreated?.();
   }
 
+  const familyFields = (
+    <>
+      {' '}
+      <View style={styles.section}>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {t('setup.title')}
+        </AppText>
+        <TextField
+          ref={familyNameRef}
+          label={t('familyName.label')}
+          placeholder={t('familyName.placeholder')}
+          value={form.familyName}
+          error={form.familyNameError}
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="next"
+          onChangeText={form.changeFamilyName}
+          onSubmitEditing={() => memberNameRef.current?.focus()}
+        />
+      </View>
+      <View style={styles.section}>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {t('setup.membersTitle')}
+        </AppText>
+        <AppText variant="caption">{t(hasMembers ? 'setup.editHint' : 'setup.membersHint')}</AppText>
+        {hasMembers && <SetupMemberList form={form} />}
+      </View>
+    </>
+  );
+  const draftCard = (
+    <Card style={styles.draft}>
+      <MemberFields
+        member={form.draft}
+        nameError={form.draftError}
+        nameInputRef={memberNameRef}
+        isCompact={!isTwoPane || isShort}
+        onChange={form.changeDraft}
+        onSubmit={addMember}
+      />
+    </Card>
+  );
+
   return (
     <Screen isScrollable={false} header={header}>
       <View style={[styles.panes, { gap: gutter, paddingBottom: isShort ? spacing.sm : gutter }]}>
-        {isTwoPane && (
+        {hasSidePane && (
           <View style={styles.picturePane}>
-            <WelcomePanel />
+            <WelcomePanel isSidePane />
           </View>
         )}
         <View style={styles.formPane}>
@@ -54,41 +98,15 @@ export function FamilySetupScreen({ header, onCreated, children }: FamilySetupSc
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
           >
-            {!isTwoPane && !header && <WelcomePanel />}
-            <View style={styles.section}>
-              <AppText variant="title" role="heading" aria-level={2}>
-                {t('setup.title')}
-              </AppText>
-              <TextField
-                ref={familyNameRef}
-                label={t('familyName.label')}
-                placeholder={t('familyName.placeholder')}
-                value={form.familyName}
-                error={form.familyNameError}
-                autoCapitalize="words"
-                autoComplete="off"
-                returnKeyType="next"
-                onChangeText={form.changeFamilyName}
-                onSubmitEditing={() => memberNameRef.current?.focus()}
-              />
-            </View>
-            <View style={styles.section}>
-              <AppText variant="title" role="heading" aria-level={2}>
-                {t('setup.membersTitle')}
-              </AppText>
-              <AppText variant="caption">{t(hasMembers ? 'setup.editHint' : 'setup.membersHint')}</AppText>
-              {hasMembers && <SetupMemberList form={form} />}
-              <Card style={styles.draft}>
-                <MemberFields
-                  member={form.draft}
-                  nameError={form.draftError}
-                  nameInputRef={memberNameRef}
-                  isCompact={!isTwoPane || isShort}
-                  onChange={form.changeDraft}
-                  onSubmit={addMember}
-                />
-              </Card>
-            </View>
+            {!hasSidePane && !header && <WelcomePanel isSidePane={false} />}
+            {isTwoPane && !hasSidePane ? (
+              <TwoPane startFraction={0.42} start={familyFields} end={draftCard} />
+            ) : (
+              <>
+                {familyFields}
+                {draftCard}
+              </>
+            )}
             {children}
             <AppText variant="caption" align="center">
               {t('setup.privacy')}

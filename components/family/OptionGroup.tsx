@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
@@ -10,7 +10,14 @@ interface OptionGroupProps {
   hint: string;
   /** One row that scrolls sideways, instead of rows that wrap. */
   isSingleRow?: boolean;
+  /** Defaults to the spacing that gives round options equal rows. */
   gap?: number;
+}
+
+function computeColumnGap(width: number, optionCount: number): number {
+  let columnCount = Math.max(1, Math.floor(width / sizes.touchTarget));
+  while (optionCount % columnCount !== 0) columnCount -= 1;
+  return columnCount === 1 ? 0 : Math.floor((width - columnCount * sizes.touchTarget) / (columnCount - 1));
 }
 
 export function OptionGroup({
@@ -20,13 +27,19 @@ export function OptionGroup({
   gap,
   children,
 }: PropsWithChildren<OptionGroupProps>): ReactElement {
+  const [width, setWidth] = useState(0);
+  const columnGap = gap ?? computeColumnGap(width, Children.count(children));
   const options = (
-    <View role="radiogroup" aria-label={label} style={[styles.options, !isSingleRow && styles.wrapped, { gap }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.options, !isSingleRow && [styles.wrapped, { columnGap, rowGap: gap }]]}
+    >
       {children}
     </View>
   );
   return (
-    <View style={styles.group}>
+    <View style={styles.group} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.heading}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="caption" style={styles.hint}>

@@ -7,13 +7,20 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../ui/AppText';
 import { FocusedImage } from '../ui/SceneImage';
 
-export function WelcomePanel(): ReactElement {
+export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElement {
   const { t } = useTranslation(['family', 'common']);
   const { isTwoPane, isShort } = useLayout();
   const isTall = isTwoPane && !isShort;
   return (
-    <View style={[styles.panel, isTwoPane ? styles.pane : styles.banner, isTall && styles.tallPane]}>
-      <FocusedImage source={tentPicture} focus={[0.5, 1]} style={StyleSheet.absoluteFill} />
+    <View
+      style={[
+        styles.panel,
+        isTwoPane ? styles.pane : styles.banner,
+        isTall && styles.tabletPanel,
+        isTall && isSidePane && styles.tallPane,
+      ]}
+    >
+      <FocusedImage source={tentPicture} focus={[0.5, isTwoPane ? 0.66 : 0.9]} style={StyleSheet.absoluteFill} />
       <View>
         <AppText variant="overline" color={colors.gold} align="center" maxScale={1.3}>
           {t('setup.overline')}
@@ -50,8 +57,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.night,
   },
   banner: { aspectRatio: 1.2 },
-  pane: { flex: 1 },
-  tallPane: { paddingHorizontal: spacing.xl, paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xxl },
+  pane: { flexGrow: 1 },
+  tabletPanel: { minHeight: 480, padding: spacing.xl },
+  tallPane: { paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xxl },
   tallTitle: { fontSize: 52 },
   shortTagline: { fontSize: 14 },
 });

@@ -120,6 +120,12 @@ const styles = StyleSheet.create({
   rowTile: { width: '100%', flexDirection: 'row' },
   art: { flexGrow: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   rowArt: { flexGrow: 0, width: 104 },
-  text: { flexShrink: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  text: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   title: { fontSize: 16 },
 });

@@ -30,11 +30,12 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 function Greeting(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { family } = useActiveFamily();
-  const date = parseISO(useToday());
+  const today = useToday();
+  const weekday = t('common:weekdays', { returnObjects: true })[parseISO(today).getDay()];
   const dayPeriod = getDayPeriod(useLocalHour());
   return (
     <TitleBar
-      overline={t(`greeting.${dayPeriod}`, { date })}
+      overline={t(`greeting.${dayPeriod}`, { weekday })}
       title={family.name}
       trailing={
         <IconButton

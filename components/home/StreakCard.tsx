@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -15,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
 
 function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const dates = listWeekDates(today);
   const { data: daysRead = [] } = useServiceQuery({
     key: [familyId, dates[0]],
@@ -24,10 +23,10 @@ function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): 
   });
   return (
     <View accessible role="img" aria-label={t('streak.week', { count: daysRead.length })} style={styles.week}>
-      {dates.map((date) => (
+      {dates.map((date, weekday) => (
         <View key={date} style={styles.day}>
           <AppText variant="overline" maxScale={1.4} color={date === today ? colors.accent : undefined}>
-            {t('streak.weekdayInitial', { date: parseISO(date) })}
+            {t('common:weekdayInitials', { returnObjects: true })[weekday]}
           </AppText>
           <View style={[styles.dot, date === today && styles.todayDot, daysRead.includes(date) && styles.readDot]}>
             {daysRead.includes(date) && <Icon name="checkmark-sharp" size={12} color={colors.onAccent} />}
@@ -58,10 +57,12 @@ export function StreakCard(): ReactElement {
         />
         <View style={styles.text}>
           <AppText variant="heading">
-            <AppText variant="heading" testID="streak">
-              {streak}
-            </AppText>{' '}
-            {t(isDaily ? 'streak.dayUnit' : 'streak.meetingUnit')}
+            <Trans
+              t={t}
+              i18nKey={isDaily ? 'streak.days' : 'streak.meetings'}
+              count={streak}
+              components={{ number: <AppText variant="heading" testID="streak" /> }}
+            />
           </AppText>
           <AppText variant="caption" color={isDone ? colors.success : undefined}>
             {t(isDone ? 'streak.done' : pendingKey)}

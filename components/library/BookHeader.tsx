@@ -11,10 +11,10 @@ import { InstallButton, InstallFailure, InstallProgressBar } from './InstallCont
 
 export function BookHeader({ book }: { book: BookPack }): ReactElement {
   const { t } = useTranslation('library');
-  const { isTwoPane, height } = useLayout();
+  const { isTwoPane, width, height } = useLayout();
   const isInstalled = book.status === 'installed';
-  // With no chapters to list, the cover has room to be larger.
-  const pictureHeight = Math.round(height * (isInstalled ? 0.24 : 0.34));
+  // A wide pane needs a taller crop to keep the subject whole.
+  const pictureHeight = Math.round(height * (isInstalled && width < 1000 ? 0.24 : 0.34));
 
   return (
     <View style={styles.header}>

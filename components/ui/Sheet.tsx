@@ -51,6 +51,9 @@ function OpenSheet({
       <View style={styles.backdrop} onStartShouldSetResponder={() => hasOpened} onResponderRelease={onClose} />
       <View style={styles.column}>
         <BottomSheet
+          // An attached sheet clips its container, which focusing a control would scroll while the sheet rises.
+          detached
+          enableOverDrag={false}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

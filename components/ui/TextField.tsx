@@ -19,6 +19,8 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
       <AppText variant="label" aria-hidden>
         {label}
       </AppText>
+      {/* Above the input, where the keyboard cannot cover it. */}
+      {error ? <InlineError message={error} /> : null}
       <TextInput
         mode="outlined"
         aria-label={label}
@@ -31,7 +33,6 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         {...inputProps}
         style={[styles.input, { fontSize, height: fontSize + spacing.xxl }]}
       />
-      {error ? <InlineError message={error} /> : null}
     </View>
   );
 }

@@ -26,7 +26,8 @@ interface TitleBarProps {
 export function TitleBar({ title, overline, onBack, trailing }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
   const { isTwoPane, isShort } = useLayout();
-  const isCompact = isShort || (!isTwoPane && (Boolean(onBack) || title.length > LONG_TITLE_LENGTH));
+  const isLongTitle = title.length > LONG_TITLE_LENGTH;
+  const isCompact = isShort || (!isTwoPane && (Boolean(onBack) || isLongTitle));
   return (
     <View style={styles.bar}>
       {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
@@ -36,7 +37,7 @@ export function TitleBar({ title, overline, onBack, trailing }: TitleBarProps): 
             {overline}
           </AppText>
         ) : null}
-        <AppText variant={isCompact ? 'title' : 'display'} role="heading">
+        <AppText variant={isCompact ? 'title' : 'display'} maxScale={isLongTitle ? 1.2 : undefined} role="heading">
           {title}
         </AppText>
       </View>

@@ -30,9 +30,9 @@ export function Touchable({
       role="button"
       {...pressableProps}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.insetFocusRing, style, pressed && styles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { backgroundColor: colors.track } });
+const styles = StyleSheet.create({ insetFocusRing: { outlineOffset: -2 }, pressed: { backgroundColor: colors.track } });

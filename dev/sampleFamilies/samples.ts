@@ -66,6 +66,12 @@ export const SAMPLE_FAMILIES = {
     readings: [{ bookId: 'GEN', chapter: 1, daysAgo: 0 }],
     exploredBookIds: ['GEN', 'EXO', 'LEV', 'NUM', 'DEU', 'JOS', 'JDG', 'RUT', 'TOB'],
   },
+  /** Ruth 1 is abandoned and Ruth 2 is paused. */
+  abandoned: {
+    name: 'Tannous',
+    members: TANNOUS_MEMBERS,
+    readings: [1, 2].map((chapter) => ({ bookId: 'RUT', chapter, daysAgo: 0, pauseAtLine: 14 })),
+  },
   class: { name: 'St. Mark Sunday School', members: createMembers(CLASS_NAMES), readings: [] },
   longNames: {
     name: 'The Abdelmalak-Papadopoulos Family Choir',

@@ -18,7 +18,10 @@ async function performReading(
     await members.listMembers(familyId),
     await reading.getCastingHistory(familyId),
   );
-  const { session, plan } = await reading.startReading({ familyId, bookId, chapter, ...setup });
+  const { session, plan } = await reading.startReading(
+    { familyId, bookId, chapter, ...setup },
+    { abandonOpenSession: true },
+  );
   await reading.moveToLine(session.id, pauseAtLine ?? findLastLineIndex(plan));
   await reading.pauseReading(session.id);
 }

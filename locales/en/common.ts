@@ -10,7 +10,10 @@ export const common = {
   save: 'Save',
   chapterRef: '{{book}} {{chapter}}',
   minutes: '{{count}} min',
-  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}}\u00A0MB',
+  /** Indexed by `Date.getDay()`. */
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+  weekdayInitials: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
   screens: {
     home: 'Home',
     library: 'Library',

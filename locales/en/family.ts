@@ -1,7 +1,7 @@
 export const family = {
   setup: {
     overline: 'Welcome to',
-    tagline: 'Everyone takes a part. Read the Bible aloud together, like a play.',
+    tagline: 'Everyone takes a part.\nRead the Bible aloud, like a play.',
     title: 'Name your family',
     membersTitle: 'Who will read?',
     membersHint: 'Add everyone, even those too young to read. They get a part too.',

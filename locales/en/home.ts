@@ -1,8 +1,8 @@
 export const home = {
   greeting: {
-    morning: '{{date, datetime(weekday: long)}} morning',
-    afternoon: '{{date, datetime(weekday: long)}} afternoon',
-    evening: '{{date, datetime(weekday: long)}} evening',
+    morning: '{{weekday}} morning',
+    afternoon: '{{weekday}} afternoon',
+    evening: '{{weekday}} evening',
   },
   hero: {
     upNext: 'Up next',
@@ -31,12 +31,11 @@ export const home = {
     sensitiveMessage: 'This chapter has a passage for grown-ups. You decide who reads it, or skip it.',
   },
   streak: {
-    dayUnit: 'day streak',
-    meetingUnit: 'meeting streak',
+    days: '<number>{{count}}</number>-day streak',
+    meetings: '<number>{{count}}</number>-meeting streak',
     done: 'Done for today',
     notDone: 'Not read yet today',
     dayOff: 'No reading needed today',
-    weekdayInitial: '{{date, datetime(weekday: narrow)}}',
     week: 'Read on {{count}} days this week',
     week_one: 'Read on 1 day this week',
   },

@@ -1,4 +1,12 @@
-import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
+import {
+  AFTER_DOUBLE_TAP_INTERVAL,
+  expect,
+  expectNoSeriousAxeViolations,
+  getButton,
+  launchApp,
+  test,
+  VIEWPORTS,
+} from './support/app';
 
 const EXODUS_ZIP = '**/packs/EXO-*.zip';
 
@@ -15,8 +23,7 @@ test('Retry installs a book whose first download was corrupt', async ({ page }) 
   await page.route(EXODUS_ZIP, (route) => route.fulfill({ body: 'not a zip' }), { times: 1 });
   await getButton(page, 'Get Exodus').click();
   await expect(page.getByText('This book could not be installed')).toBeVisible();
-  // The delay outlasts the double-tap guard, which Get and Retry share.
-  await getButton(page, 'Retry Exodus').click({ delay: 400 });
+  await getButton(page, 'Retry Exodus').click(AFTER_DOUBLE_TAP_INTERVAL);
   await expect(getButton(page, /^Chapter 1,/)).toBeVisible();
 });
 
@@ -24,9 +31,30 @@ test('Cancel stops a download without an error', async ({ page }) => {
   await launchApp(page, { sample: 'new', path: '/library' });
   await page.route(EXODUS_ZIP, () => {});
   await getButton(page, 'Get Exodus').click();
-  await getButton(page, 'Cancel Exodus').click({ delay: 400 });
+  await getButton(page, 'Cancel Exodus').click(AFTER_DOUBLE_TAP_INTERVAL);
   await expect(getButton(page, 'Get Exodus')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('checking for new books offers Update for a newer version', async ({ page }) => {
+  await launchApp(page, { sample: 'new', path: '/library' });
+  await page.route('**/packs/index.json', async (route) => {
+    const entries = await (await route.fetch()).json();
+    entries.find(({ bookId }) => bookId === 'RUT').version += 1;
+    await route.fulfill({ json: entries });
+  });
+  await getButton(page, 'Check for new books').click();
+  await expect(getButton(page, /^Update /)).toHaveAccessibleName('Update Ruth');
+});
+
+test('resuming an abandoned reading asks before abandoning the open one', async ({ page }) => {
+  await launchApp(page, { sample: 'abandoned', path: '/library?bookId=RUT' });
+  await getButton(page, /^Resume/)
+    .first()
+    .click();
+  await expect(page.getByRole('dialog', { name: 'Abandon Ruth 2?' })).toBeVisible();
+  await getButton(page, 'Abandon reading').click();
+  await expect(page).toHaveURL(/\/perform\?sessionId=/);
 });
 
 test('a link to a chapter scrolls it into view', async ({ page }) => {

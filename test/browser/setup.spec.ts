@@ -1,5 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
+import {
+  AFTER_DOUBLE_TAP_INTERVAL,
+  expect,
+  expectNoSeriousAxeViolations,
+  getButton,
+  launchApp,
+  openTab,
+  test,
+  VIEWPORTS,
+} from './support/app';
 import { fillSetupForm } from './support/setupForm';
 
 test.beforeEach(({ page }) => launchApp(page));
@@ -51,6 +60,24 @@ test('a double tap on Add member adds one member and shows no error', async ({ p
   await getButton(page, 'Add member').dblclick();
   await expect(getButton(page, /^Edit/)).toHaveCount(1);
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a failed write is reported, and the same form can be submitted again', async ({ page }) => {
+  await fillSetupForm(page, 'Tannous', ['Mira']);
+  // SQLite runs in a worker. The first statement that carries the family name fails.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (!JSON.stringify(message).includes('Tannous')) return postMessage.call(this, message);
+      Worker.prototype.postMessage = postMessage;
+      throw new Error('SQLITE_FULL');
+    };
+  });
+  await getButton(page, 'Create family').click();
+  await expect(page.getByRole('alert')).toContainText('That couldn’t be saved');
+  await getButton(page, 'Dismiss').click();
+  await getButton(page, 'Create family').click(AFTER_DOUBLE_TAP_INTERVAL);
+  await expect(page.getByRole('heading', { name: 'Tannous' })).toBeVisible();
 });
 
 test.describe('member editor', () => {

@@ -13,6 +13,9 @@ export const VIEWPORTS = {
   tv: { width: 1920, height: 1080 },
 };
 
+/** Click options for pressing a control again without its guard taking the press for a double tap. */
+export const AFTER_DOUBLE_TAP_INTERVAL = { delay: 400 };
+
 /** Playwright's `test`, which also fails on an uncaught error in the page. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
