@@ -22,6 +22,7 @@ import type { SessionSetup } from '../types/records';
 
 export interface CastEditor {
   setup: CastSetup;
+  isDirty: boolean;
   input: DraftInput;
   parts: RolePart[];
   unassignedParts: RolePart[];
@@ -36,7 +37,8 @@ export interface CastEditor {
 /** The state behind Role Assignment and the mid-reading recast. */
 export function useCastEditor(script: ChapterScript, history: CastingHistory, initialDraft: CastDraft): CastEditor {
   const { members } = useActiveFamily();
-  const [draft, setDraft] = useState(initialDraft);
+  const [originalDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(originalDraft);
 
   return useMemo(() => {
     const context = { script, members, history };
@@ -47,6 +49,7 @@ export function useCastEditor(script: ChapterScript, history: CastingHistory, in
     const updateSetup = (changes: Partial<SessionSetup>): void => setDraft(updateDraftSetup(context, draft, changes));
     return {
       setup,
+      isDirty: draft !== originalDraft,
       input,
       parts,
       unassignedParts: parts.filter(({ role }) => unassignedRoleIds.includes(role.id)),
@@ -56,5 +59,5 @@ export function useCastEditor(script: ChapterScript, history: CastingHistory, in
       updateSetup,
       updateOptions: (changes) => updateSetup({ options: { ...setup.options, ...changes } }),
     };
-  }, [draft, history, members, script]);
+  }, [draft, history, members, originalDraft, script]);
 }

@@ -4,5 +4,6 @@ export { common } from './common';
 export { family } from './family';
 export { home } from './home';
 export { library } from './library';
+export { treasures } from './treasures';
 export { tv } from './tv';
 export { map } from './map';

@@ -1,5 +1,5 @@
 import type { Cast, CastingHistory, CastingInput, ChapterScript, RoleAssignment } from '../../types/casting';
-import type { CastSetup } from '../../types/reading';
+import type { CastSetup, Reading } from '../../types/reading';
 import type { Member, Participant, SessionSetup } from '../../types/records';
 import { autoAssignCast } from './autoAssign';
 import { listUnassignedRoleIds } from './plan';
@@ -61,6 +61,18 @@ export function assignDraftRole({ setup }: CastDraft, roleId: string, assignment
 export function autoAssignDraft(context: DraftContext, { setup }: CastDraft): CastDraft {
   const isComplete = listUnassignedRoleIds(createDraftInput(context, setup), setup.cast).length === 0;
   return updateDraftSetup(context, { setup, pinnedCast: isComplete ? {} : setup.cast }, {});
+}
+
+/** A draft of the rest of `reading`, in which those who stay keep their roles. */
+export function createRecastDraft({ session, setup }: Reading): CastDraft {
+  const options = { ...setup.options, startLineIndex: session.currentLine };
+  return { setup: { ...setup, options, cast: session.assignments }, pinnedCast: session.assignments };
+}
+
+/** Restores what `createRecastDraft` leaves out: the starting line, and the roles that have finished speaking. */
+export function createRecastSetup({ session, setup }: Reading, draftSetup: CastSetup): CastSetup {
+  const options = { ...draftSetup.options, startLineIndex: setup.options.startLineIndex };
+  return { ...draftSetup, options, cast: { ...session.assignments, ...draftSetup.cast } };
 }
 
 export function toggleId(ids: readonly string[], id: string): string[] {

@@ -1,9 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/ui/Screen';
-import { TitleBar } from '../../../components/ui/TitleBar';
+import { TreasuresScreen } from '../../../components/treasures/TreasuresScreen';
 
 export default function TreasuresRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen hasTabBar header={<TitleBar title={t('screens.treasures')} />} />;
+  const { treasureId, bookId } = useLocalSearchParams<{ treasureId?: string; bookId?: string }>();
+  return <TreasuresScreen treasureId={treasureId} bookId={bookId} />;
 }

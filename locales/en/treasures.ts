@@ -1,0 +1,37 @@
+export const treasures = {
+  overline: 'Family collection',
+  count: '{{found}} / {{total}}',
+  countLabel: '{{found}} of {{total}} treasures found',
+  filter: {
+    title: 'Show treasures from',
+    all: 'All books',
+    label: '{{title}} · {{found}} / {{total}}',
+    accessibleLabel: '{{title}}, {{found}} of {{total}} found',
+  },
+  sections: { found: 'Found', hidden: 'Still hidden in {{book}}' },
+  hiddenLabel: 'Hidden treasure in {{book}}',
+  newest: 'Newest find',
+  enter: 'Enter the treasure room',
+  room: 'Treasure room',
+  previous: 'Previous treasure',
+  next: 'Next treasure',
+  empty: {
+    title: 'Your treasure room is waiting',
+    message: 'Treasures are hidden all through the stories. Read one’s name aloud and it’s yours to keep.',
+    action: 'Choose a chapter',
+  },
+  found: {
+    by: 'Found by {{name}}',
+    byFormer: 'Found by {{name}} (former)',
+    byGuest: 'Found by {{name}} (guest)',
+    together: 'Found together',
+    date: '{{date, datetime(year: numeric; month: long; day: numeric)}}',
+    verse: '{{book}} {{chapter}}:{{verse}}',
+    verseHint: 'Opens the chapter in the Library',
+  },
+  hidden: {
+    title: 'What could this be?',
+    message: 'It’s hidden somewhere in {{book}}. Keep reading to find it.',
+    action: 'Open {{book}}',
+  },
+} as const;
