@@ -5,7 +5,7 @@ import { parseRows } from '../content/rows';
 import { PARAGRAPH_SEPARATOR, type ChapterText, type TextRange, type VerseSpan } from './chapterText';
 import { isBareSpeechTag } from './cue';
 import { parseExcerpt } from './excerpt';
-import { findOuterMarkOffsets } from './quotationMarks';
+import { findOuterMarkOffsets, scanQuotations } from './quotationMarks';
 import type { Speech } from './speeches';
 import { splitPassage } from './splitPassage';
 
@@ -29,8 +29,12 @@ function listPassages(verse: VerseSpan, speeches: Speech[]): Passage[] {
 /** Returns the chapter's characters, with an empty string for each speech's outer quotation marks. */
 function removeOuterMarks(text: string, speeches: Speech[]): string[] {
   const characters = text.split('');
-  for (const { start, end } of speeches) {
-    for (const offset of findOuterMarkOffsets(text.slice(start, end))) characters[start + offset] = '';
+  for (const { start, end, speaker } of speeches) {
+    const speechText = text.slice(start, end);
+    // The narrator keeps its quotations' marks, and loses only a closing mark misplaced from the speech before.
+    const isNarration = speaker.roleId === NARRATOR_ROLE_ID;
+    const offsets = isNarration ? scanQuotations(speechText).unmatchedClosingOffsets : findOuterMarkOffsets(speechText);
+    for (const offset of offsets) characters[start + offset] = '';
   }
   return characters;
 }
@@ -47,7 +51,7 @@ function getNarratingRoleId(verse: number, file: ChapterFile, chapterText: Chapt
 export function buildLines(file: ChapterFile, chapterText: ChapterText, allSpeeches: Speech[]): ScriptLine[] {
   // A quotation given to the narrator (a name, an inscription) stays in its sentence, marks and all.
   const speeches = allSpeeches.filter((speech) => speech.speaker.roleId !== NARRATOR_ROLE_ID);
-  const characters = removeOuterMarks(chapterText.text, speeches);
+  const characters = removeOuterMarks(chapterText.text, allSpeeches);
 
   const lines: ScriptLine[] = [];
   for (const verse of chapterText.verses) {
@@ -73,5 +77,7 @@ export function buildLines(file: ChapterFile, chapterText: ChapterText, allSpeec
     }
   }
   // A tag before a quotation that the narrator also reads announces no other speaker.
-  return lines.map((line, index) => (line.cue && lines[index + 1]?.roleId === NARRATOR_ROLE_ID ? { ...line, cue: undefined } : line));
+  return lines.map((line, index) =>
+    line.cue && lines[index + 1]?.roleId === NARRATOR_ROLE_ID ? { ...line, cue: undefined } : line,
+  );
 }

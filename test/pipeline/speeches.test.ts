@@ -50,6 +50,13 @@ describe('speeches', () => {
     ]);
   });
 
+  it('removes a closing mark that the source misplaces after the narration', () => {
+    expect(getScript(['“Go now. And he went.”'], '1 Go ... now | ann\n1 And he ... | narrator')).toEqual([
+      'ann: Go now.',
+      'narrator: And he went.',
+    ]);
+  });
+
   it('removes single marks around a response', () => {
     expect(getScript(['All say, ‘Amen.’'], '1 Amen ... | all')).toEqual(['narrator: All say,', 'all: Amen.']);
   });
