@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 import type { ChapterRef } from '../types/records';
 
+export function returnHome(): void {
+  router.dismissTo('/');
+}
+
 export function openCasting({ bookId, chapter }: ChapterRef): void {
   router.push({ pathname: '/cast/[bookId]/[chapter]', params: { bookId, chapter } });
 }

@@ -1,9 +1,16 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
-import { navigateBack, TitleBar } from '../../components/ui/TitleBar';
+import { PerformanceScreen } from '../../components/stage/PerformanceScreen';
+
+// On iOS, the swipe that returns to the previous line would otherwise close the screen.
+const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export default function PerformRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TitleBar title={t('appName')} onBack={navigateBack} />} />;
+  const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <PerformanceScreen sessionId={sessionId} />
+    </>
+  );
 }

@@ -16,11 +16,12 @@ interface FocusedImageProps {
   focus?: readonly [number, number];
   /** Omit for a decorative picture. */
   alt?: string;
+  onLoad?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills the box that `style` gives it. It uses no context, so it also works on the external display. */
-export function FocusedImage({ source, focus = TENT_FOCUS, alt, style }: FocusedImageProps): ReactElement {
+export function FocusedImage({ source, focus = TENT_FOCUS, alt, onLoad, style }: FocusedImageProps): ReactElement {
   const [focusX, focusY] = source === null ? TENT_FOCUS : focus;
   return (
     <View style={[styles.frame, style]} aria-hidden={!alt}>
@@ -32,6 +33,7 @@ export function FocusedImage({ source, focus = TENT_FOCUS, alt, style }: Focused
         contentPosition={{ left: `${focusX * 100}%`, top: `${focusY * 100}%` }}
         cachePolicy="memory"
         transition={0}
+        onLoad={onLoad}
         style={StyleSheet.absoluteFill}
       />
     </View>

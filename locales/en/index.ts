@@ -1,9 +1,11 @@
 // Each export is one i18next namespace.
 export { casting } from './casting';
 export { common } from './common';
+export { curtain } from './curtain';
 export { family } from './family';
 export { home } from './home';
 export { library } from './library';
+export { map } from './map';
+export { stage } from './stage';
 export { treasures } from './treasures';
 export { tv } from './tv';
-export { map } from './map';

@@ -2,7 +2,6 @@ export const tv = {
   mode: 'TV mode',
   showing: 'Showing on the TV',
   idle: { welcome: 'Welcome', message: 'Gather round. There is a part for everyone.' },
-  cast: { title: 'The cast', echoPart: 'Says it after', crowdPart: 'The crowd' },
   concealed: {
     message: 'A grown-up reads this part.',
     reveal: 'Show the words',

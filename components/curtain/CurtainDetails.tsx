@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useLiveReading } from '../../providers/liveReadingStore';
+import type { CurtainSummary, ReaderResult } from '../../types/reading';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { FindGrid } from './FindGrid';
+import { formatReaderResult } from './summaryLabels';
+
+function ReaderTile({ result }: { result: ReaderResult }): ReactElement {
+  const { t } = useTranslation('curtain');
+  const { isTwoPane, isShort } = useLayout();
+  const { participant } = result;
+  return (
+    <View accessible testID="reader-result" style={styles.reader}>
+      <Avatar member={participant} size={isTwoPane && !isShort ? 60 : 48} />
+      <AppText variant="strong" align="center" style={styles.readerText}>
+        {participant.archived ? t('formerMember', { name: participant.name }) : participant.name}
+      </AppText>
+      <AppText variant="caption" align="center" style={styles.result}>
+        {formatReaderResult(t, result)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The sections of the full summary, in order. */
+export function CurtainDetails({ summary }: { summary: CurtainSummary }): ReactElement {
+  const { t } = useTranslation('curtain');
+  const talk = useLiveReading(({ script }) => script.chapter.talk);
+  return (
+    <View style={styles.sections}>
+      <Section title={t('readers')}>
+        <View style={styles.readers}>
+          {summary.readers.map((result) => (
+            <ReaderTile key={result.participant.id} result={result} />
+          ))}
+        </View>
+      </Section>
+      <Card style={styles.talk}>
+        <Section title={t('talk')}>
+          <AppText variant="scripture">{talk}</AppText>
+        </Section>
+      </Card>
+      {summary.finds.length > 0 && <FindGrid finds={summary.finds} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg },
+  readers: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  reader: { flexGrow: 1, alignItems: 'center', minWidth: '25%', maxWidth: '100%' },
+  readerText: { maxWidth: '100%', marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+  result: { fontSize: 12 },
+  talk: { backgroundColor: colors.scriptPage, borderColor: colors.gold },
+});

@@ -1,0 +1,14 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, View, type ViewProps } from 'react-native';
+import type { StageLine } from '../../types/stage';
+import { formatSpeaker } from './lineLabels';
+
+/** Wraps the current line, and tells a screen reader each new line and its reader. */
+export function LineAnnouncer({ line, ...viewProps }: ViewProps & { line: StageLine }): ReactElement {
+  const { t } = useTranslation('stage');
+  const announcement = t('announcement', { speaker: formatSpeaker(t, line), text: line.text });
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  // The web has only live regions. Android supports both mechanisms and would announce twice.
+  return <View {...viewProps} aria-atomic aria-live={Platform.OS === 'web' ? 'polite' : 'off'} />;
+}

@@ -1,0 +1,95 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { applyAlpha, colors, spacing } from '../../constants/theme';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { selectIsOpening, useLiveReading } from '../../providers/liveReadingStore';
+import { isSceneBreak } from '../../rules/stage/stageScript';
+import type { Size, StageLine } from '../../types/stage';
+import { ChapterOpening } from './ChapterOpening';
+import { CurrentLineCard } from './CurrentLineCard';
+import { LineAnnouncer } from './LineAnnouncer';
+import { TapArea } from './LineGestures';
+import { NearbyLine } from './NearbyLine';
+import { SceneBreak } from './SceneBreak';
+
+const PAST_LINE_COUNT = 3;
+const COMING_LINE_COUNT = 5;
+const TABLET_PAGE_SIZE = 500;
+/** The fractions of the page's height that past lines, and the chapter's opening, take above the current line. */
+const PAST_LINES_FRACTION = 0.24;
+const OPENING_FRACTION = 0.4;
+const FADE_COLORS = [colors.scriptPage, applyAlpha(colors.scriptPage, 0)] as const;
+
+function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean }): ReactElement {
+  const script = useLiveReading((state) => state.script);
+  const position = useLiveReading((state) => state.position);
+  const isOpening = useLiveReading(selectIsOpening);
+  const scrollView = useRef<ScrollView>(null);
+  const [openingSize, handleOpeningLayout] = useMeasuredSize();
+  const { lines, scenes } = script;
+  const isWide = Math.min(size.width, size.height) >= TABLET_PAGE_SIZE;
+  const padding = isWide ? spacing.xl : spacing.sm;
+  const availableSize = {
+    width: size.width - 2 * padding,
+    height: size.height * (isOpening ? 1 - OPENING_FRACTION : 1) - 2 * spacing.sm,
+  };
+
+  const renderNearbyLine = (line: StageLine): ReactElement => (
+    <NearbyLine key={line.lineIndex} line={line} fontSize={isWide ? 21 : 17} />
+  );
+
+  // When the page overflows, the past lines have no height, so only the opening lies above the current line.
+  const scrollOffset = isOpening ? (openingSize?.height ?? 0) : 0;
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [position, scrollOffset]);
+
+  return (
+    <ScrollView ref={scrollView} tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+      <TapArea style={[styles.grow, { paddingHorizontal: padding }]}>
+        {isOpening && (<View onLayout={handleOpeningLayout}><ChapterOpening script={script} position={position} isWide={isWide} /></View>)}
+        {!isOpening && (
+          <View style={[styles.pastSpace, { maxHeight: hasPastLines ? size.height * PAST_LINES_FRACTION : padding }]}>
+            <View aria-hidden style={styles.pastLines}>
+              {hasPastLines && lines.slice(Math.max(0, position - PAST_LINE_COUNT), position).map(renderNearbyLine)}
+            </View>
+            <LinearGradient colors={FADE_COLORS} style={styles.topFade} />
+          </View>
+        )}
+        <LineAnnouncer line={lines[position]} style={styles.current}>
+          <CurrentLineCard line={lines[position]} availableSize={availableSize} />
+        </LineAnnouncer>
+        {isSceneBreak(script, position) && <SceneBreak nextScene={scenes[lines[position + 1].sceneIndex]} />}
+        <View style={styles.comingSpace}>
+          <View aria-hidden style={styles.comingLines}>
+            {lines.slice(position + 1, position + 1 + COMING_LINE_COUNT).map(renderNearbyLine)}
+          </View>
+          <LinearGradient colors={FADE_COLORS} start={[0, 1]} end={[0, 0]} style={styles.bottomFade} />
+        </View>
+      </TapArea>
+    </ScrollView>
+  );
+}
+
+export function ScriptPage({ hasPastLines }: { hasPastLines: boolean }): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  return (
+    <View style={styles.page} onLayout={handleLayout}>
+      {size && <ScriptLines size={size} hasPastLines={hasPastLines} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  grow: { flexGrow: 1 },
+  // Spare height goes to the past lines first, up to their `maxHeight`, which keeps the current line steady.
+  pastSpace: { flexGrow: 1000, overflow: 'hidden' },
+  comingSpace: { flexGrow: 1, overflow: 'hidden' },
+  pastLines: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  comingLines: { position: 'absolute', left: 0, right: 0, top: 0 },
+  current: { paddingVertical: spacing.xs },
+  topFade: { position: 'absolute', left: 0, right: 0, top: 0, height: spacing.xxl },
+  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.xxl },
+});

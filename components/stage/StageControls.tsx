@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
+import { formatSpeaker } from './lineLabels';
+import { SpeakerAvatar } from './SpeakerAvatar';
+import { PreviousLineButton } from './StageButtons';
+
+const CONTROL_HEIGHTS = { regular: 56, large: 80 };
+const LATER_READER_COUNT = 4;
+
+function UpNextStrip({ isTablet }: { isTablet: boolean }): ReactElement {
+  const { t } = useTranslation('stage');
+  const { isLargeText } = useLayout();
+  const { lines } = useLiveReading((state) => state.script);
+  const position = useLiveReading((state) => state.position);
+  const nextLine = lines.at(position + 1);
+  const laterLines = isTablet ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
+  return (
+    <View testID="up-next" style={styles.strip}>
+      {(isTablet || !isLargeText) && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
+      <View style={styles.stripText}>
+        <AppText variant="caption" maxScale={1.1}>
+          {t('upNext')}
+        </AppText>
+        <AppText variant={isTablet ? 'strong' : 'label'} numberOfLines={1} maxScale={isTablet ? 1.5 : 1.1}>
+          {formatSpeaker(t, nextLine)}
+        </AppText>
+      </View>
+      {laterLines.map((line) => (
+        <SpeakerAvatar key={line.lineIndex} readers={line.readers} size={28} />
+      ))}
+    </View>
+  );
+}
+
+function ChapterProgress(): ReactElement {
+  const { t } = useTranslation('stage');
+  const progress = useLiveReading(({ script, position }) => (position + 1) / script.lines.length);
+  return <ProgressBar progress={progress} label={t('progress')} style={styles.progress} />;
+}
+
+interface StageControlsProps {
+  isTablet: boolean;
+  /** For the prompt book, whose holder is looking at the TV. */
+  isLarge: boolean;
+}
+
+export function StageControls({ isTablet, isLarge }: StageControlsProps): ReactElement {
+  const { t } = useTranslation('stage');
+  const { moveForward } = useLiveActions();
+  const height = CONTROL_HEIGHTS[isLarge ? 'large' : 'regular'];
+  return (
+    <View style={styles.controls}>
+      <ChapterProgress />
+      <View style={styles.row}>
+        <PreviousLineButton size={isLarge || isTablet ? height : undefined} />
+        {!isLarge && <UpNextStrip isTablet={isTablet} />}
+        <Button
+          label={t('next')}
+          allowRepeat
+          onPress={moveForward}
+          style={[{ minHeight: height }, isTablet && styles.tabletNext, isLarge && styles.largeNext]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, padding: spacing.sm },
+  progress: { height: 3, marginHorizontal: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  strip: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: CONTROL_HEIGHTS.regular,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  stripText: { flex: 1, paddingLeft: spacing.xs },
+  tabletNext: { minWidth: 220 },
+  largeNext: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { selectCurrentLine, useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
+import { concealSensitiveLine } from '../../rules/stage/stageScript';
+import { CompactSummary, useCompactSummary } from '../curtain/CompactSummary';
+import { LineAnnouncer } from '../stage/LineAnnouncer';
+import { LineGestures } from '../stage/LineGestures';
+import { ExitButton, MenuButton, PreviousLineButton, TvModeButton } from '../stage/StageButtons';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { TvStage } from './TvStage';
+import { TvSurface } from './TvSurface';
+
+const MIN_PORTRAIT_STAGE_HEIGHT = 560;
+
+/** The device may be mirrored to a TV, so a sensitive passage is concealed until a grown-up reveals it. */
+function RevealableStage(): ReactElement {
+  const { t } = useTranslation('tv');
+  const currentLine = useLiveReading(selectCurrentLine);
+  const [isRevealed, setIsRevealed] = useState(false);
+  if (isRevealed && !currentLine.isSensitive) setIsRevealed(false);
+  const line = isRevealed ? currentLine : concealSensitiveLine(currentLine);
+
+  const revealControl = (
+    <View style={styles.reveal}>
+      <Button variant="secondary" icon="eye" label={t('concealed.reveal')} onPress={() => setIsRevealed(true)} />
+      <AppText variant="caption" color={colors.nightSecondaryText} maxScale={1.3}>
+        {t('concealed.warning')}
+      </AppText>
+    </View>
+  );
+  return (
+    <LineAnnouncer line={line} style={styles.fill}>
+      <TvSurface>
+        <TvStage line={line} revealControl={revealControl} />
+      </TvSurface>
+    </LineAnnouncer>
+  );
+}
+
+/** TV mode without an external display: the stage on the device, with its controls beside or below it. */
+export function SplitLayout(): ReactElement {
+  const { t } = useTranslation('stage');
+  const { width, isShort, isTwoPane } = useLayout();
+  const { moveForward } = useLiveActions();
+  const summary = useCompactSummary();
+  return (
+    <SafeAreaView style={[styles.screen, isShort && styles.row]}>
+      <View style={styles.stageArea}>
+        {/* In portrait, when the landscape lock is refused, a full-height stage would crop the picture to a sliver. */}
+        <View style={[styles.fill, { maxHeight: Math.max(width, MIN_PORTRAIT_STAGE_HEIGHT) }]}>
+          <LineGestures>
+            <RevealableStage />
+          </LineGestures>
+        </View>
+        {summary && <CompactSummary summary={summary} />}
+      </View>
+      <View style={[styles.controls, !isShort && styles.row]}>
+        <ExitButton variant="night" />
+        <TvModeButton />
+        <MenuButton variant="night" />
+        <View style={styles.fill} />
+        <PreviousLineButton variant="night" />
+        {isTwoPane && !isShort ? (
+          <Button label={t('next')} allowRepeat onPress={moveForward} style={styles.next} />
+        ) : (
+          <IconButton icon="chevron-forward" variant="filled" size={56} label={t('next')} allowRepeat onPress={moveForward} />
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  screen: { flex: 1, backgroundColor: colors.night },
+  stageArea: { flex: 1, justifyContent: 'center' },
+  controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  next: { minWidth: 200 },
+  reveal: { alignItems: 'flex-start', gap: spacing.sm },
+});

@@ -1,0 +1,161 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, fonts, lightenForNight } from '../../constants/theme';
+import { useLiveReading } from '../../providers/liveReadingStore';
+import { useTextScale } from '../../providers/textScaleStore';
+import { concealSensitiveLine } from '../../rules/stage/stageScript';
+import { computeScriptPaneWidth, computeTvScriptLayout, TV_SIZES, type TvScriptText } from '../../rules/stage/tvLayout';
+import type { StageLine } from '../../types/stage';
+import { TapArea } from '../stage/LineGestures';
+import { formatNames, formatReaders, formatSpeaker, getLineColor } from '../stage/lineLabels';
+import { ScriptureText } from '../stage/ScriptureText';
+import { SpeakerAvatar } from '../stage/SpeakerAvatar';
+import { useTvMetrics } from './TvSurface';
+import { TvText } from './TvText';
+
+function PreviousLine({ line, text }: { line: StageLine; text: string }): ReactElement {
+  const { t } = useTranslation('stage');
+  const { scale } = useTvMetrics();
+  return (
+    <View aria-hidden style={{ gap: 6 * scale }}>
+      <View style={[styles.row, { gap: TV_SIZES.gap * scale }]}>
+        <SpeakerAvatar readers={line.readers} size={TV_SIZES.smallAvatar * scale} />
+        <TvText variant="overline" fontSize={TV_SIZES.minDetail} color={colors.nightSecondaryText} numberOfLines={1} style={styles.fill}>
+          {line.kind === 'summary' ? t('summaryLine') : formatNames(t, line.roleNames)}
+        </TvText>
+      </View>
+      <ScriptureText text={text} fontFamily={fonts.scripture} fontSize={TV_SIZES.previousLine} fixedScale={scale} color={colors.nightSecondaryText} />
+    </View>
+  );
+}
+
+interface TvScriptProps {
+  /** The current line. When it is concealed, its text is empty and `placeholder` is shown instead. */
+  line: StageLine;
+  placeholder: ReactNode;
+}
+
+/** The stage's left pane. `computeTvScriptLayout` measures these same rows, so the two must change together. */
+export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
+  const { t } = useTranslation('stage');
+  const metrics = useTvMetrics();
+  const { chapter, lines, scenes } = useLiveReading((state) => state.script);
+  const position = useLiveReading((state) => state.position);
+  const previousLine = lines[position - 1] && concealSensitiveLine(lines[position - 1]);
+  const nextLine = lines[position + 1] && concealSensitiveLine(lines[position + 1]);
+
+  const role = formatNames(t, line.roleNames).toUpperCase();
+  const reader = formatReaders(t, line);
+  const text: TvScriptText = {
+    sceneTitle: scenes[line.sceneIndex]?.title ?? chapter.title,
+    reference: t('reference', { book: chapter.bookTitle, verse: line.verse }),
+    previousLine: previousLine?.text ?? '',
+    cue: line.cue ? t('cue', { text: line.cue }) : '',
+    speaker: `${role} · ${reader}`,
+    note: line.kind === 'summary' ? t('summaryLine') : (line.direction ?? ''),
+    line: line.text,
+    pronunciations: line.pronunciations,
+    upNext: `${t('upNext')} · ${formatSpeaker(t, nextLine)}`,
+  };
+  const layout = computeTvScriptLayout(text, metrics, useTextScale());
+
+  const { scale } = metrics;
+  const gap = TV_SIZES.gap * scale;
+  const speakerColor = lightenForNight(getLineColor(line));
+  const headerStyle = { letterSpacing: TV_SIZES.letterSpacing * scale };
+  const paneStyle = {
+    gap,
+    paddingVertical: metrics.paddingVertical,
+    paddingLeft: metrics.paddingHorizontal,
+    paddingRight: TV_SIZES.paneGap * scale,
+  };
+
+  return (
+    <View testID="tv-script" style={{ width: computeScriptPaneWidth(metrics) }}>
+      {/* Only a phone's stage can be too small for a line. */}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+        <TapArea style={[styles.grow, paneStyle]}>
+          <View style={[styles.header, { gap }]}>
+            <TvText variant="overline" role="heading" fontSize={TV_SIZES.detail} color={colors.gold} style={[styles.fill, headerStyle]}>
+              {text.sceneTitle}
+            </TvText>
+            <TvText variant="overline" fontSize={TV_SIZES.detail} color={colors.gold} style={headerStyle}>
+              {text.reference}
+            </TvText>
+          </View>
+
+          <View style={styles.grow}>
+            <View style={[styles.previousLine, { height: layout.previousLineHeight }]}>
+              {layout.previousLineHeight > 0 && text.previousLine !== '' && <PreviousLine line={previousLine} text={layout.previousLine} />}
+            </View>
+            <View style={{ gap }}>
+              {text.cue !== '' && (
+                <TvText fontSize={TV_SIZES.detail} color={colors.nightSecondaryText} style={styles.italic}>
+                  {text.cue}
+                </TvText>
+              )}
+              <View style={[styles.row, { gap }]}>
+                <SpeakerAvatar readers={line.readers} size={TV_SIZES.avatar * scale} />
+                <View style={styles.fill}>
+                  <TvText fontSize={TV_SIZES.speaker} color={speakerColor}>
+                    <TvText variant="strong" fontSize={TV_SIZES.speaker} color={speakerColor}>
+                      {role && `${role} · `}
+                    </TvText>
+                    {reader}
+                  </TvText>
+                  {text.note !== '' && (
+                    <TvText fontSize={TV_SIZES.detail} color={colors.gold} style={styles.italic}>
+                      {text.note}
+                    </TvText>
+                  )}
+                </View>
+              </View>
+              {line.text === '' ? (
+                placeholder
+              ) : (
+                <ScriptureText
+                  testID="current-line"
+                  text={line.text}
+                  fontFamily={line.kind === 'summary' ? fonts.scriptureItalic : fonts.scriptureStrong}
+                  fontSize={layout.lineFontSize}
+                  fixedScale={1}
+                  color={colors.nightText}
+                />
+              )}
+              {line.pronunciations.length > 0 && (
+                <View style={[styles.pronunciations, { columnGap: 2 * gap }]}>
+                  {line.pronunciations.map(({ word, say }) => (
+                    <TvText key={word} fontSize={layout.pronunciationFontSize} color={colors.nightSecondaryText}>
+                      {word}{' '}
+                      <TvText variant="strong" fontSize={layout.pronunciationFontSize} color={colors.gold}>
+                        {say}
+                      </TvText>
+                    </TvText>
+                  ))}
+                </View>
+              )}
+            </View>
+          </View>
+
+          <View testID="up-next" style={[styles.row, { gap }]}>
+            <SpeakerAvatar readers={nextLine?.readers} size={TV_SIZES.smallAvatar * scale} />
+            <TvText fontSize={TV_SIZES.detail} style={styles.fill}>
+              {text.upNext}
+            </TvText>
+          </View>
+        </TapArea>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  header: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  previousLine: { justifyContent: 'center' },
+  italic: { fontFamily: fonts.scriptureItalic },
+  pronunciations: { flexDirection: 'row', flexWrap: 'wrap' },
+});

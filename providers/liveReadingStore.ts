@@ -1,0 +1,161 @@
+import { createContext, use } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { buildStageScript, hasSameReaders } from '../rules/stage/stageScript';
+import type { CurtainSummary, Find, LineResult, Reading } from '../types/reading';
+import type { Services } from '../types/services';
+import type { StageLine, StageScript } from '../types/stage';
+import { dismissWriteFailure, reportWriteFailure } from './writeFailureStore';
+
+export interface LiveReadingActions {
+  /** On the last line, closes the curtain. */
+  moveForward(): void;
+  /** While the curtain is closed, opens it. */
+  moveBackward(): void;
+  /** The host's choice, which the session remembers. */
+  setTvMode(isTvMode: boolean): Promise<void>;
+  /** Takes the result of `recastReading`. */
+  applyRecast(recast: Reading & LineResult): void;
+  dismissToast(): void;
+  stopAtSceneEnd(): Promise<void>;
+  /** Reports its own failure, with a retry that still works after the screen has closed. */
+  pauseReading(): Promise<void>;
+}
+
+export interface LiveReadingState {
+  /** As last saved. `position` runs ahead of it while writes are queued. */
+  reading: Reading;
+  script: StageScript;
+  /** The index of the current line in `script.lines`. */
+  position: number;
+  /** The position at which the screen opened. */
+  initialPosition: number;
+  summary: CurtainSummary | null;
+  /** Newest first. */
+  toastFinds: Find[];
+  isCurtainClosed: boolean;
+  isTvMode: boolean;
+  actions: LiveReadingActions;
+}
+
+export type LiveReadingStore = StoreApi<LiveReadingState>;
+
+function deriveScriptState(reading: Reading): Pick<LiveReadingState, 'reading' | 'script' | 'position' | 'summary'> {
+  const script = buildStageScript(reading);
+  const position = script.lines.findIndex(({ lineIndex }) => lineIndex === reading.session.currentLine);
+  return { reading, script, position, summary: reading.summary };
+}
+
+/** The state of one open reading, shared by the device and the external display. */
+export function createLiveReadingStore(services: Services, opened: Reading & LineResult): LiveReadingStore {
+  const sessionId = opened.session.id;
+  let hasFailedWrite = false;
+  let lastWrite = Promise.resolve();
+
+  return createStore<LiveReadingState>((set, get) => {
+    function applyResult({ session, finds, summary }: LineResult): void {
+      if (summary && !get().summary) services.playHaptic('success');
+      set((state) => ({
+        reading: { ...state.reading, session, summary },
+        summary: state.summary ?? summary,
+        toastFinds: finds.length > 0 ? [...finds, ...state.toastFinds] : state.toastFinds,
+      }));
+    }
+
+    /** `moveToLine` counts every earlier line too, so one successful write recovers all failed ones. */
+    async function writePosition(): Promise<void> {
+      const { script, position } = get();
+      applyResult(await services.reading.moveToLine(sessionId, script.lines[position].lineIndex));
+      if (hasFailedWrite) dismissWriteFailure();
+      hasFailedWrite = false;
+    }
+
+    function queuePositionWrite(): void {
+      lastWrite = writePosition().catch((error: unknown) => {
+        hasFailedWrite = true;
+        reportWriteFailure(error, queuePositionWrite);
+      });
+    }
+
+    async function flushWrites(): Promise<void> {
+      await lastWrite;
+      if (hasFailedWrite) await writePosition();
+    }
+
+    function moveToPosition(position: number): void {
+      const { script, position: previousPosition } = get();
+      set({ position });
+      if (!hasSameReaders(script.lines[previousPosition], script.lines[position])) services.playHaptic('light');
+      queuePositionWrite();
+    }
+
+    const actions: LiveReadingActions = {
+      moveForward() {
+        const { script, position, summary } = get();
+        if (position < script.lines.length - 1) moveToPosition(position + 1);
+        else if (summary) set({ isCurtainClosed: true, toastFinds: [] });
+        else if (hasFailedWrite) queuePositionWrite();
+      },
+      moveBackward() {
+        const { position, isCurtainClosed } = get();
+        if (isCurtainClosed) set({ isCurtainClosed: false });
+        else if (position > 0) moveToPosition(position - 1);
+      },
+      setTvMode(isTvMode) {
+        set({ isTvMode });
+        return services.reading.setTvMode(sessionId, isTvMode);
+      },
+      applyRecast(recast) {
+        set(deriveScriptState(recast));
+        applyResult(recast);
+      },
+      dismissToast: () => set({ toastFinds: [] }),
+      async stopAtSceneEnd() {
+        await flushWrites();
+        await services.reading.stopAtSceneEnd(sessionId);
+      },
+      async pauseReading() {
+        try {
+          await flushWrites();
+          await services.reading.pauseReading(sessionId);
+        } catch (error) {
+          reportWriteFailure(error, actions.pauseReading);
+        }
+      },
+    };
+
+    const scriptState = deriveScriptState(opened);
+    return {
+      ...scriptState,
+      initialPosition: scriptState.position,
+      toastFinds: opened.finds,
+      isCurtainClosed: false,
+      isTvMode: opened.session.tvMode || services.adapters.display.isConnected(),
+      actions,
+    };
+  });
+}
+
+export function selectCurrentLine({ script, position }: LiveReadingState): StageLine {
+  return script.lines[position];
+}
+
+/** True on the first line, and on the line at which an unfinished reading resumed. */
+export function selectIsOpening({ position, initialPosition, summary }: LiveReadingState): boolean {
+  return position === 0 || (position === initialPosition && !summary);
+}
+
+export const LiveReadingContext = createContext<LiveReadingStore | null>(null);
+
+export function useLiveReadingStore(): LiveReadingStore {
+  const store = use(LiveReadingContext);
+  if (!store) throw new Error('useLiveReadingStore must be called inside LiveReadingContext');
+  return store;
+}
+
+export function useLiveReading<Value>(selector: (state: LiveReadingState) => Value): Value {
+  return useStore(useLiveReadingStore(), selector);
+}
+
+export function useLiveActions(): LiveReadingActions {
+  return useLiveReading(({ actions }) => actions);
+}
