@@ -19,7 +19,9 @@ export async function applyLaunchParameters(adapters: Adapters): Promise<void> {
     if (!(sampleName in SAMPLE_FAMILIES)) {
       throw new Error(`sample must be one of ${Object.keys(SAMPLE_FAMILIES).join(', ')}; received "${sampleName}"`);
     }
-    await seedSampleFamily(adapters, SAMPLE_FAMILIES[sampleName as SampleName]);
+    const sample = SAMPLE_FAMILIES[sampleName as SampleName];
+    const readings = takeParameter('readings');
+    await seedSampleFamily(adapters, readings === null ? sample : { ...sample, readings: JSON.parse(readings) });
   }
   if (books === null && textScale === null) return;
 

@@ -1,11 +1,13 @@
 import { AVATAR_IDS } from '../../constants/emblems';
 import { MEMBER_COLOR_IDS } from '../../constants/theme';
+import type { CastingOptions } from '../../types/casting';
 import type { ChapterRef, MemberInput } from '../../types/records';
 
 export interface SampleReading extends ChapterRef {
   daysAgo: number;
   /** Pauses at this line index instead of finishing the chapter. */
   pauseAtLine?: number;
+  options?: Partial<CastingOptions>;
 }
 
 export interface SampleFamily {
@@ -45,6 +47,11 @@ function createMembers(names: string[]): MemberInput[] {
 
 export const SAMPLE_FAMILIES = {
   new: { name: 'Tannous', members: TANNOUS_MEMBERS, readings: [] },
+  withToddler: {
+    name: 'Tannous',
+    members: [...TANNOUS_MEMBERS, { name: 'Lulu', color: 'violet', avatar: 'lamb', level: 'nonReader' }],
+    readings: [],
+  },
   tannous: { name: 'Tannous', members: TANNOUS_MEMBERS, readings: TEN_READINGS },
   paused: {
     name: 'Tannous',

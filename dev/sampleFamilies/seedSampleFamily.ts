@@ -10,16 +10,18 @@ import { unlockBookPlaces } from './unlockBookPlaces';
 async function performReading(
   services: Services,
   familyId: string,
-  { bookId, chapter, pauseAtLine }: SampleReading,
+  { bookId, chapter, pauseAtLine, options }: SampleReading,
 ): Promise<void> {
-  const { content, members, reading } = services;
+  const { content, library, members, reading } = services;
+  const isInstalled = library.listBooks().some((book) => book.bookId === bookId && book.status === 'installed');
+  if (!isInstalled) await library.installBook(bookId);
   const setup = createDefaultCastSetup(
     await content.loadChapter(bookId, chapter),
     await members.listMembers(familyId),
     await reading.getCastingHistory(familyId),
   );
   const { session, plan } = await reading.startReading(
-    { familyId, bookId, chapter, ...setup },
+    { familyId, bookId, chapter, ...setup, options: { ...setup.options, ...options } },
     { abandonOpenSession: true },
   );
   await reading.moveToLine(session.id, pauseAtLine ?? findLastLineIndex(plan));

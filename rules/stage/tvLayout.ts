@@ -1,7 +1,14 @@
 // Fits one line, and the text around it, into the script pane of the TV stage.
-import { sizes } from '../../constants/theme';
 import type { Pronunciation } from '../../types/stage';
-import { computeRowHeight, countWrappedRows, fitFontSize, measureTextHeight, measureTextWidth, truncateStart, type Font } from './textFit';
+import {
+  computeRowHeight,
+  countWrappedRows,
+  fitFontSize,
+  measureTextHeight,
+  measureTextWidth,
+  truncateStart,
+  type Font,
+} from './textFit';
 import { scaleFontSize, type TvMetrics } from './tvMetrics';
 
 /** Pixels at 1080p. */
@@ -22,6 +29,8 @@ export const TV_SIZES = {
 const PREVIOUS_LINE_ROW_COUNT = 2;
 /** The previous line gives up its space before the current line shrinks below this size. */
 const COMFORTABLE_LINE_SIZE = 56;
+/** In the stage's own pixels. A line that overflows even at this size, as it can on a phone, scrolls. */
+const SMALLEST_LINE_FONT_SIZE = 14;
 const WIDESCREEN_ASPECT_RATIO = 1.6;
 
 /** The strings of the script pane. An empty string takes no space. */
@@ -77,7 +86,10 @@ export function computeTvScriptLayout(text: TvScriptText, metrics: TvMetrics, te
 
   const detailFont = createFont('inter', TV_SIZES.detail);
   const smallAvatarSize = TV_SIZES.smallAvatar * scale;
-  const footerHeight = Math.max(smallAvatarSize, measureTextHeight(text.upNext, detailFont, width - gap - smallAvatarSize));
+  const footerHeight = Math.max(
+    smallAvatarSize,
+    measureTextHeight(text.upNext, detailFont, width - gap - smallAvatarSize),
+  );
 
   const paneHeight = metrics.height - 2 * (metrics.frameThickness + metrics.paddingVertical);
   const freeHeight = paneHeight - headerHeight - cueHeight - speakerHeight - footerHeight - 4 * gap;
@@ -99,12 +111,22 @@ export function computeTvScriptLayout(text: TvScriptText, metrics: TvMetrics, te
   const candidates = [
     { previousLineHeight, pronunciationFontSize: TV_SIZES.detail, minFontSize: toLineSize(COMFORTABLE_LINE_SIZE) },
     { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.detail, minFontSize: toLineSize(TV_SIZES.minLine) },
-    { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.minDetail, minFontSize: sizes.minFontSize },
+    { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.minDetail, minFontSize: SMALLEST_LINE_FONT_SIZE },
   ];
   for (const { minFontSize, ...candidate } of candidates) {
     const height = freeHeight - candidate.previousLineHeight - measurePronunciations(candidate.pronunciationFontSize);
-    const lineFontSize = fitFontSize(text.line, { width, height, maxFontSize, minFontSize: Math.min(minFontSize, maxFontSize) });
+    const lineFontSize = fitFontSize(text.line, {
+      width,
+      height,
+      maxFontSize,
+      minFontSize: Math.min(minFontSize, maxFontSize),
+    });
     if (lineFontSize !== null) return { ...candidate, lineFontSize, previousLine };
   }
-  return { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.minDetail, lineFontSize: toLineSize(TV_SIZES.minLine), previousLine };
+  return {
+    previousLineHeight: 0,
+    pronunciationFontSize: TV_SIZES.minDetail,
+    lineFontSize: SMALLEST_LINE_FONT_SIZE,
+    previousLine,
+  };
 }

@@ -1,23 +1,16 @@
 // Requires the output of `npm run packs`.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { PACKS_DIRECTORY } from '../../pipeline/paths';
 import { computeReaderShares, getChapterScript, measureFairness } from '../../rules/casting';
 import { summarizeFairness } from '../../rules/casting/fairnessSummary';
+import { readBuiltPack, readPackIndex } from '../support/builtPacks';
 import { buildAutoPlan, createEqualReaders, createInput, createReaders } from './fixtures';
 
-const packIndex = JSON.parse(readFileSync(path.join(PACKS_DIRECTORY, 'index.json'), 'utf8'));
-
-function readChapterScripts({ bookId, version }) {
-  const archive = readFileSync(path.join(PACKS_DIRECTORY, `${bookId}-${version}.zip`));
-  const files = unzipSync(archive, { filter: (file) => file.name === 'pack.json' });
-  const pack = JSON.parse(strFromU8(files['pack.json']));
+function readChapterScripts({ bookId }) {
+  const pack = readBuiltPack(bookId);
   return pack.chapters.map(({ chapter }) => getChapterScript(pack, chapter));
 }
 
-describe.each(packIndex)('every chapter of $title', (entry) => {
+describe.each(readPackIndex())('every chapter of $title', (entry) => {
   const scripts = readChapterScripts(entry);
   const listChaptersWhere = (predicate) => scripts.filter(predicate).map((script) => script.lines[0].chapter);
 

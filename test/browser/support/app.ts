@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test as baseTest, type Page } from '@playwright/test';
-import type { SampleName } from '../../../dev/sampleFamilies/samples';
+import type { SampleName, SampleReading } from '../../../dev/sampleFamilies/samples';
 
 export { expect };
 
@@ -30,15 +30,17 @@ export interface LaunchOptions {
   path?: string;
   /** Omit for a fresh install. */
   sample?: SampleName;
+  /** Replaces the readings of `sample`. */
+  readings?: SampleReading[];
   /** Book ids to install from the pack host before the app starts. */
   books?: string[];
   textScale?: number;
 }
 
-export async function launchApp(page: Page, { path = '/', sample, books, textScale }: LaunchOptions = {}) {
+export async function launchApp(page: Page, { path = '/', sample, readings, books, textScale }: LaunchOptions = {}) {
   const [pathname, query] = path.split('?');
   const parameters = new URLSearchParams(query);
-  for (const [name, value] of Object.entries({ sample, books, textScale })) {
+  for (const [name, value] of Object.entries({ sample, readings: JSON.stringify(readings), books, textScale })) {
     if (value !== undefined) parameters.set(name, String(value));
   }
   await page.goto(`${pathname}?${parameters}`);

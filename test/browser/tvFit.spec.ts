@@ -1,0 +1,89 @@
+import { findLineNote } from '../../rules/casting';
+import { computeScriptPaneWidth } from '../../rules/stage/tvLayout';
+import { computeTvMetrics } from '../../rules/stage/tvMetrics';
+import { readBuiltPack, readPackIndex } from '../support/builtPacks';
+import { expect, getButton, launchApp, test } from './support/app';
+import { buildStageLaunch, getCurrentLine, openTvWindow } from './support/stage';
+
+const DISPLAY_SIZES = [
+  { width: 1280, height: 720 },
+  { width: 1920, height: 1080 },
+  { width: 1440, height: 1080 },
+  { width: 3840, height: 2160 },
+];
+
+/** Each ranks the lines of one kind by the number of characters that they put on the TV. */
+const LENGTH_METRICS = {
+  prose: (line) => line.text.length,
+  poetry: (line) => (line.text.includes('\n') ? line.text.length : 0),
+  names: (line) => line.pronunciations.length,
+};
+
+function listAudienceLines({ bookId }) {
+  const { lines, notes, words } = readBuiltPack(bookId);
+  const pronunciationsByWord = new Map(words.map(({ word, say }) => [word, say ? `${word} ${say} ` : '']));
+  return lines
+    .filter((line) => line.index > 0 && !findLineNote(notes, line))
+    .map((line) => ({
+      ...line,
+      bookId,
+      pronunciations: (line.words ?? []).map((word) => pronunciationsByWord.get(word)).join(''),
+    }));
+}
+
+function findLongestLine(lines, measureLength) {
+  return lines.reduce((longest, line) => (measureLength(line) > measureLength(longest) ? line : longest));
+}
+
+/** Runs in the display's window. Font sizes are converted to pixels at 1080p. */
+function listLayoutViolations() {
+  const violations = [];
+  const getFontSize = (element) => (parseFloat(getComputedStyle(element).fontSize) * 1080) / innerHeight + 0.01;
+  const walker = document.createTreeWalker(document.querySelector('main'), NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { data: text, parentElement } = walker.currentNode;
+    if (!/[\p{L}\d]/u.test(text)) continue;
+    const { left, right, top, bottom } = parentElement.getBoundingClientRect();
+    const margins = [left / innerWidth, 1 - right / innerWidth, top / innerHeight, 1 - bottom / innerHeight];
+    if (Math.min(...margins) < 0.0499) violations.push(`outside the margin: ${text}`);
+    if (getFontSize(parentElement) < 24) violations.push(`under 24 px: ${text}`);
+  }
+  if (getFontSize(document.querySelector('[data-testid="current-line"]')) < 48) violations.push('line under 48 px');
+  for (const element of document.querySelectorAll('[data-testid="tv-script"] div')) {
+    const isOverflowing =
+      element.scrollHeight > element.clientHeight + 1 || element.scrollWidth > element.clientWidth + 1;
+    if (isOverflowing && getComputedStyle(element).overflow !== 'visible')
+      violations.push(`clipped: ${element.textContent}`);
+  }
+  return violations;
+}
+
+const linesByBook = readPackIndex().map(listAudienceLines);
+const fullestLines = linesByBook.map((lines) =>
+  findLongestLine(lines, (line) => 3 * line.text.length + line.pronunciations.length),
+);
+const longestLines = Object.values(LENGTH_METRICS).map((measureLength) =>
+  findLongestLine(linesByBook.flat(), measureLength),
+);
+
+for (const line of new Set([...longestLines, ...fullestLines])) {
+  for (const textScale of [1, 2]) {
+    test(`${line.verseRef}, line ${line.index}, fits every display at ${textScale * 100}% text`, async ({ page }) => {
+      await launchApp(page, {
+        ...buildStageLaunch(line.bookId, line.chapter, line.index - 1),
+        sample: 'longNames',
+        textScale,
+      });
+      await getButton(page, 'Next').click();
+      const tvPage = await openTvWindow(page);
+      await expect(getCurrentLine(tvPage)).toHaveText(line.text);
+
+      for (const size of DISPLAY_SIZES) {
+        await tvPage.setViewportSize(size);
+        const expectedWidth = `${computeScriptPaneWidth(computeTvMetrics(size))}px`;
+        await expect(tvPage.getByTestId('tv-script')).toHaveCSS('width', expectedWidth);
+        expect(await tvPage.evaluate(listLayoutViolations), `${size.width}×${size.height}`).toEqual([]);
+      }
+    });
+  }
+}

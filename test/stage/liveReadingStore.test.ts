@@ -1,0 +1,83 @@
+import { beforeEach, expect, it, vi } from 'vitest';
+import { createLiveReadingStore } from '../../providers/liveReadingStore';
+import { dismissWriteFailure, useWriteFailureStore } from '../../providers/writeFailureStore';
+import { createReadingFixture } from '../reading/readingFixture';
+import { listMemberPoints } from '../support/readingActions';
+import { interceptWrites } from '../support/writeFaults';
+
+const getFailure = () => useWriteFailureStore.getState().failure;
+
+async function createStoreFixture() {
+  const disk = { isFull: false };
+  const playEffect = vi.fn();
+  function configureAdapters(adapters) {
+    adapters.haptics = { playEffect };
+    interceptWrites(adapters, () => {
+      if (disk.isFull) throw new Error('SQLITE_FULL');
+    });
+  }
+  const fixture = await createReadingFixture({}, { configureAdapters });
+  const store = createLiveReadingStore(fixture.services, fixture.started);
+  const { actions } = store.getState();
+  const moveForwardBy = (lineCount) => Array.from({ length: lineCount }, actions.moveForward);
+  const loadSession = () => fixture.reading.getOpenSession(fixture.familyId);
+  return { ...fixture, disk, playEffect, store, actions, moveForwardBy, loadSession };
+}
+
+async function createFailedWriteFixture() {
+  const fixture = await createStoreFixture();
+  fixture.disk.isFull = true;
+  fixture.actions.moveForward();
+  await vi.waitUntil(getFailure);
+  fixture.disk.isFull = false;
+  return fixture;
+}
+
+beforeEach(() => {
+  dismissWriteFailure();
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+it('moves before the write finishes', async () => {
+  const { store, moveForwardBy } = await createStoreFixture();
+  moveForwardBy(3);
+  expect(store.getState().position).toBe(3);
+});
+
+it('plays a haptic only when the reader changes', async () => {
+  const { playEffect, moveForwardBy } = await createStoreFixture();
+  moveForwardBy(4);
+  expect(playEffect.mock.calls).toEqual([['light']]);
+});
+
+it('gathers the finds of successive lines, newest first', async () => {
+  const { store, actions, moveForwardBy } = await createStoreFixture();
+  moveForwardBy(2);
+  await actions.pauseReading();
+  expect(store.getState().toastFinds.map(({ name }) => name)).toEqual(['The Well', 'Bethel']);
+});
+
+it('saves a failed move on retry', async () => {
+  const { loadSession } = await createFailedWriteFixture();
+  getFailure().retry();
+  await expect.poll(loadSession).toMatchObject({ currentLine: 1 });
+});
+
+it('counts the line of a failed move with the next move', async () => {
+  const { services, family, actions } = await createFailedWriteFixture();
+  actions.moveForward();
+  await expect.poll(getFailure).toBeNull();
+  expect(await listMemberPoints(services, family)).toEqual([3, 0]);
+});
+
+it('saves a failed move when the reading is paused', async () => {
+  const { actions, loadSession } = await createFailedWriteFixture();
+  await actions.pauseReading();
+  expect(await loadSession()).toMatchObject({ currentLine: 1, state: 'paused' });
+});
+
+it('keeps the curtain open until the completion is saved', async () => {
+  const { store, moveForwardBy } = await createStoreFixture();
+  moveForwardBy(12);
+  expect(store.getState()).toMatchObject({ position: 9, isCurtainClosed: false });
+});
