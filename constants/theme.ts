@@ -121,6 +121,8 @@ export function applyAlpha(color: string, opacity: number): string {
 
 /** Mixes the `#RRGGBB` value `color` with 60% white, which keeps a member's color legible on `colors.night`. */
 export function lightenForNight(color: string): string {
-  const channels = [1, 3, 5].map((offset) => Math.round(parseInt(color.slice(offset, offset + 2), 16) * 0.4 + 255 * 0.6));
+  const channels = [1, 3, 5].map((offset) =>
+    Math.round(parseInt(color.slice(offset, offset + 2), 16) * 0.4 + 255 * 0.6),
+  );
   return `rgb(${channels.join(', ')})`;
 }

@@ -20,7 +20,9 @@ async function loadFirstLineFinds({ collection }: Services, { session, text, pla
   const unlocks = await collection.listUnlocks(session.familyId);
   return unlocks
     .filter(({ sessionId, itemId }) => sessionId === session.id && itemIds.includes(itemId))
-    .flatMap((unlock) => text.items.filter(({ itemId }) => itemId === unlock.itemId).map((item) => ({ ...unlock, ...item })));
+    .flatMap((unlock) =>
+      text.items.filter(({ itemId }) => itemId === unlock.itemId).map((item) => ({ ...unlock, ...item })),
+    );
 }
 
 async function openReading(services: Services, familyId: string, requestedId?: string): Promise<OpenedReading> {

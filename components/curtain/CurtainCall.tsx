@@ -36,7 +36,9 @@ export function CurtainCall({ summary }: { summary: CurtainSummary }): ReactElem
     return (
       <View testID="curtain" style={[styles.fill, { paddingTop: insets.top }]}>
         <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.grow}>
-          <View style={[styles.phoneHeadline, { paddingTop: Math.max(spacing.lg, VALANCE_CLEARANCE - insets.top) }]}>{headline}</View>
+          <View style={[styles.phoneHeadline, { paddingTop: Math.max(spacing.lg, VALANCE_CLEARANCE - insets.top) }]}>
+            {headline}
+          </View>
           <Entrance style={styles.phoneSheet}>
             <CurtainDetails summary={summary} />
           </Entrance>

@@ -47,7 +47,10 @@ interface CurtainTransitionProps {
 }
 
 /** Closes the velvet curtain over `children`, then unmounts them and shows the summary in front of it. */
-export function CurtainTransition({ renderSummary, children }: PropsWithChildren<CurtainTransitionProps>): ReactElement {
+export function CurtainTransition({
+  renderSummary,
+  children,
+}: PropsWithChildren<CurtainTransitionProps>): ReactElement {
   const summary = useLiveReading((state) => (state.isCurtainClosed ? state.summary : null));
   const [size, handleLayout] = useMeasuredSize();
   const [hasSettled, setHasSettled] = useState(false);

@@ -40,7 +40,9 @@ export function FindGrid({ finds }: { finds: readonly Find[] }): ReactElement {
   const { t } = useTranslation('curtain');
   const [isExpanded, setIsExpanded] = useState(finds.length <= COLLAPSED_FIND_COUNT);
   // Treasures are rarer, so a long list of places must not hide them.
-  const sortedFinds = (['treasure', 'place'] as const).flatMap((type) => finds.filter(({ itemType }) => itemType === type));
+  const sortedFinds = (['treasure', 'place'] as const).flatMap((type) =>
+    finds.filter(({ itemType }) => itemType === type),
+  );
   return (
     <Section title={t('finds')}>
       <View style={styles.grid}>
@@ -48,7 +50,13 @@ export function FindGrid({ finds }: { finds: readonly Find[] }): ReactElement {
           <FindCard key={find.itemId} find={find} />
         ))}
       </View>
-      {!isExpanded && <Button variant="secondary" label={t('showAllFinds', { count: finds.length })} onPress={() => setIsExpanded(true)} />}
+      {!isExpanded && (
+        <Button
+          variant="secondary"
+          label={t('showAllFinds', { count: finds.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }

@@ -22,7 +22,13 @@ export function ChapterOpening({ script, position, isWide }: ChapterOpeningProps
           {t('opening.resumed')}
         </AppText>
       )}
-      <AppText variant="title" color={colors.accent} align="center" maxScale={1.3} style={[styles.title, { fontSize: isWide ? 30 : 20 }]}>
+      <AppText
+        variant="title"
+        color={colors.accent}
+        align="center"
+        maxScale={1.3}
+        style={[styles.title, { fontSize: isWide ? 30 : 20 }]}
+      >
         {script.chapter.title}
       </AppText>
       <AppText variant="caption" align="center" maxScale={1.4} style={[styles.intro, { fontSize: isWide ? 19 : 14 }]}>

@@ -46,7 +46,10 @@ export function CurrentLineCard({ line, availableSize }: CurrentLineCardProps): 
   const detailSize = availableSize.width >= WIDE_CARD_WIDTH ? 17 : 14;
 
   return (
-    <View testID="current-card" style={[styles.card, { borderLeftColor: color, backgroundColor: applyAlpha(color, 0.07) }]}>
+    <View
+      testID="current-card"
+      style={[styles.card, { borderLeftColor: color, backgroundColor: applyAlpha(color, 0.07) }]}
+    >
       {line.cue ? <CueText cue={line.cue} /> : null}
       <LineHeading line={line} fontSize={detailSize + 1} hasDirection />
       <LineMark line={line} />

@@ -42,6 +42,11 @@ export function EchoBubble({ line, fixedScale }: EchoBubbleProps): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  bubble: { flexShrink: 1, borderBottomLeftRadius: spacing.xs, borderColor: colors.gold, backgroundColor: colors.goldTint },
+  bubble: {
+    flexShrink: 1,
+    borderBottomLeftRadius: spacing.xs,
+    borderColor: colors.gold,
+    backgroundColor: colors.goldTint,
+  },
   words: { fontFamily: fonts.scriptureStrong, fontSize: 21 },
 });

@@ -6,7 +6,13 @@ import { CueText, LineHeading, LineMark } from './LineHeading';
 import { ScriptureText } from './ScriptureText';
 
 /** A past or coming line. A child may be holding the device, so a sensitive line shows its text only when current. */
-export const NearbyLine = memo(function NearbyLine({ line, fontSize }: { line: StageLine; fontSize: number }): ReactElement {
+export const NearbyLine = memo(function NearbyLine({
+  line,
+  fontSize,
+}: {
+  line: StageLine;
+  fontSize: number;
+}): ReactElement {
   return (
     <View style={styles.line}>
       {line.cue && !line.isSensitive ? <CueText cue={line.cue} /> : null}

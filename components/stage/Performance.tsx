@@ -1,7 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useAudienceView, useIsDisplayConnected } from '../../hooks/useAudienceView';
-import { useAutomaticTvMode, useLandscapeLock, useLineKeys, useReadingLifecycle } from '../../hooks/usePerformanceEffects';
+import {
+  useAutomaticTvMode,
+  useLandscapeLock,
+  useLineKeys,
+  useReadingLifecycle,
+} from '../../hooks/usePerformanceEffects';
 import { useLiveReading, useLiveReadingStore } from '../../providers/liveReadingStore';
 import { CurtainCall } from '../curtain/CurtainCall';
 import { CurtainTransition } from '../curtain/CurtainTransition';

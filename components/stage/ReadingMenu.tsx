@@ -20,7 +20,12 @@ export function ReadingMenu({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Sheet isOpen title={t('menu.title')} onClose={onClose}>
       <RowGroup>
-        <Row icon="tv-outline" title={t('tv:help.title')} subtitle={t('tv:help.summary')} onPress={() => setOverlay('tvHelp')} />
+        <Row
+          icon="tv-outline"
+          title={t('tv:help.title')}
+          subtitle={t('tv:help.summary')}
+          onPress={() => setOverlay('tvHelp')}
+        />
         {canStop && <Row icon="moon-outline" title={t('menu.stop')} onPress={() => setOverlay('stop')} />}
       </RowGroup>
       <SceneList />

@@ -25,7 +25,9 @@ function SceneLayer({ bookId, scene, sceneIndex, currentIndex, shownIndex, onRea
   }, [currentIndex, isLoaded, onReady, sceneIndex]);
 
   return (
-    <Animated.View style={[styles.fill, !isMotionReduced && motion.fade, { opacity: sceneIndex <= shownIndex ? 1 : 0 }]}>
+    <Animated.View
+      style={[styles.fill, !isMotionReduced && motion.fade, { opacity: sceneIndex <= shownIndex ? 1 : 0 }]}
+    >
       <FocusedImage
         source={content.getPicture(bookId, scene.id)}
         focus={scene.focus}

@@ -48,7 +48,11 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
   return (
     <ScrollView ref={scrollView} tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
       <TapArea style={[styles.grow, { paddingHorizontal: padding }]}>
-        {isOpening && (<View onLayout={handleOpeningLayout}><ChapterOpening script={script} position={position} isWide={isWide} /></View>)}
+        {isOpening && (
+          <View onLayout={handleOpeningLayout}>
+            <ChapterOpening script={script} position={position} isWide={isWide} />
+          </View>
+        )}
         {!isOpening && (
           <View style={[styles.pastSpace, { maxHeight: hasPastLines ? size.height * PAST_LINES_FRACTION : padding }]}>
             <View aria-hidden style={styles.pastLines}>

@@ -18,7 +18,14 @@ export function ExitButton(props: StageButtonProps): ReactElement {
 export function MenuButton(props: StageButtonProps): ReactElement {
   const { t } = useTranslation('stage');
   const openOverlay = useOpenOverlay();
-  return <IconButton icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => openOverlay({ kind: 'menu' })} {...props} />;
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('menu.title')}
+      onPress={() => openOverlay({ kind: 'menu' })}
+      {...props}
+    />
+  );
 }
 
 export function TvModeButton(): ReactElement {
@@ -42,5 +49,14 @@ export function PreviousLineButton(props: StageButtonProps): ReactElement {
   const { t } = useTranslation();
   const isFirstLine = useLiveReading(({ position, isCurtainClosed }) => position === 0 && !isCurtainClosed);
   const { moveBackward } = useLiveActions();
-  return <IconButton icon="chevron-back" label={t('back')} disabled={isFirstLine} allowRepeat onPress={moveBackward} {...props} />;
+  return (
+    <IconButton
+      icon="chevron-back"
+      label={t('back')}
+      disabled={isFirstLine}
+      allowRepeat
+      onPress={moveBackward}
+      {...props}
+    />
+  );
 }

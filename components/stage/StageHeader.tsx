@@ -20,7 +20,9 @@ export function StageHeader({ isTablet }: { isTablet: boolean }): ReactElement {
           {scene?.title ?? chapter.title}
         </AppText>
         <AppText variant="caption" maxScale={maxScale}>
-          {scene ? t('sceneCount', { reference, number: chapter.scenes.indexOf(scene) + 1, total: chapter.scenes.length }) : reference}
+          {scene
+            ? t('sceneCount', { reference, number: chapter.scenes.indexOf(scene) + 1, total: chapter.scenes.length })
+            : reference}
           {scene && isTablet && ` · ${t('common:minutes', { count: scene.minutes })}`}
         </AppText>
       </View>

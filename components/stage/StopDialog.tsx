@@ -36,7 +36,10 @@ export function StopDialog({ onClose }: { onClose: () => void }): ReactElement {
       ]}
     >
       <RowGroup>
-        <Row icon="flame" title={t(`stop.${getStopOutcome(family, today)}`, { count: getVisibleStreak(family, today) })} />
+        <Row
+          icon="flame"
+          title={t(`stop.${getStopOutcome(family, today)}`, { count: getVisibleStreak(family, today) })}
+        />
       </RowGroup>
     </Dialog>
   );

@@ -24,7 +24,10 @@ export function UnlockToast({ fixedScale }: { fixedScale?: number }): ReactEleme
 
   const scale = fixedScale ?? 1;
   const [find, ...otherFinds] = finds;
-  const names = otherFinds.slice(0, MAX_OTHER_NAME_COUNT).map(({ name }) => name).join(', ');
+  const names = otherFinds
+    .slice(0, MAX_OTHER_NAME_COUNT)
+    .map(({ name }) => name)
+    .join(', ');
   const unnamedCount = otherFinds.length - MAX_OTHER_NAME_COUNT;
   const toastStyle = {
     gap: spacing.sm * scale,
@@ -35,7 +38,11 @@ export function UnlockToast({ fixedScale }: { fixedScale?: number }): ReactEleme
   };
   return (
     <Entrance key={find.itemId} effect="zoom" role="alert" testID="unlock-toast" style={[styles.toast, toastStyle]}>
-      <FindPicture find={find} iconSize={22 * scale} style={[styles.picture, { width: 40 * scale, height: 40 * scale }]} />
+      <FindPicture
+        find={find}
+        iconSize={22 * scale}
+        style={[styles.picture, { width: 40 * scale, height: 40 * scale }]}
+      />
       <View style={styles.text}>
         <AppText variant="label" fixedScale={fixedScale} maxScale={1.15}>
           {t(`toast.${find.itemType}`, { name: find.name })}

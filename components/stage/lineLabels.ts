@@ -7,11 +7,16 @@ type Translate = TFunction<'stage'>;
 
 export function formatNames(t: Translate, [first = '', ...others]: readonly string[]): string {
   if (others.length === 0) return first;
-  return others.length === 1 ? t('pair', { first, second: others[0] }) : t('moreNames', { first, count: others.length });
+  return others.length === 1
+    ? t('pair', { first, second: others[0] })
+    : t('moreNames', { first, count: others.length });
 }
 
 export function formatParticipants(t: Translate, participants: readonly Participant[]): string {
-  return formatNames(t, participants.map(({ name }) => name));
+  return formatNames(
+    t,
+    participants.map(({ name }) => name),
+  );
 }
 
 /** Names every reader of a joint line, because each of them has to speak. */

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { LiveReadingContext, selectCurrentLine, useLiveReading, type LiveReadingStore } from '../../providers/liveReadingStore';
+import {
+  LiveReadingContext,
+  selectCurrentLine,
+  useLiveReading,
+  type LiveReadingStore,
+} from '../../providers/liveReadingStore';
 import { concealSensitiveLine } from '../../rules/stage/stageScript';
 import { CurtainTransition } from '../curtain/CurtainTransition';
 import { TvCurtain } from './TvCurtain';

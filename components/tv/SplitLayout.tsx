@@ -69,7 +69,14 @@ export function SplitLayout(): ReactElement {
         {isTwoPane && !isShort ? (
           <Button label={t('next')} allowRepeat onPress={moveForward} style={styles.next} />
         ) : (
-          <IconButton icon="chevron-forward" variant="filled" size={56} label={t('next')} allowRepeat onPress={moveForward} />
+          <IconButton
+            icon="chevron-forward"
+            variant="filled"
+            size={56}
+            label={t('next')}
+            allowRepeat
+            onPress={moveForward}
+          />
         )}
       </View>
     </SafeAreaView>

@@ -34,7 +34,9 @@ function TvReaders({ readers }: Pick<CurtainSummary, 'readers'>): ReactElement {
         {readers.slice(0, MAX_AVATAR_COUNT).map(({ participant }) => (
           <Avatar key={participant.id} member={participant} size={54 * scale} />
         ))}
-        {readers.length > MAX_AVATAR_COUNT && <TvText fontSize={28}>{t('moreReaders', { count: readers.length - MAX_AVATAR_COUNT })}</TvText>}
+        {readers.length > MAX_AVATAR_COUNT && (
+          <TvText fontSize={28}>{t('moreReaders', { count: readers.length - MAX_AVATAR_COUNT })}</TvText>
+        )}
       </View>
     );
   }
@@ -66,7 +68,10 @@ export function TvCurtain({ summary: { readers, finds, streak } }: { summary: Cu
   const pictureStyle = { width: 104 * scale, height: 104 * scale, borderRadius: radii.lg * scale };
 
   return (
-    <View testID="curtain" style={[styles.panes, { paddingHorizontal: frameThickness + paddingHorizontal, paddingTop: 64 * scale }]}>
+    <View
+      testID="curtain"
+      style={[styles.panes, { paddingHorizontal: frameThickness + paddingHorizontal, paddingTop: 64 * scale }]}
+    >
       <View style={styles.fill}>
         <CurtainHeadline streak={streak} scale={2.7 * scale} />
       </View>

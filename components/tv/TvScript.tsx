@@ -21,11 +21,23 @@ function PreviousLine({ line, text }: { line: StageLine; text: string }): ReactE
     <View aria-hidden style={{ gap: 6 * scale }}>
       <View style={[styles.row, { gap: TV_SIZES.gap * scale }]}>
         <SpeakerAvatar readers={line.readers} size={TV_SIZES.smallAvatar * scale} />
-        <TvText variant="overline" fontSize={TV_SIZES.minDetail} color={colors.nightSecondaryText} numberOfLines={1} style={styles.fill}>
+        <TvText
+          variant="overline"
+          fontSize={TV_SIZES.minDetail}
+          color={colors.nightSecondaryText}
+          numberOfLines={1}
+          style={styles.fill}
+        >
           {line.kind === 'summary' ? t('summaryLine') : formatNames(t, line.roleNames)}
         </TvText>
       </View>
-      <ScriptureText text={text} fontFamily={fonts.scripture} fontSize={TV_SIZES.previousLine} fixedScale={scale} color={colors.nightSecondaryText} />
+      <ScriptureText
+        text={text}
+        fontFamily={fonts.scripture}
+        fontSize={TV_SIZES.previousLine}
+        fixedScale={scale}
+        color={colors.nightSecondaryText}
+      />
     </View>
   );
 }
@@ -77,7 +89,13 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
         <TapArea style={[styles.grow, paneStyle]}>
           <View style={[styles.header, { gap }]}>
-            <TvText variant="overline" role="heading" fontSize={TV_SIZES.detail} color={colors.gold} style={[styles.fill, headerStyle]}>
+            <TvText
+              variant="overline"
+              role="heading"
+              fontSize={TV_SIZES.detail}
+              color={colors.gold}
+              style={[styles.fill, headerStyle]}
+            >
               {text.sceneTitle}
             </TvText>
             <TvText variant="overline" fontSize={TV_SIZES.detail} color={colors.gold} style={headerStyle}>
@@ -87,7 +105,9 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
 
           <View style={styles.grow}>
             <View style={[styles.previousLine, { height: layout.previousLineHeight }]}>
-              {layout.previousLineHeight > 0 && text.previousLine !== '' && <PreviousLine line={previousLine} text={layout.previousLine} />}
+              {layout.previousLineHeight > 0 && text.previousLine !== '' && (
+                <PreviousLine line={previousLine} text={layout.previousLine} />
+              )}
             </View>
             <View style={{ gap }}>
               {text.cue !== '' && (

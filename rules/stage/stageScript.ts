@@ -90,11 +90,22 @@ export function buildStageScript(reading: CastReading): StageScript {
 /** `line` as the audience may see it: a sensitive line keeps only its reader and verse. */
 export function concealSensitiveLine(line: StageLine): StageLine {
   if (!line.isSensitive) return line;
-  return { ...line, text: '', roleNames: [], direction: null, cue: null, echo: null, pronunciations: [], definitions: [] };
+  return {
+    ...line,
+    text: '',
+    roleNames: [],
+    direction: null,
+    cue: null,
+    echo: null,
+    pronunciations: [],
+    definitions: [],
+  };
 }
 
 export function hasSameReaders(first: StageLine, second: StageLine): boolean {
-  return first.readers.length === second.readers.length && first.readers.every((reader) => second.readers.includes(reader));
+  return (
+    first.readers.length === second.readers.length && first.readers.every((reader) => second.readers.includes(reader))
+  );
 }
 
 /** True when the line at `position` ends a scene and another scene follows. */
