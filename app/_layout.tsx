@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActiveFamilyLoader } from '../components/shell/ActiveFamilyLoader';
 import { FailureScreen } from '../components/shell/FailureScreen';
 import { STACK_SCREEN_OPTIONS } from '../components/shell/stackScreenOptions';
-import { WriteFailureBanner } from '../components/ui/WriteFailureBanner';
+import { RootWriteFailureBanner } from '../components/ui/WriteFailureBanner';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return <FailureScreen reason="renderError" onRetry={retry} />;
@@ -24,7 +24,7 @@ export default function RootLayout(): ReactElement {
           </Stack>
         )}
       </ActiveFamilyLoader>
-      <WriteFailureBanner />
+      <RootWriteFailureBanner />
     </>
   );
 }

@@ -1,14 +1,10 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../constants/theme';
-import {
-  dismissWriteFailure,
-  registerFailureBanner,
-  reportWriteFailure,
-  useWriteFailureStore,
-} from '../../providers/writeFailureStore';
+import { useIsLayerCovered } from '../../providers/layerStore';
+import { dismissWriteFailure, reportWriteFailure, useWriteFailureStore } from '../../providers/writeFailureStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -26,9 +22,7 @@ async function retryWrite(retry: () => unknown): Promise<void> {
 export function WriteFailureBanner(): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const bannerId = useId();
-  useEffect(() => registerFailureBanner(bannerId), [bannerId]);
-  const failure = useWriteFailureStore((state) => (state.bannerIds.at(-1) === bannerId ? state.failure : null));
+  const failure = useWriteFailureStore((state) => state.failure);
   if (!failure) return null;
 
   const { retry } = failure;
@@ -44,6 +38,11 @@ export function WriteFailureBanner(): ReactElement | null {
       </Card>
     </View>
   );
+}
+
+/** A modal is a separate native window, so it shows the banner in place of the root's. */
+export function RootWriteFailureBanner(): ReactElement | null {
+  return useIsLayerCovered() ? null : <WriteFailureBanner />;
 }
 
 const styles = StyleSheet.create({
