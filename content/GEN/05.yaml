@@ -24,7 +24,7 @@ scenes:
     picture: |
       void
       shining-path
-      enoch 55 old walking joyful holding:staff y:76 size:0.85 color:teal focus
+      enoch 55 old walking joyful holding:staff y:76 size:0.85 focus
       sheep 14 y:88 size:0.7
       lamb 84 left y:93 size:0.8
   - from: 25

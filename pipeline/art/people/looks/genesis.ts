@@ -13,7 +13,7 @@ export const GENESIS_LOOKS: LookTable = {
   abel: createMan('cream', 'sand', 'sky', 'furry', 'tunic', 'beardless', 'curly', 'chestnutHair'),
   seth: createMan('teal', 'sand', 'camel', 'tunic', 'shortBeard', 'wavy'),
   enosh: createMan('olive', 'cream', 'sand', 'banded', 'shortBeard'),
-  enoch: createMan('white', 'sky', 'gold', 'mantle', 'wavy', 'chestnutHair'),
+  enoch: createMan('teal', 'sky', 'gold', 'mantle', 'wavy', 'chestnutHair'),
   methuselah: createMan('sand', 'olive', 'cream', 'old', 'longBeard', 'balding', 'mantle'),
   lamech: createMan('wine', 'charcoal', 'bronze', 'furry', 'blackHair', 'wavy'),
   'lamech-father-of-noah': createMan('camel', 'forest', 'cream', 'striped', 'cap'),
