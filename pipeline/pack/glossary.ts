@@ -24,7 +24,9 @@ export function loadGlossary(): Glossary {
     const entry = { word: forms[0], say: pronunciations[forms[0]], meaning };
     for (const form of forms) {
       entriesByForm.set(form, entry);
-      entriesByForm.set(form[0].toUpperCase() + form.slice(1), entry);
+      // A name that is spelled like a hard word (Ephah, Ephod) keeps its own entry.
+      const capitalized = form[0].toUpperCase() + form.slice(1);
+      if (!entriesByForm.has(capitalized)) entriesByForm.set(capitalized, entry);
     }
   }
 
