@@ -99,14 +99,13 @@ export function FamilySetupScreen({ header, onCreated, children }: FamilySetupSc
             showsVerticalScrollIndicator={false}
           >
             {!hasSidePane && !header && <WelcomePanel isSidePane={false} />}
-            {isTwoPane && !hasSidePane ? (
-              <TwoPane startFraction={0.42} start={familyFields} end={draftCard} />
-            ) : (
-              <>
-                {familyFields}
-                {draftCard}
-              </>
-            )}
+            <TwoPane
+              isStacked={hasSidePane}
+              startFraction={0.42}
+              start={familyFields}
+              end={draftCard}
+              style={styles.fields}
+            />
             {children}
             <AppText variant="caption" align="center">
               {t('setup.privacy')}
@@ -136,6 +135,7 @@ const styles = StyleSheet.create({
   picturePane: { flex: 4 },
   formPane: { flex: 5, gap: spacing.md },
   form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  fields: { rowGap: spacing.md },
   section: { gap: spacing.sm },
   draft: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

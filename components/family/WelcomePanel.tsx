@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import tentPicture from '../../build/app/identity/welcome.webp';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, gradients, radii, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../ui/AppText';
 import { FocusedImage } from '../ui/SceneImage';
@@ -20,7 +21,8 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
         isTall && isSidePane && styles.tallPane,
       ]}
     >
-      <FocusedImage source={tentPicture} focus={[0.5, isTwoPane ? 0.66 : 0.9]} style={StyleSheet.absoluteFill} />
+      <FocusedImage source={tentPicture} focus={[0.5, isTwoPane ? 0.76 : 0.95]} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={gradients.pictureShade} style={styles.shade} />
       <View>
         <AppText variant="overline" color={colors.gold} align="center" maxScale={1.3}>
           {t('setup.overline')}
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.night,
   },
+  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '26%' },
   banner: { aspectRatio: 1.2 },
   pane: { flexGrow: 1 },
   tabletPanel: { minHeight: 480, padding: spacing.xl },

@@ -8,16 +8,19 @@ interface TwoPaneProps {
   end: ReactNode;
   /** The share of the width that `start` takes, in (0, 1). */
   startFraction?: number;
+  /** Stacks the panes at any width. Unlike rendering another layout, this keeps their state on rotation. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Side by side on a tablet or in landscape; stacked on an upright phone. */
-export function TwoPane({ start, end, startFraction = 0.5, style }: TwoPaneProps): ReactElement {
+export function TwoPane({ start, end, startFraction = 0.5, isStacked, style }: TwoPaneProps): ReactElement {
   const { isTwoPane, gutter } = useLayout();
+  const isRow = isTwoPane && !isStacked;
   return (
-    <View style={[{ gap: gutter }, isTwoPane && styles.row, style]}>
-      <View style={[styles.pane, isTwoPane && { flex: startFraction }]}>{start}</View>
-      <View style={[styles.pane, isTwoPane && { flex: 1 - startFraction }]}>{end}</View>
+    <View style={[{ gap: gutter }, isRow && styles.row, style]}>
+      <View style={[styles.pane, isRow && { flex: startFraction }]}>{start}</View>
+      <View style={[styles.pane, isRow && { flex: 1 - startFraction }]}>{end}</View>
     </View>
   );
 }

@@ -94,6 +94,13 @@ test.describe('member editor', () => {
     await expect(getButton(page, 'Edit Miriam')).toBeVisible();
   });
 
+  test('keeps an edit when the layout changes', async ({ page }) => {
+    await page.getByRole('dialog').getByLabel('Member name').fill('Miriam');
+    await page.setViewportSize(VIEWPORTS.tabletPortrait);
+    await expect(page.getByRole('heading', { name: 'Tentlight' })).toHaveCSS('font-size', '52px');
+    await expect(page.getByRole('dialog').getByLabel('Member name')).toHaveValue('Miriam');
+  });
+
   test('asks before Escape discards an edit', async ({ page }) => {
     await page.getByRole('dialog').getByLabel('Member name').fill('Miriam');
     await page.keyboard.press('Escape');
