@@ -73,7 +73,7 @@ questions: |
   200 | 8 | What did Adam and his wife do when they heard God in the garden after eating the fruit? | Hid among the trees | Ran to meet him | Sang him a song | Swam across the river
   300 | 7 | What did Adam and his wife sew together to cover themselves? | Fig leaves | Palm branches | Bird feathers | River reeds
   400 | 24 | Along with the cherubim, what guarded the way to the tree of life? | A flaming sword | A golden gate | A wall of thorns | A rushing river
-  500 | 20 | Why did Adam call his wife Eve? | She would be the mother of all the living | She was made in the evening | She was taken from his side | She was the keeper of the garden
+  500 | 20 | Why did Adam call his wife Eve? | She would be the mother of all the living | She was made in the cool of the evening | She had been taken from one of his ribs | She would be the keeper of all the gardens
 
 quotations: |
   5 your eyes will be opened ... good and evil

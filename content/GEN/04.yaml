@@ -71,7 +71,7 @@ scenes:
 
 echoes: |
   2 a keeper of sheep
-  9 Am I my brother’s keeper
+  16 east of Eden
   21 the harp and pipe
   25 named him Seth
 

@@ -47,7 +47,7 @@ questions: |
   100 | 24 | With whom did Enoch, the father of Methuselah, walk? | God | A king | A giant | A shepherd
   200 | 28-29 | What did Lamech name the baby who would bring comfort? | Noah | Abel | Jared | Kenan
   300 | 27 | Who lived for nine hundred sixty-nine years? | Methuselah | Mahalalel | Adam | Enosh
-  400 | 32 | What were the names of Noah’s three sons? | Shem, Ham and Japheth | Cain, Abel and Seth | Abram, Nahor and Haran | Enosh, Kenan and Jared
+  400 | 32 | Which three brothers were born after their father was five hundred years old? | Shem, Ham and Japheth | Cain, Abel and Seth | Abram, Nahor and Haran | Jabal, Jubal and Tubal Cain
   500 | 5 | How many years did Adam live? | Nine hundred thirty | Nine hundred twelve | Seven hundred seventy-seven | Three hundred sixty-five
 
 quotations: |

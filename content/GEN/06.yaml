@@ -49,6 +49,9 @@ scenes:
       basket 67 bread y:98
       noah 85 left carrying happy focus
 
+notes: |
+  4 | sexual | In those days the Nephilim live on the earth, and mighty, famous men are born.
+
 echoes: |
   8 Noah found favor
   14 Make a ship
@@ -59,7 +62,7 @@ questions: |
   200 | 21 | What did God tell Noah to gather for his family and the animals? | Food | Gold | Bricks | Blankets
   300 | 14 | With what was Noah told to seal what he built, inside and outside? | Pitch | Wax | Clay | Honey
   400 | 14 | What kind of wood was Noah told to build with? | Gopher wood | Cedar wood | Acacia wood | Olive wood
-  500 | 15 | How long was Noah’s ship to be? | Three hundred cubits | One hundred cubits | Five hundred cubits | Fifty cubits
+  500 | 15 | What length did God give Noah for what he was to build? | Three hundred cubits | One hundred cubits | Seven hundred cubits | Fifty cubits
 
 puzzleWords: |
   8 Noah | He built a ship before the flood

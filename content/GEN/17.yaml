@@ -49,7 +49,7 @@ scenes:
       lamb 74 left
 
 notes: |
-  11-14 | bodily | God tells Abraham that every boy in his family is to carry a sign of the covenant on his body, from eight days old.
+  10-14 | bodily | God tells Abraham that every boy in his family is to carry a sign of the covenant on his body, from eight days old.
   23-27 | bodily | That very day, Abraham, Ishmael and all the men of the house receive the sign of the covenant, just as God said.
 
 echoes: |
@@ -60,7 +60,7 @@ echoes: |
 questions: |
   100 | 5 | What new name did God give to Abram? | Abraham | Adam | Aaron | Abel
   200 | 15 | What new name did God give to Sarai? | Sarah | Rachel | Rebekah | Leah
-  300 | 17 | What did Abraham do when God said that his ninety-year-old wife would have a son? | Fell on his face and laughed | Ran to tell his neighbors | Tore his clothes and wept | Built an altar of stones
+  300 | 17 | What did Ishmael’s father do when God said that his ninety-year-old wife would have a son? | Fell on his face and laughed | Ran and told all his neighbors | Tore his clothes and wept | Built an altar of stones
   400 | 1 | What did God call himself when he appeared to Abram at ninety-nine? | God Almighty | God Most High | The Everlasting God | The God of Bethel
   500 | 20 | God said that Ishmael would be the father of how many princes? | Twelve | Seven | Ten | Seventy
 

@@ -78,7 +78,7 @@ echoes: |
 questions: |
   100 | 13 | Which animal did Abraham find caught in the thicket? | A ram | A lion | A camel | A rabbit
   200 | 6 | What did Isaac carry up the mountain? | The wood | The fire | The water | The tent
-  300 | 11-12 | Who called from the sky to tell Abraham not to harm Isaac? | The LORD’s angel | Melchizedek | Enoch | Noah
+  300 | 11-12 | Who called out to tell Abraham not to harm Isaac? | The LORD’s angel | The king of Salem | The boy’s mother | The two young men
   400 | 14 | What did Abraham name the place where Isaac was spared? | The LORD Will Provide | The LORD Is My Banner | The LORD Is Peace | The House of God
   500 | 2 | To which land did God send Abraham with Isaac, to test him? | Moriah | Midian | Moab | Goshen
 

@@ -67,10 +67,10 @@ echoes: |
   32 We have found water
 
 questions: |
-  100 | 18 | What did Isaac dig in the valley of Gerar? | Wells | Tunnels | Gardens | Caves
+  100 | 32 | After all their digging, what did Isaac’s servants tell him that they had found? | Water | Gold | Bones | Treasure
   200 | 30 | What did Isaac make for King Abimelech when he came to ask for peace? | A feast | A crown | A tent | A song
-  300 | 15 | With what had the Philistines filled Abraham’s wells? | Earth | Salt | Straw | Tar
-  400 | 12 | How much did Isaac reap in one year, compared with what he planted? | One hundred times | Seven times | Thirty times | Sixty times
+  300 | 15 | With what did the Philistines fill up what Abraham’s servants had dug? | Earth | Salt | Straw | Tar
+  400 | 12 | How much did Isaac reap in one year, compared with what he planted? | One hundred times | One thousand times | Thirty times | Sixty times
   500 | 22 | What did Isaac name the well that nobody argued over? | Rehoboth | Esek | Sitnah | Marah
 
 quotations: |

@@ -95,7 +95,7 @@ questions: |
   200 | 16 | What did Rebekah put on Jacob’s hands and neck? | The skins of young goats | The feathers of doves | Red clay from the field | The leaves of a fig tree
   300 | 3 | What food did old Isaac ask his older son to hunt for? | Venison | Quail | Fish | Wild honey
   400 | 22 | What made blind Isaac suspect that the son before him was Jacob? | His voice | His smell | His footsteps | His cooking
-  500 | 27 | Isaac said that the smell of his son was like the smell of what? | A field which the LORD has blessed | A cedar on the mountains | Bread fresh from the oven | Rain on the dry ground
+  500 | 27 | Isaac said that the smell of his son was like the smell of what? | A field which the LORD has blessed | A cedar which the LORD has planted | A garden which the rain has watered | A loaf which is fresh from the oven
 
 quotations: |
   22 The voice is Jacob’s voice ... hands of Esau

@@ -53,7 +53,7 @@ echoes: |
   17 the gate of heaven
 
 questions: |
-  100 | 11 | What did Jacob put under his head when he slept on the way to Haran? | One of the stones | One of his sandals | One of his bags | A bundle of straw
+  100 | 18 | What did Jacob put under his head when he slept on the way to Haran? | A stone | A sandal | A bag | A log
   200 | 12 | Who went up and down the stairway in Jacob’s dream? | Angels | Kings | Shepherds | Children
   300 | 18 | What did Jacob pour on his pillar the morning after his dream? | Oil | Milk | Water | Honey
   400 | 19 | What did Jacob name the place where he dreamed of the stairway? | Bethel | Peniel | Beersheba | Succoth

@@ -78,6 +78,9 @@ scenes:
       simeon 72 child left waving
       levi 88 child left sitting happy size:0.9
 
+notes: |
+  21-23 | sexual | When the seven years are over, Laban makes a wedding feast, but that evening he brings Jacob the wrong bride.
+
 echoes: |
   6 It is well
   20 seven years for Rachel

@@ -62,7 +62,7 @@ echoes: |
 questions: |
   100 | 4 | What did Esau do when he saw Jacob again after many years? | Ran and embraced him | Turned and walked away | Hid behind a rock | Shouted and chased him
   200 | 3 | How many times did Jacob bow as he came near to Esau? | Seven | Two | Three | Twelve
-  300 | 13-14 | What reason did Jacob give Esau for traveling slowly? | The children and flocks needed a gentle pace | The wagons had broken wheels | The river was too deep to cross | The servants had lost the way
+  300 | 13-14 | What reason did Jacob give Esau for traveling slowly? | The children and flocks could not hurry | The wagons and carts had broken wheels | The rivers and streams were too deep to cross | The servants and guides had lost the way
   400 | 17 | Where did Jacob build a house and make shelters for his livestock? | Succoth | Seir | Hebron | Gerar
   500 | 20 | What did Jacob call the altar that he set up near Shechem? | El Elohe Israel | El Beth El | Allon Bacuth | Beer Lahai Roi
 

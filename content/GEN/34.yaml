@@ -60,6 +60,8 @@ scenes:
 notes: |
   2-3 | sexual | Shechem, the prince of that land, does a great wrong to Dinah, and then he wants to keep her.
   5-7 | sexual | Jacob and his sons hear how Dinah was hurt, and her brothers are very angry when Shechem’s father comes to talk.
+  13-17 | bodily | Dinah’s brothers only pretend to agree, saying that every man of the city must first take the sign of the covenant.
+  22-24 | bodily | Hoping to share in Jacob’s flocks and riches, all the men of the city agree to take the sign.
   25-29 | violent | Simeon and Levi take a terrible revenge on the men of the city and bring Dinah home, and the brothers carry off everyone and everything left.
   31 | sexual | The brothers answer that nobody should treat their sister so badly.
 

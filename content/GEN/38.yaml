@@ -72,7 +72,7 @@ scenes:
 
 notes: |
   8-10 | sexual | Judah’s second son, Onan, refuses to do right by Tamar and his dead brother, and he dies too.
-  14-26 | sexual | When Judah breaks his promise, Tamar disguises herself and gets his signet and staff, and later, when she is expecting his child, he admits that she is more in the right than he is.
+  14-26 | sexual | When Judah breaks his promise, Tamar disguises herself and gets his signet and staff, and later, when she is expecting a baby and shows them to him, he admits that she is more in the right than he is.
 
 echoes: |
   6 her name was Tamar

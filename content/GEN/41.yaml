@@ -91,7 +91,7 @@ scenes:
       sack 90 open y:100
 
 echoes: |
-  2 sleek and fat
+  2 up out of the river
   16 an answer of peace
   29 seven years of great plenty
   43 Bow the knee

@@ -71,6 +71,9 @@ scenes:
       sack 64 open size:1.3 y:99
       coins on:sack
 
+notes: |
+  37 | violent | Reuben makes a rash and desperate promise that he will bring Benjamin safely home.
+
 echoes: |
   2 there is grain in Egypt
   11 we are honest men

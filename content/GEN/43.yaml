@@ -67,7 +67,7 @@ questions: |
   200 | 11 | Which sweet food did Jacob send as a present to the ruler in Egypt? | Honey | Dates | Raisins | Fig cakes
   300 | 34 | How much more food did Benjamin get than his brothers at Joseph’s dinner? | Five times as much | Twice as much | Seven times as much | Ten times as much
   400 | 8-9 | Which brother said that he would bear the blame forever if Benjamin did not come home? | Judah | Reuben | Levi | Naphtali
-  500 | 33 | What made the brothers marvel when they sat down to eat at Joseph’s house? | They sat in order, firstborn to youngest | The dishes were all made of gold | Pharaoh came to eat with them | The ruler spoke their own language
+  500 | 33 | What made the brothers marvel when they sat down to eat at Joseph’s house? | They sat from firstborn to youngest | They ate from dishes of solid gold | They were joined by Pharaoh himself | They heard the ruler speak in Hebrew
 
 quotations: |
   29 God be gracious to you, my son

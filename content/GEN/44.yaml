@@ -65,8 +65,8 @@ echoes: |
 questions: |
   100 | 2 | What special thing of his own did Joseph have hidden in a brother’s sack? | A silver cup | A gold chain | A colorful coat | A signet ring
   200 | 12 | In whose sack did Joseph’s steward find what he was searching for? | Benjamin’s | Reuben’s | Simeon’s | Judah’s
-  300 | 13 | What did the brothers do when the steward’s search was over? | Tore their clothes and returned to the city | Ran away and hid in the hills | Went home without their brother | Fought the steward and his men
-  400 | 33 | What did Judah beg Joseph to let him do? | Stay as a slave instead of the boy | Pay back double the silver | Go home and bring their father | Speak to Pharaoh himself
+  300 | 13 | What did Joseph’s brothers do after the steward had searched their sacks? | Tore their clothes and turned back | Dropped their grain and ran away | Left their brother and went home | Drew their swords and fought him
+  400 | 33 | What did Judah beg Joseph to let him do? | Stay as a slave instead of the boy | Pay back double what had been taken | Go home and bring their old father | Plead for the boy before Pharaoh
   500 | 12 | In what order did Joseph’s steward search the brothers’ sacks? | From the oldest to the youngest | From the youngest to the oldest | From the heaviest to the lightest | From the nearest to the farthest
 
 quotations: |

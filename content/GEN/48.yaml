@@ -58,7 +58,7 @@ echoes: |
 
 questions: |
   100 | 1 | Whom did Joseph take with him to visit his sick father? | His two sons | His ten brothers | Pharaoh | The baker
-  200 | 10 | What could old Jacob no longer do well when Joseph’s boys came to him? | See | Hear | Speak | Remember
+  200 | 10 | What could Jacob no longer do well when he was very old? | See | Hear | Speak | Remember
   300 | 14 | On whose head did Jacob lay his right hand? | Ephraim’s | Manasseh’s | Joseph’s | Benjamin’s
   400 | 17-18 | Why did Joseph try to move his father’s right hand to the other boy’s head? | The other boy was the firstborn | The other boy was crying | The other boy was named for Jacob | The other boy stood nearer
   500 | 3 | Where did old Jacob tell Joseph that God Almighty had appeared to him? | Luz | Ephrath | Paddan | Goshen

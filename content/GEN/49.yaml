@@ -61,6 +61,9 @@ scenes:
       joseph 86 left vizier mourning y:98
       lamp 8 y:98
 
+notes: |
+  4 | sexual | Jacob tells Reuben that he will not be first, because of the great wrong that he once did.
+
 echoes: |
   2 Listen to Israel
   9 Judah is a lion’s cub

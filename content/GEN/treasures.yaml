@@ -12,7 +12,7 @@
   name: The great sea creature
   verse: '1:21'
   words: large sea creatures
-  note: A blue whale is longer than two school buses. The creatures of the sea and sky are the very first that God blesses.
+  note: A blue whale can grow longer than two school buses. The creatures of the sea and sky are the very first that God blesses.
 - id: tree-of-life
   name: The tree of life
   verse: '2:9'
@@ -27,7 +27,7 @@
   name: The fig leaves
   verse: '3:7'
   words: fig leaves
-  note: A fig leaf is bigger than your hand, and scratchy too. Even after Adam and Eve disobeyed, God cared for them and made them better clothes.
+  note: A fig leaf can be bigger than your hand, and scratchy too. Even after Adam and Eve disobeyed, God cared for them and made them better clothes.
 - id: flaming-sword
   name: The flaming sword
   verse: '3:24'
@@ -122,7 +122,7 @@
   name: Pharaoh’s signet ring
   verse: '41:42'
   words: signet ring
-  note: Pressed into soft clay, this ring signed the king’s name. Joseph woke up that morning in prison and went to bed a ruler of Egypt.
+  note: Pressed into soft clay, this ring signed the king’s name. With it on his hand, Joseph the prisoner became a ruler of Egypt.
 - id: jacobs-present
   name: Jacob’s present
   verse: '43:11'

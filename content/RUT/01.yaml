@@ -46,7 +46,7 @@ scenes:
       woman 87 left balancing amazed color:green
 
 echoes: |
-  1 a famine in the land
+  6 giving them bread
   16 I will go
   19 Is this Naomi
 
@@ -54,7 +54,7 @@ questions: |
   100 | 14 | Who stayed with Naomi when Orpah kissed her goodbye? | Ruth | Sarah | Miriam | Rachel
   200 | 1 | Why did Naomi’s family leave Bethlehem? | There was a famine | There was a flood | There was a war | There was a fire
   300 | 1 | To which country did Naomi’s family move? | Moab | Egypt | Edom | Midian
-  400 | 22 | Which harvest was beginning when Naomi and Ruth reached Bethlehem? | Barley | Wheat | Grape | Olive
+  400 | 22 | Which harvest was beginning when Naomi came back to Bethlehem? | Barley | Wheat | Grape | Olive
   500 | 20 | What did Naomi ask to be called when she came home? | Mara | Orpah | Milcah | Tamar
 
 quotations: |

@@ -61,10 +61,10 @@ echoes: |
 
 questions: |
   100 | 2-3 | What did Ruth go to the field to pick up? | Grain | Stones | Flowers | Firewood
-  200 | 3 | Whose field did Ruth happen to glean in? | Boaz’s | Jesse’s | Laban’s | Caleb’s
-  300 | 16 | What did Boaz tell his young men to do for Ruth? | Pull some grain from the bundles and leave it | Carry her basket home | Lend her a donkey | Build her a shelter
+  200 | 4 | What did Boaz say to greet his reapers? | May the LORD be with you | May the rain stay away | May your baskets be full | May your arms be strong
+  300 | 16 | What did Boaz tell his young men to do for Ruth? | Leave her some from their bundles | Carry her basket back to the city | Lend her one of their donkeys | Build her a shelter from the sun
   400 | 14 | What did Boaz invite Ruth to dip her bread in? | Vinegar | Honey | Oil | Milk
-  500 | 17 | How much barley did Ruth beat out after her first day of gleaning? | About an ephah | An omer | Six measures | Ten homers
+  500 | 17 | How much did Ruth have to take home after her first day of gleaning? | About an ephah | About an omer | About six measures | About ten homers
 
 quotations: |
   8 Don’t go to glean ... my maidens

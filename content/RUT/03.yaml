@@ -50,12 +50,15 @@ echoes: |
   18 Wait, my daughter
 
 questions: |
-  100 | 8-9 | Whom did Boaz find at his feet when he woke in the night? | Ruth | A lamb | An angel | A thief
-  200 | 7 | Where did Boaz lie down to sleep at the threshing floor? | At the end of the heap of grain | Under an olive tree | In an ox cart | Beside the well
+  100 | 7 | What did Ruth softly uncover while Boaz was sleeping? | His feet | His ears | His hands | His hair
+  200 | 7 | Where did Boaz lie down to sleep at the threshing floor? | By a heap of grain | Under an olive tree | In an ox cart | Beside the well
   300 | 8 | At what time was Boaz startled awake? | Midnight | Sunset | Dawn | Noon
   400 | 15 | How many measures of barley did Boaz put in Ruth’s mantle? | Six | Three | Seven | Twelve
   500 | 12 | Why could Boaz not promise at once to marry Ruth? | There was a nearer kinsman | The harvest was not finished | Naomi had not agreed | He had taken a vow
 
 quotations: |
-  5 All that you say ...
+  18 Wait, my daughter ... what will happen
   15 Bring the mantle ... hold it
+
+puzzleWords: |
+  2 Boaz | He woke at midnight beside a heap of grain

@@ -57,7 +57,7 @@ echoes: |
 questions: |
   100 | 13 | Whom did Boaz marry? | Ruth | Orpah | Leah | Miriam
   200 | 8 | What did the near kinsman take off to seal his agreement with Boaz? | His sandal | His ring | His cloak | His belt
-  300 | 17 | What was the name of Ruth and Boaz’s baby? | Obed | Perez | Mahlon | Samuel
+  300 | 16-17 | What was the name of the baby whom Naomi cared for in her old age? | Obed | Perez | Mahlon | Samuel
   400 | 2 | How many elders did Boaz ask to sit down at the gate? | Ten | Three | Seven | Twelve
   500 | 21 | Who was the father of Boaz? | Salmon | Nahshon | Hezron | Elimelech
 

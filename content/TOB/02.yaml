@@ -55,7 +55,7 @@ scenes:
 echoes: |
   1 a good dinner
   10 sparrows in the wall
-  13 Where did this kid come from
+  11 Anna wove cloth
 
 questions: |
   100 | 10 | Which birds were in the wall where Tobit slept? | Sparrows | Owls | Eagles | Doves

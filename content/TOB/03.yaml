@@ -61,9 +61,6 @@ questions: |
   400 | 7 | In which city did Raguel and his daughter live? | Ecbatana | Nineveh | Rages | Thisbe
   500 | 17 | What was the name of the evil spirit that the angel was sent to bind? | Asmodaeus | Enemessar | Achiacharus | Sarchedonus
 
-quotations: |
-  12 And now, Lord ...
-
 puzzleWords: |
   7 Sarah | She prayed by her window
   7 Media | The faraway land where Raguel lived

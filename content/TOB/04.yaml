@@ -48,7 +48,7 @@ echoes: |
 questions: |
   100 | 3 | Whom did Tobit tell his son to honor all the days of his life? | His mother | The king | His uncle | His teacher
   200 | 7 | From whom did Tobit tell his son never to turn his face away? | Any poor man | Any soldier | Any merchant | Any judge
-  300 | 8 | What did Tobit say to do if you have only a little? | Give alms according to that little | Keep it all for hard times | Borrow from your kindred | Bury it in the ground
+  300 | 8 | What did Tobit say to do if you have only a little? | Give alms from that little | Keep it all for hard times | Borrow from your kindred | Bury it in the ground
   400 | 14 | What did Tobit say must be handed over at once to a man who works for you? | His wages | His cloak | His tools | His supper
   500 | 13 | What did Tobit call the mother of famine? | Idleness | Scornfulness | Drunkenness | Envy
 

@@ -56,10 +56,10 @@ questions: |
   200 | 2 | Why did Tobias go down to the river? | To wash himself | To fill a jar | To find a boat | To water the camels
   300 | 1 | Beside which river did Tobias and the angel spend the night? | The Tigris | The Jordan | The Nile | The Euphrates
   400 | 4 | Which three things did the angel tell Tobias to keep from his catch? | The heart, the liver and the bile | The scales, the fins and the tail | The eyes, the teeth and the bones | The skin, the fat and the gills
-  500 | 16 | On what was Tobias told to lay the things that would make the healing smoke? | The ashes of incense | A bed of cedar twigs | The flame of a lamp | A heated stone
+  500 | 16 | What did the angel tell Tobias to use to make the smoke that would drive away the demon? | The ashes of incense | The twigs of a cedar | The flame of a lamp | The coals of an oven
 
 quotations: |
-  3 Grab the fish ... fish
+  3 Grab the fish
 
 puzzleWords: |
   1 Tigris | The river of the leaping fish

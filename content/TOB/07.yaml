@@ -51,7 +51,7 @@ echoes: |
 
 questions: |
   100 | 13 | Whom did Raguel give to Tobias to be his wife? | Sarah | Ruth | Rachel | Miriam
-  200 | 6 | What did Raguel do when he learned that Tobias was Tobit’s son? | He sprang up and kissed him | He shut the door | He laughed at him | He asked for proof
+  200 | 6 | What did Raguel do when he learned that Tobias was Tobit’s son? | He sprang up and kissed him | He frowned and shut the door | He sat back and laughed at him | He asked him for some proof
   300 | 2 | What was the name of Raguel’s wife? | Edna | Anna | Deborah | Naomi
   400 | 11 | What did Tobias refuse to do until the marriage was agreed? | Taste anything | Sit down | Go to sleep | Unload his bags
   500 | 14 | What did Raguel do just before the family began the wedding supper? | Wrote a contract and sealed it | Gave Tobias a ring | Sent a messenger to Nineveh | Called the elders of the city

@@ -51,7 +51,7 @@ echoes: |
   16 you have made me glad
 
 questions: |
-  100 | 4 | What did Tobias ask Sarah to get up and do with him on their wedding night? | Pray | Dance | Run away | Cook
+  100 | 4 | After their wedding supper, what did Tobias ask Sarah to get up and do? | Pray | Dance | Run away | Cook
   200 | 13 | What were Tobias and Sarah doing when the maidservant looked in? | Sleeping | Singing | Eating | Packing
   300 | 9 | What did Raguel dig in the night because he feared for Tobias? | A grave | A well | A tunnel | A ditch
   400 | 3 | To which land did the demon flee from the smoke? | Egypt | Media | Moab | Assyria

@@ -35,8 +35,8 @@ questions: |
   100 | 2 | Which animals did Raphael take to fetch Tobit’s money? | Two camels | Two horses | Two elephants | Two oxen
   200 | 2 | To what did Tobias invite Gabael? | The wedding feast | The barley harvest | The sheep shearing | The king’s palace
   300 | 4 | Who did Tobias say was counting the days until he came home? | His father | His uncle | His sister | The king
-  400 | 3 | Why could Tobias not go for the money himself? | Raguel had sworn that he must not depart | He had hurt his foot | The roads were closed | Sarah had fallen ill
-  500 | 5 | What did Raphael hand to Gabael before he received the bags? | The handwriting | A signet ring | A staff | Half of a coin
+  400 | 3 | Why could Tobias not go for the money himself? | Raguel had sworn that he must stay | Gabael had refused to speak with him | Soldiers had closed all the roads | Sarah had fallen ill with a fever
+  500 | 5 | What did Raphael hand to Gabael before he received the bags? | The handwriting | The signet ring | The walking staff | The broken coin
 
 quotations: |
   4 My father counts ...

@@ -45,10 +45,10 @@ echoes: |
   11 he blessed them
 
 questions: |
-  100 | 1 | What did Tobit count while he waited for his son? | Every day | His sheep | The stars | His coins
-  200 | 7 | Where did Anna go every day while Tobias was away? | Out into the way by which he went | Up onto the city wall | Down to the river | Into the marketplace
+  100 | 1 | What did Tobit count while he waited for his son? | The days | The sheep | The stars | The coins
+  200 | 7 | Where did Anna go every day while Tobias was away? | Out to the road | Up onto the city wall | Down to the river | Into the marketplace
   300 | 10 | How much of his goods did Raguel give to Tobias when he left? | Half | A tenth | A third | All
-  400 | 12 | Whom did Raguel tell Sarah to honor in her new home? | Her father-in-law and mother-in-law | The king and queen | The priests and Levites | Her neighbors and servants
+  400 | 12 | Whom did Raguel tell Sarah to honor in her new home? | Her husband’s parents | Her new king and queen | Her priests and Levites | Her nearest neighbors
   500 | 5 | What did Anna call Tobias as she wept for him? | The light of my eyes | The crown of my head | The joy of my house | The lamb of my flock
 
 quotations: |

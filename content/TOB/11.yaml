@@ -51,7 +51,7 @@ echoes: |
 questions: |
   100 | 13-15 | What could Tobit do again after Tobias came home? | See | Hear | Walk | Speak
   200 | 5-6 | Who was the first to notice Tobias coming home? | Anna | Nasbas | Achiacharus | A neighbor
-  300 | 11 | What did Tobias rub on his father’s eyes? | The bile | Olive oil | River mud | Honey
+  300 | 11 | What did Tobias use to heal his father? | Fish bile | Olive oil | River mud | Wild honey
   400 | 16 | Where did Tobit go to meet his new daughter-in-law? | The gate of Nineveh | The bank of the Tigris | The marketplace | The king’s court
   500 | 18 | How many days was Tobias’ wedding feast kept in Nineveh? | Seven | Fourteen | Three | Ten
 

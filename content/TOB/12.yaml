@@ -48,7 +48,7 @@ questions: |
 
 quotations: |
   19 All these days ...
-  7 Do good ...
+  20 I ascend to him who sent me
 
 puzzleWords: |
   15 Raphael | One of the seven holy angels

@@ -41,7 +41,7 @@ questions: |
   500 | 16 | In Tobit’s song, what will the city’s towers and battlements be built with? | Pure gold | White marble | Cedar wood | Polished bronze
 
 quotations: |
-  15 Let my soul ...
+  16 Jerusalem will be built ... precious stones
 
 puzzleWords: |
   9 Jerusalem | The holy city of Tobit’s song
