@@ -601,6 +601,8 @@ Ithran: ITH-ran
 Iye: EYE-yeh
 Iyeabarim: eye-yeh-AB-uh-rim
 Iyim: EYE-yim
+Izhar: IZ-har
+Izharites: IZ-huh-rites
 Jaakan: JAY-uh-kan
 Jabal: JAY-bul
 Jabbok: JAB-uk
