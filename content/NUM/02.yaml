@@ -24,7 +24,7 @@ echoes: |
   34 so they set out
 
 questions: |
-  100 | 2 | What did all the tribes of Israel camp around? | The Tent of Meeting | A tall tower | A deep well | A marketplace
+  100 | 2 | What did all the tribes of Israel camp around? | The Tent of Meeting | The tower of Babel | The well of Jacob | The palace of Pharaoh
   200 | 2 | What showed each Israelite family where to camp? | Banners | Fences | Footprints | Bonfires
   300 | 9 | Which tribe’s camp was told to set out first? | Judah | Reuben | Ephraim | Benjamin
   400 | 31 | Which tribe’s camp was told to set out last? | Dan | Gad | Simeon | Issachar

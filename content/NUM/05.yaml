@@ -33,7 +33,7 @@ echoes: |
   17 holy water
 
 questions: |
-  100 | 7 | In the laws of Numbers, what must someone who has wronged a neighbor do first? | Confess his sin | Run away | Hide it | Blame a friend
+  100 | 7 | In the laws of Numbers, what must someone who has wronged a neighbor do first? | Confess his sin | Run far away | Hide what he did | Blame his friend
   200 | 3 | Why did Israel’s camp have to be kept pure? | God would dwell in its midst | A king was coming to visit | The tents were all new | The Egyptians were watching
   300 | 8 | Who got the repayment for a wrong if there was no kinsman to receive it? | The priest | The judge | The oldest neighbor | The army captain
   400 | 7 | In Numbers, how much extra was added when paying back a wrong? | A fifth | A tenth | A half | A third

@@ -32,7 +32,7 @@ questions: |
   100 | 17 | What did Israel do when the cloud was taken up from the Tent? | They traveled | They slept | They hid | They planted seeds
   200 | 5 | Which feast did Israel keep at Sinai a year after leaving Egypt? | Passover | Trumpets | Booths | Weeks
   300 | 15 | What did the cloud over the tabernacle look like from evening until morning? | Fire | Snow | A rainbow | Silver
-  400 | 8 | What did Moses tell the unclean men who asked why they must miss the feast? | Wait, that I may hear the LORD | Go, and never ask again | Come, and eat in my tent | Wash, and join us tonight
+  400 | 8 | What did Moses tell the unclean men who asked why they must miss the feast? | Wait, that I may hear | Go, and never ask me this again | Come, and eat it in my own tent | Wash, and join us this evening
   500 | 11 | In which month could someone who was unclean or far away keep the feast he had missed? | The second | The third | The seventh | The twelfth
 
 puzzleWords: |

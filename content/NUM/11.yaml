@@ -41,7 +41,7 @@ echoes: |
   31 quails from the sea
 
 questions: |
-  100 | 4 | What did the Israelites cry for when they were tired of manna? | Meat | Candy | Cheese | Apples
+  100 | 4 | What did the Israelites cry for when they were tired of manna? | Meat | Honey | Cheese | Apples
   200 | 31 | What did a wind from the LORD bring from the sea to the camp? | Quails | Fish | Frogs | Seagulls
   300 | 5 | Which of these foods from Egypt did the grumbling Israelites miss? | Cucumbers | Carrots | Oranges | Olives
   400 | 16 | How many elders did God tell Moses to gather to share his burden? | Seventy | Twelve | Forty | Fifty

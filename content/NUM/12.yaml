@@ -35,7 +35,7 @@ echoes: |
 questions: |
   100 | 13 | What did Moses ask God to do when Miriam became sick? | Heal her | Send her away | Make her rich | Hide her
   200 | 15 | What did the people do while Miriam was shut outside the camp? | They didn’t travel | They went on ahead | They held a feast | They chose a new leader
-  300 | 3 | Moses was more what than anyone else on earth? | Humble | Strong | Clever | Handsome
+  300 | 3 | Which word described Moses more than anyone else on earth? | Humble | Strong | Clever | Handsome
   400 | 15 | How many days did Miriam stay outside the camp? | Seven | Three | Twelve | Forty
   500 | 8 | God told Aaron and Miriam that he spoke to Moses plainly, and not in what? | Riddles | Whispers | Thunder | Songs
 

@@ -33,7 +33,7 @@ scenes:
     alt: Men with spears rush up a mountain while Moses stays below by the ark, calling them back.
 
 notes: |
-  33 | sexual | The children will wander for forty years because their parents were unfaithful to God.
+  32-33 | sexual | The parents were unfaithful to God, so their lives will end in the wilderness, and their children will wander for forty years.
 
 echoes: |
   9 the LORD is with us

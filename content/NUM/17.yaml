@@ -27,7 +27,7 @@ questions: |
   200 | 8 | What grew ripe on the rod that blossomed? | Almonds | Olives | Figs | Cherries
   300 | 2 | What was written on each of the twelve rods? | A man’s name | A commandment | A number | A blessing
   400 | 8 | For which tribe did the blossoming rod stand? | Levi | Judah | Reuben | Ephraim
-  500 | 10 | What did God tell Moses to do with the rod that blossomed? | Put it back before the covenant | Plant it beside the camp | Burn it on the altar | Carry it ahead of the army
+  500 | 10 | What did God tell Moses to do with the rod that blossomed? | Put it back before the covenant | Plant it at the edge of the camp | Burn it on the bronze altar | Carry it ahead of the whole army
 
 puzzleWords: |
   8 Levi | The tribe whose rod blossomed

@@ -29,7 +29,7 @@ questions: |
   100 | 12 | Which part of the oil and grain did Israel give to God for the priests? | The best | The leftovers | The spoiled part | The crumbs
   200 | 6 | What did God tell Aaron that his brothers the Levites were to him? | A gift | A burden | A puzzle | A danger
   300 | 21 | What did God give the Levites in return for their service? | All the tithe | The best farmland | Horses and chariots | A gold mine
-  400 | 20 | What did God tell Aaron he would have instead of land? | I am your portion | Egypt is your treasure | The sea is your field | Sinai is your home
+  400 | 20 | Aaron would own no land. What did God say to him about that? | I am your portion | Egypt is your treasure | The sea is your field | Sinai is your home
   500 | 19 | God called his lasting promise to Aaron’s family a covenant of what? | Salt | Oil | Fire | Stone
 
 quotations: |

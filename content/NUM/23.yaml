@@ -34,13 +34,16 @@ scenes:
     event: true
     alt: A cross King Balak leads Balaam up yet another steep peak above the desert, with tired princes trailing behind.
 
+notes: |
+  24 | violent | Balaam says that Israel is like a lion, which will not rest until it has won.
+
 echoes: |
   1 seven bulls and seven rams
   9 From the hills
   20 He has blessed
 
 questions: |
-  100 | 11 | King Balak wanted a curse. What had Balaam done to Israel instead? | Blessed them | Chased them | Robbed them | Laughed at them
+  100 | 11 | What did Balaam do to the people of Israel that shocked King Balak? | Blessed them | Chased them | Robbed them | Laughed at them
   200 | 1 | How many altars did Balaam ask Balak to build in each place? | Seven | Two | Ten | Twelve
   300 | 19 | Balaam said, “God is not a man, that he should…” what? | Lie | Sleep | Hunger | Fear
   400 | 22 | Balaam said that Israel, brought out of Egypt, has the strength of which animal? | The wild ox | The brown bear | The war horse | The great eagle

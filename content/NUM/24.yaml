@@ -34,7 +34,7 @@ echoes: |
 questions: |
   100 | 17 | What did Balaam say would come out of Jacob? | A star | A rainbow | A whale | A storm
   200 | 5 | Balaam looked at Israel’s camp and said, “How goodly are your…” what? | Tents | Horses | Ships | Towers
-  300 | 10 | What did King Balak do in his anger at Balaam’s third blessing? | Struck his hands together | Threw down his crown | Tore his royal robe | Broke down the altars
+  300 | 10 | What did King Balak do when his anger burned against Balaam? | Struck his hands together | Threw down his crown | Tore his royal robe | Broke down the altars
   400 | 20 | Which people did Balaam call “the first of the nations”? | Amalek | Edom | Moab | Asshur
   500 | 24 | From which coast did Balaam say ships would come? | Kittim | Tarshish | Sidon | Ophir
 
@@ -43,4 +43,4 @@ quotations: |
   10 I called you to curse my enemies ... three times
 
 puzzleWords: |
-  17 Jacob | Balaam saw a star coming out of him
+  17 Jacob | Israel’s other name, in Balaam’s words about a star

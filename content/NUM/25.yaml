@@ -27,11 +27,11 @@ echoes: |
   13 for his God
 
 questions: |
-  100 | 2 | What wrong thing did the Israelites do at Moab’s feasts? | Bowed down to their gods | Sang much too loudly | Came far too late | Spilled all the water
+  100 | 2 | When the Israelites ate with the people of Moab, what did they bow down to? | Moab’s gods | Moab’s king | Moab’s flag | Moab’s army
   200 | 12 | God gave Phinehas his covenant of what? | Peace | Gold | Rain | Kings
-  300 | 3 | To which false god did Israel join itself near Moab? | Baal Peor | Dagon | Molech | Rimmon
+  300 | 3 | To whom did Israel join itself near Moab, so that the LORD was angry? | Baal Peor | Dagon | Molech | Rimmon
   400 | 11 | Who was the father of Phinehas? | Eleazar | Ithamar | Joshua | Korah
-  500 | 13 | What did God promise to Phinehas and his offspring? | An everlasting priesthood | A royal throne | A walled city | A double harvest
+  500 | 13 | What did God promise to Phinehas and his offspring? | An everlasting priesthood | An everlasting royal throne | A walled city of their own | A double harvest every year
 
 puzzleWords: |
   11 Aaron | The grandfather of Phinehas

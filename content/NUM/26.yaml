@@ -34,7 +34,7 @@ echoes: |
 
 questions: |
   100 | 3 | Beside which river was Israel counted the second time? | The Jordan | The Nile | The Tigris | The Euphrates
-  200 | 54 | After the second census, what was a tribe with more people to receive? | More inheritance | Fewer chores | Taller banners | Extra manna
+  200 | 54 | After the second census, what was a tribe with more people to receive? | More inheritance | More livestock | More covered wagons | More manna
   300 | 63 | Which priest helped Moses with the second census? | Eleazar | Aaron | Nadab | Abihu
   400 | 55 | After the second census, how did God say the land should be divided? | By lot | By a race | By price | By age
   500 | 46 | What was the name of Asher’s daughter? | Serah | Tirzah | Dinah | Milcah

@@ -33,7 +33,7 @@ questions: |
   200 | 17 | Moses prayed that Israel would not be like sheep without what? | A shepherd | A fence | Wool | Grass
   300 | 7 | What did God say about the request of Zelophehad’s daughters? | They speak right | They ask too much | They must wait | They should leave
   400 | 23 | What did Moses do to commission Israel’s next leader? | Laid his hands on him | Put a crown on him | Gave him a sword | Poured oil on him
-  500 | 12 | When God told Moses in Numbers to go up and see the land, what did he call the mountain? | Abarim | Gerizim | Carmel | Tabor
+  500 | 12 | After answering Zelophehad’s daughters, which mountain did God tell Moses to climb? | Abarim | Gerizim | Carmel | Tabor
 
 quotations: |
   4 Why should the name of our father ... no son

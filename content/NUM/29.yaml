@@ -28,7 +28,7 @@ echoes: |
 
 questions: |
   100 | 1 | What did Israel blow on the first day of the seventh month? | Trumpets | Bubbles | Whistles | Flutes
-  200 | 7 | What were the people not to do on the tenth day of the seventh month? | Any kind of work | Any praying | Any resting | Any gathering together
+  200 | 7 | What were the people not to do on the tenth day of the seventh month? | Any kind of work | Any kind of praying | Any kind of resting | Any kind of talking
   300 | 35 | What was held on the eighth day of the great feast in the seventh month? | A solemn assembly | A footrace | A market | A census
   400 | 12 | On which day of the seventh month did the seven-day feast begin? | The fifteenth | The third | The twentieth | The twelfth
   500 | 13 | How many young bulls were offered on the first day of the seventh month’s week-long feast? | Thirteen | Seven | Ten | Fourteen

@@ -23,8 +23,8 @@ echoes: |
   13 by the Jordan
 
 questions: |
-  100 | 3 | What did the relatives of Zelophehad’s daughters fear their tribe would lose? | Its inheritance of land | Its flock of camels | Its silver trumpets | Its bright banner
-  200 | 6 | Whom were Zelophehad’s daughters allowed to marry? | Men of their father’s tribe | Only princes of Moab | Only sons of Aaron | Men from far away
+  100 | 11 | How many daughters did Zelophehad have? | Five | Two | Ten | Twelve
+  200 | 6 | Whom were Zelophehad’s daughters allowed to marry? | Men of their father’s tribe | Men of the king of Moab’s house | Men of the high priest’s family | Men of any nation at all
   300 | 13 | Where was Israel camped at the very end of Numbers? | The plains of Moab | The foot of Sinai | The land of Goshen | The valley of Eshcol
   400 | 12 | Into which tribe’s families did Zelophehad’s daughters marry? | Manasseh | Ephraim | Benjamin | Judah
   500 | 11 | Which of these was one of Zelophehad’s daughters? | Hoglah | Serah | Achsah | Elisheba
