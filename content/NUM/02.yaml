@@ -10,13 +10,31 @@ speeches: |
 scenes:
   - from: 1
     title: Judah, toward the sunrise
-    alt: Nahshon plants Judah’s big banner, with two more banners and tents beside it, in front of a huge rising sun.
+    alt: Nahshon stands by Judah’s big lion banner, with two more banners and some tents, in front of a huge rising sun.
+    picture: |
+      desert dawn
+      great-sunrise 64 y:36
+      camp 56 back size:1.2
+      banner 18 lion size:1.2 focus
+      banner 62 middle donkey size:0.75 y:88
+      banner 86 middle ship size:0.75 y:88
+      nahshon 38 left pointing-up happy size:0.9
   - from: 10
     title: God’s tent in the middle
     alt: Seen from above, four groups of colored tents and banners lie on the four sides of the tabernacle.
+    picture: |
+      desert noon wide
+      tribal-camp
   - from: 25
     title: Dan sets out last
     alt: Under Dan’s banner at the very end of a long line of marchers, a boy hurries the last little goat along.
+    picture: |
+      desert afternoon
+      crowd 82 back travelers many walking
+      banner 64 middle serpent size:1.45
+      ahiezer 56 middle walking
+      boy 14 running happy holding:crook color:teal size:1.1 focus
+      goat 40 walking size:0.9 color:white y:96
 
 echoes: |
   3 toward the sunrise

@@ -15,17 +15,42 @@ scenes:
     title: Helpers for Aaron
     event: true
     alt: Moses presents a row of Levites in white to Aaron the high priest, who welcomes them with open arms.
+    picture: |
+      tabernacle-court morning
+      crowd 52 middle levites several happy
+      moses 12 speaking happy
+      aaron 82 left vestments welcoming focus
   - from: 14
     title: Even the babies are counted
     event: true
-    alt: Levite mothers hold up their tiny baby boys while Moses writes on his scroll.
+    alt: Levite mothers hold up their tiny baby boys while Moses counts them on his scroll.
+    picture: |
+      camp morning close
+      woman 17 cradling color:cream
+      woman 47 cradling color:teal focus
+      moses 83 left holding:scroll happy
   - from: 27
     title: A job for every family
-    alt: Three Levites each stand by what they look after, a stack of curtains, the golden lamp stand, and a pile of pegs and ropes.
+    alt: Levites stand by what they look after, a stack of curtains, the golden lamp stand, and pegs and ropes.
+    picture: |
+      camp noon
+      levite 10 middle pointing happy y:77
+      levite 90 middle left pointing happy y:77
+      cloth 18 size:2.2 y:96
+      lampstand 50 size:1.25 focus
+      rope 79 size:1.6 color:brown y:96
+      tent-peg 92 size:1.2 y:96
+      tent-peg 67 size:1.2 y:96
   - from: 40
     title: Five shekels each
     event: true
-    alt: Moses hands Aaron a bag of silver beside five big coins on a table, while firstborn boys look on.
+    alt: Moses hands Aaron a bag of silver beside five big coins on a table.
+    picture: |
+      tent-interior
+      table 50 size:1.15
+      five-shekels on:table focus
+      moses 12 holding:money-bag
+      aaron 88 left vestments speaking happy
 
 echoes: |
   13 They shall be mine

@@ -11,17 +11,40 @@ speeches: |
 scenes:
   - from: 1
     title: Wrapped in blue
-    alt: Aaron and his son spread a big blue cloth over the golden ark, with the lamp stand waiting its turn.
+    alt: Aaron and his son spread a big blue cloth over the golden ark.
+    picture: |
+      holy-place
+      draped-ark 50 size:1.05 focus
+      aaron 13 vestments offering
+      eleazar 87 left offering
   - from: 16
     title: Gershon carries the curtains
     alt: Two Levites carry a long roll of purple and scarlet curtain on their shoulders.
+    picture: |
+      desert morning
+      levite-bearers 50 curtains focus
   - from: 29
     title: Merari carries the boards
     alt: Strong Levites carry long golden boards across the sand, with pegs and coiled ropes on the ground.
+    picture: |
+      mountain-foot noon
+      levite-bearers 50 boards left y:89 focus
+      rope 50 y:96 size:1.3 color:brown
+      tent-peg 34 y:99 size:0.9
+      tent-peg 66 y:99 size:0.9
   - from: 34
     title: Ready to serve
     event: true
-    alt: Moses and Aaron, with a scroll, count a row of grown Levites, each standing by his own wrapped bundle.
+    alt: Moses, with a scroll, counts a row of grown Levites, each standing by his own wrapped bundle.
+    picture: |
+      mountain-foot sunset
+      moses 11 holding:scroll
+      levite 42 left happy size:0.85 focus
+      levite 66 left waving size:0.85
+      levite 90 left happy size:0.85
+      bundle 33 color:blue size:1.2 y:97
+      bundle 57 color:scarlet size:1.2 y:97
+      bundle 81 color:purple size:1.2 y:97
 
 echoes: |
   6 spread a blue cloth

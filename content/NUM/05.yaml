@@ -13,15 +13,41 @@ scenes:
     title: Outside the camp
     event: true
     alt: A sick man rests by a lone tent outside the camp, where a friend has left him bread and a water jar.
+    picture: |
+      wilderness afternoon
+      camp 80 far
+      tent 28 middle size:0.7
+      pale-man 30 sitting tired size:1.15 focus
+      bread 56
+      jar 70
+      woman 84 back left waving
   - from: 5
     title: Pay it back, and more
     alt: A sorry man kneels to give his neighbor five sacks of grain, and holds out one more.
+    picture: |
+      camp afternoon
+      man 16 kneeling sad holding:sack color:teal size:1.1
+      five-sacks 54 focus
+      man 86 left amazed speaking color:orange
   - from: 11
     title: A couple comes to the priest
     alt: A troubled husband and wife stand apart before the priest at the tabernacle, with a bowl of barley meal between them.
+    picture: |
+      tabernacle-court cloudy
+      priest 50 middle speaking
+      man 15 thinking stern
+      woman 85 left sad
+      flour 50 size:1.5 y:96 color:brown focus
   - from: 23
     title: God knows the truth
-    alt: A priest writes on a scroll beside a clay bowl of water, under a beam of light.
+    alt: A priest holds a scroll beside a clay pitcher of water and a pen, under a beam of light.
+    picture: |
+      tabernacle-court dusk close
+      light-beam 66
+      priest 22 holding:scroll
+      table 68
+      pitcher 62 on:table size:1.3 focus
+      pen-and-ink 80 on:table
 
 notes: |
   2 | bodily | People who are unclean through sickness, or from touching the dead, must stay outside the camp.

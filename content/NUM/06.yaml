@@ -10,13 +10,35 @@ speeches: |
 scenes:
   - from: 1
     title: The Nazirite’s promise
-    alt: A man with very long hair holds up his hand to say no to a basket of grapes and a cup of wine.
+    alt: A man with very long hair holds up his hand to say no to a bunch of grapes and a cup of wine.
+    picture: |
+      vineyard noon close
+      unshorn-nazirite 32 focus
+      table 76
+      grapes 69 on:table size:1.8
+      cup 86 on:table size:1.3
   - from: 13
     title: The promise is complete
     alt: The Nazirite, his head now shaved, brings a basket of bread, two lambs and a ram to the priest at the altar.
+    picture: |
+      tabernacle-court morning
+      bronze-altar 66 middle size:0.9
+      nazirite 20 shorn offering holding:basket+bread happy focus
+      priest 89 left happy
+      lamb 42
+      lamb 54 y:97
+      ram 70 size:0.8 y:97
   - from: 22
     title: The blessing
     alt: Aaron lifts both hands over kneeling parents and children, and warm light shines on their faces.
+    picture: |
+      desert sunset
+      blessing-light
+      aaron 50 middle vestments praising peaceful size:1.25 y:74 focus
+      man 11 praying
+      girl 29 kneeling joyful y:96
+      boy 71 left kneeling joyful y:96
+      woman 89 left praying
 
 echoes: |
   24 The LORD bless you

@@ -13,13 +13,33 @@ scenes:
     title: Aaron lights the lamps
     event: true
     alt: Aaron reaches up to light the seven flames of the golden lamp stand in the dark holy place.
+    picture: |
+      holy-place night close
+      glow 64
+      lampstand 66 size:1.25 focus
+      aaron 22 vestments reaching holding:lamp peaceful size:0.92
   - from: 5
     title: The Levites are made clean
     event: true
     alt: Moses sprinkles drops of water over kneeling Levites with shaved heads and fresh white clothes.
+    picture: |
+      desert noon
+      tabernacle 72 far size:1.3
+      moses 14 blessing
+      healed-man 48 left praying size:0.9 y:96 focus
+      healed-man 68 left praying size:0.9 y:96
+      healed-man 88 left praying size:0.9 y:96
+      water-spray 54 y:47 size:1.3
+      basin 31 size:0.7
   - from: 20
     title: Young and old serve together
     alt: A white-haired Levite sits and shows a young Levite how to carry a water jar to the tabernacle.
+    picture: |
+      camp afternoon
+      tabernacle 74 back
+      stool 20
+      levite on:stool old pointing happy size:1.1
+      levite 64 youth balancing happy size:1.1 focus
 
 echoes: |
   2 light the lamps

@@ -14,14 +14,39 @@ scenes:
     title: Passover in the desert
     event: true
     alt: A family shares flat bread and herbs on a rug outside their tent under a full moon, below Mount Sinai.
+    picture: |
+      mountain-foot night
+      moon 80 full y:16
+      tent 24 back lit size:1.3
+      mat 50 size:1.3
+      man 14 sitting happy
+      girl 50 middle sitting happy holding:flatbread y:85 size:1.3
+      woman 86 left sitting happy
+      flatbread 42 size:1.4 focus
+      herbs 59
   - from: 6
     title: Why are we left out?
     event: true
-    alt: Three sad men with empty plates plead with Moses, who lifts a hand and looks up to listen.
+    alt: Three sad men with empty bowls plead with Moses, who looks up to listen for God’s answer.
+    picture: |
+      camp dusk
+      moon 20 full y:18
+      light-beam 85
+      man 10 sad holding:bowl
+      man 33 shrugging sad
+      man 57 kneeling sad holding:bowl focus
+      moses 86 left looking-up
   - from: 15
     title: Watching the cloud
     event: true
-    alt: A child points as the glowing cloud lifts off the tabernacle, and her parents load their donkey.
+    alt: The cloud stands over the tabernacle by day and glows like fire by night, and children look up at it.
+    picture: |
+      desert wide
+      cloud-and-fire
+      donkey 14 loaded y:98 size:0.75
+      girl 38 left pointing-up joyful y:97
+      boy 62 pointing-up amazed y:97
+      woman 86 left kneeling happy y:97
 
 echoes: |
   2 keep the Passover

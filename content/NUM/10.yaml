@@ -15,19 +15,41 @@ scenes:
   - from: 1
     title: Sound the trumpets
     event: true
-    alt: Two priests blow long silver trumpets, and people come running from their tents.
+    alt: Two priests blow long silver trumpets, and children come running from their tents.
+    picture: |
+      camp dawn
+      trumpet-priest 41 left
+      trumpet-priest 59 focus
+      boy 13 running joyful
+      girl 87 left running joyful
   - from: 11
     title: The tribes march out
     event: true
-    alt: A long procession with bright banners and wagons winds away from Mount Sinai.
+    alt: A long procession with bright banners winds away from Mount Sinai, with Judah’s lion in front.
+    picture: |
+      mountain-foot morning wide
+      banner-march
+      banner 86 lion size:1.5 y:96
+      nahshon 78 walking happy size:1.1 y:96 focus
+      ox-wagon 70 back
   - from: 29
     title: Come with us
     event: true
-    alt: Moses pleads with Hobab, who is turning away with his camel at a fork in the desert road.
+    alt: Moses pleads with Hobab, who is turning away with his loaded camel.
+    picture: |
+      desert afternoon
+      camel 74 middle loaded walking size:0.9
+      moses 17 reaching worried
+      hobab 48 left refusing sad focus
   - from: 33
     title: The ark goes first
     event: true
-    alt: Levites carry the ark on its poles beneath the cloud, and Moses raises his arms.
+    alt: The ark is carried on its poles beneath the cloud, and Moses raises his arms.
+    picture: |
+      wilderness morning
+      glory-cloud 62 y:20
+      jordan-ark-bearers 63 size:0.8 focus
+      moses 14 praising size:0.9
 
 echoes: |
   2 two trumpets of silver

@@ -15,15 +15,35 @@ scenes:
   - from: 1
     title: Whispers about Moses
     event: true
-    alt: Miriam and Aaron whisper and point behind a tent while Moses walks quietly with his Cushite wife.
+    alt: Miriam and Aaron whisper and point beside a tent while Moses walks quietly with his Cushite wife.
+    picture: |
+      camp morning
+      tent 14 middle size:0.8
+      aaron 13 thinking stern
+      miriam 35 old pointing sly focus
+      moses 70 middle walking peaceful
+      cushite-wife 87 middle walking happy
   - from: 5
     title: Heal her, God!
     event: true
     alt: Miriam stands white as snow beside a shocked Aaron as the cloud rises, and Moses kneels to pray.
+    picture: |
+      tabernacle-court cloudy
+      glory-cloud 50 y:13 size:0.8
+      aaron 16 shielding
+      pale-miriam 48 old shrugging sad focus
+      moses 82 left praying crying
   - from: 14
     title: Seven days of waiting
     event: true
-    alt: Miriam, well again, leaves her lone little tent, and her brothers welcome her with open arms.
+    alt: Under seven suns for seven days, Miriam, well again, leaves her lone tent, and her brothers welcome her.
+    picture: |
+      wilderness morning
+      seven-suns 50 y:22
+      tent 14 back size:0.8
+      miriam 28 old walking joyful focus
+      moses 64 left welcoming
+      aaron 88 left waving
 
 notes: |
   12 | bodily | Aaron begs that his sister will not waste away.

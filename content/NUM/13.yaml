@@ -15,15 +15,34 @@ scenes:
   - from: 1
     title: Go and see the land
     event: true
-    alt: Moses points twelve men with walking staffs from the desert toward far green hills.
+    alt: Moses points twelve men from the desert toward far green hills.
+    picture: |
+      desert morning wide
+      three-hills
+      crowd 66 men twelve walking size:1.05 y:97 focus
+      moses 14 pointing holding:staff size:1.35 y:96
   - from: 21
     title: The grapes of Eshcol
     event: true
     alt: Two spies carry one enormous cluster of purple grapes on a pole between them through a vineyard.
+    picture: |
+      vineyard morning
+      eshcol-valley
+      eshcol-grapes 50 y:86 focus
+      pomegranate 34 y:97 size:0.8
+      figs 66 y:97
   - from: 26
     title: We felt like grasshoppers
     event: true
     alt: Tiny frightened spies point at towering giants by a walled city, while Caleb stands brave and a grasshopper sits nearby.
+    picture: |
+      city-walls afternoon wide
+      giant 64 left stern size:1.5
+      giant 88 left stern size:1.35
+      caleb 9 refusing happy
+      man 25 shielding size:0.8 focus
+      man 39 pointing-up afraid size:0.8
+      locust 48 y:94 size:1.4
 
 echoes: |
   20 Be courageous

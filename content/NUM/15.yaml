@@ -13,15 +13,43 @@ scenes:
   - from: 1
     title: Flour, oil and wine
     alt: An Israelite and a foreigner side by side bring a bowl of flour, a jar of oil and a jug of wine to an altar in a green land.
+    picture: |
+      valley morning
+      altar 82 middle burning
+      man 13 holding:oil happy
+      stranger 38 offering holding:flour happy focus
+      jug 64 size:1.3
+      grapes 76 size:0.8
+      cup 87 size:0.8
   - from: 17
     title: The first of the dough
-    alt: A mother kneads dough by the oven while her daughter lifts up the first round loaf to God.
+    alt: A mother kneads dough while her daughter lifts her hands to God over the first big loaf.
+    picture: |
+      house-interior morning close
+      woman 14 offering happy
+      table 47 size:1.05
+      dough 36 on:table size:1.2
+      bread 56 on:table size:1.6 focus
+      sparkles 56 y:58 size:0.5
+      girl 83 left praising color:red
   - from: 32
     title: Sticks on the Sabbath
     alt: A man with a bundle of sticks is stopped by two neighbors while the rest of the camp is resting.
+    picture: |
+      wilderness noon
+      camp 50 far size:1.4
+      man 22 offering holding:firewood worried color:brown focus
+      firewood 46 size:1.3
+      man 68 left refusing
+      elder 89 left amazed
   - from: 37
     title: Fringes with a cord of blue
     alt: A father shows his little boy a big cloak with tassels and bright blue cords on its corners.
+    picture: |
+      camp morning
+      fringed-cloak 66 size:1.25 focus
+      man 10 pointing happy
+      boy 26 looking-up joyful y:97
 
 notes: |
   35-36 | violent | The man is put to death for breaking the Sabbath.

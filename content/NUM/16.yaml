@@ -25,22 +25,60 @@ scenes:
   - from: 1
     title: Korah wants to lead
     event: true
-    alt: Proud Korah and his friends point angrily at Aaron, while Moses bows with his face to the ground.
+    alt: Proud Korah, with Dathan and Abiram behind him, points angrily at Aaron, while Moses falls to his knees in grief.
+    picture: |
+      camp cloudy
+      dathan 7 middle angry
+      abiram 19 middle angry
+      korah 39 pointing angry size:1.05 focus
+      moses 68 left mourning size:0.85 y:97
+      aaron 89 left vestments worried
   - from: 16
     title: Two hundred fifty censers
     event: true
-    alt: Rows of men holding smoking bronze censers face Aaron at the door of the Tent.
+    alt: Korah and his men, behind a row of smoking bronze censers, face Aaron at the door of the Tent.
+    picture: |
+      tabernacle-court sunset
+      crowd 24 middle men several stern y:76
+      korah 52 holding:censer sly size:0.9 y:86 focus
+      aaron 88 left vestments holding:censer
+      censer 10 color:bronze size:1.5 y:97
+      censer 25 color:bronze size:1.5 y:97
+      censer 40 color:bronze size:1.5 y:97
   - from: 25
     title: The ground splits
     alt: A great crack opens in the desert under three tilting tents as people run away.
+    picture: |
+      desert afternoon wide
+      korah-chasm
+      man 12 left running afraid y:76 focus
+      woman 89 running afraid y:76
+      boy 12 left running afraid y:98
+      girl 89 running afraid y:98
   - from: 36
     title: A covering for the altar
     event: true
     alt: Eleazar watches a smith hammer a heap of bronze censers into flat plates for the altar.
+    picture: |
+      camp afternoon
+      bronze-altar 68 back unlit size:1.4 y:74
+      bezalel 14 working holding:hammer
+      anvil 42
+      bronze-plates on:anvil focus
+      censer 62 color:bronze size:1.2 y:96
+      censer 74 color:bronze size:1.2 y:98
+      eleazar 90 left
   - from: 41
     title: Aaron runs to save them
     event: true
-    alt: Aaron runs into the crowd swinging his censer, and its white smoke holds back a dark cloud.
+    alt: Aaron runs with his censer to shield the people, and its white smoke holds back a dark cloud.
+    picture: |
+      camp cloudy
+      cloud 90 dark y:38
+      cloud 94 dark y:54
+      crowd 15 middle families few kneeling afraid
+      incense-wall 63 y:68 size:0.95
+      aaron 44 vestments running holding:censer worried focus
 
 notes: |
   32-33 | violent | The rebels and their households are lost when the ground opens.

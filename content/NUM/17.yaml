@@ -13,10 +13,20 @@ scenes:
     title: Twelve dry rods
     event: true
     alt: By lamplight Moses sets twelve bare wooden rods in a row before the ark.
+    picture: |
+      most-holy-place night
+      ark-of-covenant 62 middle size:1.2 y:70
+      moses 13 holding:lamp
+      twelve-rods 63 focus
   - from: 8
     title: Buds, blossoms and almonds
     event: true
-    alt: In the morning Moses holds up Aaron’s rod, bursting with pink blossoms and almonds, before amazed princes holding bare sticks.
+    alt: Aaron’s rod bursts with blossoms and ripe almonds, between joyful Moses and an amazed prince holding a bare stick.
+    picture: |
+      camp dawn
+      almond-rod 50 size:1.25 focus
+      moses 15 praising size:0.85
+      elizur 90 left amazed holding:staff size:0.85
 
 echoes: |
   2 twelve rods

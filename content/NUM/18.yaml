@@ -13,12 +13,32 @@ scenes:
   - from: 1
     title: Keeping watch together
     alt: Aaron stands at the door of the holy tent, with a Levite keeping guard on either side.
+    picture: |
+      tabernacle-court night starry
+      aaron 50 middle vestments welcoming size:1.15 focus
+      levite 14 holding:torch
+      levite 86 left holding:torch
   - from: 8
     title: The best oil and grain
-    alt: A priest’s sons and daughters sit at a table of grapes, bread and oil, with a white bowl of salt in the middle.
+    alt: A priest and his children gather at a table of grapes, bread and oil, with a bowl of white salt in the middle.
+    picture: |
+      tent-interior afternoon
+      priest 10 speaking happy
+      table 50 size:1.4 y:97
+      grapes 34 on:table
+      salt 50 on:table size:1.7 focus
+      oil 66 on:table
+      boy 79 left happy size:1.1
+      girl 92 left happy size:1.1 y:97
+      basket 22 bread y:99
   - from: 20
     title: One part in ten
     alt: A farmer gives one sack of grain to a Levite, with nine more sacks stacked behind him.
+    picture: |
+      threshing-floor morning
+      nine-sacks 23 size:0.82
+      man 54 offering holding:sack happy focus
+      levite 87 left speaking happy
 
 echoes: |
   6 a gift to you

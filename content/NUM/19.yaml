@@ -10,9 +10,25 @@ scenes:
   - from: 1
     title: A red cow without a spot
     alt: Eleazar the priest leads a bright red cow out of the camp, past cedar wood, hyssop and scarlet yarn.
+    picture: |
+      wilderness morning
+      camp 16 far
+      cow 38 unspotted walking color:c23a28 size:1.2 focus
+      eleazar 84 walking
+      firewood 16 y:99
+      hyssop 44 y:99 size:0.9
+      yarn 64 color:scarlet y:99 size:0.8
   - from: 11
     title: Sprinkled clean
     alt: A man shakes drops of water from a leafy hyssop branch over a tent, its jars and a sad family.
+    picture: |
+      desert morning
+      tent 70 middle size:0.8
+      man 14 raising holding:hyssop color:white
+      water-spray 52 y:46 size:1.3 focus
+      jar 42
+      girl 62 left kneeling sad
+      woman 84 left kneeling sad
 
 echoes: |
   2 a red heifer

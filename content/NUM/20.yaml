@@ -19,18 +19,44 @@ scenes:
     title: No water at Kadesh
     event: true
     alt: Old Moses and Aaron mourn by a heap of stones with Miriam’s tambourine on it, as people bring empty water jars.
+    picture: |
+      wilderness noon drought
+      crowd 82 back families several left balancing sad
+      aaron 10 weeping
+      moses 29 mourning focus
+      stone-heap 60 size:0.7
+      tambourine on:stone-heap size:1.5
+      jar 86 size:1.1
   - from: 7
     title: The waters of Meribah
     event: true
-    alt: An angry Moses swings his rod at the rock, and water pours out for cattle, while Aaron looks dismayed.
+    alt: An angry Moses swings his rod at the rock, and water pours out for a thirsty calf and a girl with a jar.
+    picture: |
+      desert noon
+      meribah-rock 55 size:0.88 y:86 focus
+      moses 14 striking holding:staff angry y:90
+      calf 48 grazing y:97 size:0.8
+      girl 86 left offering holding:jar joyful y:99 color:red
   - from: 14
     title: You shall not pass
     event: true
     alt: The king of Edom and his spearmen block the highway between red cliffs before two messengers.
+    picture: |
+      desert noon
+      edom-cliffs
+      crowd 74 middle soldiers several left holding:spear stern
+      king-of-edom 62 left refusing size:1.05 focus
+      man 10 worried holding:staff
+      man 30 kneeling worried holding:letter
   - from: 22
     title: Goodbye to Aaron
     event: true
     alt: On a mountaintop at sunset, old Aaron sits in a plain tunic while Moses dresses Eleazar in the high priest’s robes.
+    picture: |
+      summit sunset
+      aaron 17 linen sitting peaceful
+      eleazar 52 vestments sad focus
+      moses 80 left blessing sad
 
 echoes: |
   8 speak to the rock

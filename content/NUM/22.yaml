@@ -29,23 +29,55 @@ scenes:
   - from: 1
     title: A frightened king
     event: true
-    alt: King Balak looks down in fright from his city wall at a plain covered with Israel’s tents.
+    alt: King Balak looks down in fright from behind a wall at a plain covered with Israel’s tents.
+    picture: |
+      desert sunset
+      tent-plain
+      tower 5 middle
+      balak 28 shielding size:1.1 focus
+      stone-wall 22 y:99
   - from: 7
     title: Silver and gold for Balaam
     event: true
     alt: At night, princes of Moab with camels offer a chest of treasure at Balaam’s door.
+    picture: |
+      street night
+      camel 16 middle loaded
+      moabite-prince 24 offering holding:money-bag happy
+      glow 56
+      chest 56 open size:1.6 focus
+      balaam 85 left thinking
   - from: 21
     title: The donkey sees an angel
     event: true
     alt: Between vineyard walls, Balaam’s donkey shies from a shining angel with a sword, while Balaam on her back sees nothing.
+    picture: |
+      hills morning
+      vineyard-lane
+      glow 74 size:0.6
+      donkey 27 saddled walking rotate:-10 focus
+      balaam on:donkey riding angry
+      angel-of-judges 74 left holding:sword stern size:1.15
   - from: 28
     title: The donkey speaks
     event: true
-    alt: The donkey lies in the road and talks, and astonished Balaam falls to his knees before the angel.
+    alt: The donkey lies down and talks, and astonished Balaam falls to his knees before the angel.
+    picture: |
+      vineyard afternoon
+      glow 80 middle
+      angel-of-judges 82 middle left holding:sword size:1.15 y:76
+      donkey 26 lying speaking size:1.05 focus
+      question-bubble 42 y:40
+      balaam 64 left kneeling amazed y:98 size:0.95
   - from: 36
     title: Balak meets Balaam
     event: true
-    alt: An impatient King Balak meets Balaam and his donkey at a city gate beside a river.
+    alt: An impatient King Balak meets Balaam and his donkey at a city gate.
+    picture: |
+      city-gate noon
+      donkey 18 walking size:0.8
+      balaam 48 shrugging
+      balak 83 left refusing angry focus
 
 echoes: |
   12 they are blessed

@@ -26,13 +26,35 @@ scenes:
     title: Seven altars
     event: true
     alt: Seven stone altars smoke in a row on a hilltop, where Balaam and King Balak stand with a bull and a ram.
+    picture: |
+      summit morning wide
+      seven-altars 50 middle size:1.4 y:76 focus
+      bull 15 y:97 size:0.85
+      balaam 41 speaking y:97
+      balak 60 left y:97
+      ram 82 left y:97 size:1.2
   - from: 13
     title: A people like a lion
-    alt: Balaam points to a great lion and a wild ox standing over Israel’s tents, while King Balak stares.
+    alt: Balaam points to a vision of a great roaring lion over Israel’s tents, while King Balak stares.
+    picture: |
+      desert dawn
+      tent-plain
+      dream 64 golden y:26 focus
+      lion in:dream roaring size:1.15
+      balak 10 amazed size:0.85
+      balaam 30 pointing-up size:0.85
   - from: 25
     title: Try another mountain
     event: true
     alt: A cross King Balak leads Balaam up yet another steep peak above the desert, with tired princes trailing behind.
+    picture: |
+      desert afternoon wide
+      steep-peak 62 middle size:1.15
+      altar on:steep-peak size:0.5
+      balak 58 pointing-up angry size:1.25 focus
+      balaam 38 walking tired holding:staff size:1.2
+      moabite-prince 20 carrying tired
+      moabite-prince 7 walking tired size:0.9
 
 notes: |
   24 | violent | Balaam says that Israel is like a lion, which will not rest until it has won.

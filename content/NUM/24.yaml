@@ -17,14 +17,27 @@ scenes:
     title: How lovely are your tents
     event: true
     alt: Balaam spreads his arms over Israel’s tents, which lie among cedars and gardens beside a river.
+    picture: |
+      valley morning
+      tent-gardens
+      balaam 24 welcoming joyful focus
   - from: 10
     title: The king is furious
     event: true
-    alt: Red-faced King Balak claps his hands and sends Balaam away, with the treasure chest shut behind him.
+    alt: Furious King Balak points Balaam away, with the treasure chest shut behind him.
+    picture: |
+      summit storm close
+      chest 13 closed size:0.95
+      balak 38 pointing angry focus
+      balaam 80 left shrugging calm
   - from: 15
     title: I see him, but not now
     event: true
     alt: Balaam points to one enormous, brilliant star rising over the sleeping camp.
+    picture: |
+      desert night
+      star-of-jacob
+      balaam 22 pointing-up amazed focus
 
 echoes: |
   6 gardens by the riverside

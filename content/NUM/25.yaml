@@ -12,10 +12,23 @@ speeches: |
 scenes:
   - from: 1
     title: Bowing to other gods
-    alt: Under acacia trees, Israelites bow to a stone idol beside a Moabite feast, while Moses turns away weeping.
+    alt: Under an acacia tree, a Moabite leads Israelites in bowing to a stone idol, while Moses turns away weeping.
+    picture: |
+      wilderness sunset
+      acacia 66 middle
+      crowd 42 back men several bowing size:1.2
+      idol 86 left size:1.7 focus
+      moabite-prince 64 praying size:0.85 y:97
+      moses 14 left weeping
   - from: 10
     title: A covenant of peace
-    alt: The young priest Phinehas kneels in a beam of light at the door of the tabernacle, with the camp quiet again.
+    alt: The young priest Phinehas kneels in a beam of light at the tabernacle, beside the high priest’s turban.
+    picture: |
+      tabernacle-court dawn close
+      light-beam 34
+      phinehas 34 praying focus
+      stool 74
+      turban on:stool size:1.7
 
 notes: |
   1 | sexual | At Shittim, men of Israel are unfaithful to God with women of Moab.

@@ -15,13 +15,37 @@ scenes:
     title: The daughters of Zelophehad
     event: true
     alt: Five sisters stand bravely before Moses and Eleazar at the door of the Tent, the eldest speaking.
+    picture: |
+      tabernacle-court morning wide
+      tirzah 7 youth size:1.1
+      milcah-daughter-of-zelophehad 18 size:1.2
+      hoglah 30 size:1.2
+      noah-daughter-of-zelophehad 42 size:1.2
+      mahlah 55 speaking size:1.25 focus
+      question-bubble 60 y:42
+      moses 78 left thinking size:1.25
+      eleazar 92 left vestments size:1.2
   - from: 12
     title: Sheep need a shepherd
     alt: Old Moses prays on a mountainside above a flock of scattered sheep with no shepherd.
+    picture: |
+      summit afternoon
+      light 25
+      moses 22 praying worried size:1.15 focus
+      sheep 56 left size:0.8 y:97
+      sheep 85 size:0.8 y:94
+      lamb 52 middle y:76
+      sheep 76 middle left size:0.8 y:77
   - from: 18
     title: Joshua is chosen
     event: true
     alt: Moses lays his hands on kneeling Joshua while Eleazar and the people watch.
+    picture: |
+      camp morning close
+      crowd 62 back families many left happy
+      joshua 50 left praying size:0.82 y:96 focus
+      moses 26 blessing happy size:1.05
+      eleazar 86 left vestments happy size:0.9
 
 echoes: |
   7 speak right

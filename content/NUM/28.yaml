@@ -9,13 +9,44 @@ speeches: |
 scenes:
   - from: 1
     title: Each morning, evening and Sabbath
-    alt: At sunrise a priest pours a cup out at the altar, with a lamb, a bowl of flour and a jar of oil beside him.
+    alt: Under the morning sun and the evening moon, a priest pours a cup out at the altar, with two lambs and a bowl of flour.
+    picture: |
+      desert dawn
+      sun 18 y:22
+      moon 82 y:22
+      bronze-altar 60 size:0.95 y:88 focus
+      priest 18 pouring holding:cup
+      lamb 42 y:98
+      flour 62 y:98
+      lamb 82 left y:98
   - from: 11
     title: When the month begins
     alt: Under a thin new moon, two bulls, a ram and seven lambs stand in a row.
+    picture: |
+      desert dusk starry wide
+      moon 50 crescent y:28 size:1.8
+      bull 18 middle size:1.3
+      bull 82 middle left size:1.3
+      ram 50 middle size:1.5 focus
+      lamb 9
+      lamb 23
+      lamb 36
+      lamb 50
+      lamb 64
+      lamb 77
+      lamb 91
   - from: 16
     title: Passover and first fruits
-    alt: Among spring flowers, children carry flat bread and the first sheaf of wheat to a priest.
+    alt: Among spring flowers, children bring flat bread and the first sheaf of wheat to a priest.
+    picture: |
+      valley morning
+      girl 10 waving size:1.2 color:red
+      boy 28 offering joyful size:1.2 color:teal
+      sheaf 58 size:1.7 focus
+      flatbread 40 size:1.5 y:99
+      priest 87 left speaking happy
+      wildflowers 14 y:99
+      wildflowers 74 y:99
 
 echoes: |
   4 in the morning

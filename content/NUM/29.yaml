@@ -10,15 +10,44 @@ scenes:
   - from: 1
     title: A day for blowing trumpets
     alt: Priests blow curly rams’ horns on a hill under a thin moon while children cheer.
+    picture: |
+      hills dusk
+      moon 50 crescent y:18
+      priest 15 blowing holding:shofar size:1.1 focus
+      priest 85 left blowing holding:shofar size:1.1
+      girl 40 praising
+      boy 60 left dancing
   - from: 7
     title: A quiet day to be sorry
-    alt: A family kneels with bowed heads beside an empty table, their tools laid down.
+    alt: A family kneels to pray beside a table with only an empty bowl on it.
+    picture: |
+      house-interior dusk close
+      table 62 middle
+      bowl on:table size:1.4
+      man 18 praying sad
+      girl 42 praying focus
+      woman 86 left praying sad
   - from: 12
     title: Seven days of feasting
     alt: A long line of young bulls walks toward the altar past leafy shelters hung with fruit.
+    picture: |
+      pasture noon wide
+      booth 18 middle y:72
+      booth 56 middle y:72
+      bronze-altar 87 middle y:74
+      bull 42 middle count:8 walking spread:70 size:0.7 y:84
+      bull 50 count:5 walking spread:74 size:0.75 y:97 focus
   - from: 29
     title: The eighth day
     alt: A great crowd stands quietly around the glowing altar at dusk, with just one bull and one ram.
+    picture: |
+      tabernacle-court dusk wide
+      crowd 20 middle families twelve peaceful
+      crowd 80 middle families twelve left peaceful
+      glow 50 middle
+      bronze-altar 50 middle size:1.2 focus
+      bull 30 y:98
+      ram 68 left y:98 size:1.2
 
 echoes: |
   1 blowing of trumpets

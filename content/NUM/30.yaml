@@ -10,9 +10,22 @@ scenes:
   - from: 1
     title: A promise to God
     alt: A girl raises her hand to make a promise to God, while her father listens at the tent door.
+    picture: |
+      desert morning close
+      tent 74 middle size:0.8
+      light 25
+      girl 28 waving peaceful size:1.2 focus
+      man 76 left thinking happy
   - from: 6
     title: Promises in a family
     alt: A wife and husband sit talking over a promise by a small lamp inside their tent.
+    picture: |
+      tent-interior night close
+      woman 22 kneeling happy focus
+      man 80 left sitting peaceful
+      glow 51 size:0.6
+      stool 51 size:0.8
+      lamp on:stool size:1.3
 
 echoes: |
   4 her father hears

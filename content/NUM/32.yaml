@@ -17,15 +17,38 @@ scenes:
   - from: 1
     title: A land for livestock
     event: true
-    alt: Two herdsmen point to lush grass full of cows and sheep, while a frowning Moses points across the river.
+    alt: Two herdsmen point to lush grass full of cows and sheep by the river, while Moses frowns.
+    picture: |
+      river morning wide
+      cow 48 middle grazing size:1.1
+      cow 70 middle left
+      shepherd 8 happy size:1.25
+      shepherd 23 pointing happy size:1.25 focus
+      sheep 54 grazing count:4 y:98
+      moses 89 left refusing size:1.3
   - from: 16
     title: We will go with our brothers
     event: true
     alt: Men of Reuben and Gad, with shields and spears, raise their hands in a promise to Moses beside the Jordan.
+    picture: |
+      river afternoon
+      banner 10 middle waves size:1.3
+      banner 36 middle tents size:1.3
+      soldier 18 waving holding:spear
+      soldier 46 waving holding:shield focus
+      moses 84 left blessing happy
   - from: 33
     title: Sheepfolds and cities
     event: true
     alt: Families stack stones to build a round sheepfold and a town wall, while children play with lambs.
+    picture: |
+      hills noon
+      city-wall 68 back size:0.95
+      sheepfold 58 middle focus
+      man 13 carrying holding:stone happy
+      woman 88 left offering holding:stone happy
+      girl 40 kneeling joyful y:97
+      lamb 58 left y:97
 
 echoes: |
   1 a place for livestock

@@ -10,15 +10,47 @@ scenes:
   - from: 1
     title: Moses writes it all down
     alt: Old Moses writes on a long scroll, remembering the pyramids, the sea and the palm trees of Elim.
+    picture: |
+      tent-interior night
+      dream 62 focus
+      pyramid in:dream
+      breaking-wave in:dream
+      palm in:dream
+      moses 20 sitting holding:pen-and-ink peaceful size:1.15
+      scroll 58 size:2.2
+      lamp 84
   - from: 16
     title: Camp after camp
     alt: A dotted trail winds over the dunes from one little tent to the next, and a family with a donkey follows it.
+    picture: |
+      desert wide
+      campsite-trail
+      donkey 24 loaded walking y:95
+      woman 46 walking happy y:95 size:0.9
+      boy 60 pointing joyful y:95 focus
   - from: 38
     title: From Mount Hor to the river
-    alt: Travelers come down from the mountains and pitch their last tent beside the Jordan.
+    alt: Travelers with a loaded camel reach their last tent beside the Jordan, with Jericho across the water.
+    picture: |
+      river sunset wide
+      city 72 back
+      palm 44 back
+      tent 78 size:0.55
+      camel 14 loaded walking
+      man 36 pointing joyful size:1.15 focus
+      girl 52 dancing size:1.15
   - from: 50
     title: When you cross over
     alt: Moses points across the river at hills where stone idols stand among thorn bushes.
+    picture: |
+      river cloudy
+      moses 18 pointing stern focus
+      idol 56 back size:2
+      idol 82 back size:2.3
+      thornbush 68 back size:1.3
+      thornbush 94 back size:1.3
+      thornbush 44 back
+      thornbush 80
 
 echoes: |
   2 Moses wrote

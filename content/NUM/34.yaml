@@ -11,10 +11,20 @@ speeches: |
 scenes:
   - from: 1
     title: From sea to sea
-    alt: A picture map shows green Canaan inside a dotted border, with the great sea on one side and the Jordan and its two lakes on the other.
+    alt: A picture map shows green Canaan inside a red border, with the great sea on one side and the Jordan and its two lakes on the other.
+    picture: |
+      desert wide
+      canaan-borders
   - from: 13
     title: Those who will share it out
-    alt: Eleazar, Joshua and Caleb gather around a map on a table, with a measuring rope.
+    alt: Eleazar, Joshua and Caleb gather around a big map of the land, with a measuring rope.
+    picture: |
+      tent-interior
+      allotment-map 48 middle size:1.2 focus
+      eleazar 12 vestments pointing
+      joshua 74 left kneeling happy
+      caleb 91 old left happy
+      rope 48 size:1.3
 
 echoes: |
   6 the great sea

@@ -10,13 +10,36 @@ speeches: |
 scenes:
   - from: 1
     title: Towns for the Levites
-    alt: A Levite family in white stands by a little walled town ringed with green pasture, cows and sheep.
+    alt: A Levite family stands by a little town ringed with green pasture, cows and sheep.
+    picture: |
+      valley morning wide
+      city 56 middle size:0.75 y:72 focus
+      cow 86 middle left grazing
+      sheep 44 middle count:3 grazing
+      levite 11 waving size:1.2
+      woman 27 cradling color:cream size:1.15
+      sheep 54 grazing
+      cow 80 left y:97
   - from: 9
     title: Run to the city of refuge
     alt: A man runs along a road toward a wide-open city gate, where an elder holds out his arms.
+    picture: |
+      desert afternoon
+      gate 70 middle open size:0.85
+      elder 70 middle left welcoming size:0.85
+      man 27 running worried focus
   - from: 22
     title: A fair hearing
     alt: Elders sit in the gate listening to two witnesses, with a worried man kept safe behind them.
+    picture: |
+      city-gate morning
+      man 8 middle worried
+      bench 26
+      judge on:bench thinking focus
+      elder 46 middle stern
+      scales 53 size:1.2
+      man 73 left speaking
+      woman 91 left
 
 notes: |
   16-21 | violent | Anyone who kills another person on purpose is a murderer and must pay with his life.

@@ -3,4 +3,4 @@ canonOrder: 4
 version: 1
 source: npm
 summary: Forty years of marching, grumbling and learning to trust.
-cover: '1:1'
+cover: '13:21'

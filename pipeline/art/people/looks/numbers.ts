@@ -1,4 +1,5 @@
 import { createMan, createWoman, type LookTable } from '../look';
+import { EXODUS_LOOKS } from './exodus';
 
 export const NUMBERS_LOOKS: LookTable = {
   caleb: createMan('sand', 'orange', 'brown', 'curly', 'mantle', 'chestnutHair'),
@@ -9,6 +10,18 @@ export const NUMBERS_LOOKS: LookTable = {
   medad: createMan('rose', 'wine', 'cream', 'old', 'cap'),
   hobab: createMan('camel', 'red', 'white', 'scarf', 'satchel', 'darkSkin', 'blackHair'),
   nahshon: createMan('sky', 'gold', 'white', 'scarf', 'sash'),
+  elizur: createMan('red', 'cream', 'gold', 'turban', 'mantle', 'brownSkin'),
+  elishama: createMan('forest', 'saffron', 'cream', 'old', 'scarf', 'mantle'),
+  ahiezer: createMan('indigo', 'gold', 'gold', 'turban', 'sash', 'blackHair'),
+  pagiel: createMan('olive', 'cream', 'white', 'scarf', 'mantle', 'darkSkin'),
+  ahira: createMan('rose', 'plum', 'plum', 'cap', 'banded', 'chestnutHair'),
+  nazirite: {
+    ...createMan('camel', 'forest', 'forest', 'wavy', 'longBeard', 'striped', 'blackHair'),
+    outfits: { 'long-haired': {}, shorn: { hairStyle: 'shaved' } },
+  },
+  'cushite-wife': createWoman('coral', 'gold', 'cream', 'necklace', 'darkSkin', 'blackHair'),
+  'pale-miriam': { ...EXODUS_LOOKS.miriam, skinColor: '#faf3ee' },
+  'moabite-prince': createMan('indigo', 'red', 'red', 'fez', 'banded', 'squareBeard', 'lightSkin'),
   balaam: createMan('plum', 'saffron', 'teal', 'old', 'longBeard', 'turban', 'mantle', 'dotted'),
   balak: createMan('red', 'indigo', 'gold', 'crown', 'mantle', 'squareBeard', 'blackHair'),
   phinehas: createMan('white', 'red', 'red', 'headband', 'sash', 'shortBeard'),
