@@ -23,6 +23,17 @@ const AVATAR_ICON_NAMES = {
 export const EMBLEM_ICON_NAMES = {
   ...AVATAR_ICON_NAMES,
   amphora: 'amphora',
+  book: 'open-book',
+  chest: 'open-treasure-chest',
+  curtains: 'theater-curtains',
+  flame: 'flame',
+  horn: 'hunting-horn',
+  pyramid: 'great-pyramid',
+  scroll: 'scroll-unfurled',
+  sprout: 'sprout',
+  sun: 'sun',
+  tablet: 'stone-tablet',
+  tree: 'fruit-tree',
   dice: 'perspective-dice-six-faces-three',
 } as const;
 

@@ -1,11 +1,14 @@
 import type { Adapters } from '../types/adapters';
 import type { Services } from '../types/services';
+import { createBookTargetsLoader } from './achievements/bookTargets';
+import { createLeaderboardService } from './achievements/leaderboardService';
+import { createBackupService } from './backup/backupService';
 import { createChangeEvents } from './changeEvents';
 import { openDatabase } from './database/database';
 import { createFamilyService } from './family/familyService';
 import { createMemberService } from './family/memberService';
 import { openBookStore } from './packs/bookStore';
-import { createCollectionService } from './packs/collectionService';
+import { createBookCollectionLoader, createCollectionService } from './packs/collectionService';
 import { createChapterLoader, createContentService } from './packs/contentService';
 import { createInstallQueue } from './packs/installQueue';
 import { createLibraryService } from './packs/libraryService';
@@ -27,6 +30,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const installQueue = createInstallQueue(events);
   const loadInstalledChapter = createChapterLoader(context);
   const library = createLibraryService(context, bookStore, installQueue);
+  const loadBookCollections = createBookCollectionLoader(context, bookStore, library);
+  const loadBookTargets = createBookTargetsLoader(library, loadBookCollections);
 
   return {
     adapters,
@@ -36,9 +41,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     members: createMemberService(context),
     library,
     content: createContentService(context, bookStore, loadInstalledChapter),
-    collection: createCollectionService(context, bookStore, library),
+    collection: createCollectionService(context, bookStore, loadBookCollections),
     progress: createProgressService(context, library, loadInstalledChapter),
-    reading: createReadingService(context, loadInstalledChapter),
+    reading: createReadingService(context, loadInstalledChapter, loadBookTargets),
+    leaderboard: createLeaderboardService(context, loadBookTargets),
+    backup: createBackupService(context, settings),
     playHaptic(effect) {
       if (settings.getSettings().hapticsEnabled) adapters.haptics.playEffect(effect);
     },

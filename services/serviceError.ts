@@ -1,4 +1,5 @@
 import type { NameErrorReason } from '../rules/names';
+import type { ImportErrorReason } from '../types/backup';
 
 export type ServiceErrorCode =
   /** The database could not be opened; in a browser, usually because another tab holds it. */
@@ -8,6 +9,7 @@ export type ServiceErrorCode =
   | 'notFound'
   | 'invalidInput'
   | 'invalidName'
+  | 'invalidImport'
   | 'lastActiveMember'
   | 'tooManyMembers'
   | 'bookNotInstalled'
@@ -33,6 +35,15 @@ export class NameError extends ServiceError {
     readonly reason: NameErrorReason,
   ) {
     super('invalidName', `${field} is invalid: ${reason}`);
+  }
+}
+
+export class ImportError extends ServiceError {
+  constructor(
+    readonly reason: ImportErrorReason,
+    message: string,
+  ) {
+    super('invalidImport', message);
   }
 }
 

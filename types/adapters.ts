@@ -59,6 +59,21 @@ export interface PackServiceAdapter {
   downloadPack(url: string, outputPath: string, options: DownloadOptions): Promise<void>;
 }
 
+export interface PickedDocument {
+  /** In bytes. */
+  size: number;
+  text(): Promise<string>;
+}
+
+/** Files outside the app's storage, reached through the system's pickers. */
+export interface DocumentAdapter {
+  /** Resolves to null when the host cancels. It may copy the file into the app's cache. */
+  pickDocument(): Promise<PickedDocument | null>;
+  deletePickedCopies(): Promise<void>;
+  /** Writes to a location that the host chooses, and keeps no copy. Resolves to false when they cancel. */
+  saveDocument(fileName: string, text: string): Promise<boolean>;
+}
+
 export interface NetworkAdapter {
   /** True only when the device reports no connection at all. */
   isOffline(): Promise<boolean>;
@@ -114,6 +129,7 @@ export interface Adapters {
   database: DatabaseAdapter;
   files: FileAdapter;
   unzip: UnzipAdapter;
+  documents: DocumentAdapter;
   packService: PackServiceAdapter;
   network: NetworkAdapter;
   crypto: CryptoAdapter;

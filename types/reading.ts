@@ -1,3 +1,4 @@
+import type { EarnedAchievement } from './achievements';
 import type { Cast, ReadingPlan } from './casting';
 import type { ChapterSummary, ChapterText, UnlockableItem } from './library';
 import type { Scene } from './pack';
@@ -35,6 +36,7 @@ export interface CurtainSummary {
   readers: ReaderResult[];
   finds: Find[];
   streak: StreakChange;
+  achievements: EarnedAchievement[];
 }
 
 /** Everything that the stage needs. */

@@ -1,5 +1,7 @@
 // The API that hooks call. A refusal rejects with `ServiceError` (services/serviceError.ts).
+import type { LeaderboardService } from './achievements';
 import type { Adapters, HapticEffect } from './adapters';
+import type { BackupService } from './backup';
 import type { CastingHistory, CastingPreferences } from './casting';
 import type {
   BookPack,
@@ -157,6 +159,8 @@ export interface Services {
   collection: CollectionService;
   progress: ProgressService;
   reading: ReadingService;
+  leaderboard: LeaderboardService;
+  backup: BackupService;
   /** Does nothing when haptics are turned off. */
   playHaptic(effect: HapticEffect): void;
   /** Cancels installs, waits for queued writes and closes the database. */

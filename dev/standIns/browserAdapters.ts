@@ -3,6 +3,7 @@ import { universalAdapters } from '../../services/device/universalAdapters';
 import { createHttpPackService } from '../../services/packs/httpPackService';
 import type { Adapters } from '../../types/adapters';
 import type { BundledContent } from '../../types/pack';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { fetchToFile } from './fetchToFile';
 import { createFflateUnzip } from './fflateUnzip';
@@ -14,6 +15,7 @@ export function createBrowserAdapters(content: BundledContent, packHostUrl: stri
     ...universalAdapters,
     files,
     unzip: createFflateUnzip(files),
+    documents: browserDocuments,
     packService: createHttpPackService(packHostUrl, (url, outputPath, options) =>
       fetchToFile(files, url, outputPath, options),
     ),

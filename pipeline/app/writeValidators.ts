@@ -1,6 +1,7 @@
 import path from 'node:path';
 import Ajv from 'ajv';
 import generateStandaloneCode from 'ajv/dist/standalone';
+import { FamilyExportSchema } from '../../types/exportSchema';
 import { GameSchema } from '../../types/gameSchema';
 import { PackIndexSchema, PackSchema } from '../../types/packSchema';
 import { APP_BUILD_DIRECTORY } from '../paths';
@@ -10,6 +11,7 @@ const VALIDATORS = [
   { name: 'validatePack', schema: PackSchema, type: "import('../../types/pack').Pack" },
   { name: 'validatePackIndex', schema: PackIndexSchema, type: "import('../../types/pack').PackIndexEntry[]" },
   { name: 'validateGame', schema: GameSchema, type: "import('../../types/games').Game" },
+  { name: 'validateFamilyExport', schema: FamilyExportSchema, type: "import('../../types/backup').FamilyExport" },
 ];
 
 /** Compiles the schemas to plain JavaScript, so that neither Ajv nor TypeBox ships in the app. */

@@ -17,6 +17,8 @@ export interface Transaction extends SqlExecutor {
  */
 export interface Database extends SqlReader {
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Rebuilds the file, which drops any remnant of deleted rows from the unused parts of its pages. */
+  vacuum(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -86,6 +88,7 @@ export async function openDatabase(
       events.emit(...changedTopics);
       return result;
     },
+    vacuum: () => enqueue(() => connection.execute('VACUUM')),
     close: () => enqueue(connection.close),
   };
 }

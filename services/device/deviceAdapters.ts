@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import type { Adapters, DownloadOptions } from '../../types/adapters';
 import type { BundledContent } from '../../types/pack';
 import { createHttpPackService } from '../packs/httpPackService';
+import { deviceDocuments } from './deviceDocuments';
 import { deviceFiles, resolveFile } from './deviceFiles';
 import { deviceUnzip } from './deviceUnzip';
 import { createExternalDisplay } from './externalDisplay';
@@ -34,6 +35,7 @@ export function createDeviceAdapters(content: BundledContent): Adapters {
     ...universalAdapters,
     files: deviceFiles,
     unzip: deviceUnzip,
+    documents: deviceDocuments,
     packService: createHttpPackService(Constants.expoConfig?.extra?.packHostUrl, downloadFile),
     bundledAssets: { content, copyAsset },
     display: createExternalDisplay(),

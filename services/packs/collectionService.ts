@@ -2,21 +2,21 @@ import { buildCollectionCatalog } from '../../rules/collectionCatalog';
 import type { BookCollection, CollectionCatalog } from '../../types/library';
 import type { Unlock } from '../../types/records';
 import type { CollectionService, LibraryService } from '../../types/services';
+import type { SqlReader } from '../database/database';
 import type { ServiceContext } from '../serviceContext';
 import type { BookStore } from './bookStore';
 import { findCollectionPicture, isStoredBookCurrent } from './pictures';
 
-export function createCollectionService(
-  { adapters, database, events }: ServiceContext,
+/** For each book, the later of its stored version and the one in the bundled catalog. */
+export type BookCollectionLoader = (reader: SqlReader) => Promise<BookCollection[]>;
+
+export function createBookCollectionLoader(
+  { adapters }: ServiceContext,
   bookStore: BookStore,
   library: LibraryService,
-): CollectionService {
-  let cachedCatalog: Promise<CollectionCatalog> | null = null;
-  events.subscribe(['content'], () => (cachedCatalog = null));
-
-  /** For each book, the later of its stored version and the one in the bundled catalog. */
-  async function loadBookCollections(): Promise<BookCollection[]> {
-    const rows = await database.query<{ bookId: string; collection: string }>('SELECT bookId, collection FROM books');
+): BookCollectionLoader {
+  return async (reader) => {
+    const rows = await reader.query<{ bookId: string; collection: string }>('SELECT bookId, collection FROM books');
     const collections = new Map<string, BookCollection>(
       adapters.bundledAssets.content.catalog.map((book) => [book.bookId, book]),
     );
@@ -25,11 +25,20 @@ export function createCollectionService(
       if (book && isStoredBookCurrent(adapters, book)) collections.set(bookId, JSON.parse(collection));
     }
     return library.listBooks().flatMap(({ bookId }) => collections.get(bookId) ?? []);
-  }
+  };
+}
+
+export function createCollectionService(
+  { adapters, database, events }: ServiceContext,
+  bookStore: BookStore,
+  loadBookCollections: BookCollectionLoader,
+): CollectionService {
+  let cachedCatalog: Promise<CollectionCatalog> | null = null;
+  events.subscribe(['content'], () => (cachedCatalog = null));
 
   return {
     loadCatalog() {
-      cachedCatalog ??= loadBookCollections().then(buildCollectionCatalog, (error) => {
+      cachedCatalog ??= loadBookCollections(database).then(buildCollectionCatalog, (error) => {
         cachedCatalog = null;
         throw error;
       });

@@ -20,7 +20,8 @@ export async function recordCasting(
 ): Promise<void> {
   const history = await selectCastingHistory(transaction, session.familyId);
   await transaction.run(
-    'UPDATE members SET castingHistory = entry.value FROM json_each(?) AS entry WHERE members.id = entry.key',
-    [JSON.stringify(updateCastingHistory(history, script, plan, castAt.toISOString()))],
+    `UPDATE members SET castingHistory = entry.value FROM json_each(?) AS entry
+     WHERE members.id = entry.key AND familyId = ?`,
+    [JSON.stringify(updateCastingHistory(history, script, plan, castAt.toISOString())), session.familyId],
   );
 }

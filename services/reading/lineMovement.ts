@@ -2,6 +2,7 @@ import { findLastLineIndex, listPerformedLineIndexes, resolveLineIndex } from '.
 import { isSceneEnd, listUncountedLineIndexes } from '../../rules/lineCounting';
 import { computeChapterPoints, POINTS_PER_CHAPTER } from '../../rules/points';
 import type { LineResult, ReaderResult } from '../../types/reading';
+import { recordAchievements } from '../achievements/achievementStore';
 import { selectFamily } from '../family/familyStore';
 import { awardPoints } from '../family/memberStore';
 import { ServiceError } from '../serviceError';
@@ -41,7 +42,8 @@ async function completeSession(context: SessionContext): Promise<void> {
     [session.familyId, session.bookId, session.chapter, session.completedAt],
   );
   const streak = await recordDayRead(context, await selectFamily(transaction, session.familyId));
-  stored.summary = { readers, finds: await selectFinds(context), streak };
+  const achievements = await recordAchievements(context, memberIds);
+  stored.summary = { readers, finds: await selectFinds(context), streak, achievements };
   transaction.emitOnCommit('session', 'progress');
 }
 

@@ -6,6 +6,7 @@ import type { ClockAdapter } from '../../types/adapters';
 import type { ChapterText } from '../../types/library';
 import type { Find, StreakChange } from '../../types/reading';
 import type { Family, Unlock } from '../../types/records';
+import type { BookTargetsLoader } from '../achievements/bookTargets';
 import type { Transaction } from '../database/database';
 import { awardPoints } from '../family/memberStore';
 import type { StoredSession } from './sessionStore';
@@ -16,6 +17,7 @@ export interface SessionContext {
   clock: ClockAdapter;
   stored: StoredSession;
   text: ChapterText;
+  loadBookTargets: BookTargetsLoader;
 }
 
 export async function recordLineReads(

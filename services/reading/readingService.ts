@@ -11,6 +11,7 @@ import { listLineVerses } from '../../rules/lineMapping';
 import type { ReadingPlan } from '../../types/casting';
 import type { LineResult, OpenSessionOptions, Reading } from '../../types/reading';
 import type { ReadingService } from '../../types/services';
+import type { BookTargetsLoader } from '../achievements/bookTargets';
 import type { Transaction } from '../database/database';
 import type { ChapterLoader } from '../packs/contentService';
 import type { ServiceContext } from '../serviceContext';
@@ -58,6 +59,7 @@ async function openCurrentLine(context: SessionContext): Promise<Reading & LineR
 export function createReadingService(
   { adapters, database }: ServiceContext,
   loadInstalledChapter: ChapterLoader,
+  loadBookTargets: BookTargetsLoader,
 ): ReadingService {
   const { clock, crypto } = adapters;
 
@@ -68,8 +70,10 @@ export function createReadingService(
     return database.runTransaction(async (transaction) => {
       const stored = await selectStoredSession(transaction, sessionId);
       const { text, packSha256 } = await loadInstalledChapter(transaction, stored.session);
-      const context = { transaction, clock, stored, text };
-      if (packSha256 !== stored.script.packSha256) await migrateSessionScript(context, packSha256);
+      const context = { transaction, clock, stored, text, loadBookTargets };
+      // An import cannot check a plan's length, because the book need not be installed then.
+      const isPlanCurrent = packSha256 === stored.script.packSha256 && stored.plan.lines.length === text.lines.length;
+      if (!isPlanCurrent) await migrateSessionScript(context, packSha256);
       return operation(context);
     });
   }
@@ -124,7 +128,7 @@ export function createReadingService(
         await insertSession(transaction, stored);
         await recordCasting(transaction, stored, text, clock.getNow());
         transaction.emitOnCommit('session');
-        return openCurrentLine({ transaction, clock, stored, text });
+        return openCurrentLine({ transaction, clock, stored, text, loadBookTargets });
       }),
 
     resumeReading: (sessionId, options) =>

@@ -11,6 +11,7 @@ import {
   type TestClock,
 } from './nodeAdapters';
 import { buildCatalogBook, type PackArchive } from './packBuilder';
+import { createTestDocuments, type TestDocuments } from './testDocuments';
 
 export interface TestContent {
   /** Packs inside the app. */
@@ -25,6 +26,7 @@ export interface TestAdapters extends Adapters {
   files: WritableFiles;
   packService: FakePackService;
   clock: TestClock;
+  documents: TestDocuments;
 }
 
 /** Real SQLite and real files under `rootDirectory`. It does not depend on Vitest, so scripts can use it. */
@@ -35,6 +37,7 @@ export function createTestAdapters(rootDirectory: string, content: TestContent =
     database: createNodeDatabase(rootDirectory),
     files,
     unzip: createFflateUnzip(files),
+    documents: createTestDocuments(files),
     packService: createFakePackService(files, hostedArchives),
     network: { isOffline: async () => false },
     crypto: nodeCrypto,
