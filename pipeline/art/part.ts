@@ -12,7 +12,7 @@ export interface PartContext {
   /** The `#rrggbb` value of `color:`, where the author gave one. */
   color?: string;
   /** The part named by `holding:`, drawn with its `grip` at the origin. */
-  heldItem?: { markup: string; width: number; height: number; grip?: Point };
+  heldItem?: { markup: string } & Pick<Part, 'width' | 'height' | 'grip' | 'hasHeadAtBase'>;
   /** The part named by `on:`, whose `seat` is at this part's origin. */
   support?: Part;
   /** Returns the next value in [0, 1) of a sequence seeded by the picture. */
@@ -47,6 +47,8 @@ export interface Part {
   interior?: { width: number; height: number; baseY: number };
   /** The point that a hand holds. Defaults to the part's center. */
   grip?: Point;
+  /** True for a long tool that is drawn with its working end down, such as a shovel. */
+  hasHeadAtBase?: boolean;
   /** The point on which another part rests: a saddle, a throne's seat, a table top. Defaults to the top center. */
   seat?: Point;
   /** The seat for the chosen options, where a posture moves it. */

@@ -25,6 +25,7 @@ function drawHeldItem(item: PartVariant, getRandom: () => number): PartContext['
     width: width * scale,
     height: height * scale,
     grip: [gripX * scale, gripY * scale],
+    hasHeadAtBase: item.part.hasHeadAtBase,
   };
 }
 

@@ -4,7 +4,10 @@ import { applyTransform, type Point } from '../svg';
 type Size = readonly [width: number, height: number];
 
 /** Lengths and points are in the drawing's own units; `scale` converts them to part units. */
-interface PartSpecification extends Pick<Part, 'anchor' | 'isLuminous' | 'grip' | 'seat' | 'seating' | 'options'> {
+interface PartSpecification extends Pick<
+  Part,
+  'anchor' | 'isLuminous' | 'grip' | 'hasHeadAtBase' | 'seat' | 'seating' | 'options'
+> {
   size: Size;
   scale: number;
   /** Replaces `size` when the option value that is its key is chosen. */

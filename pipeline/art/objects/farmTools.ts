@@ -111,7 +111,9 @@ export const FARM_TOOL_PARTS: PartTable = {
   plow: definePart({ size: [138, 73], scale: 2.3, grip: [-56, -68] }, drawPlow),
   yoke: definePart({ size: [132, 56], scale: 1.7, grip: [0, -42] }, drawYoke),
   hoe: definePart({ size: [56, 110], scale: 2.3, grip: [0, -56] }, drawHoe),
-  shovel: definePart({ size: [34, 110], scale: 2, grip: [0, -66] }, ({ color }) => drawShovel(color)),
+  shovel: definePart({ size: [34, 110], scale: 2, grip: [0, -66], hasHeadAtBase: true }, ({ color }) =>
+    drawShovel(color),
+  ),
   'winnowing-fork': definePart({ size: [34, 138], scale: 2.5, grip: [0, -60] }, drawWinnowingFork),
   shears: definePart({ size: [38, 91], scale: 0.85, grip: [0, -20] }, drawShears),
   millstone: definePart({ size: [116, 69], scale: 1.3, grip: [0, -20] }, drawMillstone),

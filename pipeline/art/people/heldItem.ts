@@ -69,6 +69,11 @@ function getItemCenter(pose: Pose, skeleton: Skeleton, width: number, height: nu
   }
 }
 
+/** A `poleRotation` over 90 degrees lowers a tool's top, so a tool with `hasHeadAtBase` is reversed. */
+function getPoleRotation({ hasHeadAtBase }: HeldItem, { poleRotation = 0 }: Pose): number {
+  return hasHeadAtBase && poleRotation > 90 ? poleRotation - 180 : poleRotation;
+}
+
 /** Draws `item` in the pose's slot, scaled so that it is legible and light enough to carry. */
 export function drawHeldItem(item: HeldItem, pose: Pose, skeleton: Skeleton): string {
   const size = Math.max(item.width, item.height);
@@ -80,7 +85,7 @@ export function drawHeldItem(item: HeldItem, pose: Pose, skeleton: Skeleton): st
     center && item.grip
       ? applyTransform({ x: item.grip[0], y: item.grip[1] + item.height / 2 }, item.markup)
       : item.markup;
-  const rotation = isPole && !pose.isReclining ? pose.poleRotation : pose.itemRotation;
+  const rotation = isPole && !pose.isReclining ? getPoleRotation(item, pose) : pose.itemRotation;
   // An upright pole slides through the hand rather than into the ground.
   const lowestY = item.grip && !rotation && !center && !skeleton.stance.needsSeat ? item.grip[1] * scale : Infinity;
   return applyTransform({ x, y: Math.min(y, lowestY), scale, rotation }, markup);
