@@ -45,11 +45,14 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   // The backdrop ignores taps until the sheet has risen, or a double tap would open and close it.
   const [hasOpened, setHasOpened] = useState(false);
+  // Not `topInset`: when the keyboard or a rotation shrinks its container, the library ignores a move to position 0.
+  const [availableHeight, setAvailableHeight] = useState<number>();
+  const maxHeight = availableHeight && availableHeight - insets.top - spacing.xl;
 
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View style={styles.backdrop} onStartShouldSetResponder={() => hasOpened} onResponderRelease={onClose} />
-      <View style={styles.column}>
+      <View style={styles.column} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
         <BottomSheet
           // An attached sheet clips its container, which focusing a control would scroll while the sheet rises.
           detached
@@ -61,7 +64,7 @@ function OpenSheet({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enablePanDownToClose={canSwipeToClose}
-          topInset={insets.top + spacing.xl}
+          maxDynamicContentSize={maxHeight}
           onChange={() => setHasOpened(true)}
           onClose={onClose}
         >

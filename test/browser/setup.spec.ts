@@ -101,6 +101,13 @@ test.describe('member editor', () => {
     await expect(page.getByRole('dialog').getByLabel('Member name')).toHaveValue('Miriam');
   });
 
+  test('stays on screen when the window becomes shorter than it', async ({ page }) => {
+    await page.setViewportSize(VIEWPORTS.tabletPortrait);
+    await expect.poll(async () => (await getButton(page, 'Close').boundingBox()).y).toBeGreaterThan(400);
+    await page.setViewportSize(VIEWPORTS.phoneLandscape);
+    await expect(getButton(page, 'Close')).toBeInViewport();
+  });
+
   test('asks before Escape discards an edit', async ({ page }) => {
     await page.getByRole('dialog').getByLabel('Member name').fill('Miriam');
     await page.keyboard.press('Escape');
