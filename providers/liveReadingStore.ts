@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { buildStageScript, hasSameReaders } from '../rules/stage/stageScript';
-import type { CurtainSummary, Find, LineResult, Reading } from '../types/reading';
+import type { CastSetup, CurtainSummary, Find, LineResult, Reading } from '../types/reading';
 import type { Services } from '../types/services';
 import type { StageLine, StageScript } from '../types/stage';
 import { dismissWriteFailure, reportWriteFailure } from './writeFailureStore';
@@ -13,8 +13,7 @@ export interface LiveReadingActions {
   moveBackward(): void;
   /** The host's choice, which the session remembers. */
   setTvMode(isTvMode: boolean): Promise<void>;
-  /** Takes the result of `recastReading`. */
-  applyRecast(recast: Reading & LineResult): void;
+  recastReading(setup: CastSetup): Promise<void>;
   dismissToast(): void;
   stopAtSceneEnd(): Promise<void>;
   /** Reports its own failure, with a retry that still works after the screen has closed. */
@@ -104,7 +103,9 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
         set({ isTvMode });
         return services.reading.setTvMode(sessionId, isTvMode);
       },
-      applyRecast(recast) {
+      async recastReading(setup) {
+        await flushWrites();
+        const recast = await services.reading.recastReading(sessionId, setup);
         set(deriveScriptState(recast));
         applyResult(recast);
       },

@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { computeReadAloudMinutes } from '../../rules/readingTime';
-import type { ChapterText } from '../../types/library';
+import type { ChapterScene, ChapterText } from '../../types/library';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { PictureCard } from '../ui/PictureCard';
 import { navigateBack } from '../ui/TitleBar';
 
 /** Fractions of the window's height. */
-const PICTURE_HEIGHTS = { phone: 0.22, tablet: 0.3 };
+const PICTURE_HEIGHTS = { singlePane: 0.22, twoPane: 0.34 };
 
-export function ChapterHero({ text, startLineIndex }: { text: ChapterText; startLineIndex: number }): ReactElement {
+/** `scene` is the one that the reading starts at. */
+export function ChapterHero({ text, scene }: { text: ChapterText; scene: ChapterScene | null }): ReactElement {
   const { t } = useTranslation(['casting', 'common']);
   const { isTwoPane, isShort, width, height } = useLayout();
   const isTablet = isTwoPane && !isShort;
@@ -22,17 +23,17 @@ export function ChapterHero({ text, startLineIndex }: { text: ChapterText; start
   return (
     <PictureCard
       bookId={text.bookId}
-      scene={text.scenes.find((scene) => scene.lastLineIndex >= startLineIndex) ?? null}
-      minPictureHeight={height * PICTURE_HEIGHTS[isTwoPane ? 'tablet' : 'phone']}
+      scene={scene}
+      minPictureHeight={height * PICTURE_HEIGHTS[isTwoPane ? 'twoPane' : 'singlePane']}
       badge={<IconButton icon="chevron-back" label={t('common:back')} onPress={navigateBack} />}
       style={width > height && styles.grow}
     >
       <View style={isTablet && styles.tabletCaption}>
-        <AppText variant={isTablet ? 'display' : 'title'} color={colors.nightText} role="heading">
+        <AppText variant={isTablet ? 'display' : 'title'} color={colors.nightText} maxScale={1.3} role="heading">
           {text.title}
         </AppText>
-        <AppText variant={isTablet ? 'body' : 'caption'} color={colors.nightText}>
-          {t('duration', { reference, count: computeReadAloudMinutes(text.lines.slice(startLineIndex)) })}
+        <AppText variant={isTablet ? 'body' : 'caption'} color={colors.nightText} maxScale={1.6}>
+          {t('duration', { reference, count: computeReadAloudMinutes(text.lines.slice(scene?.firstLineIndex)) })}
         </AppText>
       </View>
     </PictureCard>

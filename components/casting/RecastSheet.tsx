@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCastEditor } from '../../hooks/useCastEditor';
 import { useSubscribedQuery } from '../../hooks/useServiceQuery';
 import { createRecastDraft, createRecastSetup } from '../../rules/casting/draft';
 import type { CastingHistory } from '../../types/casting';
+import type { Role } from '../../types/pack';
 import type { CastSetup, Reading } from '../../types/reading';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -12,6 +13,7 @@ import { ErrorMessage } from '../ui/StatusMessage';
 import { Attendance } from './Attendance';
 import { CastActions } from './CastActions';
 import { PassageNotice } from './PassageNotice';
+import { ReaderPickerSheet } from './ReaderPickerSheet';
 import { RoleList } from './RoleList';
 import { ShareSummary } from './ShareSummary';
 
@@ -30,6 +32,7 @@ function RecastForm({
 }: RecastSheetProps & { history: CastingHistory }): ReactElement {
   const { t } = useTranslation('casting');
   const editor = useCastEditor(reading.text, history, createRecastDraft(reading));
+  const [editedRole, setEditedRole] = useState<Role | null>(null);
 
   async function submitRecast(setup: CastSetup): Promise<void> {
     if (editor.isDirty) await onRecast(createRecastSetup(reading, setup));
@@ -43,8 +46,9 @@ function RecastForm({
       </Section>
       <PassageNotice editor={editor} />
       <ShareSummary editor={editor} />
-      <RoleList editor={editor} />
+      <RoleList editor={editor} onSelect={setEditedRole} />
       <CastActions editor={editor} submitLabel={t('recast.confirm')} onSubmit={submitRecast} />
+      {editedRole && <ReaderPickerSheet role={editedRole} editor={editor} onClose={() => setEditedRole(null)} />}
     </>
   );
 }

@@ -1,68 +1,86 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCastEditor } from '../../hooks/useCastEditor';
 import type { CastingChapter } from '../../hooks/useCastingChapter';
-import { useLayout } from '../../hooks/useLayout';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { createUnassignedSetup } from '../../rules/defaultCast';
-import { Screen } from '../ui/Screen';
-import { TwoPane } from '../ui/TwoPane';
+import type { ChapterScene } from '../../types/library';
+import type { Role } from '../../types/pack';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Attendance } from './Attendance';
+import { CastingLayout } from './CastingLayout';
 import { ChapterHero } from './ChapterHero';
 import { PassageNotice } from './PassageNotice';
+import { ReaderPickerSheet } from './ReaderPickerSheet';
 import { ReadingOptions } from './ReadingOptions';
 import { RoleList } from './RoleList';
+import { SceneSheet } from './SceneSheet';
 import { ShareSummary } from './ShareSummary';
 import { StartActions } from './StartActions';
 
+type CastingSheet = { kind: 'picker'; role: Role } | { kind: 'attendance' | 'scenes' };
+
 export function RoleAssignment({ text, history }: CastingChapter): ReactElement {
+  const { t } = useTranslation(['casting', 'common']);
   const { family, members } = useActiveFamily();
-  const { isTwoPane, isShort, width, height } = useLayout();
   const editor = useCastEditor(text, history, { setup: createUnassignedSetup(members, family), pinnedCast: null });
+  const [sheet, setSheet] = useState<CastingSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const sceneIndex = text.scenes.findIndex((scene) => scene.lastLineIndex >= editor.setup.options.startLineIndex);
 
-  const hero = <ChapterHero text={text} startLineIndex={editor.setup.options.startLineIndex} />;
-  const options = <ReadingOptions text={text} editor={editor} />;
-  const actions = <StartActions text={text} editor={editor} />;
-  const cast = (
-    <>
-      <PassageNotice editor={editor} />
-      <ShareSummary editor={editor} />
-      <RoleList editor={editor} />
-    </>
-  );
-
-  if (!isTwoPane || height > width) {
-    return (
-      <Screen footer={actions}>
-        {hero}
-        <TwoPane startFraction={0.58} start={cast} end={options} />
-      </Screen>
-    );
+  function selectScene(scene: ChapterScene): void {
+    editor.updateOptions({ startLineIndex: scene.firstLineIndex });
+    closeSheet();
   }
+
+  const attendanceButton = (
+    <Button
+      variant="text"
+      icon="people"
+      label={t('attendance.open')}
+      onPress={() => setSheet({ kind: 'attendance' })}
+      style={styles.attendanceButton}
+    />
+  );
   return (
-    <Screen isScrollable={false}>
-      <TwoPane
-        style={[styles.fill, { paddingBottom: isShort ? spacing.sm : spacing.xl }]}
-        startFraction={isShort ? 0.42 : 0.5}
-        start={
-          <ScrollView contentContainerStyle={styles.pane}>
-            {hero}
-            {options}
-          </ScrollView>
+    <>
+      <CastingLayout
+        hero={<ChapterHero text={text} scene={text.scenes[sceneIndex] ?? null} />}
+        cast={
+          <>
+            <PassageNotice editor={editor} />
+            <ShareSummary editor={editor} action={attendanceButton} />
+            <RoleList editor={editor} onSelect={(role) => setSheet({ kind: 'picker', role })} />
+          </>
         }
-        end={
-          <View style={styles.castPane}>
-            <ScrollView contentContainerStyle={styles.pane}>{cast}</ScrollView>
-            {actions}
-          </View>
+        options={
+          <ReadingOptions
+            editor={editor}
+            scenes={text.scenes}
+            sceneIndex={sceneIndex}
+            onOpenScenes={() => setSheet({ kind: 'scenes' })}
+          />
         }
+        actions={<StartActions text={text} editor={editor} />}
       />
-    </Screen>
+      {sheet?.kind === 'picker' && <ReaderPickerSheet role={sheet.role} editor={editor} onClose={closeSheet} />}
+      {sheet?.kind === 'scenes' && (
+        <SceneSheet text={text} selectedIndex={sceneIndex} onSelect={selectScene} onClose={closeSheet} />
+      )}
+      <Sheet
+        isOpen={sheet?.kind === 'attendance'}
+        title={t('attendance.title')}
+        subtitle={t('attendance.hint')}
+        onClose={closeSheet}
+      >
+        <Attendance editor={editor} />
+        <Button size="large" label={t('common:done')} onPress={closeSheet} />
+      </Sheet>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  pane: { flexGrow: 1, gap: spacing.lg },
-  castPane: { flex: 1, gap: spacing.sm },
-});
+const styles = StyleSheet.create({ attendanceButton: { paddingHorizontal: 0, marginVertical: -spacing.md } });

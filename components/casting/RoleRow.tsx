@@ -14,9 +14,10 @@ import { Icon } from '../ui/Icon';
 import { MemberChip } from '../ui/MemberChip';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_CHIP_COUNT = 5;
+const MAX_CHIP_COUNTS = { singlePane: 2, twoPane: 4 };
+const MAX_STACK_COUNT = 5;
 
-function RoleReaders({ readers, isEveryone }: { readers: Participant[]; isEveryone: boolean }): ReactElement {
+function RoleReaders({ readers, isStacked }: { readers: Participant[]; isStacked: boolean }): ReactElement {
   const { t } = useTranslation('casting');
   if (readers.length === 0) {
     return (
@@ -30,8 +31,8 @@ function RoleReaders({ readers, isEveryone }: { readers: Participant[]; isEveryo
   }
   return (
     <View style={styles.readers}>
-      {isEveryone || readers.length > MAX_CHIP_COUNT ? (
-        <AvatarStack members={readers} maxCount={MAX_CHIP_COUNT} />
+      {isStacked ? (
+        <AvatarStack members={readers} maxCount={MAX_STACK_COUNT} />
       ) : (
         readers.map((reader) => <MemberChip key={reader.id} member={reader} />)
       )}
@@ -47,30 +48,35 @@ interface RoleRowProps {
 
 export function RoleRow({ part: { role, lineCount }, editor: { input, setup }, onPress }: RoleRowProps): ReactElement {
   const { t } = useTranslation('casting');
-  const { isLargeText } = useLayout();
+  const { isLargeText, isTwoPane } = useLayout();
   const { formatNames } = useNameList();
   const roleName = getChapterRoleName(input.script, role);
   const readers = listAssignedReaders(input.readers, setup.cast[role.id]);
   const isEveryone = setup.cast[role.id] === 'everyone';
   const readerNames = isEveryone ? t('roles.everyone') : formatNames(readers) || t('roles.unassigned');
-  const turnKey = readers.length > 1 ? 'roles.shared' : 'roles.solo';
-  const lines = t('lines', { count: lineCount });
-  const description = t(isEveryone ? 'roles.together' : turnKey, { about: role.about, lines });
+  const isStacked = isEveryone || readers.length > MAX_CHIP_COUNTS[isTwoPane ? 'twoPane' : 'singlePane'];
+
+  function describePart(): string {
+    const lines = t('lines', { count: lineCount });
+    if (isEveryone) return t('roles.together', { lines });
+    if (isStacked) return t('roles.sharedBy', { names: readerNames });
+    return t(readers.length > 1 ? 'roles.shared' : 'roles.solo', { about: role.about, lines });
+  }
 
   return (
     <Touchable
       feedback="highlight"
       aria-label={t('roles.accessibleLabel', { role: roleName, readers: readerNames })}
-      accessibilityHint={description}
+      accessibilityHint={describePart()}
       allowRepeat
       onPress={onPress}
       style={styles.row}
     >
       <View style={[styles.text, isLargeText && styles.fullWidth]}>
         <AppText variant="heading">{roleName}</AppText>
-        <AppText variant="caption">{description}</AppText>
+        <AppText variant="caption">{describePart()}</AppText>
       </View>
-      <RoleReaders readers={readers} isEveryone={isEveryone} />
+      <RoleReaders readers={readers} isStacked={isStacked} />
     </Touchable>
   );
 }

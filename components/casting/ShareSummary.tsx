@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, getMemberColor, radii, spacing } from '../../constants/theme';
@@ -13,8 +13,16 @@ import { Section } from '../ui/Section';
 
 const MAX_LEGEND_COUNT = 8;
 
-/** `fractions` is in the order of `readers`. What they leave of 1 is drawn as an empty track. */
-function ShareBar({ readers, fractions }: { readers: Participant[]; fractions: number[] }): ReactElement {
+/** Both arrays are in the order of `readers`. */
+interface ShareProps {
+  readers: Participant[];
+  /** Their sum is below 1 for a partial cast. */
+  fractions: number[];
+  /** Undefined for a partial cast. */
+  lineCounts?: number[];
+}
+
+function ShareBar({ readers, fractions }: ShareProps): ReactElement {
   const unassignedFraction = fractions.reduce((remainder, fraction) => remainder - fraction, 1);
   const segments = [
     ...readers.map(({ id, color }, index) => ({ id, color: getMemberColor(color), fraction: fractions[index] })),
@@ -33,8 +41,7 @@ function ShareBar({ readers, fractions }: { readers: Participant[]; fractions: n
   );
 }
 
-/** `lineCounts` is in the order of `readers`, and undefined for a partial cast. */
-function ShareLegend({ readers, lineCounts }: { readers: Participant[]; lineCounts?: number[] }): ReactElement {
+function ShareLegend({ readers, fractions, lineCounts }: ShareProps): ReactElement {
   const { t } = useTranslation('casting');
 
   function describeGroup(): string {
@@ -49,12 +56,17 @@ function ShareLegend({ readers, lineCounts }: { readers: Participant[]; lineCoun
   return (
     <View style={styles.legend}>
       {readers.map((reader, index) => (
-        <View key={reader.id} accessible testID="reader-share" style={styles.legendItem}>
-          <Avatar member={reader} size={24} />
-          <View style={styles.text}>
-            <AppText variant="label">{reader.name}</AppText>
-            {lineCounts && <AppText variant="caption">{t('lines', { count: lineCounts[index] })}</AppText>}
-          </View>
+        <View
+          key={reader.id}
+          accessible
+          aria-label={t('shares.reader', { name: reader.name, fraction: fractions[index] })}
+          role="img"
+          style={styles.legendItem}
+        >
+          <Avatar member={reader} size={20} />
+          <AppText variant="label" style={styles.text}>
+            {reader.name}
+          </AppText>
         </View>
       ))}
     </View>
@@ -72,9 +84,10 @@ function ShareNote({ icon, message }: { icon: IconName; message: string }): Reac
   );
 }
 
-export function ShareSummary({ editor: { input, parts, plan, setup } }: { editor: CastEditor }): ReactElement {
+export function ShareSummary({ editor, action }: { editor: CastEditor; action?: ReactNode }): ReactElement {
   const { t } = useTranslation('casting');
   const { formatNames } = useNameList();
+  const { input, parts, plan, setup } = editor;
   const { readers, script } = input;
   const shares = plan && computeReaderShares(script, plan);
   const fractions = shares?.map(({ fraction }) => fraction) ?? estimateShareFractions(input, parts, setup.cast);
@@ -83,9 +96,9 @@ export function ShareSummary({ editor: { input, parts, plan, setup } }: { editor
   const echoes = plan && summarizeEchoes(plan);
 
   return (
-    <Section title={t('shares.title')}>
+    <Section title={t('shares.title')} trailing={action}>
       <ShareBar readers={readers} fractions={fractions} />
-      <ShareLegend readers={readers} lineCounts={lineCounts} />
+      <ShareLegend readers={readers} fractions={fractions} lineCounts={lineCounts} />
       {echoes && (
         <ShareNote
           icon="chatbubbles-outline"

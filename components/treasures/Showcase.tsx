@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -28,6 +29,7 @@ export function Showcase({
   ...selection
 }: ShowcaseProps): ReactElement {
   const { t } = useTranslation('treasures');
+  const { isLargeText } = useLayout();
   const [carouselSize, handleLayout] = useMeasuredSize();
   const { entries, selectedIndex, onSelect } = selection;
   const entry = entries[selectedIndex];
@@ -49,7 +51,7 @@ export function Showcase({
 
   return (
     <View testID="treasure-showcase" style={[styles.showcase, isHorizontal && styles.row, style]}>
-      <View style={styles.pane} onLayout={handleLayout}>
+      <View style={isHorizontal || isLargeText ? styles.pane : styles.tallPane} onLayout={handleLayout}>
         <RoomBackdrop />
         {carouselSize && (
           // The key restarts the carousel at `selectedIndex` when its list or its width changes.
@@ -58,7 +60,7 @@ export function Showcase({
           </View>
         )}
       </View>
-      <ScrollView style={styles.pane} contentContainerStyle={[styles.details, isHorizontal && styles.centered]}>
+      <ScrollView style={styles.detailsPane} contentContainerStyle={styles.details}>
         <View style={styles.titleRow}>
           {renderStepButton(-1)}
           <AppText
@@ -85,7 +87,8 @@ const styles = StyleSheet.create({
   showcase: { overflow: 'hidden', backgroundColor: colors.night },
   row: { flexDirection: 'row' },
   pane: { flex: 1 },
+  tallPane: { flex: 1.4 },
+  detailsPane: { flex: 1, minHeight: 280 },
   details: { flexGrow: 1, alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  centered: { justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: spacing.sm },
 });

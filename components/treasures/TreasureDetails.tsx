@@ -60,7 +60,7 @@ export function TreasureDetails({ entry, onNavigate }: TreasureDetailsProps): Re
 
   return (
     <>
-      <AppText align="center" color={colors.nightText}>
+      <AppText align="center" color={colors.nightText} style={styles.message}>
         {entry.unlock ? entry.note : t('hidden.message', { book })}
       </AppText>
       {entry.unlock ? (
@@ -88,7 +88,7 @@ export function Invitation(): ReactElement {
   const { t } = useTranslation('treasures');
   return (
     <>
-      <AppText align="center" color={colors.nightText}>
+      <AppText align="center" color={colors.nightText} style={styles.message}>
         {t('empty.message')}
       </AppText>
       <Button icon="book-outline" label={t('empty.action')} onPress={() => router.navigate('/library')} />
@@ -97,6 +97,7 @@ export function Invitation(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  message: { marginVertical: 'auto' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -104,7 +105,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    marginTop: 'auto',
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.lapis,

@@ -52,6 +52,8 @@ export const SAMPLE_FAMILIES = {
     members: [...TANNOUS_MEMBERS, { name: 'Lulu', color: 'violet', avatar: 'lamb', level: 'nonReader' }],
     readings: [],
   },
+  siblings: { name: 'Tannous', members: TANNOUS_MEMBERS.slice(2), readings: [] },
+  alone: { name: 'Tannous', members: TANNOUS_MEMBERS.slice(0, 1), readings: [] },
   tannous: { name: 'Tannous', members: TANNOUS_MEMBERS, readings: TEN_READINGS },
   paused: {
     name: 'Tannous',
@@ -80,6 +82,7 @@ export const SAMPLE_FAMILIES = {
     readings: [1, 2].map((chapter) => ({ bookId: 'RUT', chapter, daysAgo: 0, pauseAtLine: 14 })),
   },
   class: { name: 'St. Mark Sunday School', members: createMembers(CLASS_NAMES), readings: [] },
+  smallClass: { name: 'St. Mark Sunday School', members: createMembers(CLASS_NAMES.slice(0, 12)), readings: [] },
   longNames: {
     name: 'The Abdelmalak-Papadopoulos Family Choir',
     members: createMembers([

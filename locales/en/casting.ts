@@ -18,6 +18,7 @@ export const casting = {
     accessibleLabel: '{{role}}, {{readers}}',
     solo: '{{about}} · {{lines}}',
     shared: 'Taken in turns · {{lines}}',
+    sharedBy: '{{names}} take turns',
     together: 'Everyone together · {{lines}}',
   },
   picker: {
@@ -29,6 +30,7 @@ export const casting = {
   },
   shares: {
     title: 'Who reads how much',
+    reader: '{{name}}, {{fraction, number(style: percent)}} of the words',
     readerCount: '{{count}} readers',
     range: '{{count}} readers · {{min}} to {{max}} lines each',
     even: '{{count}} readers · {{lines}} each',
@@ -49,10 +51,7 @@ export const casting = {
   attendance: {
     title: 'Who is here today',
     hint: 'Tap anyone who is away.',
-    everyone: 'Everyone',
-    away_one: '{{names}} is away',
-    away_other: '{{names}} are away',
-    withGuests: '{{members}} · with {{names}}',
+    open: 'Who’s here?',
     awayLabel: 'Away today',
     markAllAway: 'Mark all away',
     markAllHere: 'Mark all here',
@@ -93,6 +92,7 @@ export const casting = {
   },
   recast: {
     title: 'Change readers',
+    summary: 'Someone left, arrived or wants another part',
     hint: 'Parts change from this line on. Everyone keeps the points they earned.',
     confirm: 'Keep reading',
   },

@@ -54,9 +54,18 @@ function allocateBeginnerLines(context: AllocationContext, soloLines: MeasuredLi
   const beginners = filterByLevel(readers, 'beginner');
   if (beginners.length === 0) return;
 
-  function offerLine(line: MeasuredLine, wordLimit: number): void {
+  function readsAdjacentRole(readerId: string, line: MeasuredLine): boolean {
+    return soloLines.some(
+      (other) =>
+        Math.abs(other.index - line.index) === 1 &&
+        other.roleId !== line.roleId &&
+        [...allocation.getReaderIds(other), ...candidateIdsByRoleId[other.roleId]].includes(readerId),
+    );
+  }
+
+  function offerLine(line: MeasuredLine, isEligible: (readerId: string) => boolean): void {
     const beginnerIds = listIds(listAssignedReaders(beginners, cast[line.roleId])).filter(
-      (id) => !candidateIdsByRoleId[line.roleId].includes(id) && allocation.getWordCount(id) <= wordLimit,
+      (id) => !candidateIdsByRoleId[line.roleId].includes(id) && isEligible(id),
     );
     if (allocation.isAssigned(line) || beginnerIds.length === 0) return;
     const beginnerId = findMinBy(beginnerIds, (id) => [allocation.getWordCount(id)]);
@@ -67,8 +76,10 @@ function allocateBeginnerLines(context: AllocationContext, soloLines: MeasuredLi
   }
 
   const evenShare = sumWords(soloLines) / filterByLevel(readers, 'beginner', 'confident', 'adult').length;
-  for (const line of listEasySentences(soloLines, script.lines)) offerLine(line, evenShare);
-  for (const line of listFallbackLines(soloLines)) offerLine(line, 0);
+  for (const line of listEasySentences(soloLines, script.lines)) {
+    offerLine(line, (id) => allocation.getWordCount(id) <= evenShare && !readsAdjacentRole(id, line));
+  }
+  for (const line of listFallbackLines(soloLines)) offerLine(line, (id) => allocation.getWordCount(id) === 0);
 }
 
 /** Assigns `turns` in reading order, so that each reader's turns are spread over the chapter. */

@@ -1,13 +1,22 @@
 import type { ScriptLine } from '../../types/pack';
-import { sortBy } from './collections';
+import { sortBy, sumBy } from './collections';
 import type { MeasuredLine } from './script';
 import { groupIntoSentences } from './turns';
 
 const MAX_EASY_DIFFICULTY = 14;
+const MAX_EASY_PART_DIFFICULTY = 18;
 const MAX_FALLBACK_DIFFICULTY = 24;
 
-export function isEasyLine(line: MeasuredLine): boolean {
+function isEasyLine(line: MeasuredLine): boolean {
   return line.difficulty <= MAX_EASY_DIFFICULTY;
+}
+
+/** A part that is easy on average may have a slightly harder line, so that a beginner gets to play a character. */
+export function isEasyPart(partLines: MeasuredLine[]): boolean {
+  return (
+    partLines.every((line) => line.difficulty <= MAX_EASY_PART_DIFFICULTY) &&
+    sumBy(partLines, (line) => line.difficulty) <= MAX_EASY_DIFFICULTY * partLines.length
+  );
 }
 
 /** Easy lines that are whole sentences, in reading order, so that a beginner never takes over mid-sentence. */

@@ -1,5 +1,5 @@
 import type { CastingInput, Reader, RolePart } from '../../types/casting';
-import { isEasyLine } from './beginners';
+import { isEasyPart } from './beginners';
 import { Counter, findMinBy, sortBy } from './collections';
 import { listReplies } from './dialogue';
 import { getRotationFields, getRotationKey } from './history';
@@ -45,11 +45,11 @@ export function assignPrincipals(scope: CastingScope, pinnedIds: Record<string, 
   }
 
   function chooseReader(roleId: string, wordCount: number): Reader {
-    const isEasyPart = filterByRole(lines, roleId).every(isEasyLine);
+    const isEasy = isEasyPart(filterByRole(lines, roleId));
     const field = rotationFields.get(roleId);
     // A rotation needs a fixed order for ties, and the order by waiting time changes with every reading.
     const candidates = field ? input.readers.filter((reader) => primaryReaders.includes(reader)) : primaryReaders;
-    return findMinBy(isEasyPart ? [...beginners, ...candidates] : candidates, (reader) => {
+    return findMinBy(isEasy ? [...beginners, ...candidates] : candidates, (reader) => {
       const assignedWords = wordCounts.get(reader.id);
       return [
         countConflicts(jointRoleIds, roleId, reader),

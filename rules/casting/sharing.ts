@@ -3,6 +3,7 @@ import { allocateLines } from './allocateLines';
 import type { Allocation } from './allocation';
 import { listEasySentences, listFallbackLines } from './beginners';
 import { Counter, findMinBy, sortBy, sumBy } from './collections';
+import { findNarratorId } from './dialogue';
 import { isLongPart, type CastingScope, type DraftCast } from './principals';
 import { listIds } from './readers';
 import { createCostFunction, MAX_BOUNDED_READER_COUNT, REPAIR_TOLERANCE } from './rebalance';
@@ -10,6 +11,8 @@ import { filterByRole, sumWords, type MeasuredLine } from './script';
 
 /** A reader joins a long part only for at least this fraction of an even share. */
 const MIN_JOIN_SHARE = 0.15;
+/** With this many easy lines of narration each, beginners leave the characters in one voice. */
+const SUFFICIENT_BEGINNER_LINES = 8;
 
 interface CastAddition {
   roleId: string;
@@ -50,6 +53,13 @@ function addLongPartReaders(scope: CastingScope, cast: DraftCast): void {
   }
 }
 
+function selectBeginnerLines({ input: { script }, beginners }: CastingScope, lines: MeasuredLine[]): MeasuredLine[] {
+  const easyLines = listEasySentences(lines, script.lines);
+  const easyNarration = easyLines.filter((line) => line.roleId === findNarratorId(script));
+  if (easyNarration.length >= SUFFICIENT_BEGINNER_LINES * beginners.length) return easyNarration;
+  return easyLines.length >= beginners.length ? easyLines : listFallbackLines(lines).slice(0, beginners.length);
+}
+
 /** Adds beginners to the shareable parts that have lines for them. */
 function addBeginners(scope: CastingScope, cast: DraftCast): void {
   // Counts the beginners too: beside a single adult, no part exceeds `scope.evenShare`.
@@ -58,11 +68,9 @@ function addBeginners(scope: CastingScope, cast: DraftCast): void {
     .filter((part) => isShareable({ ...scope, evenShare }, part))
     .flatMap((part) => filterByRole(scope.lines, part.role.id))
     .filter((line) => line.roleIds.length === 1);
-  const easyLines = listEasySentences(lines, scope.input.script.lines);
   const beginnerIds = listIds(scope.beginners);
-  const offeredLines =
-    easyLines.length >= beginnerIds.length ? easyLines : listFallbackLines(lines).slice(0, beginnerIds.length);
-  for (const { roleId } of offeredLines) cast[roleId] = [...new Set([...cast[roleId], ...beginnerIds])];
+  for (const { roleId } of selectBeginnerLines(scope, lines))
+    cast[roleId] = [...new Set([...cast[roleId], ...beginnerIds])];
 }
 
 /** Pairs each silent primary reader with a line whose reader has another one. */

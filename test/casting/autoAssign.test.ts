@@ -73,6 +73,23 @@ describe('autoAssignCast', () => {
     ]);
   });
 
+  it('gives a beginner a character whose lines are easy on average', () => {
+    const script = createScript([
+      ['narrator', 30],
+      ['isaac', 2],
+      ['narrator', 30],
+      ['isaac', 16],
+    ]);
+    const cast = autoAssignCast(createInput(script, createReaders({ mom: 'adult', sam: 'beginner' })));
+    expect(cast.isaac).toEqual(['sam']);
+  });
+
+  it('keeps a beginner out of a long character when the narration has enough easy lines', () => {
+    const script = createScript(repeatRows(8, ['narrator', 30], ['narrator', 5], ['god', 35], ['god', 5]));
+    const cast = autoAssignCast(createInput(script, createReaders({ mom: 'adult', dad: 'adult', sam: 'beginner' })));
+    expect(Object.keys(cast).filter((roleId) => cast[roleId].includes('sam'))).toEqual(['narrator']);
+  });
+
   it('rejects an empty list of readers', () => {
     expect(() => autoAssignCast(createInput(story, []))).toThrow('readers is empty');
   });

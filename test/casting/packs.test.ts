@@ -29,6 +29,22 @@ describe.each(readPackIndex())('every chapter of $title', (entry) => {
     expect(listChaptersWhere(hasSilentReader)).toEqual([]);
   });
 
+  describe.each([true, false])('with speakCues %s', (speakCues) => {
+    const readers = createReaders({ mom: 'adult', dad: 'adult', mira: 'confident', sam: 'beginner', joy: 'nonReader' });
+    const listChaptersWithoutLine = (predicate) =>
+      listChaptersWhere((script) => !buildAutoPlan(createInput(script, readers, { speakCues })).lines.some(predicate));
+
+    it('gives a beginner a line to read', () => {
+      expect(listChaptersWithoutLine((line) => line.readerIds?.includes('sam'))).toEqual([]);
+    });
+
+    it('gives a non-reader words to repeat after an adult', () => {
+      const isEchoAfterAdult = (line) =>
+        line.echoReaderIds?.includes('joy') && line.readerIds.some((id) => id === 'mom' || id === 'dad');
+      expect(listChaptersWithoutLine(isEchoAfterAdult)).toEqual([]);
+    });
+  });
+
   it('leaves a member of a class of 40 silent only when the lines run out', () => {
     const hasAvoidableSilence = (script) => {
       const fairness = measureFairness(script, buildAutoPlan(createInput(script, createEqualReaders(40))));

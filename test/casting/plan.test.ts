@@ -153,3 +153,15 @@ describe('recastFromLine', () => {
     expect(recastAtMidpoint(2).cast).toMatchObject({ ruth: ['r0'], boaz: ['r1'] });
   });
 });
+
+it('does not let a beginner announce their own character', () => {
+  const script = createScript([
+    ['narrator', 5],
+    ['narrator', 30],
+    ['narrator', 30],
+    ['narrator', 'He said,'],
+    ['isaac', 3],
+  ]);
+  const input = createInput(script, createReaders({ mom: 'adult', sam: 'beginner' }));
+  expect(listLineIndexes(buildReadingPlan(input, { narrator: ['mom', 'sam'], isaac: ['sam'] }), 'sam')).toEqual([0, 4]);
+});

@@ -1,0 +1,40 @@
+import { getButton } from '../browser/support/app';
+import { addGuest, assignRole, autoAssignRoles, getRoleRow, openRecastSheet } from '../browser/support/casting';
+import { buildStageLaunch } from '../browser/support/stage';
+import { defineShots } from './defineShots';
+
+const RUTH = { sample: 'withToddler', path: '/cast/RUT/2' } as const;
+
+async function openNarratorPicker(page) {
+  await autoAssignRoles(page);
+  await getRoleRow(page, 'Narrator').click();
+}
+
+async function pressStart(page) {
+  await autoAssignRoles(page);
+  await getButton(page, 'Start').click();
+}
+
+defineShots('casting', [
+  { name: 'partial', ...RUTH, prepare: (page) => assignRole(page, 'Ruth', 'Mira') },
+  { name: 'assigned', ...RUTH, prepare: autoAssignRoles },
+  { name: 'large-text', ...RUTH, sample: 'longNames', textScale: 2, prepare: autoAssignRoles },
+  { name: 'picker', ...RUTH, prepare: openNarratorPicker },
+  { name: 'class', ...RUTH, sample: 'class', prepare: autoAssignRoles },
+  { name: 'class-picker', ...RUTH, sample: 'class', prepare: openNarratorPicker },
+  {
+    name: 'attendance',
+    ...RUTH,
+    prepare: async (page) => {
+      await getButton(page, 'Who’s here?').click();
+      await page.getByRole('checkbox', { name: 'Dad' }).click();
+      await addGuest(page, 'Teta', 'Grown-up');
+    },
+  },
+  { name: 'scenes', ...RUTH, prepare: (page) => getButton(page, 'Scenes').click() },
+  { name: 'passages', sample: 'new', path: '/cast/GEN/19', prepare: autoAssignRoles },
+  { name: 'passage-question', sample: 'siblings', path: '/cast/GEN/19', prepare: pressStart },
+  { name: 'restart', ...RUTH, sample: 'paused', prepare: pressStart },
+  { name: 'not-installed', sample: 'new', path: '/cast/EXO/3' },
+  { name: 'recast', ...buildStageLaunch('RUT', 2, 20), prepare: openRecastSheet },
+]);
