@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import libraryPicture from '../../build/app/identity/library-tile.webp';
 import mapPicture from '../../build/app/identity/map-tile.webp';
 import { colors, memberColors, spacing } from '../../constants/theme';
-import { useHomeTotals } from '../../hooks/useHomeData';
+import type { HomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
@@ -54,11 +54,10 @@ function Tile({
   );
 }
 
-export function ExploreTiles(): ReactElement {
+export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): ReactElement {
   const { t } = useTranslation('home');
   const { isTwoPane, width, isLargeText } = useLayout();
   const { members } = useActiveFamily();
-  const { data: totals } = useHomeTotals();
   const chapterTotal = useServiceSnapshot('books', ({ library }) =>
     library.listBooks().reduce((sum, book) => sum + book.chapterCount, 0),
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
-import { useHomeReading, type HomeReading } from '../../hooks/useHomeData';
+import { useHomeReading, useHomeTotals, type HomeReading } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
 import type { QueryResult } from '../../hooks/useServiceQuery';
 import { useLocalHour, useToday } from '../../hooks/useToday';
@@ -78,6 +78,7 @@ function ReadingDetails({ reading: { text, castSetup, session } }: { reading: Ho
 export function HomeScreen(): ReactElement {
   const { isTwoPane, width, height } = useLayout();
   const query = useHomeReading();
+  const { data: totals } = useHomeTotals();
   const hero = <HeroSlot query={query} />;
   const details = query.data && <ReadingDetails reading={query.data} />;
 
@@ -97,7 +98,7 @@ export function HomeScreen(): ReactElement {
           end={
             <>
               <StreakCard />
-              <ExploreTiles />
+              <ExploreTiles totals={totals} />
             </>
           }
         />
@@ -111,7 +112,7 @@ export function HomeScreen(): ReactElement {
                 <StreakCard />
               </>
             }
-            end={<ExploreTiles />}
+            end={<ExploreTiles totals={totals} />}
           />
         </>
       )}
