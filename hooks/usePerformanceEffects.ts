@@ -4,20 +4,13 @@ import { Platform } from 'react-native';
 import { useLiveActions, useLiveReadingStore } from '../providers/liveReadingStore';
 import { useServices } from '../providers/ServicesContext';
 import { reportWriteFailure } from '../providers/writeFailureStore';
+import { useScreenAwake } from './useScreenAwake';
 
 /** Holds the screen awake while it is focused, and pauses the reading however the screen is left. */
 export function useReadingLifecycle(): void {
-  const { keepAwake } = useServices().adapters;
   const { pauseReading } = useLiveActions();
-  useFocusEffect(
-    useCallback(() => {
-      keepAwake.activate();
-      return () => {
-        keepAwake.deactivate();
-        void pauseReading();
-      };
-    }, [keepAwake, pauseReading]),
-  );
+  useScreenAwake();
+  useFocusEffect(useCallback(() => () => void pauseReading(), [pauseReading]));
 }
 
 /** A connect is not saved, or a reading resumed without its TV would open in the split layout. */

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { reportWriteFailure } from '../providers/writeFailureStore';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /**
  * Wraps `onPress` so that it ignores the second half of a double tap, and any press while its promise is pending,

@@ -68,7 +68,7 @@ export function extractGameContent(pack: Pack, text: ChapterText): ChapterGameCo
     questions: pack.questions.filter(isUsable),
     quotations: (pack.quotations ?? []).filter(isUsable),
     puzzleWords: (pack.puzzleWords ?? []).filter(isUsable),
-    roles: text.roles,
+    roles: text.roles.filter(({ id }) => text.lines.some((line) => line.roleId === id && !isSensitive(line))),
     scenes: [...uniqueScenes.values()].filter(({ id }) => !sensitiveSceneIds.has(id)),
   };
 }

@@ -7,6 +7,7 @@ import { createChangeEvents } from './changeEvents';
 import { openDatabase } from './database/database';
 import { createFamilyService } from './family/familyService';
 import { createMemberService } from './family/memberService';
+import { createGameService } from './games/gameService';
 import { openBookStore } from './packs/bookStore';
 import { createBookCollectionLoader, createCollectionService } from './packs/collectionService';
 import { createChapterLoader, createContentService } from './packs/contentService';
@@ -32,6 +33,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const library = createLibraryService(context, bookStore, installQueue);
   const loadBookCollections = createBookCollectionLoader(context, bookStore, library);
   const loadBookTargets = createBookTargetsLoader(library, loadBookCollections);
+  const content = createContentService(context, bookStore, loadInstalledChapter);
 
   return {
     adapters,
@@ -40,12 +42,13 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     families: createFamilyService(context, settings),
     members: createMemberService(context),
     library,
-    content: createContentService(context, bookStore, loadInstalledChapter),
+    content,
     collection: createCollectionService(context, bookStore, loadBookCollections),
     progress: createProgressService(context, library, loadInstalledChapter),
     reading: createReadingService(context, loadInstalledChapter, loadBookTargets),
     leaderboard: createLeaderboardService(context, loadBookTargets),
     backup: createBackupService(context, settings),
+    games: createGameService(context, content),
     playHaptic(effect) {
       if (settings.getSettings().hapticsEnabled) adapters.haptics.playEffect(effect);
     },

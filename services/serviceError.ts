@@ -15,6 +15,7 @@ export type ServiceErrorCode =
   | 'bookNotInstalled'
   | 'openSessionExists'
   | 'sessionAbandoned'
+  | 'gameUnavailable'
   | 'castIncomplete';
 
 /** A refusal that a screen can explain by its `code`. `message` is for developers. */

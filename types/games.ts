@@ -36,19 +36,18 @@ export interface TeamGameResult extends GameResult {
 /** Enough of a chapter's game content to choose chapters without loading them. */
 export interface ChapterIndexEntry extends ChapterRef {
   story: string | null;
-  /** The distinct values of the chapter's questions. */
   questionValues: number[];
   /** The role id of each quotation. */
   speakerIds: string[];
   words: string[];
-  eventSceneCount: number;
+  eventSceneIds: string[];
 }
 
 export interface GameAvailability {
   /** Zero once the family has finished enough chapters. */
   chaptersUntilUnlock: number;
-  /** The games that can be dealt now. */
-  readyTypes: GameType[];
+  /** The most teams that the finished chapters can supply. Zero when the game cannot be dealt. */
+  teamLimits: Record<GameType, number>;
   /** The books that hold finished chapters but are not installed. */
   missingBookIds: string[];
 }

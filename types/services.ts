@@ -3,6 +3,7 @@ import type { LeaderboardService } from './achievements';
 import type { Adapters, HapticEffect } from './adapters';
 import type { BackupService } from './backup';
 import type { CastingHistory, CastingPreferences } from './casting';
+import type { GameService } from './games';
 import type {
   BookPack,
   ChapterGameContent,
@@ -159,6 +160,7 @@ export interface Services {
   collection: CollectionService;
   progress: ProgressService;
   reading: ReadingService;
+  games: GameService;
   leaderboard: LeaderboardService;
   backup: BackupService;
   /** Does nothing when haptics are turned off. */

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import libraryPicture from '../../build/app/identity/library-tile.webp';
 import mapPicture from '../../build/app/identity/map-tile.webp';
 import { colors, memberColors, spacing } from '../../constants/theme';
+import { useGameAvailability } from '../../hooks/useGameQueries';
 import type { HomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
-import { countChaptersUntilGames } from '../../rules/gameUnlock';
 import { AppText } from '../ui/AppText';
 import { AvatarStack } from '../ui/Avatar';
 import { TouchableCard } from '../ui/Card';
@@ -61,9 +61,15 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   const chapterTotal = useServiceSnapshot('books', ({ library }) =>
     library.listBooks().reduce((sum, book) => sum + book.chapterCount, 0),
   );
-  const chaptersUntilGames = countChaptersUntilGames(totals?.chaptersRead ?? 0);
+  const { data: games } = useGameAvailability();
   const rankedMembers = [...members].sort((first, second) => second.points - first.points);
   const emblemSize = width > 1000 && !isLargeText ? 88 : 46;
+
+  function getGamesCaption(): string | undefined {
+    if (!games) return undefined;
+    if (games.chaptersUntilUnlock > 0) return t('tiles.gamesLocked', { count: games.chaptersUntilUnlock });
+    return t('tiles.gamesReady', { count: Object.values(games.teamLimits).filter((limit) => limit > 0).length });
+  }
 
   function getLeaderCaption(): string {
     const [leader, runnerUp] = rankedMembers;
@@ -95,10 +101,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
         </Tile>
         <Tile
           screen="games"
-          caption={
-            totals &&
-            (chaptersUntilGames > 0 ? t('tiles.gamesLocked', { count: chaptersUntilGames }) : t('tiles.gamesReady'))
-          }
+          caption={getGamesCaption()}
           backgroundColor={memberColors.teal}
         >
           <Emblem id="dice" size={emblemSize} color={colors.nightText} />

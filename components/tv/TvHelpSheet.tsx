@@ -9,12 +9,18 @@ import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 
-export function TvHelpSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface TvHelpSheetProps {
+  /** Describes what the TV will show, when that is not a reading. */
+  intro?: string;
+  onClose: () => void;
+}
+
+export function TvHelpSheet({ intro, onClose }: TvHelpSheetProps): ReactElement {
   const { t } = useTranslation('tv');
   const { openDisplay } = useServices().adapters.display;
   const isConnected = useIsDisplayConnected();
   return (
-    <Sheet isOpen title={t('help.title')} subtitle={t('help.intro')} onClose={onClose}>
+    <Sheet isOpen title={t('help.title')} subtitle={intro ?? t('help.intro')} onClose={onClose}>
       {isConnected && <Pill tone="success" icon="checkmark-circle" label={t('help.connected')} />}
       {openDisplay && !isConnected && (
         <>
@@ -36,7 +42,7 @@ export function TvHelpSheet({ onClose }: { onClose: () => void }): ReactElement 
         <Row icon="logo-android" title={t('help.android.title')} subtitle={t('help.android.steps')} />
         <Row icon="link" title={t('help.cable.title')} subtitle={t('help.cable.steps')} />
       </RowGroup>
-      <AppText variant="caption">{t('help.mirroring')}</AppText>
+      {intro === undefined && <AppText variant="caption">{t('help.mirroring')}</AppText>}
     </Sheet>
   );
 }

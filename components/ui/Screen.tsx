@@ -15,6 +15,10 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** Limits a single column to a readable width. */
   isNarrow?: boolean;
+  /** Covers the page color, under the system bars too. */
+  backdrop?: ReactNode;
+  /** A new value remounts the content, scrolled to its top. */
+  scrollKey?: string;
   children?: ReactNode;
 }
 
@@ -24,6 +28,8 @@ export function Screen({
   isScrollable = true,
   hasTabBar,
   isNarrow,
+  backdrop,
+  scrollKey,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,10 +47,11 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {backdrop}
       <View style={[styles.fill, safeAreaStyle]}>
         {header && <View style={[columnStyle, topStyle, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView contentContainerStyle={[contentStyle, styles.scrollContent]} keyboardShouldPersistTaps="handled">
+          <ScrollView key={scrollKey} contentContainerStyle={[contentStyle, styles.scrollContent]} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
         ) : (

@@ -3,6 +3,7 @@ export { casting } from './casting';
 export { common } from './common';
 export { curtain } from './curtain';
 export { family } from './family';
+export { games } from './games';
 export { home } from './home';
 export { library } from './library';
 export { map } from './map';

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { radii } from '../../constants/theme';
+import { useGameOverview, type GameOverview } from '../../hooks/useGameQueries';
+import { useActiveFamily } from '../../providers/FamilyContext';
+import { useServices } from '../../providers/ServicesContext';
+import type { Game } from '../../types/games';
+import type { GameType } from '../../types/records';
+import { Card } from '../ui/Card';
+import { Skeleton } from '../ui/Skeleton';
+import { ErrorMessage } from '../ui/StatusMessage';
+import { GameFrame } from './GameFrame';
+import { GameSession, type GameSessionOptions } from './GameSession';
+import { QuizPlay } from './quiz/QuizPlay';
+import { QuotationPlay } from './quotation/QuotationPlay';
+import { PlayerSetup } from './setup/PlayerSetup';
+import { SetupLayout } from './setup/SetupLayout';
+import { TeamSetup } from './setup/TeamSetup';
+import { StoryPlay } from './story/StoryPlay';
+import { UnavailableMessage } from './UnavailableMessage';
+import { WordPlay } from './word/WordPlay';
+
+function ActiveGame({ game, ...options }: GameSessionOptions & { game: Game }): ReactElement {
+  switch (game.gameType) {
+    case 'jeopardy':
+      return <GameSession initialGame={game} PlayView={QuizPlay} {...options} />;
+    case 'word':
+      return <GameSession initialGame={game} PlayView={WordPlay} {...options} />;
+    case 'whoSaid':
+      return <GameSession initialGame={game} PlayView={QuotationPlay} {...options} />;
+    case 'storyOrder':
+      return <GameSession initialGame={game} PlayView={StoryPlay} {...options} />;
+  }
+}
+
+function LoadedGameScreen({ gameType, overview }: { gameType: GameType; overview: GameOverview }): ReactElement {
+  const { games } = useServices();
+  const familyId = useActiveFamily().family.id;
+  const { availability, gamesInProgress, members } = overview;
+  const [game, setGame] = useState(gamesInProgress.find((candidate) => candidate.gameType === gameType));
+  const [previousTeams, setPreviousTeams] = useState<string[][]>();
+  const teamLimit = availability.teamLimits[gameType];
+
+  function returnToSetup(): void {
+    setPreviousTeams(game?.teams);
+    setGame(undefined);
+  }
+
+  if (game) return <ActiveGame key={game.id} game={game} members={members} onPlayAgain={returnToSetup} />;
+  if (teamLimit === 0) {
+    return (
+      <SetupLayout gameType={gameType}>
+        <UnavailableMessage availability={availability} gameType={gameType} />
+      </SetupLayout>
+    );
+  }
+  const Setup = gameType === 'jeopardy' ? TeamSetup : PlayerSetup;
+  return (
+    <Setup
+      gameType={gameType}
+      teamLimit={teamLimit}
+      previousTeams={previousTeams}
+      onStart={async (teams) => setGame(await games.startGame({ familyId, gameType, teams }))}
+    />
+  );
+}
+
+/** Resumes the game of `gameType` that is in progress, or else sets one up. */
+export function GameScreen({ gameType }: { gameType: GameType }): ReactElement {
+  const { data: overview, hasError, reload } = useGameOverview({ isRefreshedByGames: false });
+  if (overview) return <LoadedGameScreen gameType={gameType} overview={overview} />;
+  return (
+    <GameFrame gameType={gameType} phaseKey="loading">
+      {hasError ? (
+        <Card>
+          <ErrorMessage onRetry={reload} />
+        </Card>
+      ) : (
+        <Skeleton height={220} count={2} radius={radii.lg} />
+      )}
+    </GameFrame>
+  );
+}

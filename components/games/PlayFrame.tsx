@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../hooks/useLayout';
+import type { Game } from '../../types/games';
+import { Dialog } from '../ui/Dialog';
+import { IconButton } from '../ui/IconButton';
+import { GameButton } from './GameButton';
+import { GameFrame, type GameFrameProps } from './GameFrame';
+
+interface PlayFrameProps extends Omit<GameFrameProps, 'gameType'> {
+  game: Game;
+  onEnd: () => Promise<void>;
+  /** Called when the confirmation dialog covers the game. */
+  onInterrupt?: () => void;
+}
+
+/** The frame of a game in progress, from which the host can end it early. */
+export function PlayFrame({ game, onEnd, onInterrupt, headerControls, ...frameProps }: PlayFrameProps): ReactElement {
+  const { t } = useTranslation('games');
+  const { isLargeText } = useLayout();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = (): void => setIsConfirming(false);
+  const hasRounds = game.gameType !== 'jeopardy' && game.rounds.length > 1;
+
+  function openDialog(): void {
+    onInterrupt?.();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <GameFrame
+        gameType={game.gameType}
+        subtitle={hasRounds ? t('play.round', { number: game.roundIndex + 1, total: game.rounds.length }) : undefined}
+        {...frameProps}
+        headerControls={
+          <>
+            {headerControls}
+            {isLargeText ? (
+              <IconButton variant="night" icon="flag" label={t('play.endGame')} onPress={openDialog} />
+            ) : (
+              <GameButton tone="quiet" isCompact label={t('play.end')} aria-label={t('play.endGame')} onPress={openDialog} />
+            )}
+          </>
+        }
+      />
+      <Dialog
+        isOpen={isConfirming}
+        title={t('play.endTitle')}
+        message={t('play.endMessage')}
+        onClose={closeDialog}
+        actions={[
+          { label: t('play.endConfirm'), onPress: onEnd },
+          { label: t('play.keepPlaying'), variant: 'secondary', onPress: closeDialog },
+        ]}
+      />
+    </>
+  );
+}

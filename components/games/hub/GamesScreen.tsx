@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../../constants/theme';
+import { useGameLayout } from '../../../hooks/useGameLayout';
+import { useGameOverview, type GameOverview } from '../../../hooks/useGameQueries';
+import { GAME_TYPES } from '../../../rules/games/catalog';
+import type { GameType } from '../../../types/records';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { ErrorMessage } from '../../ui/StatusMessage';
+import { TitleBar } from '../../ui/TitleBar';
+import { TwoPane } from '../../ui/TwoPane';
+import { UnavailableMessage } from '../UnavailableMessage';
+import { GameCard, HeroGameCard, type GameStatus } from './GameCard';
+import { ResultList } from './ResultList';
+
+function getGameStatus({ availability, gamesInProgress }: GameOverview, gameType: GameType): GameStatus {
+  if (gamesInProgress.some((game) => game.gameType === gameType)) return 'resume';
+  return availability.teamLimits[gameType] > 0 ? 'play' : 'locked';
+}
+
+function Hub({ overview }: { overview: GameOverview }): ReactElement {
+  const { isTablet, isWide, isLargeText } = useGameLayout();
+  const [heroType, ...otherTypes] = GAME_TYPES;
+  const isLocked = GAME_TYPES.every((gameType) => getGameStatus(overview, gameType) === 'locked');
+  const areCardsInRow = isTablet && !isLargeText;
+
+  const lockedMessage = isLocked && (
+    <Card style={styles.lockedMessage}>
+      <UnavailableMessage availability={overview.availability} gameType={heroType} />
+    </Card>
+  );
+  const cards = (
+    <View style={styles.cards}>
+      <HeroGameCard gameType={heroType} status={getGameStatus(overview, heroType)} />
+      <View style={[styles.cards, areCardsInRow && styles.row]}>
+        {otherTypes.map((gameType) => (
+          <GameCard key={gameType} gameType={gameType} status={getGameStatus(overview, gameType)} isInRow={areCardsInRow} />
+        ))}
+      </View>
+    </View>
+  );
+  const results = <ResultList members={overview.members} isHiddenWhenEmpty={isLocked} />;
+
+  return isWide ? (
+    <TwoPane startFraction={0.62} start={cards} end={<>{lockedMessage}{results}</>} />
+  ) : (
+    <>{lockedMessage}{cards}{results}</>
+  );
+}
+
+export function GamesScreen(): ReactElement {
+  const { t } = useTranslation(['games', 'common']);
+  const { data: overview, hasError, reload } = useGameOverview({ isRefreshedByGames: true });
+  return (
+    <Screen hasTabBar>
+      <TitleBar overline={t('hub.overline')} title={t('common:screens.games')} />
+      {hasError && <ErrorMessage onRetry={reload} />}
+      {!hasError && !overview && <Skeleton height={260} count={2} radius={radii.lg} />}
+      {overview && <Hub overview={overview} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: spacing.md }, row: { flexDirection: 'row' }, lockedMessage: { paddingVertical: 0 } });
