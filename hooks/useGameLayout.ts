@@ -11,5 +11,10 @@ interface GameLayout extends Layout {
 export function useGameLayout(): GameLayout {
   const layout = useLayout();
   const isTablet = layout.isTwoPane && !layout.isShort;
-  return { ...layout, isTablet, isWide: layout.isTwoPane && layout.width > layout.height, pieceScale: isTablet ? 1.5 : 1 };
+  return {
+    ...layout,
+    isTablet,
+    isWide: layout.isTwoPane && layout.width > layout.height,
+    pieceScale: isTablet ? 1.5 : 1,
+  };
 }

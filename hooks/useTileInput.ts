@@ -12,7 +12,11 @@ interface TileInput {
 }
 
 /** The tiles that the player has placed, by tapping or typing. Calls `onComplete` when the last one is placed. */
-export function useTileInput({ key, scramble, answers }: WordPuzzle, hintCount: number, onComplete: (word: string) => void): TileInput {
+export function useTileInput(
+  { key, scramble, answers }: WordPuzzle,
+  hintCount: number,
+  onComplete: (word: string) => void,
+): TileInput {
   // A new puzzle or hint discards the player's tiles without a remount, which would drop the keyboard focus.
   const inputKey = `${key} ${hintCount}`;
   const [input, setInput] = useState<{ inputKey: string; indexes: number[] } | null>(null);
@@ -30,7 +34,11 @@ export function useTileInput({ key, scramble, answers }: WordPuzzle, hintCount: 
     placedIndexes,
     text: spellTiles(placedIndexes),
     toggleTile: (tileIndex) =>
-      placeTiles(placedIndexes.includes(tileIndex) ? placedIndexes.filter((index) => index !== tileIndex) : [...placedIndexes, tileIndex]),
+      placeTiles(
+        placedIndexes.includes(tileIndex)
+          ? placedIndexes.filter((index) => index !== tileIndex)
+          : [...placedIndexes, tileIndex],
+      ),
     removeLastTile: () => placeTiles(placedIndexes.slice(0, -1)),
     setText: (text) => placeTiles(matchTiles(scramble, text)),
   };

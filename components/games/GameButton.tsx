@@ -41,7 +41,12 @@ export function GameButton({ tone = 'gold', isCompact, icon, ...buttonProps }: G
 }
 
 /** Starts the next round, or ends the game after the last one. */
-export function NextRoundButton<State extends Exclude<Game, QuizGame>>({ game, updateGame, endGame, label }: PlayViewProps<State> & { label?: string }): ReactElement {
+export function NextRoundButton<State extends Exclude<Game, QuizGame>>({
+  game,
+  updateGame,
+  endGame,
+  label,
+}: PlayViewProps<State> & { label?: string }): ReactElement {
   const { t } = useTranslation('games');
   return isLastRound(game) ? (
     <GameButton icon="trophy" label={t('play.finish')} onPress={endGame} />

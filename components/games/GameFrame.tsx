@@ -37,7 +37,14 @@ export interface GameFrameProps {
   children: ReactNode;
 }
 
-export function GameFrame({ gameType, phaseKey, subtitle, headerControls, actions, children }: GameFrameProps): ReactElement {
+export function GameFrame({
+  gameType,
+  phaseKey,
+  subtitle,
+  headerControls,
+  actions,
+  children,
+}: GameFrameProps): ReactElement {
   const { t } = useTranslation(['games', 'common']);
   const { isTablet, isShort, isLargeText } = useGameLayout();
   const areActionsInHeader = isShort && !isLargeText;

@@ -22,7 +22,12 @@ interface GameSessionProps<State extends Game> extends GameSessionOptions {
 }
 
 /** Holds one game's state, from its first move to its result. */
-export function GameSession<State extends Game>({ initialGame, PlayView, members, onPlayAgain }: GameSessionProps<State>): ReactElement {
+export function GameSession<State extends Game>({
+  initialGame,
+  PlayView,
+  members,
+  onPlayAgain,
+}: GameSessionProps<State>): ReactElement {
   const { game, result, updateGame, endGame } = useGamePlay(initialGame);
   const { labelTeam, labelResult } = useGameLabels(members);
   useScreenAwake();

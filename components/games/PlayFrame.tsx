@@ -39,7 +39,13 @@ export function PlayFrame({ game, onEnd, onInterrupt, headerControls, ...framePr
             {isLargeText ? (
               <IconButton variant="night" icon="flag" label={t('play.endGame')} onPress={openDialog} />
             ) : (
-              <GameButton tone="quiet" isCompact label={t('play.end')} aria-label={t('play.endGame')} onPress={openDialog} />
+              <GameButton
+                tone="quiet"
+                isCompact
+                label={t('play.end')}
+                aria-label={t('play.endGame')}
+                onPress={openDialog}
+              />
             )}
           </>
         }

@@ -27,8 +27,18 @@ export function Standings({ gameType, teams, isCompact }: StandingsProps): React
         const label = gameType === 'jeopardy' ? t('hub.teamWithMembers', { team: name, names }) : names;
         const scoreLabel = t(gameType === 'storyOrder' ? 'scores.stars' : 'scores.points', { count: score });
         return (
-          <View key={index} accessible role="group" aria-label={t('play.teamScore', { name: label, score: scoreLabel })} style={styles.team}>
-            {avatars.length === 1 ? <Avatar member={avatars[0]} size={avatarSize} /> : <IconBadge icon="people" size={avatarSize} />}
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={t('play.teamScore', { name: label, score: scoreLabel })}
+            style={styles.team}
+          >
+            {avatars.length === 1 ? (
+              <Avatar member={avatars[0]} size={avatarSize} />
+            ) : (
+              <IconBadge icon="people" size={avatarSize} />
+            )}
             <AppText variant={isCompact ? 'caption' : 'strong'} style={styles.name}>
               {label}
             </AppText>

@@ -13,7 +13,13 @@ function openLibrary(): void {
 }
 
 /** Says why `gameType` cannot be dealt, and leads to the Library. */
-export function UnavailableMessage({ availability, gameType }: { availability: GameAvailability; gameType: GameType }): ReactElement {
+export function UnavailableMessage({
+  availability,
+  gameType,
+}: {
+  availability: GameAvailability;
+  gameType: GameType;
+}): ReactElement {
   const { t } = useTranslation('games');
   const { formatList } = useNameList();
   const { chaptersUntilUnlock, missingBookIds } = availability;
@@ -28,5 +34,11 @@ export function UnavailableMessage({ availability, gameType }: { availability: G
     return { title: t('unavailable.missingTitle'), message: t('unavailable.missingBooks', { books }) };
   }
 
-  return <EmptyMessage icon="book-outline" {...getExplanation()} action={{ label: t('unavailable.action'), onPress: openLibrary }} />;
+  return (
+    <EmptyMessage
+      icon="book-outline"
+      {...getExplanation()}
+      action={{ label: t('unavailable.action'), onPress: openLibrary }}
+    />
+  );
 }

@@ -99,11 +99,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
         >
           <Emblem id="amphora" size={emblemSize} color={colors.gold} />
         </Tile>
-        <Tile
-          screen="games"
-          caption={getGamesCaption()}
-          backgroundColor={memberColors.teal}
-        >
+        <Tile screen="games" caption={getGamesCaption()} backgroundColor={memberColors.teal}>
           <Emblem id="dice" size={emblemSize} color={colors.nightText} />
         </Tile>
         <Tile screen="leaderboard" caption={getLeaderCaption()} backgroundColor={colors.goldTint} minWidth={120}>

@@ -51,7 +51,11 @@ export function Screen({
       <View style={[styles.fill, safeAreaStyle]}>
         {header && <View style={[columnStyle, topStyle, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView key={scrollKey} contentContainerStyle={[contentStyle, styles.scrollContent]} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            key={scrollKey}
+            contentContainerStyle={[contentStyle, styles.scrollContent]}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         ) : (

@@ -13,7 +13,8 @@ export const games = {
     storyOrder: 'Just pictures, no reading needed',
   },
   instructions: {
-    jeopardy: 'Teams take turns picking a question. Miss it, and the next team can try. Each winner earns {{points}} points.',
+    jeopardy:
+      'Teams take turns picking a question. Miss it, and the next team can try. Each winner earns {{points}} points.',
     word: 'Tap the letters, or type them, to spell a name or a place. How many can you find before the sun sets?',
     whoSaid: 'Listen to the words, then pick who said them. Younger players get fewer names to choose from.',
     storyOrder: 'Tap the pictures in the order they happened. Little ones get three pictures, and readers get more.',
@@ -44,10 +45,12 @@ export const games = {
     chapters: 'Finish {{count}} more chapters and the games begin.',
     chapters_one: 'Finish just 1 more chapter and the games begin.',
     missingTitle: 'Bring your books back to play',
-    missingBooks: 'Games use the chapters you’ve finished. Get {{books}} again in the Library, and those chapters will count.',
+    missingBooks:
+      'Games use the chapters you’ve finished. Get {{books}} again in the Library, and those chapters will count.',
     jeopardy: 'The board needs questions from three chapters.',
     word: 'Your chapters haven’t named enough people and places yet. A few more will do it.',
-    whoSaid: 'Not many people speak in the chapters you’ve read so far. Try a story with more voices, like Ruth or Joseph.',
+    whoSaid:
+      'Not many people speak in the chapters you’ve read so far. Try a story with more voices, like Ruth or Joseph.',
     storyOrder: 'The chapters you’ve read so far don’t have enough story pictures to put in order. Try Noah or Ruth.',
     action: 'Go to the Library',
   },
@@ -106,7 +109,8 @@ export const games = {
     pass: 'Nobody knows',
     undo: 'Undo',
     toBoard: 'Back to the board',
-    tvIntro: 'The TV shows the board, the questions and the scores. Only this device shows an answer before you mark it.',
+    tvIntro:
+      'The TV shows the board, the questions and the scores. Only this device shows an answer before you mark it.',
   },
   word: {
     ready: 'You have 60 seconds, until the sun sets.',

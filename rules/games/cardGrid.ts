@@ -11,7 +11,10 @@ export function fitCardSize(area: Size, cardCount: number, gap: number): Size {
     const columnCount = index + 1;
     const cellWidth = Math.floor((area.width + gap) / columnCount - gap);
     const cellHeight = Math.floor((area.height + gap) / Math.ceil(cardCount / columnCount) - gap);
-    return { width: Math.min(cellWidth, cellHeight * MAX_ASPECT_RATIO), height: Math.min(cellHeight, cellWidth / MIN_ASPECT_RATIO) };
+    return {
+      width: Math.min(cellWidth, cellHeight * MAX_ASPECT_RATIO),
+      height: Math.min(cellHeight, cellWidth / MIN_ASPECT_RATIO),
+    };
   });
   return findMinBy(sizes, ({ width, height }) => [-width * height]);
 }

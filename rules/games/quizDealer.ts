@@ -1,7 +1,15 @@
 import type { ChapterIndexEntry, QuizClue } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import { findMinBy, sumBy } from '../casting/collections';
-import { createItemKey, getStoryTitle, groupByStory, rankItems, rankStories, type DealContext, type Dealer } from './dealing';
+import {
+  createItemKey,
+  getStoryTitle,
+  groupByStory,
+  rankItems,
+  rankStories,
+  type DealContext,
+  type Dealer,
+} from './dealing';
 import { shuffleItems } from './random';
 
 const CLUE_VALUES = [100, 200, 300, 400, 500];

@@ -3,7 +3,17 @@ import type { ChapterIndexEntry, QuotationRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import type { Quotation, Role } from '../../types/pack';
 import { sortBy } from '../casting/collections';
-import { computeRoundCount, createItemKey, getStoryTitle, groupByStory, MAX_TURN_TAKERS, rankItems, rankStories, type DealContext, type Dealer } from './dealing';
+import {
+  computeRoundCount,
+  createItemKey,
+  getStoryTitle,
+  groupByStory,
+  MAX_TURN_TAKERS,
+  rankItems,
+  rankStories,
+  type DealContext,
+  type Dealer,
+} from './dealing';
 import { shuffleItems, type Random } from './random';
 
 const TARGET_ROUND_COUNT = 10;

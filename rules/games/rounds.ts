@@ -31,7 +31,10 @@ export function advanceRound<State extends RoundGame>(game: State): State {
   return isLastRound(game) ? game : { ...game, roundIndex: game.roundIndex + 1 };
 }
 
-export function sumRoundScores<Round>({ teams, rounds }: RoundGame<Round>, scoreRound: (round: Round) => number): number[] {
+export function sumRoundScores<Round>(
+  { teams, rounds }: RoundGame<Round>,
+  scoreRound: (round: Round) => number,
+): number[] {
   return teams.map((_, teamIndex) => {
     const teamRounds = rounds.filter((_round, roundIndex) => roundIndex % teams.length === teamIndex);
     return sumBy(teamRounds, scoreRound);

@@ -20,7 +20,11 @@ export function scoreStoryRound(round: StoryRound): number {
 /** Places the card if it comes next. Trying the same wrong card again for one slot is not another mistake. */
 export function chooseCard(game: StoryGame, storyIndex: number): StoryGame {
   const { placedCount, mistakeCount, rejectedIndexes } = getCurrentRound(game);
-  if (storyIndex === placedCount) return updateCurrentRound(game, { placedCount: placedCount + 1, rejectedIndexes: [] });
+  if (storyIndex === placedCount)
+    return updateCurrentRound(game, { placedCount: placedCount + 1, rejectedIndexes: [] });
   if (storyIndex < placedCount || rejectedIndexes.includes(storyIndex)) return game;
-  return updateCurrentRound(game, { mistakeCount: mistakeCount + 1, rejectedIndexes: [...rejectedIndexes, storyIndex] });
+  return updateCurrentRound(game, {
+    mistakeCount: mistakeCount + 1,
+    rejectedIndexes: [...rejectedIndexes, storyIndex],
+  });
 }

@@ -2,7 +2,16 @@ import type { ReadingLevel } from '../../types/casting';
 import type { ChapterIndexEntry, StoryCard, StoryRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import { findMinBy, sortBy, sumBy } from '../casting/collections';
-import { computeRoundCount, createItemKey, getStoryTitle, groupByStory, MAX_TURN_TAKERS, rankStories, type DealContext, type Dealer } from './dealing';
+import {
+  computeRoundCount,
+  createItemKey,
+  getStoryTitle,
+  groupByStory,
+  MAX_TURN_TAKERS,
+  rankStories,
+  type DealContext,
+  type Dealer,
+} from './dealing';
 import { shuffleItems } from './random';
 
 const TARGET_ROUND_COUNT = 4;
@@ -47,16 +56,25 @@ function findLastAskedTime(events: readonly StoryEvent[], { askedTimes }: DealCo
 
 function createRound({ events, ...story }: Segment, level: ReadingLevel, context: DealContext): StoryRound {
   const cardCount = Math.min(CARD_COUNTS[level], events.length);
-  const windows = Array.from({ length: events.length - cardCount + 1 }, (_, index) => events.slice(index, index + cardCount));
-  const chosenEvents = findMinBy(shuffleItems(windows, context.random), (candidate) => [findLastAskedTime(candidate, context)]);
-  const cards = shuffleItems(chosenEvents.map((event, storyIndex) => ({ ...event, storyIndex })), context.random);
+  const windows = Array.from({ length: events.length - cardCount + 1 }, (_, index) =>
+    events.slice(index, index + cardCount),
+  );
+  const chosenEvents = findMinBy(shuffleItems(windows, context.random), (candidate) => [
+    findLastAskedTime(candidate, context),
+  ]);
+  const cards = shuffleItems(
+    chosenEvents.map((event, storyIndex) => ({ ...event, storyIndex })),
+    context.random,
+  );
   if (cards.every(({ storyIndex }, index) => storyIndex === index)) cards.reverse();
   return { ...story, cards, placedCount: 0, mistakeCount: 0, rejectedIndexes: [] };
 }
 
 export const storyDealer: Dealer = {
   computeTeamLimit(entries) {
-    const segmentCount = sumBy(groupByStory(entries), (story) => Math.floor(sumBy(story, countEvents) / MIN_CARD_COUNT));
+    const segmentCount = sumBy(groupByStory(entries), (story) =>
+      Math.floor(sumBy(story, countEvents) / MIN_CARD_COUNT),
+    );
     return Math.min(MAX_TURN_TAKERS, segmentCount);
   },
 

@@ -31,7 +31,10 @@ export function createGameService(context: ServiceContext, content: ContentServi
   const loadChapterIndex = createChapterIndexLoader(context);
 
   async function loadFinishedChapters(familyId: string): Promise<FinishedChapters> {
-    const chapters = await database.query<ChapterRef>('SELECT bookId, chapter FROM chapter_progress WHERE familyId = ?', [familyId]);
+    const chapters = await database.query<ChapterRef>(
+      'SELECT bookId, chapter FROM chapter_progress WHERE familyId = ?',
+      [familyId],
+    );
     const entriesByKey = new Map((await loadChapterIndex()).map((entry) => [createChapterKey(entry), entry]));
     const entries = chapters.flatMap((chapter) => entriesByKey.get(createChapterKey(chapter)) ?? []);
     const missingChapters = chapters.filter((chapter) => !entriesByKey.has(createChapterKey(chapter)));
@@ -76,7 +79,10 @@ export function createGameService(context: ServiceContext, content: ContentServi
       const [{ entries }, dealContext] = await Promise.all([loadFinishedChapters(familyId), createDealContext(input)]);
       const teamLimit = dealer.computeTeamLimit(entries);
       if (teams.length > teamLimit) {
-        throw new ServiceError('gameUnavailable', `${gameType} has a team limit of ${teamLimit}; received ${teams.length} teams`);
+        throw new ServiceError(
+          'gameUnavailable',
+          `${gameType} has a team limit of ${teamLimit}; received ${teams.length} teams`,
+        );
       }
       const chapters = await content.loadGameContent(dealer.chooseChapters(entries, dealContext));
       const game = dealer.dealGame(chapters, dealContext);

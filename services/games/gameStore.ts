@@ -22,11 +22,20 @@ export async function selectGames(reader: SqlReader, familyId: string): Promise<
 }
 
 export async function replaceGame(transaction: Transaction, familyId: string, game: Game): Promise<void> {
-  await transaction.run('REPLACE INTO games_in_progress (familyId, gameType, state) VALUES (?, ?, ?)', [familyId, game.gameType, JSON.stringify(game)]);
+  await transaction.run('REPLACE INTO games_in_progress (familyId, gameType, state) VALUES (?, ?, ?)', [
+    familyId,
+    game.gameType,
+    JSON.stringify(game),
+  ]);
 }
 
 export async function updateGame(transaction: Transaction, familyId: string, game: Game): Promise<void> {
-  await transaction.run(`UPDATE games_in_progress SET state = ? ${WHERE_SAME_GAME}`, [JSON.stringify(game), familyId, game.gameType, game.id]);
+  await transaction.run(`UPDATE games_in_progress SET state = ? ${WHERE_SAME_GAME}`, [
+    JSON.stringify(game),
+    familyId,
+    game.gameType,
+    game.id,
+  ]);
 }
 
 /** Resolves to false when `game` is not in progress. */
@@ -36,7 +45,11 @@ export async function deleteGame(transaction: Transaction, familyId: string, gam
 }
 
 /** Epoch milliseconds by item key. */
-export async function selectAskedTimes(reader: SqlReader, familyId: string, gameType: GameType): Promise<Map<string, number>> {
+export async function selectAskedTimes(
+  reader: SqlReader,
+  familyId: string,
+  gameType: GameType,
+): Promise<Map<string, number>> {
   // One JSON value crosses the bridge much faster than a thousand rows.
   const [{ askedTimes }] = await reader.query<{ askedTimes: string }>(
     `SELECT json_group_array(json_array(questionId, unixepoch(lastAskedAt) * 1000)) AS askedTimes
@@ -46,7 +59,12 @@ export async function selectAskedTimes(reader: SqlReader, familyId: string, game
   return new Map(JSON.parse(askedTimes));
 }
 
-export async function recordAskedItems(transaction: Transaction, familyId: string, game: Game, askedAt: Date): Promise<void> {
+export async function recordAskedItems(
+  transaction: Transaction,
+  familyId: string,
+  game: Game,
+  askedAt: Date,
+): Promise<void> {
   await transaction.run(
     `REPLACE INTO asked_questions (familyId, gameType, questionId, lastAskedAt)
      SELECT ?, ?, value, ? FROM json_each(?)`,

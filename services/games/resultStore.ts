@@ -42,7 +42,11 @@ async function attachScores(reader: SqlReader, resultRows: readonly ResultRow[])
   });
 }
 
-export async function selectLatestResults(reader: SqlReader, familyId: string, limit: number): Promise<TeamGameResult[]> {
+export async function selectLatestResults(
+  reader: SqlReader,
+  familyId: string,
+  limit: number,
+): Promise<TeamGameResult[]> {
   const rows = await reader.query<ResultRow>(
     'SELECT * FROM game_results WHERE familyId = ? ORDER BY startedAt DESC, rowid DESC LIMIT ?',
     [familyId, limit],
@@ -51,7 +55,10 @@ export async function selectLatestResults(reader: SqlReader, familyId: string, l
 }
 
 export async function selectResult(reader: SqlReader, familyId: string, gameId: string): Promise<TeamGameResult> {
-  const rows = await reader.query<ResultRow>('SELECT * FROM game_results WHERE familyId = ? AND id = ?', [familyId, gameId]);
+  const rows = await reader.query<ResultRow>('SELECT * FROM game_results WHERE familyId = ? AND id = ?', [
+    familyId,
+    gameId,
+  ]);
   const [result] = await attachScores(reader, rows);
   if (!result) throw new ServiceError('notFound', `Family ${familyId} has no result for game ${gameId}`);
   return result;
@@ -62,7 +69,12 @@ export async function insertResult(transaction: Transaction, familyId: string, g
   const scoreRows = game.teams.flatMap((memberIds, teamIndex) =>
     memberIds.map((memberId) => [memberId, teamIndex, scores[teamIndex], isWinningScore(scores[teamIndex], scores)]),
   );
-  await transaction.run('INSERT INTO game_results (id, familyId, gameType, startedAt) VALUES (?, ?, ?, ?)', [game.id, familyId, game.gameType, game.startedAt]);
+  await transaction.run('INSERT INTO game_results (id, familyId, gameType, startedAt) VALUES (?, ?, ?, ?)', [
+    game.id,
+    familyId,
+    game.gameType,
+    game.startedAt,
+  ]);
   await transaction.run(
     `INSERT INTO game_scores (gameResultId, memberId, teamIndex, score, isWinner)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,

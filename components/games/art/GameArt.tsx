@@ -23,11 +23,40 @@ function QuizDrawing(): ReactElement {
   return (
     <>
       <Sky color={colors.lapis} hasStars />
-      <Path d={drawStar(120, 96, 330, { pointCount: 14, innerRatio: 0.28 })} fill={gameColors.boardCell} opacity={0.45} />
+      <Path
+        d={drawStar(120, 96, 330, { pointCount: 14, innerRatio: 0.28 })}
+        fill={gameColors.boardCell}
+        opacity={0.45}
+      />
       <Path d="M-120 150Q-30 128 60 156T360 140V180H-120Z" fill={colors.night} />
-      <Path d="M62 140L54 176M178 140L186 176" stroke={illuminationColors.darkGold} strokeWidth={6} strokeLinecap="round" />
-      <Rect x={32} y={22} width={176} height={126} rx={14} fill={colors.night} stroke={illuminationColors.darkGold} strokeWidth={10} />
-      <Rect x={32} y={22} width={176} height={126} rx={14} fill="none" stroke={colors.nightText} strokeWidth={5} strokeLinecap="round" strokeDasharray="0.1 14.4" />
+      <Path
+        d="M62 140L54 176M178 140L186 176"
+        stroke={illuminationColors.darkGold}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
+      <Rect
+        x={32}
+        y={22}
+        width={176}
+        height={126}
+        rx={14}
+        fill={colors.night}
+        stroke={illuminationColors.darkGold}
+        strokeWidth={10}
+      />
+      <Rect
+        x={32}
+        y={22}
+        width={176}
+        height={126}
+        rx={14}
+        fill="none"
+        stroke={colors.nightText}
+        strokeWidth={5}
+        strokeLinecap="round"
+        strokeDasharray="0.1 14.4"
+      />
       {[0, 1, 2].flatMap((row) =>
         [0, 1, 2].map((column) => (
           <Placed key={`${row} ${column}`} x={68 + column * 52} y={49 + row * 36}>
@@ -67,7 +96,17 @@ function WordDrawing(): ReactElement {
       <Path d="M-120 130Q0 158 130 130T360 138V180H-120Z" fill={memberColors.terracotta} />
       <EmblemShape id="palm" x={-42} y={146} size={86} color={gameColors.clayText} />
       <EmblemShape id="camel" x={272} y={140} size={56} color={gameColors.clayText} />
-      <Rect x={125} y={112} width={44} height={40} rx={8} fill="none" stroke={gameColors.clay} strokeWidth={2} strokeDasharray="5 5" />
+      <Rect
+        x={125}
+        y={112}
+        width={44}
+        height={40}
+        rx={8}
+        fill="none"
+        stroke={gameColors.clay}
+        strokeWidth={2}
+        strokeDasharray="5 5"
+      />
       {TILES.map(({ letter, ...placement }) => (
         <Placed key={letter} {...placement}>
           <Rect x={-24} y={-20} width={48} height={50} rx={9} fill={gameColors.clayText} />
@@ -98,7 +137,14 @@ function QuotationDrawing(): ReactElement {
   );
 }
 
-function PeggedPicture({ number, x, y, angle, skyColor, children }: PropsWithChildren<{ number: number; x: number; y: number; angle: number; skyColor: string }>): ReactElement {
+function PeggedPicture({
+  number,
+  x,
+  y,
+  angle,
+  skyColor,
+  children,
+}: PropsWithChildren<{ number: number; x: number; y: number; angle: number; skyColor: string }>): ReactElement {
   return (
     <Placed x={x} y={y} angle={angle}>
       <Rect x={-35} width={70} height={84} rx={7} fill={colors.scriptPage} />
@@ -128,7 +174,12 @@ function StoryDrawing(): ReactElement {
       </PeggedPicture>
       <PeggedPicture number={2} x={120} y={43} angle={0} skyColor={colors.lapis}>
         <Cloud x={-8} y={27} scale={0.65} color={colors.nightSecondaryText} />
-        <Path d="M-22 31l-2 6M14 16l-2 6M23 22l-2 6M-13 30l-1 4" stroke={gameColors.daylight} strokeWidth={1.5} strokeLinecap="round" />
+        <Path
+          d="M-22 31l-2 6M14 16l-2 6M23 22l-2 6M-13 30l-1 4"
+          stroke={gameColors.daylight}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+        />
         <Ark x={3} y={57} scale={0.72} angle={-10} />
         <Path d="M-30 54q7.5 7 15 0q7.5 7 15 0q7.5 7 15 0q7.5 7 15 0V69H-30Z" fill={gameColors.sea} />
       </PeggedPicture>
@@ -155,7 +206,13 @@ const DRAWINGS: Record<GameType, ReactElement> = {
 export function GameArt({ gameType, style }: { gameType: GameType; style: StyleProp<ViewStyle> }): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Svg width="100%" height="100%" viewBox="-120 0 480 180" preserveAspectRatio="xMidYMid slice" style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="-120 0 480 180"
+        preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}
+      >
         {DRAWINGS[gameType]}
       </Svg>
     </View>

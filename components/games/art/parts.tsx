@@ -18,7 +18,19 @@ export function Placed({ x, y, scale = 1, angle = 0, children }: PropsWithChildr
   return <G transform={`translate(${x} ${y}) rotate(${angle}) scale(${scale})`}>{children}</G>;
 }
 
-export function Lettering({ x = 0, y, size, color, text }: { x?: number; y: number; size: number; color: string; text: string }): ReactElement {
+export function Lettering({
+  x = 0,
+  y,
+  size,
+  color,
+  text,
+}: {
+  x?: number;
+  y: number;
+  size: number;
+  color: string;
+  text: string;
+}): ReactElement {
   return (
     <Text x={x} y={y} fontFamily={fonts.title} fontSize={size} fill={color} textAnchor="middle">
       {text}
@@ -26,7 +38,19 @@ export function Lettering({ x = 0, y, size, color, text }: { x?: number; y: numb
   );
 }
 
-export function EmblemShape({ id, x, y, size, color }: { id: EmblemId; x: number; y: number; size: number; color: string }): ReactElement {
+export function EmblemShape({
+  id,
+  x,
+  y,
+  size,
+  color,
+}: {
+  id: EmblemId;
+  x: number;
+  y: number;
+  size: number;
+  color: string;
+}): ReactElement {
   return (
     <Placed x={x - size / 2} y={y - size} scale={size / 512}>
       <Path d={emblemPaths[id]} fill={color} />
@@ -47,7 +71,12 @@ export function MysterySpeaker(placement: Placement): ReactElement {
   );
 }
 
-export function Speaker({ robeColor, headclothColor, hasBeard, ...placement }: Placement & { robeColor: string; headclothColor: string; hasBeard?: boolean }): ReactElement {
+export function Speaker({
+  robeColor,
+  headclothColor,
+  hasBeard,
+  ...placement
+}: Placement & { robeColor: string; headclothColor: string; hasBeard?: boolean }): ReactElement {
   return (
     <Placed {...placement}>
       <Path d={SHOULDERS_PATH} fill={robeColor} />
@@ -57,7 +86,13 @@ export function Speaker({ robeColor, headclothColor, hasBeard, ...placement }: P
       <Path d="M-21-66Q0-76 21-66" fill="none" stroke={colors.gold} strokeWidth={6} strokeLinecap="round" />
       <Circle cx={-6} cy={-56} r={2} fill={gameColors.hair} />
       <Circle cx={6} cy={-56} r={2} fill={gameColors.hair} />
-      <Path d="M-5-44Q0-39 5-44" fill="none" stroke={hasBeard ? gameColors.clay : gameColors.hair} strokeWidth={1.8} strokeLinecap="round" />
+      <Path
+        d="M-5-44Q0-39 5-44"
+        fill="none"
+        stroke={hasBeard ? gameColors.clay : gameColors.hair}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
     </Placed>
   );
 }
@@ -85,14 +120,27 @@ export function Cloud({ color = colors.nightText, ...placement }: Placement & { 
 /** One band of a rainbow of radius 100; `bandIndex` 0 is the outermost. */
 export function RainbowBand({ bandIndex }: { bandIndex: number }): ReactElement {
   const radius = 96 - bandIndex * 8;
-  return <Path d={`M${-radius} 0A${radius} ${radius} 0 0 1 ${radius} 0`} fill="none" stroke={gameColors.rainbow[bandIndex]} strokeWidth={8.4} />;
+  return (
+    <Path
+      d={`M${-radius} 0A${radius} ${radius} 0 0 1 ${radius} 0`}
+      fill="none"
+      stroke={gameColors.rainbow[bandIndex]}
+      strokeWidth={8.4}
+    />
+  );
 }
 
 export function Trophy(placement: Placement): ReactElement {
   const { darkGold } = illuminationColors;
   return (
     <Placed {...placement}>
-      <Path d="M-30-88H-46C-46-64-36-56-20-54M30-88H46C46-64 36-56 20-54" fill="none" stroke={darkGold} strokeWidth={7} strokeLinejoin="round" />
+      <Path
+        d="M-30-88H-46C-46-64-36-56-20-54M30-88H46C46-64 36-56 20-54"
+        fill="none"
+        stroke={darkGold}
+        strokeWidth={7}
+        strokeLinejoin="round"
+      />
       <Path d="M-6-40H6C6-24 10-18 18-14H-18C-10-18-6-24-6-40Z" fill={darkGold} />
       <Path d="M-33-96H33C33-54 20-36 0-36S-33-54-33-96Z" fill={colors.gold} />
       <Rect x={-37} y={-101} width={74} height={8} rx={4} fill={colors.goldTint} />

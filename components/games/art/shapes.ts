@@ -5,7 +5,12 @@ interface StarOptions {
 }
 
 /** SVG path data for a star with a point at the top. */
-export function drawStar(x: number, y: number, radius: number, { pointCount = 5, innerRatio = 0.48 }: StarOptions = {}): string {
+export function drawStar(
+  x: number,
+  y: number,
+  radius: number,
+  { pointCount = 5, innerRatio = 0.48 }: StarOptions = {},
+): string {
   const vertices = Array.from({ length: pointCount * 2 }, (_, index) => {
     const angle = (index * Math.PI) / pointCount;
     const distance = index % 2 === 0 ? radius : radius * innerRatio;

@@ -20,7 +20,12 @@ interface GameCardProps {
   status: GameStatus;
 }
 
-function CardButton({ gameType, status, style, children }: PropsWithChildren<GameCardProps & { style: StyleProp<ViewStyle> }>): ReactElement {
+function CardButton({
+  gameType,
+  status,
+  style,
+  children,
+}: PropsWithChildren<GameCardProps & { style: StyleProp<ViewStyle> }>): ReactElement {
   const { t } = useTranslation('games');
   return (
     <TouchableCard
@@ -70,7 +75,13 @@ export function GameCard({ gameType, status, isInRow }: GameCardProps & { isInRo
       <View style={[styles.text, !isArtAbove && styles.fill]}>
         <AppText variant="heading">{t(`titles.${gameType}`)}</AppText>
         <AppText variant="caption">{t(`summaries.${gameType}`)}</AppText>
-        {status !== 'play' && <Pill tone={status === 'resume' ? 'accent' : 'neutral'} icon={STATUS_ICONS[status]} label={t(`hub.${status}`)} />}
+        {status !== 'play' && (
+          <Pill
+            tone={status === 'resume' ? 'accent' : 'neutral'}
+            icon={STATUS_ICONS[status]}
+            label={t(`hub.${status}`)}
+          />
+        )}
       </View>
     </CardButton>
   );

@@ -37,7 +37,12 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
       <HeroGameCard gameType={heroType} status={getGameStatus(overview, heroType)} />
       <View style={[styles.cards, areCardsInRow && styles.row]}>
         {otherTypes.map((gameType) => (
-          <GameCard key={gameType} gameType={gameType} status={getGameStatus(overview, gameType)} isInRow={areCardsInRow} />
+          <GameCard
+            key={gameType}
+            gameType={gameType}
+            status={getGameStatus(overview, gameType)}
+            isInRow={areCardsInRow}
+          />
         ))}
       </View>
     </View>
@@ -45,9 +50,22 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
   const results = <ResultList members={overview.members} isHiddenWhenEmpty={isLocked} />;
 
   return isWide ? (
-    <TwoPane startFraction={0.62} start={cards} end={<>{lockedMessage}{results}</>} />
+    <TwoPane
+      startFraction={0.62}
+      start={cards}
+      end={
+        <>
+          {lockedMessage}
+          {results}
+        </>
+      }
+    />
   ) : (
-    <>{lockedMessage}{cards}{results}</>
+    <>
+      {lockedMessage}
+      {cards}
+      {results}
+    </>
   );
 }
 
@@ -64,4 +82,8 @@ export function GamesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: spacing.md }, row: { flexDirection: 'row' }, lockedMessage: { paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  lockedMessage: { paddingVertical: 0 },
+});

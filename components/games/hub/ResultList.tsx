@@ -16,7 +16,13 @@ import { Standings } from '../Standings';
 
 const PAGE_SIZE = 5;
 
-export function ResultList({ members, isHiddenWhenEmpty }: { members: Member[]; isHiddenWhenEmpty: boolean }): ReactElement | null {
+export function ResultList({
+  members,
+  isHiddenWhenEmpty,
+}: {
+  members: Member[];
+  isHiddenWhenEmpty: boolean;
+}): ReactElement | null {
   const { t } = useTranslation('games');
   const { labelResult } = useGameLabels(members);
   const { data: results, hasError, reload } = useGameResults();
@@ -28,7 +34,9 @@ export function ResultList({ members, isHiddenWhenEmpty }: { members: Member[]; 
   return (
     <Section title={t('hub.results')}>
       <RowGroup>
-        {results.length === 0 && <Row icon="trophy-outline" title={t('hub.noResults')} subtitle={t('hub.noResultsMessage')} />}
+        {results.length === 0 && (
+          <Row icon="trophy-outline" title={t('hub.noResults')} subtitle={t('hub.noResultsMessage')} />
+        )}
         {results.slice(0, visibleCount).map((result) => {
           const { headline, teams } = labelResult(result);
           return (

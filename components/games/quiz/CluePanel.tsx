@@ -38,7 +38,12 @@ interface CluePanelProps {
   onPass: () => void;
 }
 
-export function CluePanel({ openClue: { column, clue, isResolved }, areChoicesShown, onShowChoices, onPass }: CluePanelProps): ReactElement {
+export function CluePanel({
+  openClue: { column, clue, isResolved },
+  areChoicesShown,
+  onShowChoices,
+  onPass,
+}: CluePanelProps): ReactElement {
   const { t } = useTranslation('games');
   const { pieceScale, gutter, isWide } = useGameLayout();
   const book = useBookTitle(column.bookId);
@@ -54,17 +59,31 @@ export function CluePanel({ openClue: { column, clue, isResolved }, areChoicesSh
           <AppText variant="display" color={colors.gold} align="center" style={{ fontSize: 30 * pieceScale }}>
             {clue.value}
           </AppText>
-          <AppText variant="overline" color={colors.nightText} align="center" testID="quiz-category" style={{ fontSize: 8 + 4 * pieceScale }}>
+          <AppText
+            variant="overline"
+            color={colors.nightText}
+            align="center"
+            testID="quiz-category"
+            style={{ fontSize: 8 + 4 * pieceScale }}
+          >
             {t('quiz.category', { category: column.title, book })}
           </AppText>
-          <AppText variant="title" color={colors.onAccent} align="center" testID="quiz-prompt" style={{ fontSize: 22 * pieceScale }}>
+          <AppText
+            variant="title"
+            color={colors.onAccent}
+            align="center"
+            testID="quiz-prompt"
+            style={{ fontSize: 22 * pieceScale }}
+          >
             {clue.prompt}
           </AppText>
           {areChoicesShown && !isResolved && <ChoiceList choices={clue.choices} />}
         </View>
         {isAnswerShown && (
           <Entrance style={[styles.answer, { padding: gutter }, isWide && styles.fill]}>
-            <AppText variant="overline">{t(isDisplayConnected && !isResolved ? 'quiz.hostAnswer' : 'quiz.answer')}</AppText>
+            <AppText variant="overline">
+              {t(isDisplayConnected && !isResolved ? 'quiz.hostAnswer' : 'quiz.answer')}
+            </AppText>
             <AppText variant="title" color={colors.success} testID="quiz-answer" style={{ fontSize: 22 * pieceScale }}>
               {clue.answer}
             </AppText>
@@ -74,8 +93,15 @@ export function CluePanel({ openClue: { column, clue, isResolved }, areChoicesSh
       </View>
       {!isResolved && (
         <View style={styles.aids}>
-          {!areChoicesShown && clue.choices.length > 0 && <GameButton tone="quiet" isCompact label={t('quiz.showChoices')} onPress={onShowChoices} />}
-          <GameButton tone="quiet" isCompact label={t(isAnswerShown ? 'quiz.hideAnswer' : 'quiz.showAnswer')} onPress={() => setRevealOverride(!isAnswerShown)} />
+          {!areChoicesShown && clue.choices.length > 0 && (
+            <GameButton tone="quiet" isCompact label={t('quiz.showChoices')} onPress={onShowChoices} />
+          )}
+          <GameButton
+            tone="quiet"
+            isCompact
+            label={t(isAnswerShown ? 'quiz.hideAnswer' : 'quiz.showAnswer')}
+            onPress={() => setRevealOverride(!isAnswerShown)}
+          />
           <GameButton tone="quiet" isCompact label={t('quiz.pass')} onPress={onPass} />
         </View>
       )}
@@ -97,8 +123,25 @@ const styles = StyleSheet.create({
     backgroundColor: gameColors.boardCell,
   },
   wideQuestion: { flexGrow: 1.4, flexBasis: 0 },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', width: '100%', maxWidth: 760, marginTop: spacing.sm },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderWidth: 3, borderColor: gameColors.boardCell, borderRadius: radii.md, backgroundColor: colors.lapis },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 760,
+    marginTop: spacing.sm,
+  },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 3,
+    borderColor: gameColors.boardCell,
+    borderRadius: radii.md,
+    backgroundColor: colors.lapis,
+  },
   answer: { justifyContent: 'center', gap: spacing.sm, borderRadius: radii.lg, backgroundColor: colors.scriptPage },
   aids: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -18,13 +18,21 @@ interface QuizBoardProps {
   onSelect: (clueKey: string) => void;
 }
 
-function Cell({ game, teams, onSelect, category, clue: { key, value } }: QuizBoardProps & { category: string; clue: QuizClue }): ReactElement {
+function Cell({
+  game,
+  teams,
+  onSelect,
+  category,
+  clue: { key, value },
+}: QuizBoardProps & { category: string; clue: QuizClue }): ReactElement {
   const { t } = useTranslation('games');
   const { pieceScale, isTablet } = useGameLayout();
   const { isResolved, winningTeamIndex } = getClueStatus(game, key);
   if (isResolved) {
     const winner = winningTeamIndex === null ? null : teams[winningTeamIndex];
-    const label = winner ? t('quiz.cellWon', { category, value, team: winner.name }) : t('quiz.cellMissed', { category, value });
+    const label = winner
+      ? t('quiz.cellWon', { category, value, team: winner.name })
+      : t('quiz.cellMissed', { category, value });
     return (
       <View accessible role="img" aria-label={label} style={[cellStyles.cell, cellStyles.resolved, styles.target]}>
         {winner && <Avatar member={winner.avatars[0]} size={32 * pieceScale} />}
@@ -32,7 +40,11 @@ function Cell({ game, teams, onSelect, category, clue: { key, value } }: QuizBoa
     );
   }
   return (
-    <Touchable aria-label={t('quiz.cell', { category, value })} onPress={() => onSelect(key)} style={[cellStyles.cell, cellStyles.open, styles.target]}>
+    <Touchable
+      aria-label={t('quiz.cell', { category, value })}
+      onPress={() => onSelect(key)}
+      style={[cellStyles.cell, cellStyles.open, styles.target]}
+    >
       <AppText variant="title" color={colors.gold} maxScale={1.25} style={{ fontSize: isTablet ? 38 : 20 }}>
         {value}
       </AppText>
@@ -49,7 +61,14 @@ function Category({ column, ...boardProps }: QuizBoardProps & { column: QuizColu
   return (
     <View style={[styles.category, isColumn && styles.column, isShort && styles.row]}>
       <View style={isColumn ? [styles.columnHeading, { height: 96 * textScale ** 2 }] : rowHeadingStyle}>
-        <AppText variant={isColumn ? 'heading' : 'label'} color={colors.nightText} align={isColumn ? 'center' : 'left'} role="heading" aria-level={2} style={styles.title}>
+        <AppText
+          variant={isColumn ? 'heading' : 'label'}
+          color={colors.nightText}
+          align={isColumn ? 'center' : 'left'}
+          role="heading"
+          aria-level={2}
+          style={styles.title}
+        >
           {column.title}
         </AppText>
         <AppText variant="caption" color={colors.nightSecondaryText}>

@@ -2,7 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudienceView } from '../../../hooks/useAudienceView';
 import { useServices } from '../../../providers/ServicesContext';
-import { closeClue, countRemainingClues, findOpenClue, getActiveTeamIndex, markAnswer, selectClue, showChoices, undoLastStep } from '../../../rules/games/quiz';
+import {
+  closeClue,
+  countRemainingClues,
+  findOpenClue,
+  getActiveTeamIndex,
+  markAnswer,
+  selectClue,
+  showChoices,
+  undoLastStep,
+} from '../../../rules/games/quiz';
 import type { QuizGame, QuizMark } from '../../../types/games';
 import { TvHelpSheet } from '../../tv/TvHelpSheet';
 import { IconButton } from '../../ui/IconButton';
@@ -41,7 +50,9 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
   const prompt = getPrompt();
   useAudienceView(<QuizTv game={game} teams={teams} activeTeamIndex={activeTeamIndex} prompt={prompt} />);
 
-  const undoButton = <IconButton variant="night" icon="arrow-undo" label={t('quiz.undo')} onPress={() => updateGame(undoLastStep)} />;
+  const undoButton = (
+    <IconButton variant="night" icon="arrow-undo" label={t('quiz.undo')} onPress={() => updateGame(undoLastStep)} />
+  );
   const verdictButtons = (
     <>
       <GameButton tone="wrong" icon="close" label={t('quiz.wrong')} onPress={() => handleVerdict('wrong')} />
@@ -62,7 +73,14 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
         phaseKey={`${game.openClueKey} ${game.marks.length}`}
         subtitle={t('quiz.remaining', { count: remainingCount })}
         onEnd={endGame}
-        headerControls={<IconButton variant="night" icon="tv-outline" label={t('tv:help.title')} onPress={() => setIsTvHelpOpen(true)} />}
+        headerControls={
+          <IconButton
+            variant="night"
+            icon="tv-outline"
+            label={t('tv:help.title')}
+            onPress={() => setIsTvHelpOpen(true)}
+          />
+        }
         actions={
           openClue ? (
             <>
@@ -70,7 +88,15 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
               {openClue.isResolved ? continueButton : verdictButtons}
             </>
           ) : (
-            game.marks.length > 0 && <GameButton tone="quiet" isCompact icon="arrow-undo" label={t('quiz.undo')} onPress={() => updateGame(undoLastStep)} />
+            game.marks.length > 0 && (
+              <GameButton
+                tone="quiet"
+                isCompact
+                icon="arrow-undo"
+                label={t('quiz.undo')}
+                onPress={() => updateGame(undoLastStep)}
+              />
+            )
           )
         }
       >
@@ -83,9 +109,18 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
           }
         >
           {openClue ? (
-            <CluePanel openClue={openClue} areChoicesShown={game.areChoicesShown} onShowChoices={() => updateGame(showChoices)} onPass={() => handleVerdict('pass')} />
+            <CluePanel
+              openClue={openClue}
+              areChoicesShown={game.areChoicesShown}
+              onShowChoices={() => updateGame(showChoices)}
+              onPass={() => handleVerdict('pass')}
+            />
           ) : (
-            <QuizBoard game={game} teams={teams} onSelect={(clueKey) => updateGame((current) => selectClue(current, clueKey))} />
+            <QuizBoard
+              game={game}
+              teams={teams}
+              onSelect={(clueKey) => updateGame((current) => selectClue(current, clueKey))}
+            />
           )}
         </PlayLayout>
       </PlayFrame>

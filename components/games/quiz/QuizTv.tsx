@@ -5,7 +5,13 @@ import { gameColors } from '../../../constants/gameTheme';
 import { applyAlpha, colors, radii } from '../../../constants/theme';
 import type { TeamLabel } from '../../../hooks/useGameLabels';
 import { useBookTitle, useVerse } from '../../../hooks/useVerse';
-import { computeQuizScores, findOpenClue, getChoiceLetter, getClueStatus, type OpenClue } from '../../../rules/games/quiz';
+import {
+  computeQuizScores,
+  findOpenClue,
+  getChoiceLetter,
+  getClueStatus,
+  type OpenClue,
+} from '../../../rules/games/quiz';
 import type { QuizClue, QuizColumn, QuizGame } from '../../../types/games';
 import { useTvMetrics } from '../../tv/TvSurface';
 import { TvText } from '../../tv/TvText';
@@ -86,7 +92,13 @@ function TvChoices({ choices }: { choices: readonly string[] }): ReactElement {
   );
 }
 
-function TvClue({ openClue: { column, clue, isResolved }, areChoicesShown }: { openClue: OpenClue; areChoicesShown: boolean }): ReactElement {
+function TvClue({
+  openClue: { column, clue, isResolved },
+  areChoicesShown,
+}: {
+  openClue: OpenClue;
+  areChoicesShown: boolean;
+}): ReactElement {
   const { t } = useTranslation('games');
   const { scale } = useTvMetrics();
   const book = useBookTitle(column.bookId);
@@ -112,7 +124,14 @@ function TvScores({ game, teams, activeTeamIndex }: QuizTvProps): ReactElement {
         const isActive = teamIndex === activeTeamIndex;
         const color = isActive ? colors.ink : colors.nightText;
         return (
-          <View key={name} style={[styles.team, isActive && styles.activeTeam, { gap: 12 * scale, padding: 8 * scale, paddingRight: 26 * scale }]}>
+          <View
+            key={name}
+            style={[
+              styles.team,
+              isActive && styles.activeTeam,
+              { gap: 12 * scale, padding: 8 * scale, paddingRight: 26 * scale },
+            ]}
+          >
             <Avatar member={avatars[0]} size={64 * scale} />
             <TvText variant="strong" fontSize={28} color={color}>
               {name}
@@ -157,7 +176,18 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   answer: { width: '90%', borderRadius: radii.lg, backgroundColor: colors.scriptPage },
   choices: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  choice: { width: '48%', flexDirection: 'row', alignItems: 'center', borderRadius: radii.md, backgroundColor: gameColors.boardCell },
-  team: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.full, backgroundColor: applyAlpha(colors.nightText, 0.12) },
+  choice: {
+    width: '48%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+    backgroundColor: gameColors.boardCell,
+  },
+  team: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.full,
+    backgroundColor: applyAlpha(colors.nightText, 0.12),
+  },
   activeTeam: { backgroundColor: colors.nightText },
 });

@@ -29,7 +29,12 @@ export function QuotationPlay(props: PlayViewProps<QuotationGame>): ReactElement
 
   return (
     <>
-      <PlayFrame game={game} phaseKey={`${game.roundIndex} ${isAnswered}`} onEnd={endGame} actions={isAnswered && <NextRoundButton {...props} />}>
+      <PlayFrame
+        game={game}
+        phaseKey={`${game.roundIndex} ${isAnswered}`}
+        onEnd={endGame}
+        actions={isAnswered && <NextRoundButton {...props} />}
+      >
         <PlayLayout
           status={
             <>

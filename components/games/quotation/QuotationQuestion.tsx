@@ -16,7 +16,13 @@ import { MysterySpeaker } from '../art/parts';
 const CHOICE_COLORS = [memberColors.terracotta, memberColors.teal, memberColors.river, memberColors.fig];
 const MIN_HEIGHT_FOR_FIGURE = 720;
 
-export function QuotationQuestion({ round, onChoose }: { round: QuotationRound; onChoose: (choiceIndex: number) => void }): ReactElement {
+export function QuotationQuestion({
+  round,
+  onChoose,
+}: {
+  round: QuotationRound;
+  onChoose: (choiceIndex: number) => void;
+}): ReactElement {
   const { t } = useTranslation('games');
   const { pieceScale, gutter, height } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
@@ -28,9 +34,22 @@ export function QuotationQuestion({ round, onChoose }: { round: QuotationRound; 
         <AppText variant="overline" align="center" color={memberColors.violet}>
           {t('quotation.source', { book })}
         </AppText>
-        <ScriptureText text={t('quotation.text', { text: round.text })} fontFamily={fonts.scriptureStrong} fontSize={22 * pieceScale} maxScale={1.5} align="center" testID="quotation" />
+        <ScriptureText
+          text={t('quotation.text', { text: round.text })}
+          fontFamily={fonts.scriptureStrong}
+          fontSize={22 * pieceScale}
+          maxScale={1.5}
+          align="center"
+          testID="quotation"
+        />
       </Entrance>
-      <Svg width={140 * pieceScale} height={drawingHeight * pieceScale} viewBox={`0 0 140 ${drawingHeight}`} style={styles.speaker} aria-hidden>
+      <Svg
+        width={140 * pieceScale}
+        height={drawingHeight * pieceScale}
+        viewBox={`0 0 140 ${drawingHeight}`}
+        style={styles.speaker}
+        aria-hidden
+      >
         <Path d="M28 0H62Q56 8 60 17Q40 14 28 0Z" fill={colors.scriptPage} />
         <Circle cx={70} cy={86} r={64} fill={applyAlpha(colors.gold, 0.2)} />
         <Circle cx={70} cy={86} r={54} fill={colors.gold} />
@@ -43,9 +62,21 @@ export function QuotationQuestion({ round, onChoose }: { round: QuotationRound; 
             testID="speaker-choice"
             aria-label={choice}
             onPress={() => onChoose(index)}
-            style={[styles.choice, { minHeight: (sizes.touchTarget + spacing.md) * pieceScale, backgroundColor: CHOICE_COLORS[index % CHOICE_COLORS.length] }]}
+            style={[
+              styles.choice,
+              {
+                minHeight: (sizes.touchTarget + spacing.md) * pieceScale,
+                backgroundColor: CHOICE_COLORS[index % CHOICE_COLORS.length],
+              },
+            ]}
           >
-            <AppText variant="heading" color={colors.onAccent} align="center" maxScale={1.6} style={{ fontSize: 19 * pieceScale }}>
+            <AppText
+              variant="heading"
+              color={colors.onAccent}
+              align="center"
+              maxScale={1.6}
+              style={{ fontSize: 19 * pieceScale }}
+            >
               {choice}
             </AppText>
           </Touchable>

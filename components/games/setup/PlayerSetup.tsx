@@ -14,7 +14,15 @@ import { Section } from '../../ui/Section';
 import { Touchable } from '../../ui/Touchable';
 import { SetupLayout, type SetupProps } from './SetupLayout';
 
-function PlayerCheckbox({ member, isChecked, onToggle }: { member: Member; isChecked: boolean; onToggle: () => void }): ReactElement {
+function PlayerCheckbox({
+  member,
+  isChecked,
+  onToggle,
+}: {
+  member: Member;
+  isChecked: boolean;
+  onToggle: () => void;
+}): ReactElement {
   const color = isChecked ? getMemberColor(member.color) : colors.outline;
   return (
     <Touchable
@@ -54,7 +62,11 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
   }
 
   return (
-    <SetupLayout gameType={gameType} canStart={playerIds.length > 0} onStart={() => onStart(isTakingTurns ? playerIds.map((id) => [id]) : [playerIds])}>
+    <SetupLayout
+      gameType={gameType}
+      canStart={playerIds.length > 0}
+      onStart={() => onStart(isTakingTurns ? playerIds.map((id) => [id]) : [playerIds])}
+    >
       <Section
         title={t('setup.players')}
         trailing={
@@ -68,15 +80,26 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
         {playerIds.length === 0 && <InlineError message={t('setup.noPlayers')} />}
         <View style={styles.options}>
           {members.map((member) => (
-            <PlayerCheckbox key={member.id} member={member} isChecked={playerIds.includes(member.id)} onToggle={() => togglePlayer(member.id)} />
+            <PlayerCheckbox
+              key={member.id}
+              member={member}
+              isChecked={playerIds.includes(member.id)}
+              onToggle={() => togglePlayer(member.id)}
+            />
           ))}
         </View>
       </Section>
       {playerIds.length > 1 && (
         <Section title={t('setup.mode')}>
           <View role="radiogroup" aria-label={t('setup.mode')} style={styles.options}>
-            {canTakeTurns && <ChoicePill label={t('setup.turns')} isSelected={isTakingTurns} onPress={() => setPrefersTurns(true)} />}
-            <ChoicePill label={t('setup.together')} isSelected={!isTakingTurns} onPress={() => setPrefersTurns(false)} />
+            {canTakeTurns && (
+              <ChoicePill label={t('setup.turns')} isSelected={isTakingTurns} onPress={() => setPrefersTurns(true)} />
+            )}
+            <ChoicePill
+              label={t('setup.together')}
+              isSelected={!isTakingTurns}
+              onPress={() => setPrefersTurns(false)}
+            />
           </View>
           {!canTakeTurns && <AppText variant="caption">{t('setup.turnLimit', { count: teamLimit })}</AppText>}
         </Section>

@@ -20,9 +20,20 @@ import { SetupLayout, type SetupProps } from './SetupLayout';
 
 const TEAM_COUNTS = [2, 3, 4];
 
-function TeamRadio({ isChecked, color, ...touchableProps }: TouchableProps & { isChecked: boolean; color: string }): ReactElement {
+function TeamRadio({
+  isChecked,
+  color,
+  ...touchableProps
+}: TouchableProps & { isChecked: boolean; color: string }): ReactElement {
   return (
-    <Touchable role="radio" aria-checked={isChecked} allowRepeat feedback="highlight" {...touchableProps} style={[styles.radio, isChecked && { backgroundColor: color }]} />
+    <Touchable
+      role="radio"
+      aria-checked={isChecked}
+      allowRepeat
+      feedback="highlight"
+      {...touchableProps}
+      style={[styles.radio, isChecked && { backgroundColor: color }]}
+    />
   );
 }
 
@@ -43,7 +54,9 @@ function MemberRow({ member, teams, onAssign }: MemberRowProps): ReactElement {
         <Avatar member={member} size={36} />
         <View style={styles.name}>
           <AppText variant="strong">{name}</AppText>
-          <AppText variant="caption">{isSittingOut ? t('setup.sittingOut') : t(`teamNames.${QUIZ_TEAMS[currentIndex].avatar}`)}</AppText>
+          <AppText variant="caption">
+            {isSittingOut ? t('setup.sittingOut') : t(`teamNames.${QUIZ_TEAMS[currentIndex].avatar}`)}
+          </AppText>
         </View>
       </View>
       <View role="radiogroup" aria-label={name} style={styles.radios}>
@@ -58,7 +71,12 @@ function MemberRow({ member, teams, onAssign }: MemberRowProps): ReactElement {
             <Emblem id={avatar} size={28} color={teamIndex === currentIndex ? colors.onAccent : colors.outline} />
           </TeamRadio>
         ))}
-        <TeamRadio aria-label={t('setup.sitOut', { name })} isChecked={isSittingOut} color={colors.secondaryText} onPress={() => onAssign(null)}>
+        <TeamRadio
+          aria-label={t('setup.sitOut', { name })}
+          isChecked={isSittingOut}
+          color={colors.secondaryText}
+          onPress={() => onAssign(null)}
+        >
           <Icon name="remove" color={isSittingOut ? colors.onAccent : colors.outline} />
         </TeamRadio>
       </View>
@@ -84,18 +102,41 @@ export function TeamSetup({ gameType, teamLimit, previousTeams, onStart }: Setup
 
   return (
     <SetupLayout gameType={gameType} canStart={!hasEmptyTeam} onStart={() => onStart(teams)}>
-      <Section title={t('setup.teams')} trailing={teams.length > 1 && <Button variant="text" icon="shuffle" label={t('setup.balance')} onPress={() => rebalanceTeams(teams.length)} />}>
+      <Section
+        title={t('setup.teams')}
+        trailing={
+          teams.length > 1 && (
+            <Button
+              variant="text"
+              icon="shuffle"
+              label={t('setup.balance')}
+              onPress={() => rebalanceTeams(teams.length)}
+            />
+          )
+        }
+      >
         {teamCounts.length > 1 && (
           <View role="radiogroup" aria-label={t('setup.teams')} style={styles.counts}>
             {teamCounts.map((count) => (
-              <ChoicePill key={count} label={t('setup.teamCount', { count })} isSelected={count === teams.length} onPress={() => count !== teams.length && rebalanceTeams(count)} style={styles.count} />
+              <ChoicePill
+                key={count}
+                label={t('setup.teamCount', { count })}
+                isSelected={count === teams.length}
+                onPress={() => count !== teams.length && rebalanceTeams(count)}
+                style={styles.count}
+              />
             ))}
           </View>
         )}
         {hasEmptyTeam && <InlineError message={t('setup.emptyTeam')} />}
         <RowGroup>
           {members.map((member) => (
-            <MemberRow key={member.id} member={member} teams={teams} onAssign={(teamIndex) => setTeams(assignToTeam(teams, member.id, teamIndex))} />
+            <MemberRow
+              key={member.id}
+              member={member}
+              teams={teams}
+              onAssign={(teamIndex) => setTeams(assignToTeam(teams, member.id, teamIndex))}
+            />
           ))}
         </RowGroup>
       </Section>
@@ -110,5 +151,11 @@ const styles = StyleSheet.create({
   identity: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1, minWidth: 72 },
   radios: { flexDirection: 'row', borderRadius: radii.full, backgroundColor: colors.page },
-  radio: { alignItems: 'center', justifyContent: 'center', width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.full },
+  radio: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.full,
+  },
 });

@@ -43,7 +43,9 @@ export function SceneCard({ round, card: { scene, storyIndex }, size, onPress }:
     <Animated.View style={shakeStyle}>
       <Touchable
         testID="story-card"
-        aria-label={isPlaced ? t('story.placedCard', { number: storyIndex + 1, title }) : t('story.card', { title, alt })}
+        aria-label={
+          isPlaced ? t('story.placedCard', { number: storyIndex + 1, title }) : t('story.card', { title, alt })
+        }
         disabled={isPlaced}
         allowRepeat
         onPress={handlePress}
@@ -51,7 +53,13 @@ export function SceneCard({ round, card: { scene, storyIndex }, size, onPress }:
       >
         <SceneImage bookId={round.bookId} scene={scene} style={styles.picture} />
         {isComplete && (
-          <AppText variant="label" align="center" numberOfLines={2} maxScale={1.2} style={[styles.title, { fontSize: 12 * pieceScale }]}>
+          <AppText
+            variant="label"
+            align="center"
+            numberOfLines={2}
+            maxScale={1.2}
+            style={[styles.title, { fontSize: 12 * pieceScale }]}
+          >
             {title}
           </AppText>
         )}
@@ -78,7 +86,21 @@ const styles = StyleSheet.create({
   placedCard: { backgroundColor: colors.gold },
   picture: { flex: 1, borderRadius: radii.sm - 2 },
   title: { paddingTop: spacing.xs },
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
   placedOverlay: { backgroundColor: applyAlpha(colors.gold, 0.45) },
-  badge: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center', borderBottomRightRadius: radii.md, backgroundColor: colors.gold },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomRightRadius: radii.md,
+    backgroundColor: colors.gold,
+  },
 });

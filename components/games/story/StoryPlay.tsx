@@ -44,7 +44,12 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
 
   return (
     <>
-      <PlayFrame game={game} phaseKey={`${game.roundIndex} ${isComplete}`} onEnd={endGame} actions={isComplete && <NextRoundButton {...props} />}>
+      <PlayFrame
+        game={game}
+        phaseKey={`${game.roundIndex} ${isComplete}`}
+        onEnd={endGame}
+        actions={isComplete && <NextRoundButton {...props} />}
+      >
         <PlayLayout
           status={
             <>
@@ -58,7 +63,13 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
             <View style={styles.cards}>
               {cardSize &&
                 (isComplete ? sortCards(round) : round.cards).map((card) => (
-                  <SceneCard key={card.key} round={round} card={card} size={cardSize} onPress={() => handleChoice(card.storyIndex)} />
+                  <SceneCard
+                    key={card.key}
+                    round={round}
+                    card={card}
+                    size={cardSize}
+                    onPress={() => handleChoice(card.storyIndex)}
+                  />
                 ))}
             </View>
           </View>
@@ -72,5 +83,13 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
 const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: 260 },
   // Absolute, so that the cards do not affect the area that sizes them.
-  cards: { position: 'absolute', inset: 0, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center', gap: CARD_GAP },
+  cards: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: CARD_GAP,
+  },
 });

@@ -47,7 +47,11 @@ export function StarRating({ round }: { round: StoryRound }): ReactElement {
     <View accessible role="img" aria-label={t('scores.stars', { count: starCount })} style={styles.row}>
       {Array.from({ length: MAX_STARS }, (_, index) => (
         <Entrance key={index} effect="zoom" delayMs={index * STAR_DELAY_MS}>
-          <Icon name={index < starCount ? 'star' : 'star-outline'} size={(SLOT_SIZE - spacing.xs) * pieceScale} color={colors.gold} />
+          <Icon
+            name={index < starCount ? 'star' : 'star-outline'}
+            size={(SLOT_SIZE - spacing.xs) * pieceScale}
+            color={colors.gold}
+          />
         </Entrance>
       ))}
     </View>
@@ -56,6 +60,13 @@ export function StarRating({ round }: { round: StoryRound }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.xs },
-  slot: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 2, borderRadius: radii.sm, borderColor: applyAlpha(colors.nightText, 0.45) },
+  slot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: radii.sm,
+    borderColor: applyAlpha(colors.nightText, 0.45),
+  },
   nextSlot: { borderColor: colors.gold, backgroundColor: colors.gold },
 });

@@ -1,6 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { gameColors } from '../../../constants/gameTheme';
 import { getScatterPoint } from '../art/shapes';
 
@@ -24,7 +31,13 @@ function ConfettiPiece({ index, progress }: { index: number; progress: SharedVal
 }
 
 /** Bursts once over its parent, on mount. */
-export function Confetti({ pieceCount = 20, durationMs = 1300 }: { pieceCount?: number; durationMs?: number }): ReactElement | null {
+export function Confetti({
+  pieceCount = 20,
+  durationMs = 1300,
+}: {
+  pieceCount?: number;
+  durationMs?: number;
+}): ReactElement | null {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   useEffect(() => {

@@ -37,10 +37,20 @@ function Layer({ step, children }: PropsWithChildren<{ step: number }>): ReactEl
   );
 }
 
-function Winners({ avatars, scale, step, bottom, size }: PictureProps & { step: number; bottom: number; size: number }): ReactElement {
+function Winners({
+  avatars,
+  scale,
+  step,
+  bottom,
+  size,
+}: PictureProps & { step: number; bottom: number; size: number }): ReactElement {
   const avatarSize = size * (avatars.length > 2 ? 0.66 : 1) * scale;
   return (
-    <Entrance effect="zoom" delayMs={step * STEP_DELAY_MS} style={[styles.winners, { top: bottom * scale - avatarSize }]}>
+    <Entrance
+      effect="zoom"
+      delayMs={step * STEP_DELAY_MS}
+      style={[styles.winners, { top: bottom * scale - avatarSize }]}
+    >
       <AvatarStack members={avatars.slice(0, 4)} size={avatarSize} />
     </Entrance>
   );
@@ -79,7 +89,13 @@ function BrickTowerPicture({ game, ...props }: PictureProps & { game: WordGame }
         return (
           <Layer key={index} step={index + 1}>
             <Placed x={160} y={208 - index * BRICK_HEIGHT}>
-              <Path d={`M${-halfWidth} 0v${-BRICK_HEIGHT}H${halfWidth}V0Z`} fill={gameColors.clay} stroke={gameColors.clayText} strokeWidth={1.5} strokeLinejoin="round" />
+              <Path
+                d={`M${-halfWidth} 0v${-BRICK_HEIGHT}H${halfWidth}V0Z`}
+                fill={gameColors.clay}
+                stroke={gameColors.clayText}
+                strokeWidth={1.5}
+                strokeLinejoin="round"
+              />
               <Lettering y={-7} size={16} color={gameColors.clayText} text={word} />
             </Placed>
           </Layer>
@@ -134,7 +150,14 @@ function RainbowPicture(props: PictureProps): ReactElement {
         <Cloud x={44} y={186} scale={1.65} />
         <Cloud x={276} y={186} scale={1.65} />
         <Ark x={160} y={208} scale={2.3} />
-        <Path d="M70 204q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0" fill="none" stroke={gameColors.sea} strokeWidth={12} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d="M70 204q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0q15 12 30 0"
+          fill="none"
+          stroke={gameColors.sea}
+          strokeWidth={12}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
         <EmblemShape id="dove" x={286} y={56} size={44} color={colors.nightText} />
       </Layer>
       <Winners {...props} step={gameColors.rainbow.length + 1} bottom={138} size={54} />
@@ -143,9 +166,13 @@ function RainbowPicture(props: PictureProps): ReactElement {
 }
 
 export function VictoryArt({ game, result, scale }: { game: Game; result: ResultLabel; scale: number }): ReactElement {
-  const pictureProps = { scale, avatars: result.teams.filter(({ isWinner }) => isWinner).flatMap(({ avatars }) => avatars) };
+  const pictureProps = {
+    scale,
+    avatars: result.teams.filter(({ isWinner }) => isWinner).flatMap(({ avatars }) => avatars),
+  };
   const size = { width: VICTORY_CANVAS.width * scale, height: VICTORY_CANVAS.height * scale };
-  if (pictureProps.avatars.length === 0) return <GameArt gameType={game.gameType} style={[size, { borderRadius: radii.lg }]} />;
+  if (pictureProps.avatars.length === 0)
+    return <GameArt gameType={game.gameType} style={[size, { borderRadius: radii.lg }]} />;
   return (
     <View aria-hidden style={size}>
       {game.gameType === 'jeopardy' && <TrophyPicture {...pictureProps} />}

@@ -69,11 +69,21 @@ export function VictoryScreen({ game, result, onPlayAgain }: VictoryProps & { on
         <View testID="victory" style={[styles.panes, { gap: gutter }, isWide && styles.row]}>
           <VictoryArt game={game} result={result} scale={artScale} />
           <View style={[styles.summary, isWide && styles.sideSummary]}>
-            <AppText variant="display" color={colors.nightText} align="center" role="heading" aria-level={2} style={{ fontSize: 30 * pieceScale }}>
+            <AppText
+              variant="display"
+              color={colors.nightText}
+              align="center"
+              role="heading"
+              aria-level={2}
+              style={{ fontSize: 30 * pieceScale }}
+            >
               {result.headline}
             </AppText>
             {game.gameType === 'jeopardy' && winners.length > 0 && (
-              <Prompt color={colors.gold} text={t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) })} />
+              <Prompt
+                color={colors.gold}
+                text={t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) })}
+              />
             )}
             <Card style={styles.standings}>
               <Standings gameType={game.gameType} teams={result.teams} />

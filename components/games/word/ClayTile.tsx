@@ -15,11 +15,18 @@ export function ClayTile({ text, height, backgroundColor = gameColors.clay }: Cl
   const shapeStyle = { height, borderRadius: height * 0.18, borderBottomWidth: height * 0.08, backgroundColor };
   return (
     <View style={[styles.tile, shapeStyle, isBrick ? { paddingHorizontal: height * 0.45 } : { width: height }]}>
-      <AppText variant="title" color={gameColors.clayText} fixedScale={1} style={{ fontSize: height * 0.55, letterSpacing: isBrick ? height * 0.12 : 0 }}>
+      <AppText
+        variant="title"
+        color={gameColors.clayText}
+        fixedScale={1}
+        style={{ fontSize: height * 0.55, letterSpacing: isBrick ? height * 0.12 : 0 }}
+      >
         {text}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center', borderColor: gameColors.clayEdge } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderColor: gameColors.clayEdge },
+});

@@ -19,13 +19,26 @@ interface IntermissionProps {
 }
 
 /** Shown while the timer is stopped: before a round, during a pause and after it. */
-export function Intermission({ title, message, avatars, foundWords = [], missedWords = [] }: IntermissionProps): ReactElement {
+export function Intermission({
+  title,
+  message,
+  avatars,
+  foundWords = [],
+  missedWords = [],
+}: IntermissionProps): ReactElement {
   const { t } = useTranslation('games');
   const { pieceScale } = useGameLayout();
   return (
     <Entrance style={styles.intermission}>
       {avatars && <AvatarStack members={avatars} size={72 * pieceScale} isOnNight />}
-      <AppText variant="display" color={colors.nightText} align="center" role="heading" aria-level={2} style={[styles.title, { fontSize: 30 * pieceScale }]}>
+      <AppText
+        variant="display"
+        color={colors.nightText}
+        align="center"
+        role="heading"
+        aria-level={2}
+        style={[styles.title, { fontSize: 30 * pieceScale }]}
+      >
         {title}
       </AppText>
       <Prompt text={message} color={colors.gold} />

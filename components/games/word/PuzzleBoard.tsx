@@ -19,7 +19,9 @@ import { ClayTile } from './ClayTile';
 const TILE_SIZE = 56;
 
 function EmptySlot({ size, isNext }: { size: number; isNext?: boolean }): ReactElement {
-  return <View style={[styles.slot, { width: size, height: size, borderRadius: size * 0.18 }, isNext && styles.nextSlot]} />;
+  return (
+    <View style={[styles.slot, { width: size, height: size, borderRadius: size * 0.18 }, isNext && styles.nextSlot]} />
+  );
 }
 
 interface PuzzleBoardProps {
@@ -60,13 +62,24 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
       <Entrance key={`${puzzle.key} ${isWrong}`} effect="zoom">
         <Prompt text={getFeedback()} color={colors.gold} />
       </Entrance>
-      <AppText variant="title" color={colors.nightText} align="center" testID="word-clue" style={{ fontSize: 21 * pieceScale }}>
+      <AppText
+        variant="title"
+        color={colors.nightText}
+        align="center"
+        testID="word-clue"
+        style={{ fontSize: 21 * pieceScale }}
+      >
         {puzzle.hint}
       </AppText>
       <View style={styles.slots}>
         {letters.map((_, index) =>
           index < text.length ? (
-            <ClayTile key={index} text={text[index]} height={slotSize} backgroundColor={index < round.hintCount ? colors.gold : colors.nightText} />
+            <ClayTile
+              key={index}
+              text={text[index]}
+              height={slotSize}
+              backgroundColor={index < round.hintCount ? colors.gold : colors.nightText}
+            />
           ) : (
             <EmptySlot key={index} size={slotSize} isNext={index === text.length} />
           ),
@@ -93,19 +106,42 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
         {letters.map((letter, index) => {
           const isPlaced = placedIndexes.includes(index);
           return (
-            <Touchable key={`${puzzle.key} ${index}`} aria-label={t(isPlaced ? 'word.placedLetter' : 'word.letter', { letter })} onPress={() => runAndRefocus(() => toggleTile(index))}>
+            <Touchable
+              key={`${puzzle.key} ${index}`}
+              aria-label={t(isPlaced ? 'word.placedLetter' : 'word.letter', { letter })}
+              onPress={() => runAndRefocus(() => toggleTile(index))}
+            >
               {isPlaced ? <EmptySlot size={tileSize} /> : <ClayTile text={letter} height={tileSize} />}
             </Touchable>
           );
         })}
       </View>
       <View style={styles.row}>
-        <GameButton tone="quiet" isCompact icon="bulb" label={t('word.hint')} disabled={!canTakeHint(round)} onPress={() => runAndRefocus(() => updateGame(takeHint))} />
-        <GameButton tone="quiet" isCompact icon="play-skip-forward" label={t('word.skip')} onPress={() => runAndRefocus(() => updateGame(skipWord))} />
+        <GameButton
+          tone="quiet"
+          isCompact
+          icon="bulb"
+          label={t('word.hint')}
+          disabled={!canTakeHint(round)}
+          onPress={() => runAndRefocus(() => updateGame(takeHint))}
+        />
+        <GameButton
+          tone="quiet"
+          isCompact
+          icon="play-skip-forward"
+          label={t('word.skip')}
+          onPress={() => runAndRefocus(() => updateGame(skipWord))}
+        />
         {isWrong ? (
           <IconButton icon="refresh" label={t('word.clear')} onPress={() => runAndRefocus(() => setText(''))} />
         ) : (
-          <IconButton variant="night" icon="backspace" label={t('word.deleteLetter')} allowRepeat onPress={() => runAndRefocus(removeLastTile)} />
+          <IconButton
+            variant="night"
+            icon="backspace"
+            label={t('word.deleteLetter')}
+            allowRepeat
+            onPress={() => runAndRefocus(removeLastTile)}
+          />
         )}
       </View>
     </View>
@@ -114,8 +150,18 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
 
 const styles = StyleSheet.create({
   board: { justifyContent: 'center' },
-  slots: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
-  slot: { borderWidth: 2, borderColor: applyAlpha(gameColors.clay, 0.3), backgroundColor: applyAlpha(colors.night, 0.25) },
+  slots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  slot: {
+    borderWidth: 2,
+    borderColor: applyAlpha(gameColors.clay, 0.3),
+    backgroundColor: applyAlpha(colors.night, 0.25),
+  },
   nextSlot: { borderWidth: 3, borderColor: colors.gold },
   input: { position: 'absolute', inset: 0, opacity: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },

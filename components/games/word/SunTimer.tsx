@@ -20,7 +20,14 @@ export function SunTimer({ round }: { round: WordRound }): ReactElement {
   return (
     <View accessible role="timer" aria-label={t('word.secondsLeft', { count: seconds })} style={styles.timer}>
       <Svg width={180 * pieceScale} height={90 * pieceScale} viewBox="0 0 180 90" aria-hidden>
-        <Path d="M20 70A70 50 0 0 1 160 70" fill="none" stroke={gameColors.clay} strokeWidth={2.5} strokeLinecap="round" strokeDasharray="0.1 8" />
+        <Path
+          d="M20 70A70 50 0 0 1 160 70"
+          fill="none"
+          stroke={gameColors.clay}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeDasharray="0.1 8"
+        />
         <Path d={drawStar(sunX, sunY, 19, { pointCount: 12, innerRatio: 0.68 })} fill={gameColors.sunset} />
         <Circle cx={sunX} cy={sunY} r={11} fill={gameColors.clay} />
       </Svg>

@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoundTimer } from '../../../hooks/useRoundTimer';
 import { getCurrentRound, getRoundTeamIndex } from '../../../rules/games/rounds';
-import { deductTime, findCurrentPuzzle, getRemainingSeconds, hasRoundStarted, listFoundWords, listMissedWords } from '../../../rules/games/word';
+import {
+  deductTime,
+  findCurrentPuzzle,
+  getRemainingSeconds,
+  hasRoundStarted,
+  listFoundWords,
+  listMissedWords,
+} from '../../../rules/games/word';
 import type { WordGame } from '../../../types/games';
 import { IconButton } from '../../ui/IconButton';
 import { GameButton, NextRoundButton } from '../GameButton';
@@ -14,7 +21,13 @@ import { Intermission } from './Intermission';
 import { PuzzleBoard } from './PuzzleBoard';
 import { SunTimer } from './SunTimer';
 
-function RunningTimer({ onElapse, onBackground }: { onElapse: (elapsedMs: number) => void; onBackground: () => void }): null {
+function RunningTimer({
+  onElapse,
+  onBackground,
+}: {
+  onElapse: (elapsedMs: number) => void;
+  onBackground: () => void;
+}): null {
   useRoundTimer(onElapse, onBackground);
   return null;
 }
@@ -45,21 +58,38 @@ function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
     return hasRoundStarted(round) ? (
       <Intermission title={t('word.paused')} message={t('word.pausedMessage', { count: getRemainingSeconds(round) })} />
     ) : (
-      <Intermission title={t('play.turn', { name: teams[teamIndex].name })} message={t('word.ready')} avatars={teams[teamIndex].avatars} />
+      <Intermission
+        title={t('play.turn', { name: teams[teamIndex].name })}
+        message={t('word.ready')}
+        avatars={teams[teamIndex].avatars}
+      />
     );
   }
 
-  const startButton = <GameButton icon="play" label={t(hasRoundStarted(round) ? 'word.resume' : 'word.go')} onPress={() => setIsPaused(false)} />;
+  const startButton = (
+    <GameButton
+      icon="play"
+      label={t(hasRoundStarted(round) ? 'word.resume' : 'word.go')}
+      onPress={() => setIsPaused(false)}
+    />
+  );
   return (
     <PlayFrame
       game={game}
       phaseKey={`${isRunning}`}
       onEnd={endGame}
       onInterrupt={pauseRound}
-      headerControls={isRunning && <IconButton variant="night" icon="pause" label={t('word.pause')} onPress={pauseRound} />}
+      headerControls={
+        isRunning && <IconButton variant="night" icon="pause" label={t('word.pause')} onPress={pauseRound} />
+      }
       actions={puzzle ? isPaused && startButton : <NextRoundButton {...props} label={t('word.nextPlayer')} />}
     >
-      {isRunning && <RunningTimer onElapse={(elapsedMs) => updateGame((current) => deductTime(current, elapsedMs))} onBackground={pauseRound} />}
+      {isRunning && (
+        <RunningTimer
+          onElapse={(elapsedMs) => updateGame((current) => deductTime(current, elapsedMs))}
+          onBackground={pauseRound}
+        />
+      )}
       <PlayLayout
         status={
           <>

@@ -1,0 +1,155 @@
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test } from './support/app';
+import {
+  buildGameLaunch,
+  chooseRightSpeaker,
+  endGameEarly,
+  findCurrentWord,
+  findOpenQuestion,
+  listStoryCardNames,
+  openGameTv,
+  orderStoryCards,
+  playToEnd,
+  pressButtons,
+  typeRemainingWords,
+} from './support/games';
+
+test('under three chapters, the hub explains and leads to the Library', async ({ page }) => {
+  await launchApp(page, { sample: 'new', path: '/games' });
+  await expect(page.getByText('Read more chapters to unlock questions')).toBeVisible();
+  await pressButtons(page, 'Story order, Locked');
+  await expect(page.getByRole('heading', { name: 'Story order' })).toBeVisible();
+  await pressButtons(page, 'Go to the Library');
+  await expect(page.getByRole('tab', { name: 'Library' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('acceptance check 10 and field case "Wrong mark": a 300 answer wins the game and 25 points', async ({ page }) => {
+  await launchApp(page, { sample: 'tannous', path: '/games' });
+  await pressButtons(page, 'Bible Jeopardy, Play');
+  for (const name of ['Mom joins the Lions', 'Sam joins the Lions', 'Mira joins the Doves', 'Dad sits out']) {
+    await page.getByRole('radio', { name }).click();
+  }
+  await expectNoSeriousAxeViolations(page);
+  await pressButtons(page, 'Start');
+  await expect(getButton(page, / for \d00$/)).toHaveCount(25);
+  await expectNoSeriousAxeViolations(page);
+
+  const scores = page.getByTestId('team-score');
+  await pressButtons(page, / for 300$/, 'Right');
+  await expect(scores).toHaveText(['300', '0']);
+  await pressButtons(page, 'Undo');
+  await expect(scores).toHaveText(['0', '0']);
+  await pressButtons(page, 'Right');
+  await expect(scores).toHaveText(['300', '0']);
+
+  await endGameEarly(page);
+  await expect(page.getByText('+25 points for Mom and Sam')).toBeVisible();
+  await pressButtons(page, 'Done');
+  await expect(
+    page.getByTestId('game-result').getByRole('group', { name: 'Lions: Mom and Sam: 300 points' }),
+  ).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await openTab(page, 'Home');
+  await expect(page.getByRole('link', { name: 'Games' })).toContainText('4 ready');
+});
+
+test('the quiz resumes at its open question after a relaunch, and plays to its end', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  await pressButtons(page, 'Start', / for 500$/, 'Wrong');
+  const { prompt } = await findOpenQuestion(page);
+  await pressButtons(page, 'Back');
+  await expect(getButton(page, 'Bible Jeopardy, Resume')).toBeVisible();
+
+  await page.reload();
+  await pressButtons(page, 'Bible Jeopardy, Resume');
+  await expect(page.getByTestId('quiz-prompt')).toHaveText(prompt);
+  await expect(page.getByTestId('quiz-category')).toHaveText(/ · Ruth$/);
+  await pressButtons(page, 'Right', 'Back to the board');
+  await playToEnd(page, () => pressButtons(page, / for \d00$/, 'Nobody knows'));
+  await expect(page.getByRole('heading', { name: 'The Doves win!' })).toBeVisible();
+});
+
+test('the TV shows the board, question and scores, and the answer only once it is resolved', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  await pressButtons(page, 'Start');
+  const tvPage = await openGameTv(page);
+  await expect(tvPage.getByTestId('tv-board').getByText(/^\d00$/)).toHaveCount(15);
+
+  await pressButtons(page, / for 300$/, 'Wrong');
+  const { prompt, answer, verseRef } = await findOpenQuestion(page);
+  await expect(page.getByTestId('quiz-answer')).toHaveText(answer);
+  await expect(tvPage.getByText('Not quite! Doves, your try')).toBeVisible();
+  await expect(tvPage.getByTestId('quiz-prompt')).toHaveText(prompt);
+  await expect(tvPage.getByText(answer, { exact: true })).toHaveCount(0);
+
+  await pressButtons(page, 'Right');
+  await expect(tvPage.getByTestId('quiz-answer')).toHaveText(answer);
+  await expect(tvPage.getByText(verseRef.replace('RUT', 'Ruth'))).toBeVisible();
+  await expect(tvPage.getByTestId('team-score')).toHaveText(['0', '300']);
+  await endGameEarly(page);
+  await expect(tvPage.getByText('The Doves win!')).toBeVisible();
+});
+
+test('the word game takes tiles, keys, a hint and a skip, and plays to its end', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('word'));
+  await pressButtons(page, 'Start', 'Go!');
+  const score = page.getByTestId('team-score');
+  await pressButtons(page, ...[...(await findCurrentWord(page)).toUpperCase()].map((letter) => `Letter ${letter}`));
+  await expect(score).toHaveText('3');
+
+  await pressButtons(page, 'Hint');
+  await page.keyboard.type((await findCurrentWord(page)).slice(1));
+  await expect(score).toHaveText('5');
+  await expectNoSeriousAxeViolations(page);
+
+  const skippedWord = (await findCurrentWord(page)).toUpperCase();
+  await pressButtons(page, 'Skip');
+  await expect(page.getByText(`That was ${skippedWord}`)).toBeVisible();
+  await playToEnd(page, typeRemainingWords);
+  await pressButtons(page, 'Done');
+  await expect(page.getByTestId('game-result')).toContainText('Mom, Dad, Mira and Sam');
+});
+
+test('the word game’s timer stops in the background, and otherwise runs out', async ({ page }) => {
+  await page.clock.install();
+  await launchApp(page, buildGameLaunch('word'));
+  await pressButtons(page, 'Start', 'Go!');
+  const setVisibility = (value: DocumentVisibilityState) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  };
+  await page.evaluate(setVisibility, 'hidden');
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  const secondsLeft = await page.getByRole('timer').textContent();
+  await page.clock.runFor(5_000);
+  await page.evaluate(setVisibility, 'visible');
+  await expect(page.getByRole('timer')).toHaveText(secondsLeft);
+
+  await pressButtons(page, 'Resume');
+  await page.clock.runFor(61_000);
+  await expect(page.getByRole('heading', { name: 'Time’s up!' })).toBeVisible();
+});
+
+test('Who said it? reveals each scene and verse, and plays to its end', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('whoSaid'));
+  await pressButtons(page, 'Start');
+  await expect(page.getByText('Your turn, Mom')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await playToEnd(page, async () => {
+    await chooseRightSpeaker(page);
+    await expect(page.getByTestId('verse-reference')).toHaveText(/^Ruth \d:\d+/);
+    await expect(page.getByRole('img', { name: /\w/ })).toBeVisible();
+  });
+  await expect(page.getByRole('heading', { name: 'Everybody wins!' })).toBeVisible();
+});
+
+test('Story order plays to its end by tapping, a wrong picture included', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('storyOrder'));
+  await pressButtons(page, 'Clear');
+  await page.getByRole('checkbox', { name: 'Sam' }).click();
+  await pressButtons(page, 'Start');
+  await pressButtons(page, (await listStoryCardNames(page))[1]);
+  await expect(page.getByText('Not that one yet. Try another!')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
+  await playToEnd(page, orderStoryCards);
+  await expect(page.getByRole('heading', { name: 'Well done, Sam!' })).toBeVisible();
+});

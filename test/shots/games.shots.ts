@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import type { GameType } from '../../types/records';
+import {
+  buildGameLaunch,
+  chooseRightSpeaker,
+  endGameEarly,
+  listStoryCardNames,
+  openGameTv,
+  orderStoryCards,
+  pressButtons,
+  typeRemainingWords,
+} from '../browser/support/games';
+import { defineShots, type Shot } from './defineShots';
+
+/** The name of a button to press, or an action, which may return the TV's page. */
+type Step = string | RegExp | ((page: Page) => Promise<Page | void>);
+
+const CLUE = / for 300$/;
+
+function buildShot(name: string, gameType: GameType, steps: Step[], overrides?: Partial<Shot>): Shot {
+  async function prepare(page: Page) {
+    let capturedPage = page;
+    for (const step of steps) {
+      capturedPage = (await (typeof step === 'function' ? step(page) : pressButtons(page, step))) ?? capturedPage;
+    }
+    return capturedPage;
+  }
+  return { ...buildGameLaunch(gameType, 'GEN', [3, 4, 8, 12, 27, 37]), name, prepare, ...overrides };
+}
+
+async function placeOneCardAndMissOne(page: Page) {
+  const [firstName, , thirdName] = await listStoryCardNames(page);
+  await pressButtons(page, firstName, thirdName);
+}
+
+const LARGE_TEXT: Partial<Shot> = { sample: 'longNames', textScale: 2, sizes: ['smallPhone', 'tabletLandscape'] };
+const TV: Partial<Shot> = { sizes: ['tv'] };
+
+defineShots('games', [
+  { name: 'hub-locked', sample: 'new', path: '/games' },
+  { name: 'locked', sample: 'new', path: '/play/storyOrder' },
+  buildShot('hub', 'jeopardy', [
+    'Start',
+    CLUE,
+    'Right',
+    endGameEarly,
+    'Done',
+    'Word game, Play',
+    'Start',
+    'Go!',
+    'Back',
+  ]),
+  buildShot('hub-large-text', 'jeopardy', ['Back'], LARGE_TEXT),
+  buildShot('teams', 'jeopardy', []),
+  buildShot('teams-large-text', 'jeopardy', [], LARGE_TEXT),
+  buildShot('players', 'whoSaid', []),
+  buildShot('players-class', 'word', [], { sample: 'class' }),
+  buildShot('quiz-board', 'jeopardy', ['Start', CLUE, 'Right', 'Back to the board']),
+  buildShot('quiz-board-large-text', 'jeopardy', ['Start'], LARGE_TEXT),
+  buildShot('quiz-question', 'jeopardy', ['Start', CLUE, 'Show choices']),
+  buildShot('quiz-question-large-text', 'jeopardy', ['Start', CLUE], LARGE_TEXT),
+  buildShot('quiz-answer', 'jeopardy', ['Start', CLUE, 'Right']),
+  buildShot('quiz-victory', 'jeopardy', ['Start', CLUE, 'Right', endGameEarly]),
+  buildShot('quiz-no-winner', 'jeopardy', ['Start', endGameEarly]),
+  buildShot('audience-board', 'jeopardy', ['Start', openGameTv, CLUE, 'Right', 'Back to the board'], TV),
+  buildShot('audience-question', 'jeopardy', ['Start', openGameTv, CLUE, 'Show choices'], TV),
+  buildShot('audience-answer', 'jeopardy', ['Start', openGameTv, CLUE, 'Right'], TV),
+  buildShot('audience-victory', 'jeopardy', ['Start', openGameTv, CLUE, 'Right', endGameEarly], TV),
+  buildShot('word-ready', 'word', ['Start']),
+  buildShot('word-puzzle', 'word', ['Start', 'Go!', 'Skip', 'Hint']),
+  buildShot('word-puzzle-large-text', 'word', ['Start', 'Go!'], LARGE_TEXT),
+  buildShot('word-summary', 'word', ['Start', 'Go!', 'Skip', typeRemainingWords]),
+  buildShot('word-victory', 'word', ['Start', 'Go!', typeRemainingWords, 'See results']),
+  buildShot('quotation', 'whoSaid', ['Start']),
+  buildShot('quotation-large-text', 'whoSaid', ['Start'], LARGE_TEXT),
+  buildShot('quotation-reveal', 'whoSaid', ['Start', chooseRightSpeaker]),
+  buildShot('quotation-victory', 'whoSaid', ['Start', chooseRightSpeaker, endGameEarly]),
+  buildShot('story', 'storyOrder', ['Start', placeOneCardAndMissOne]),
+  buildShot('story-complete', 'storyOrder', ['Start', orderStoryCards]),
+  buildShot('story-victory', 'storyOrder', ['Start', orderStoryCards, endGameEarly]),
+  buildShot('story-victory-large-text', 'storyOrder', ['Start', orderStoryCards, endGameEarly], LARGE_TEXT),
+]);
