@@ -93,9 +93,9 @@ scenes:
       void wide
       paradise golden
       deer 14 y:80
-      giraffe 88 left y:78 size:0.8
-      adam 37 praising size:1.6 y:90 focus
-      eve 64 left praising size:1.6 y:90
+      giraffe 89 left y:76 size:0.55
+      adam 36 praising size:1.6 y:90 focus
+      eve 63 left praising size:1.6 y:90
       lion 20 cub y:95 size:0.9
       lamb 80 left y:95 size:1.2
       rabbit 51 y:97 size:0.8

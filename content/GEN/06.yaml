@@ -15,12 +15,12 @@ scenes:
     alt: People quarrel among broken jars under a dark sky, while one beam of light falls on Noah praying.
     picture: |
       street dusk cloudy
-      light-beam 80 middle
-      man 13 pointing angry color:red
-      man 50 left refusing angry color:brown
+      light-beam 80
+      lamech 13 pointing angry
+      tubal-cain 48 left refusing angry color:red
       broken-jar 31
-      broken-jar 66 y:98
-      noah 80 middle left praying focus
+      broken-jar 62 y:98
+      noah 81 left praying focus
   - from: 9
     title: Make a ship
     event: true

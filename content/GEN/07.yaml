@@ -15,15 +15,15 @@ scenes:
       void wide
       boarding-path
       noahs-ark 58 open y:47 size:0.74 focus
-      noah 64 left welcoming y:58 size:0.52
+      noah 61 left welcoming y:60 size:0.52
       sheep 42 y:54 size:0.35
       sheep 49 y:52 size:0.33
       deer 20 y:60 size:0.42
       deer 31 y:57 size:0.4
       lion 36 left y:72 size:0.55
       lion 53 left lioness y:74 size:0.58
-      giraffe 80 left y:79 size:0.6
-      giraffe 90 left y:91 size:0.66
+      giraffe 76 left y:81 size:0.52
+      giraffe 91 left y:85 size:0.55
       elephant 15 y:95 size:0.56
       elephant 44 y:95 size:0.56
       rabbit 65 y:94 size:0.6

@@ -17,16 +17,17 @@ scenes:
     event: true
     alt: Light shines on Noah and his three sons beside a stream, where a deer walks, birds fly and a fish leaps.
     picture: |
-      river
-      light 40
-      deer 84 back walking
-      fish 74 flying y:66 rotate:-30
-      sparrow 80 y:26 count:4 size:0.8
-      shem 10 looking-up happy size:0.85
-      ham 26 looking-up happy size:0.85
-      japheth 62 left looking-up happy size:0.85
-      noah 44 welcoming focus
-      rabbit 88
+      river wide
+      light 50
+      noahs-ark 16 far
+      deer 84 back walking size:1.3
+      fish 86 flying y:70 rotate:-30 size:1.2
+      sparrow 78 y:30 count:4 size:0.9
+      shem 11 praising size:1.15 y:95
+      ham 30 looking-up happy size:1.15 y:95
+      japheth 71 left looking-up happy size:1.15 y:95
+      noah 50 praising size:1.5 y:96 focus
+      rabbit 86 left y:97
   - from: 8
     title: A rainbow in the cloud
     event: true

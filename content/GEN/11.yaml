@@ -16,9 +16,14 @@ scenes:
     picture: |
       void wide
       babel-plain focus
+      servant 27 carrying holding:bricks y:63.5 size:0.3
+      servant 68 left carrying holding:bricks y:61.5 size:0.3
+      man 44 striking holding:hammer y:54.5 size:0.28
+      servant 56 left carrying holding:bricks y:45 size:0.25
+      man 49 waving y:10.5 size:0.2
       oven 12 y:97 size:1.2
       bricks 30 y:98 size:1.2
-      servant 44 carrying holding:bricks y:98 size:0.75
+      man 44 carrying holding:bricks y:98 size:0.75
       man 68 left pointing-up joyful y:98 size:0.8
       maid 86 left balancing holding:bricks y:98 size:0.75
   - from: 5
@@ -39,17 +44,18 @@ scenes:
       bricks 35 y:99
   - from: 10
     title: From Shem to Abram
-    alt: A long line of fathers and sons winds down a hill, from white-haired Shem to little Abram.
+    alt: A line of fathers and sons winds down a long road from Noah’s ship, from white-haired Shem to little Abram.
     picture: |
-      hills wide
-      shem 12 old waving y:56 size:0.6
-      elder 32 walking y:58 size:0.62
-      elder 52 walking y:61 size:0.66
-      man 72 walking y:65 size:0.7
-      man 88 left walking y:76 size:0.8
-      nahor 70 left walking y:92 size:0.95
-      terah 47 left walking happy y:95 size:1.15
-      abraham 22 child left waving y:96 size:1.4 focus
+      void wide
+      road-of-generations
+      noahs-ark 14 y:34 size:0.24
+      shem 30 old waving y:41 size:0.6
+      elder 48 walking y:43 size:0.62
+      elder 66 walking y:47 size:0.68
+      man 88 left walking y:60 size:0.8
+      nahor 72 left walking y:80 size:0.95
+      terah 48 left walking happy y:90 size:1.25
+      abraham 20 child left waving y:94 size:1.9 focus
   - from: 27
     title: Terah leaves Ur
     event: true

@@ -13,15 +13,19 @@ scenes:
     event: true
     alt: Two angry herdsmen argue in the middle of a field crammed with sheep, goats and cattle.
     picture: |
-      pasture noon
-      sheep 50 back count:12
-      cow 16 middle
-      ox 86 middle left
-      shepherd 34 pointing angry focus
-      shepherd 68 left refusing angry
-      sheep 14 y:100 size:0.9
-      goat 51 y:101 size:0.8
-      sheep 88 left y:100 size:0.9
+      pasture noon wide
+      tent 10 far
+      tent 90 far color:green
+      cow 18 back count:3 spread:26
+      ox 82 back left count:3 spread:26
+      sheep 50 back count:8 spread:34
+      sheep 14 middle count:4 spread:22
+      goat 86 middle left count:4 spread:22
+      shepherd 36 pointing angry size:1.5 y:92 focus
+      shepherd 67 left refusing angry size:1.5 y:92
+      sheep 15 y:97 size:1.3
+      lamb 51 y:97 size:1.3
+      sheep 86 left y:97 size:1.3
   - from: 8
     title: Left or right?
     event: true

@@ -40,13 +40,14 @@ scenes:
   - from: 15
     title: Sarai becomes Sarah
     event: true
-    alt: Old Abraham sits on the ground laughing as he pictures old Sarah holding a baby.
+    alt: Old Abraham sits laughing beside an empty cradle as he pictures old Sarah with a baby and a crown.
     picture: |
       camp afternoon
-      abraham 26 sitting joyful size:1.5 focus
-      dream 66 golden y:27 size:1.1
-      sarah in:dream cradling joyful
-      lamb 74 left
+      abraham 24 sitting joyful size:1.5 focus
+      dream 62 golden y:28 size:1.15
+      sarah in:dream 40 cradling joyful size:1.05
+      crown in:dream 82 size:0.9
+      cradle 74 size:1.3
 
 notes: |
   10-14 | bodily | God tells Abraham that every boy in his family is to carry a sign of the covenant on his body, from eight days old.

@@ -37,14 +37,14 @@ scenes:
     picture: |
       void wide
       oak-of-mamre
-      angel 58 left blessing happy y:84 size:1.15 color:c8504a
-      angel 37 seated happy y:92 size:1.15 color:f2c25e
-      angel 82 left seated happy y:92 size:1.15 color:5aa88a
-      table 59 y:93 size:1.3 focus
+      second-visitor 59 left blessing happy y:92 size:1.45
+      first-visitor 38 seated happy y:94 size:1.3
+      third-visitor 82 left seated happy y:94 size:1.3
+      table 60 y:95 size:1.4 focus
       cup on:table color:gold size:1.1
-      cakes on:table 51
-      milk on:table 67 size:0.8
-      abraham 11 offering happy holding:bread y:98 size:1.25
+      cakes on:table 52
+      milk on:table 68 size:0.8
+      abraham 11 offering happy holding:bread y:98 size:1.45
   - from: 9
     title: Sarah laughs
     event: true
@@ -52,9 +52,9 @@ scenes:
     picture: |
       pasture noon close
       oak 76 back size:1.2
-      angel 76 back left speaking y:66 color:c8504a
-      angel 60 back seated y:70 color:f2c25e
-      angel 91 back left seated y:70 color:5aa88a
+      second-visitor 75 back left speaking y:70.5 size:1.1
+      first-visitor 60 back seated y:71
+      third-visitor 89 back left seated y:71
       table 75 back y:72
       sarah 33 thinking joyful size:1.1 y:102 focus
       tent-flap
@@ -64,11 +64,11 @@ scenes:
     alt: Abraham walks with the three visitors to a hilltop, where they look down at a faraway city.
     picture: |
       summit afternoon wide
-      city 84 far size:1.1 y:60
-      angel 14 walking size:1.15 color:5aa88a
-      angel 36 walking size:1.15 color:f2c25e
-      angel 58 pointing size:1.15 color:c8504a focus
-      abraham 79 walking worried holding:staff y:97 size:1.1
+      city 82 far size:1.2 y:58
+      third-visitor 17 walking size:1.15
+      first-visitor 38 walking size:1.15
+      second-visitor 59 pointing size:1.15 focus
+      abraham 81 walking worried holding:staff y:98 size:1.15
   - from: 22
     title: What if there are ten?
     event: true

@@ -18,14 +18,14 @@ scenes:
   - from: 1
     title: A dream in the night
     event: true
-    alt: King Abimelech sits up startled in bed as a light shows him Sarah in a dream.
+    alt: King Abimelech sleeps in his bed as a golden dream shows him Abraham reaching for Sarah.
     picture: |
       hall night
-      light 80 rings
-      bed 38
-      abimelech on:bed 28 sitting afraid focus
-      dream 66 golden
+      bed 46 size:1.1 y:96
+      abimelech on:bed sleeping focus
+      dream 60 golden size:1.2 y:28
       sarah in:dream worried
+      abraham in:dream left reaching sad
   - from: 8
     title: What have you done?
     event: true

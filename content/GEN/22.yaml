@@ -27,25 +27,25 @@ scenes:
     alt: Isaac carries wood up a mountain beside Abraham and his torch, while two young men wait below with the donkey.
     picture: |
       mountain-foot dawn
-      donkey 14 far size:1.2 y:66
-      servant 4 far y:67 size:1.2
-      servant 25 far left y:67 size:1.2
-      isaac 48 youth carrying holding:firewood size:1.15 y:98 focus
-      abraham 76 walking sad holding:torch y:92 size:1.1
+      donkey 15 back y:72 size:0.9
+      servant 5 back y:76
+      servant 28 back left y:74
+      firewood 45 flying y:63 size:1.7 rotate:-25
+      isaac 53 youth walking worried size:1.15 y:98 focus
+      abraham 78 walking sad holding:torch y:92 size:1.1
   - from: 9
     title: A ram in the thicket
     event: true
     alt: Abraham hugs Isaac by the altar as an angel points to a ram caught by its horns in a bush.
     picture: |
       summit
-      angel 56 flying pointing happy y:28 size:0.68 rotate:42
-      altar 48 back wood size:1.3
-      abraham 15 embracing joyful
-      isaac 31 youth left embracing
-      bush 76 size:1.3 y:84
-      thornbush 68 size:1.1 y:84
-      ram 76 left size:1.15 focus
-      thorns 58 y:95
+      angel 54 flying pointing happy y:24 size:0.68 rotate:42
+      altar 46 back wood size:1.2
+      abraham 13 embracing joyful
+      isaac 29 youth left embracing
+      bush 76 size:1.7 y:84
+      ram 74 left size:1.25 y:96 focus
+      tangled-branches 69 y:95 size:1.4
   - from: 15
     title: Like the stars and the sand
     alt: Abraham and Isaac look out over a long sandy seashore under a sky full of stars.
@@ -59,12 +59,14 @@ scenes:
     alt: A messenger with a camel tells Abraham about his brother’s many children and a little girl named Rebekah.
     picture: |
       camp afternoon
-      camel 82 middle left kneeling size:0.8
-      stranger 22 speaking joyful focus
-      abraham 58 left sitting amazed
-      dream 66 size:1.05
-      crowd in:dream 36 children several waving size:1.4
-      rebekah in:dream 88 child waving size:0.7
+      camel 86 middle left size:0.75
+      stranger 16 speaking joyful focus
+      abraham 52 left sitting amazed y:96
+      dream 60 size:1.15 y:26
+      boy in:dream waving
+      boy in:dream happy
+      boy in:dream dancing
+      rebekah in:dream child waving
 
 notes: |
   9-10 | violent | On the mountain, Abraham builds the altar and gets ready to give Isaac back to God.

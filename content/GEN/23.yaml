@@ -25,15 +25,16 @@ scenes:
   - from: 7
     title: Weighing the silver
     event: true
-    alt: At the city gate, Abraham weighs silver on big scales for Ephron while the townspeople watch.
+    alt: At the city gate, Abraham weighs silver on big scales for Ephron while two elders watch.
     picture: |
       city-gate
-      crowd 50 back elders many
-      abraham 16 offering holding:coins
-      scales 51 size:1.9 focus
-      coins 40 y:99
-      money-bag 64 y:99
-      ephron 85 left speaking happy
+      elder 30 back y:68
+      elder 70 back left y:68
+      abraham 13 offering holding:coins
+      scales 51 size:2.2 y:94 focus
+      coins 36 y:99 size:1.3
+      money-bag 68 y:99
+      ephron 88 left speaking happy
   - from: 17
     title: The cave of Machpelah
     event: true

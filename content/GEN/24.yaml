@@ -37,13 +37,20 @@ scenes:
     event: true
     alt: Old Abraham waves from his tent as his servant leads ten camels away over the hills.
     picture: |
-      hills dawn wide
+      pasture noon wide
       tent 6 back
-      camel 62 far count:5 spread:60 loaded walking size:1.1 y:57
-      camel 62 back count:4 spread:58 loaded walking y:72 size:0.9
-      abraham 13 waving size:1.2
-      camel 52 loaded walking y:98 size:0.8 focus
-      eliezer 80 walking holding:staff y:98 size:0.9
+      camel 30 loaded walking y:62 size:0.42
+      camel 45 loaded walking y:62 size:0.42
+      camel 60 loaded walking y:62 size:0.42
+      camel 75 loaded walking y:62 size:0.42
+      camel 90 loaded walking y:62 size:0.42
+      camel 32 loaded walking y:77 size:0.5
+      camel 50 loaded walking y:77 size:0.5
+      camel 68 loaded walking y:77 size:0.5
+      camel 86 loaded walking y:77 size:0.5
+      abraham 12 waving size:1.3 y:95
+      camel 48 loaded walking y:99 size:0.72 focus
+      eliezer 74 walking holding:staff y:99 size:0.8
   - from: 11
     title: Water for the camels
     event: true

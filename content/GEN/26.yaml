@@ -38,12 +38,13 @@ scenes:
     alt: Isaac digs a new well that sparkles with water while herdsmen argue over two other wells behind him.
     picture: |
       valley noon
-      well 42 back size:0.7 y:65
-      well 90 back size:0.7 y:65
-      shepherd 58 back refusing angry y:65
-      shepherd 75 back left pointing angry y:65
-      isaac 20 working happy y:96 size:1.1 focus
-      spring 64 y:98
+      well 44 back y:64
+      well 90 back y:64
+      shepherd 59 back refusing angry y:65 size:1.1
+      shepherd 75 back left pointing angry y:65 size:1.1
+      dug-hole 62 y:97
+      spring 53 y:96 size:0.65
+      isaac 16 working happy holding:shovel y:98 size:1.1 focus
   - from: 23
     title: A feast of peace
     event: true

@@ -54,13 +54,13 @@ scenes:
   - from: 18
     title: The hands of Esau
     event: true
-    alt: Blind old Isaac reaches out to feel the goat fur on Jacob, who kneels in Esau’s clothes with a dish of food.
+    alt: Blind old Isaac reaches out to feel the goat fur on the arms of Jacob, who kneels in Esau’s clothes by a dish of food.
     picture: |
       tent-interior close
-      stool 72 left
-      jacob 34 disguised kneeling worried focus
+      stool 76 left size:1.1 y:95
       isaac on:stool old offering blind
-      stew 14 y:98
+      jacob-in-goatskins 29 size:1.15 y:96 focus
+      stew 10 y:99
   - from: 30
     title: Bless me too!
     event: true
@@ -77,12 +77,12 @@ scenes:
     event: true
     alt: By night, Rebekah points Jacob down the road while Esau glares by the campfire.
     picture: |
-      road night
+      road dusk
       tent 12 back lit
-      esau 12 middle sitting angry
-      campfire 28 middle size:0.7
-      rebekah 46 pointing worried
-      jacob 80 running afraid holding:bundle focus
+      esau 12 middle sitting angry size:1.2
+      campfire 27 middle size:0.6
+      rebekah 42 pointing worried y:96
+      jacob 74 running afraid holding:bundle y:96 focus
 
 echoes: |
   11 a hairy man

@@ -34,8 +34,8 @@ scenes:
       angel 45 left walking y:40 size:0.48
       angel 54 praising y:58 size:0.62
       angel 74 left welcoming y:80 size:0.8
-      rock 12 y:94 size:0.9
       jacob 34 sleeping y:93 size:1.45
+      pillow-stone 17 y:94 size:1.55
   - from: 16
     title: The gate of heaven
     event: true

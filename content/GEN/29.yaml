@@ -58,12 +58,13 @@ scenes:
   - from: 21
     title: It was Leah!
     event: true
-    alt: Under the wedding garlands, a shocked Jacob sees that his bride is Leah, while Laban shrugs.
+    alt: Under the wedding canopy, a shocked Jacob sees that his bride in white is Leah, while Laban shrugs.
     picture: |
       camp dawn
-      jacob 18 shielding amazed focus
-      leah 50 left standing worried holding:flowers
-      laban 82 left shrugging sly
+      canopy 50 middle size:1.3
+      jacob 17 shielding amazed size:1.1 y:96
+      leah 50 left bridal standing worried holding:flowers size:1.1 y:96 focus
+      laban 83 left shrugging sly y:96
       flower-garlands
   - from: 31
     title: Leah’s four boys

@@ -47,12 +47,13 @@ scenes:
   - from: 14
     title: Reuben finds mandrakes
     event: true
-    alt: In a wheat field, little Reuben brings flowering mandrakes to Leah while Rachel reaches for them.
+    alt: In a wheat field, little Reuben brings a big flowering mandrake to Leah while Rachel asks for some.
     picture: |
       field noon
-      reuben 20 child offering joyful holding:flowers+purple size:1.4 focus
-      leah 58 left kneeling happy
-      rachel 84 left reaching worried
+      reuben 15 child offering joyful size:1.3
+      mandrake 33 flying y:66 size:1.05 rotate:24 focus
+      leah 62 left kneeling happy
+      rachel 87 left speaking worried
   - from: 22
     title: God remembers Rachel
     event: true

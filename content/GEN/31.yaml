@@ -23,15 +23,19 @@ scenes:
   - from: 1
     title: A secret meeting in the field
     event: true
-    alt: Among his spotted goats, Jacob whispers his plan to Rachel and Leah while Laban frowns far away.
+    alt: Among his spotted goats, Jacob tells Rachel and Leah his plan to leave by camel, while Laban frowns far away.
     picture: |
       pasture sunset
-      laban 90 back left refusing angry
-      goat 60 back speckled count:3
-      jacob 18 speaking worried focus
-      rachel 46 left thinking
-      leah 66 left standing worried
-      goat 86 left speckled size:0.8 y:98
+      laban 90 back left refusing angry y:64
+      jacob 16 speaking worried y:84 focus
+      rachel 46 left thinking y:84
+      leah 66 left standing worried y:84
+      goat 26 streaked grazing size:0.85 y:99
+      goat 56 speckled size:0.75 y:99
+      goat 84 left speckled y:96
+      dream 42 size:0.75 y:17
+      signpost in:dream
+      camel in:dream loaded walking
   - from: 17
     title: Across the river
     event: true
@@ -60,17 +64,15 @@ scenes:
       household-idols 88 y:97 size:1.1
   - from: 36
     title: Twenty years of work
-    alt: Jacob remembers guarding Laban’s sheep under the burning sun by day and in the frost by night.
+    alt: Jacob guards Laban’s sheep under a burning sun on one side, and holds a lamb in the frosty night on the other.
     picture: |
-      hills
-      jacob 18 pointing-up angry focus
-      laban 84 left sitting worried
-      dream 64 night size:1.1 y:26
-      ornate-sun in:dream 14 y:18 size:0.7
-      moon in:dream 88 y:18 size:0.7
-      jacob in:dream 46 sitting tired holding:crook size:1.2
-      sheep in:dream 74 left
-      sheep 54
+      void
+      heat-and-frost
+      ornate-sun 24 y:20 size:1.1
+      jacob 18 standing tired holding:crook focus
+      sheep 36 left lying y:97 size:0.8
+      jacob 76 left cradling tired holding:lamb
+      sheep 88 left lying y:98 size:0.7
   - from: 43
     title: A heap of stones
     event: true

@@ -69,7 +69,7 @@ scenes:
       river dawn close
       light 50 burst y:22
       jacob 30 wrestling stern focus
-      angel 70 left wrestling calm
+      wrestler-at-peniel 68 left wrestling calm
 
 echoes: |
   2 This is God’s army

@@ -21,10 +21,10 @@ scenes:
       oak 56 middle size:1.2
       leah 78 middle left
       rachel 91 middle left
-      jacob 18 working
-      pit 58 size:0.9 y:96
-      household-idols 56 size:1.6 y:92 focus
-      earrings 82 y:97 size:0.8
+      dug-hole 64 y:97
+      household-idols 56 size:1.6 y:95 focus
+      earrings 74 y:99 size:0.8
+      jacob 16 working holding:shovel y:96
   - from: 6
     title: Your name is Israel
     event: true

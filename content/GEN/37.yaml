@@ -31,9 +31,9 @@ scenes:
     picture: |
       void
       coat-rays
-      josephs-brothers 85 three left angry y:86 size:0.7
-      jacob 11 old speaking joyful y:88 size:0.85
-      joseph 47 welcoming joyful size:1.5 y:95 focus
+      josephs-brothers 85 three left angry y:86 size:0.76
+      jacob 11 old speaking joyful y:90 size:0.95
+      joseph 47 welcoming joyful size:1.38 y:97 focus
   - from: 5
     title: Two dreams
     event: true

@@ -28,15 +28,18 @@ scenes:
   - from: 1
     title: Grain in Egypt
     event: true
-    alt: Beside empty baskets, old Jacob keeps Benjamin close and points his other sons toward Egypt.
+    alt: Beside an empty basket, old Jacob keeps Benjamin close and sends his other sons off, thinking of Egypt’s grain.
     picture: |
       desert drought
-      pyramid 86 far size:0.55 y:58
-      josephs-brothers 74 five walking worried size:0.62 y:90
-      benjamin 10 worried
-      jacob 28 old pointing stern focus
-      basket 46 empty y:96
-      basket 60 empty y:99
+      pyramid 84 back size:0.6 y:60
+      josephs-brothers 76 five walking worried size:0.62 y:96
+      benjamin 9 worried
+      jacob 27 old pointing stern focus
+      basket 48 empty y:97 size:1.3
+      dream 60 size:0.9 y:20 golden
+      sack in:dream open
+      basket in:dream bread
+      sheaf in:dream
   - from: 6
     title: You are spies!
     event: true
@@ -61,15 +64,17 @@ scenes:
     event: true
     alt: The brothers and their father stare in fright at silver shining in their open sacks of grain.
     picture: |
-      camp dusk
-      josephs-brothers 30 middle five shielding size:1.1
-      jacob 84 old left shielding
-      sack 20 open size:1.3 y:99
-      coins on:sack
-      sack 42 open size:1.4 y:99 focus
-      coins on:sack
-      sack 64 open size:1.3 y:99
-      coins on:sack
+      tent-interior
+      judah 12 shielding y:86
+      reuben 37 shrugging amazed y:80 size:0.9
+      levi 60 left thinking afraid y:80 size:0.9
+      jacob 86 old left shielding y:86
+      sack 26 open size:1.4 y:99
+      sack 50 open size:1.5 y:99 focus
+      sack 74 open size:1.4 y:99
+      coins 26 flying y:77 size:1.3
+      coins 50 flying y:76 size:1.4
+      coins 74 flying y:77 size:1.3
 
 notes: |
   37 | violent | Reuben makes a rash and desperate promise that he will bring Benjamin safely home.

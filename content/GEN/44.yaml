@@ -31,11 +31,12 @@ scenes:
     alt: On the road, the silver cup gleams in Benjamin’s open sack, and his brothers cry out.
     picture: |
       road dawn
-      josephs-brothers 56 middle five left shielding size:0.85 y:72
-      steward 14 pointing stern
-      sack 52 open size:1.4 y:99
-      silver-cup on:sack size:1.7 focus
-      benjamin 84 left shrugging afraid
+      judah 30 middle weeping
+      reuben 70 middle left shielding
+      steward 11 pointing stern y:97
+      silver-cup 50 size:1.8 y:86 rotate:10 focus
+      sack 50 open size:1.6 y:99
+      benjamin 86 left shrugging afraid y:98
   - from: 14
     title: Back before Joseph
     event: true

@@ -18,12 +18,14 @@ scenes:
   - from: 1
     title: The secret is out
     event: true
-    alt: Joseph throws his arms wide in the palace, and his brothers stare in amazement.
+    alt: Joseph, without his headdress, throws his arms wide, and his amazed brothers remember the boy in the colorful coat.
     picture: |
       palace
       glow 70
-      josephs-brothers 24 five shielding amazed size:0.8
-      joseph 72 left vizier welcoming joyful size:1.25 y:97 focus
+      josephs-brothers 22 five shielding amazed size:0.8
+      joseph 71 left revealed welcoming joyful size:1.25 y:97 focus
+      dream 30 left size:0.85 y:20 golden
+      joseph in:dream welcoming size:1.15
   - from: 14
     title: Hugs and tears
     event: true
@@ -38,14 +40,13 @@ scenes:
   - from: 21
     title: Joseph is still alive
     event: true
-    alt: Old Jacob lifts his hands for joy as his sons run up with a wagon and a loaded donkey from Egypt.
+    alt: Old Jacob lifts his hands for joy as Benjamin runs up ahead of a big wagon and a loaded donkey from Egypt.
     picture: |
       hills
-      cart 82 back left covered size:1.3 y:66
-      donkey 54 back left loaded size:0.9 y:66
-      jacob 18 old praising size:1.1 focus
-      benjamin 48 left running joyful y:98 size:0.8
-      judah 78 left running joyful y:99 size:0.8
+      cart 76 middle left covered size:1.4 y:74
+      jacob 16 old praising size:1.1 focus
+      benjamin 44 left running joyful y:98 size:0.95
+      donkey 78 left loaded size:0.8 y:99
 
 echoes: |
   3 I am Joseph

@@ -21,15 +21,14 @@ scenes:
   - from: 1
     title: A visit to Grandfather
     event: true
-    alt: Joseph and his two boys hurry toward a tent, where old Jacob sits up in his bed.
+    alt: Joseph brings his two boys into the tent, where old Jacob sits up in his bed to greet them.
     picture: |
-      nile
-      tent 76 size:0.6 y:88
-      bed 78 left size:0.6 y:95
-      jacob on:bed old sitting happy size:1.3
-      joseph 14 vizier walking worried
-      manasseh 32 running happy focus
-      ephraim 48 running joyful size:0.9
+      tent-interior morning
+      bed 72 left size:0.85 y:94
+      jacob on:bed 80 old sitting happy size:1.2
+      joseph 11 vizier walking worried
+      manasseh 30 waving happy size:1.1 y:92 focus
+      ephraim 44 running joyful y:99
   - from: 8
     title: Right hand, left hand
     event: true

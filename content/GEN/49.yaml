@@ -21,15 +21,14 @@ scenes:
       joseph 88 left vizier kneeling y:99 size:1.2
   - from: 8
     title: The lion of Judah
-    alt: A great lion rests beside a golden scepter and a crown, with a donkey’s colt by a grapevine.
+    alt: A great crowned lion rests beside a golden scepter, with a donkey’s colt among the grapevines.
     picture: |
       vineyard sunset
-      light 40 burst y:44
-      vine 88 middle
-      donkey 82 middle left bare size:0.65
-      lion 38 lying size:1.6 y:88 focus
-      scepter 72 size:1.5 y:97 rotate:12
-      crown 50 y:98 size:1.2
+      light 40
+      donkey 88 middle left bare size:0.7 y:82
+      lion 36 lying size:1.45 y:88 focus
+      crown 50 flying y:47 size:1.7 rotate:6
+      scepter 70 size:1.6 y:98 rotate:8
   - from: 13
     title: A ship, a donkey and a doe
     alt: A ship sails by a shore where a donkey rests with its bags, a snake waits on the path and a deer runs free.

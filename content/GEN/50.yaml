@@ -18,17 +18,16 @@ scenes:
   - from: 1
     title: The long road to Canaan
     event: true
-    alt: Joseph leads a slow line of mourners and a chariot beside the wagon that carries Jacob home.
+    alt: Joseph and a crowd of mourners walk with the wagon that carries Jacob home to the family’s cave.
     picture: |
       desert sunset wide
-      crowd 28 back many egyptians walking sad size:1.2 y:68
-      chariot 64 back y:66
-      horse 80 back walking y:66 color:white
-      cart 36 size:1.2
-      coffin on:cart size:0.7 focus
-      ox 66 walking size:0.8
-      joseph 90 vizier weeping y:97
-      judah 8 weeping size:1.05
+      pyramid 10 far
+      tomb 86 back size:0.9 y:64
+      crowd 36 back many egyptians walking sad size:1.4 y:68
+      cart 32 size:1.55 y:96
+      coffin on:cart size:0.75 focus
+      ox 66 walking y:96
+      joseph 89 vizier weeping y:97 size:1.25
   - from: 15
     title: Don’t be afraid
     event: true

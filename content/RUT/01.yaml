@@ -30,20 +30,22 @@ scenes:
     alt: On the road, Ruth holds Naomi tight while Orpah walks away weeping.
     picture: |
       road sunset clear close
-      ruth 54 embracing peaceful focus
-      naomi 76 left embracing crying
+      naomi 77 left embracing crying
+      ruth 53 embracing peaceful focus
       orpah 18 middle left weeping
-      glow 65
+      glow 65 back size:1.9 y:88
+      barley-border
   - from: 19
     title: Home at harvest time
     event: true
-    alt: Women at the gate of Bethlehem stare in surprise as a sad Naomi arrives with Ruth.
+    alt: At barley harvest, women at the gate of Bethlehem stare in surprise as a sad Naomi arrives with Ruth.
     picture: |
-      city-gate afternoon medium
-      naomi 36 walking sad holding:staff focus
-      ruth 14 carrying holding:bundle
-      woman 68 left pointing amazed color:orange
-      woman 87 left balancing amazed color:green
+      city-gate afternoon
+      ruth 20 carrying holding:bundle
+      naomi 38 walking sad holding:staff focus
+      woman 66 left pointing amazed color:orange
+      woman 83 left balancing amazed holding:sheaf color:green
+      barley-border
 
 echoes: |
   6 giving them bread

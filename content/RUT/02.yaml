@@ -27,23 +27,27 @@ scenes:
   - from: 1
     title: Ruth goes gleaning
     event: true
-    alt: Ruth bends to pick up barley beside her basket, while Boaz asks his foreman who she is.
+    alt: Below Bethlehem, Ruth bends to pick up golden barley beside her basket, while Boaz asks his foreman who she is.
     picture: |
-      field morning medium
-      ruth 28 gleaning happy size:1.25 focus
-      boaz 68 middle left pointing
-      servant 87 middle left speaking holding:sickle
-      basket 58 grain
+      void
+      field-of-boaz
+      boaz 72 middle left pointing y:80
+      servant 89 middle left speaking holding:sickle y:80
+      ruth 30 gleaning happy holding:wheat size:1.45 y:95 focus
+      basket 66 grain size:1.4 y:96
       barley-border
   - from: 8
     title: A kind welcome
     event: true
-    alt: Boaz opens his arms in welcome to Ruth, who kneels in the golden field with a sheaf of barley.
+    alt: At mealtime in the golden field, Boaz offers bread to Ruth, who kneels near the reapers’ water jars.
     picture: |
-      field afternoon close
-      ruth 33 kneeling happy holding:sheaf focus
-      boaz 70 left welcoming happy
-      barley-border
+      field noon close
+      sheaf 8 middle
+      ruth 27 kneeling happy focus
+      boaz 72 left offering happy holding:bread
+      bowl 50 y:97 size:0.8
+      jar 91 y:96
+      pitcher 9 y:98
   - from: 17
     title: A basket full of barley
     event: true

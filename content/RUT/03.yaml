@@ -28,21 +28,30 @@ scenes:
   - from: 6
     title: Who are you?
     event: true
-    alt: Under the stars, Boaz sits up in surprise beside a heap of grain and finds Ruth kneeling at his feet.
+    alt: Under a full moon, Boaz sits up in surprise beside a great heap of grain and finds Ruth kneeling at his feet.
     picture: |
-      threshing-floor night starry close
-      boaz 34 sitting amazed focus
-      grain-heap 20 middle size:1.3
-      ruth 74 left kneeling calm
+      void close
+      moonlit-floor
+      grain-heap 26 middle size:2.6 y:84
+      winnowing-fork 6 middle rotate:10
+      boaz 34 sitting amazed y:94 focus
+      ruth 78 left kneeling calm y:94
   - from: 14
     title: Six measures of barley
     event: true
-    alt: At dawn, Ruth carries a heavy sack of barley home to Naomi, who waits at the door.
+    alt: At dawn, Boaz pours barley into Ruth’s red mantle, with six full measures in a row.
     picture: |
-      street dawn medium
-      ruth 30 carrying happy holding:sack+open focus
-      doorway 76 open
-      naomi 70 left welcoming happy
+      threshing-floor dawn
+      boaz 24 pouring happy holding:measure y:84 size:1.15
+      ruth 70 left offering joyful y:86 size:1.1
+      poured-stream 48 y:55 size:0.5 color:gold
+      mantle-of-barley 49 flying y:63 size:1.25 focus
+      measure 10 y:96 size:1.1
+      measure 26 y:96 size:1.1
+      measure 42 y:96 size:1.1
+      measure 58 y:96 size:1.1
+      measure 74 y:96 size:1.1
+      measure 90 y:96 size:1.1
 
 echoes: |
   5 I will do

@@ -20,12 +20,13 @@ scenes:
   - from: 1
     title: The sandal at the gate
     event: true
-    alt: At the city gate, the kinsman hands his sandal to Boaz while the elders watch.
+    alt: At the city gate, the kinsman hands his sandal to Boaz while ten elders watch.
     picture: |
-      city-gate morning close
-      kinsman 24 offering holding:sandal focus
-      boaz 62 left speaking happy
-      elder 88 middle left sitting happy
+      city-gate
+      crowd 50 back elders ten size:1.05 y:63
+      kinsman 18 offering happy size:1.15 y:98
+      sandal 47 flying y:67 size:2.3 rotate:80 focus
+      boaz 80 left offering joyful size:1.15 y:98
   - from: 11
     title: A baby named Obed
     event: true

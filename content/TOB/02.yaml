@@ -46,11 +46,11 @@ scenes:
     event: true
     alt: Anna stands by her loom with a little goat, while blind Tobit holds up a hand in doubt.
     picture: |
-      house-interior morning medium
-      loom 18 middle
-      anna 28 shrugging sad
-      goat 53 speaking size:0.8 focus
-      tobit 79 left refusing blind
+      house-interior
+      loom 17 size:1.15
+      anna 43 middle shrugging sad size:1.25
+      goat 52 speaking size:0.95 color:white y:98 focus
+      tobit 83 left refusing blind
 
 echoes: |
   1 a good dinner

@@ -33,11 +33,11 @@ scenes:
     event: true
     alt: Sarah weeps and lifts her hands by a window, while two maids point at her.
     picture: |
-      house-interior dusk medium
+      house-interior dusk
       sarah-of-ecbatana 72 praying crying size:1.2 focus
       light-beam 72
-      woman 14 thinking sly color:brown
-      woman 34 pointing angry color:olive
+      first-maid-of-raguel 14 thinking sly
+      second-maid-of-raguel 34 pointing angry
   - from: 16
     title: Raphael is sent
     event: true

@@ -26,12 +26,12 @@ scenes:
   - from: 1
     title: A stranger who knows the way
     event: true
-    alt: By the city gate, Tobias, holding a note, meets a glowing traveler who points the way.
+    alt: By the city gate, Tobias, holding a note, meets a traveler with faint wings of light, who points the way.
     picture: |
-      assyrian-city morning close
-      tobias 26 speaking amazed holding:letter
-      raphael 68 pointing happy focus
-      glow 68
+      assyrian-city close
+      tobias 20 offering happy holding:letter
+      hidden-wings 66
+      raphael 66 pointing happy focus
   - from: 9
     title: Tobit hires Azarias
     event: true
@@ -46,13 +46,14 @@ scenes:
     event: true
     alt: Tobias, the traveler and a little dog walk away from the city, while Anna weeps beside Tobit.
     picture: |
-      road dawn medium
-      tobias 48 waving happy focus
-      raphael 72 walking happy holding:staff
-      dog 26 walking
-      anna 20 back weeping
-      tobit 9 back blind
-      city 14 far
+      road dawn
+      city 12 far
+      tobit 8 middle waving blind size:0.85
+      anna 24 middle weeping size:0.85
+      hidden-wings 78
+      raphael 78 walking happy holding:staff
+      tobias 55 walking happy
+      dog 32 walking size:1.5 y:98 focus
 
 echoes: |
   6 I will go with you

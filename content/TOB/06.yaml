@@ -16,23 +16,25 @@ scenes:
   - from: 1
     title: The fish in the Tigris
     event: true
-    alt: A huge fish leaps out of the river at Tobias, while the angel points and the dog barks.
+    alt: A huge fish leaps out of the river at Tobias, while the angel calls out and the dog barks.
     picture: |
-      river sunset medium
-      tigris-fish 70 water left size:1.3 focus
-      tobias 34 reaching afraid
-      raphael 12 pointing calm
-      dog 58 speaking
+      void
+      tigris-bank
+      tigris-fish 66 flying left size:0.85 y:52 focus
+      raphael 11 speaking happy y:80 size:0.9
+      tobias 31 shielding afraid y:93
+      dog 47 speaking y:98 size:0.9
   - from: 5
     title: Supper by the river
     event: true
     alt: Tobias and his guide sit by a campfire under the stars, roasting the fish, with a small jar beside them.
     picture: |
-      river night starry medium
-      campfire 50
-      fish on:campfire
-      tobias 22 sitting happy holding:perfume focus
-      raphael 80 left sitting happy
+      river starry dusk
+      campfire 50 y:93 size:0.8
+      fish-on-spit 50 size:1.1 y:93 focus
+      tobias 17 sitting happy
+      raphael 83 left sitting happy
+      perfume 30 y:99
   - from: 9
     title: News of Sarah
     event: true

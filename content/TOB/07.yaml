@@ -39,11 +39,13 @@ scenes:
     event: true
     alt: Raguel blesses Tobias and Sarah as they hold out their hands to each other over the marriage contract.
     picture: |
-      hall sunset medium
-      raguel 15 blessing happy
-      tobias 48 offering happy
-      sarah-of-ecbatana 77 left offering happy focus
-      scroll 63
+      hall sunset
+      raguel 50 middle praising happy size:1.2
+      tobias 22 offering happy size:1.1 y:95
+      sarah-of-ecbatana 78 left offering happy size:1.1 y:95 focus
+      table 50 size:0.8 y:99
+      scroll on:table size:1.6
+      flower-garlands
 
 echoes: |
   5 He is my father

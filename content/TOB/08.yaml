@@ -29,10 +29,10 @@ scenes:
     event: true
     alt: Under the moon, a worried Raguel digs a hole while a smiling maid runs out with a lamp.
     picture: |
-      orchard night medium
-      raguel 24 working worried focus
-      pit 52 size:0.6
-      maid 80 left running joyful holding:lamp
+      orchard night
+      dug-hole 56 y:96 size:0.85
+      raguel 20 working worried holding:shovel size:1.15 y:96 focus
+      first-maid-of-raguel 82 middle left running joyful holding:lamp size:1.15
   - from: 15
     title: Fourteen days of feasting
     event: true

@@ -20,12 +20,13 @@ scenes:
   - from: 5
     title: The sealed bags
     event: true
-    alt: Gabael brings out sealed bags of silver to the guide, who holds up the note.
+    alt: Gabael brings out a heap of sealed bags of silver to the guide, who holds the note while a camel waits.
     picture: |
-      hall morning medium
-      raphael 20 offering happy holding:letter
-      money-bag 50 count:6 focus
-      gabael 80 left offering happy holding:money-bag
+      street morning
+      camel 50 back loaded size:1.2
+      raphael 14 offering happy holding:letter
+      money-bag 50 count:6 size:1.8 y:96 focus
+      gabael 86 left offering happy holding:money-bag
 
 echoes: |
   2 two camels

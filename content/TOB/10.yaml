@@ -20,13 +20,12 @@ scenes:
   - from: 1
     title: Anna watches the road
     event: true
-    alt: At dusk, Anna weeps beside an empty road, while blind Tobit waits at the door behind her.
+    alt: At sunset, Anna weeps beside an empty road, while blind Tobit waits by a wall marked with a line for every day.
     picture: |
-      road dusk close
-      anna 42 shielding crying focus
-      house 12 back lit
-      tobit 14 middle blind holding:staff
-      signpost 84 middle
+      road sunset
+      tally-wall 24 y:90
+      tobit 11 thinking blind y:96
+      anna 74 weeping size:1.2 y:96 focus
   - from: 8
     title: Goodbye to Ecbatana
     event: true

@@ -26,22 +26,23 @@ scenes:
   - from: 10
     title: Tobit’s eyes are opened
     event: true
-    alt: Tobias reaches toward his father’s eyes, and rings of light and color burst around Tobit’s amazed face.
+    alt: Tobias holds out the little jar of medicine, and rings of light and color burst around Tobit’s wide-open eyes.
     picture: |
-      street morning portrait
+      street portrait
       returning-sight
-      tobit 72 left amazed focus
-      tobias 22 reaching joyful
+      tobit 68 left praising happy focus
+      tobias 17 offering joyful holding:perfume size:0.9
   - from: 16
     title: Welcome, daughter!
     event: true
     alt: At the gate of Nineveh, Tobit joyfully greets Sarah and her camel, while the townspeople marvel.
     picture: |
-      assyrian-city noon medium
-      tobit 78 left welcoming joyful focus
-      sarah-of-ecbatana 46 happy
-      camel 22 middle loaded
-      crowd 64 back amazed few
+      assyrian-city noon
+      camel 15 middle loaded size:0.7
+      crowd 88 middle left amazed few size:0.8
+      sarah-of-ecbatana 40 walking happy y:96 size:1.05
+      tobit 68 left welcoming happy y:96 size:1.1 focus
+      flower-garlands
 
 echoes: |
   6 your son is coming

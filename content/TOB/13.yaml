@@ -10,13 +10,14 @@ scenes:
   - from: 1
     title: A prayer for rejoicing
     event: true
-    alt: On his rooftop at sunrise, Tobit lifts his hands in joy beside the scroll that he is writing.
+    alt: On his rooftop at sunrise, Tobit sings with lifted hands beside the long scroll that he has written.
     picture: |
       rooftop dawn close
-      tobit 34 praising joyful focus
-      table 74 size:0.8
-      scroll on:table
-      dove 76 y:28 left
+      light 74
+      tobit 27 praising joyful focus
+      song-scroll 73 size:0.95
+      pen-and-ink 52 y:96
+      melody 72 y:22
   - from: 9
     title: A city of jewels
     alt: People of many nations carry gifts toward a golden Jerusalem that sparkles with sapphires and emeralds.

@@ -12,28 +12,28 @@ scenes:
     event: true
     alt: Very old Tobit, seated, blesses Tobias and six boys gathered around him.
     picture: |
-      house-interior sunset medium
-      chair 18
-      tobit on:chair blessing old peaceful focus
-      tobias 88 middle left adult happy
-      boy 46 middle left happy
-      boy 60 middle left happy color:green
-      boy 74 middle left happy color:purple
-      boy 50 left sitting happy color:red
-      boy 68 left sitting amazed color:blue
-      boy 86 left sitting happy color:orange
+      house-interior sunset
+      chair 19
+      tobit on:chair blessing peaceful focus
+      tobias 89 middle left father happy size:1.25
+      boy 44 middle left happy size:1.25
+      boy 58 middle left happy color:green size:1.25
+      boy 72 middle left happy color:purple size:1.25
+      boy 48 left sitting happy color:red y:97
+      boy 66 left sitting amazed color:blue y:97
+      boy 84 left sitting happy color:orange y:97
   - from: 12
     title: The road to Ecbatana
     event: true
     alt: Tobias, Sarah and their sons lead a loaded camel away from Nineveh in the sunset.
     picture: |
-      desert sunset medium
-      city 16 far
-      tobias 80 walking old holding:staff focus
-      sarah-of-ecbatana 60 walking old
-      camel 32 middle loaded walking
-      boy 40 walking happy color:red
-      boy 18 walking color:blue
+      desert sunset
+      city 12 far
+      camel 24 middle loaded walking size:0.9
+      tobias 82 father walking holding:staff focus
+      sarah-of-ecbatana 61 walking
+      boy 42 walking happy color:red y:97
+      boy 16 walking color:blue y:98
 
 echoes: |
   1 giving thanks

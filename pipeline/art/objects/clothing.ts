@@ -7,7 +7,6 @@ import {
   drawGem,
   drawHighlight,
   drawMirrored,
-  drawRosette,
   drawSparkle,
   drawStacked,
   drawTassel,
@@ -22,8 +21,6 @@ import {
   LEAF,
   LEATHER,
   LINEN,
-  ORANGE,
-  PURPLE,
   SANDSTONE,
   SCARLET,
   SILVER,
@@ -44,6 +41,7 @@ import {
   drawSphere,
 } from '../materials/surfaces';
 import type { PartTable } from '../part';
+import { MANY_COLORS } from '../people/look';
 import { applyTransform, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
 import { drawPlatter } from './vessels';
 
@@ -64,14 +62,9 @@ export const drawColorfulCoat = (): string =>
   drawPanel(
     TUNIC_PATH,
     SCARLET,
-    [PURPLE, SCARLET, GOLD, TEAL, SCARLET, BLUE, ORANGE, LEAF]
-      .map((color, index) =>
-        drawStroke(`M-56 ${index * 12.5 - 98}Q0 ${index * 12.5 - 86} 56 ${index * 12.5 - 98}`, color, 13),
-      )
+    [...MANY_COLORS, ...MANY_COLORS]
+      .map((color, index) => drawStroke(`M${index * 8 - 52}-100V4`, color, 8.4))
       .join('') +
-      drawZigzag(-48, -78, 96, WHITE, 3) +
-      drawDots(-26, -42, 52, 9, 1.5, WHITE) +
-      drawMirrored(drawRosette(14, -55, 5, WHITE) + drawRosette(16, -30, 5, YELLOW)) +
       drawZigzag(-36, -15, 72, YELLOW, 3) +
       drawPath('M16-98L20 2H60V-98Z', INK, 0.14) +
       drawStroke('M-34-2Q0 3 34-2M-54-66L-42-52M54-66L42-52', GOLD, 6),

@@ -7,6 +7,7 @@ import { FAMILY_PARTS } from './family';
 import { FLOOD_PARTS } from './flood';
 import { JOSEPH_PARTS } from './joseph';
 import { NATION_PARTS } from './nations';
+import { PATRIARCH_PARTS } from './patriarchs';
 import { PROP_PARTS } from './props';
 import { SEA_LIFE_PARTS } from './seaLife';
 import { VISION_PARTS } from './visions';
@@ -20,6 +21,7 @@ export const GENESIS_PARTS: PartTable = {
   ...FLOOD_PARTS,
   ...JOSEPH_PARTS,
   ...NATION_PARTS,
+  ...PATRIARCH_PARTS,
   ...PROP_PARTS,
   ...SEA_LIFE_PARTS,
   ...VISION_PARTS,

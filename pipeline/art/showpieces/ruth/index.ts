@@ -3,6 +3,7 @@ import { STRAW, WHEAT } from '../../materials/palette';
 import { drawFlower } from '../../nature/plants';
 import type { PartTable } from '../../part';
 import { applyTransform, drawRepeated, drawStroke } from '../../svg';
+import { HARVEST_PARTS } from './harvest';
 
 const POPPY_COLOR = '#dc4a3d';
 const CORNFLOWER_COLOR = '#5f7fd6';
@@ -26,6 +27,7 @@ function drawBarleyCorner(): string {
 }
 
 export const RUTH_PARTS: PartTable = {
+  ...HARVEST_PARTS,
   'barley-border': {
     width: 1200,
     height: 1200,

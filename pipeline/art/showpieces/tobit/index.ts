@@ -4,6 +4,7 @@ import { drawRays } from '../../nature/skyShapes';
 import type { PartTable } from '../../part';
 import { applyTransform, drawCircle, drawGlow, drawRepeated } from '../../svg';
 import { JEWELED_CITY } from './jeweledCity';
+import { JOURNEY_PARTS } from './journey';
 import { LEAPING_FISH } from './leapingFish';
 
 // From darkness at the edge to daylight at Tobit's face.
@@ -19,6 +20,7 @@ function drawReturningSight(getRandom: () => number): string {
 }
 
 export const TOBIT_PARTS: PartTable = {
+  ...JOURNEY_PARTS,
   'tigris-fish': LEAPING_FISH,
   'jeweled-city': JEWELED_CITY,
   'returning-sight': {
