@@ -42,7 +42,7 @@ scenes:
     alt: The cloud stands over the tabernacle by day and glows like fire by night, and children look up at it.
     picture: |
       desert wide
-      cloud-and-fire
+      cloud-and-fire focus
       donkey 14 loaded y:98 size:0.75
       girl 38 left pointing-up joyful y:97
       boy 62 pointing-up amazed y:97

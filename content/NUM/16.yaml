@@ -50,8 +50,8 @@ scenes:
     alt: A great crack opens in the desert under three tilting tents as people run away.
     picture: |
       desert afternoon wide
-      korah-chasm
-      man 12 left running afraid y:76 focus
+      korah-chasm focus
+      man 12 left running afraid y:76
       woman 89 running afraid y:76
       boy 12 left running afraid y:98
       girl 89 running afraid y:98

@@ -36,8 +36,8 @@ scenes:
     alt: Balaam points to one enormous, brilliant star rising over the sleeping camp.
     picture: |
       desert night
-      star-of-jacob
-      balaam 22 pointing-up amazed focus
+      star-of-jacob focus
+      balaam 22 pointing-up amazed
 
 echoes: |
   6 gardens by the riverside
