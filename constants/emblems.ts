@@ -25,7 +25,6 @@ export const EMBLEM_ICON_NAMES = {
   amphora: 'amphora',
   book: 'open-book',
   chest: 'open-treasure-chest',
-  curtains: 'theater-curtains',
   flame: 'flame',
   horn: 'hunting-horn',
   pyramid: 'great-pyramid',

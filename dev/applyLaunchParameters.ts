@@ -1,6 +1,7 @@
 import { createServices } from '../services/createServices';
 import type { Adapters } from '../types/adapters';
-import { SAMPLE_FAMILIES, type SampleName } from './sampleFamilies/samples';
+import { seedHeavyFamily } from './sampleFamilies/heavyFamily';
+import { SAMPLE_FAMILIES } from './sampleFamilies/samples';
 import { seedSampleFamily } from './sampleFamilies/seedSampleFamily';
 
 /** Reads a query parameter and removes it from the address, so that a reload does not apply it again. */
@@ -15,11 +16,15 @@ function takeParameter(name: string): string | null {
 /** Applies `?sample=tannous`, `?books=EXO,TOB` and `?textScale=2` before the app starts. */
 export async function applyLaunchParameters(adapters: Adapters): Promise<void> {
   const [sampleName, books, textScale] = ['sample', 'books', 'textScale'].map(takeParameter);
-  if (sampleName !== null) {
+  if (sampleName === 'heavy') {
+    await seedHeavyFamily(adapters);
+  } else if (sampleName !== null) {
     if (!(sampleName in SAMPLE_FAMILIES)) {
-      throw new Error(`sample must be one of ${Object.keys(SAMPLE_FAMILIES).join(', ')}; received "${sampleName}"`);
+      throw new Error(
+        `sample must be one of heavy, ${Object.keys(SAMPLE_FAMILIES).join(', ')}; received "${sampleName}"`,
+      );
     }
-    const sample = SAMPLE_FAMILIES[sampleName as SampleName];
+    const sample = SAMPLE_FAMILIES[sampleName as keyof typeof SAMPLE_FAMILIES];
     const readings = takeParameter('readings');
     await seedSampleFamily(adapters, readings === null ? sample : { ...sample, readings: JSON.parse(readings) });
   }

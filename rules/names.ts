@@ -43,6 +43,11 @@ export function areNamesEqual(first: string, second: string): boolean {
   return toComparisonKey(first) === toComparisonKey(second);
 }
 
+/** Also accepts the period that a phone's keyboard types for two spaces. */
+export function isNameConfirmed(typedName: string, name: string): boolean {
+  return areNamesEqual(typedName, name) || areNamesEqual(typedName, `${name}.`);
+}
+
 function validateName(input: string, maxLength: number, otherNames: readonly string[]): NameErrorReason | null {
   if (input.trim().length > maxLength * MAX_CODE_UNITS_PER_GRAPHEME) return 'tooLong';
   if (toComparisonKey(input) === '') return 'empty';

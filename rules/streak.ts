@@ -32,6 +32,11 @@ export function isMeetingDay({ meetingDays }: StreakState, date: LocalDate): boo
   return meetingDays.includes(getDay(parseISO(date)));
 }
 
+/** The first meeting weekday after `date`. */
+export function findNextMeetingWeekday({ meetingDays }: StreakState, date: LocalDate): number {
+  return meetingDays.find((weekday) => weekday > getDay(parseISO(date))) ?? meetingDays[0];
+}
+
 /** The streak to show on `today`: zero once a meeting day has been missed. */
 export function getVisibleStreak({ streakCurrent, lastReadDate, meetingDays }: StreakState, today: LocalDate): number {
   return lastReadDate === null || hasMissedMeetingDay(lastReadDate, meetingDays, today) ? 0 : streakCurrent;

@@ -25,6 +25,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     openDatabase(adapters.database, events),
     createSettingsService(adapters.settingsStore, events),
     adapters.files.createDirectory(PACKS_DIRECTORY),
+    // A kill during an import leaves the picker's copy of the file.
+    adapters.documents.deletePickedCopies().catch(() => undefined),
   ]);
   const context = { adapters, database, events };
   const bookStore = await openBookStore(context);

@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
-import { navigateBack, TitleBar } from '../../components/ui/TitleBar';
-
-export default function LeaderboardRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />} />;
-}
+export { LeaderboardScreen as default } from '../../components/leaderboard/LeaderboardScreen';

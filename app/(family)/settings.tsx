@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
-import { navigateBack, TitleBar } from '../../components/ui/TitleBar';
-
-export default function SettingsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TitleBar title={t('screens.settings')} onBack={navigateBack} />} />;
-}
+export { SettingsScreen as default } from '../../components/settings/SettingsScreen';

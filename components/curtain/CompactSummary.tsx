@@ -23,7 +23,7 @@ export function useCompactSummary(): CurtainSummary | null {
 export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactElement {
   const { t } = useTranslation('curtain');
   const { t: translateCommon } = useTranslation();
-  const { readers, finds, streak } = summary;
+  const { readers, finds, streak, achievements } = summary;
   return (
     <Entrance testID="curtain" style={styles.container}>
       <LinearGradient colors={VELVET_COLORS} style={StyleSheet.absoluteFill} />
@@ -35,6 +35,7 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
           <AppText variant="label" color={colors.gold} maxScale={MAX_SCALE}>
             {formatStreakChange(t, streak)}
             {finds.length > 0 && ` · ${t('findCount', { count: finds.length })}`}
+            {achievements.length > 0 && ` · ${t('achievementCount', { count: achievements.length })}`}
           </AppText>
         </View>
         <IconButton icon="home" variant="night" label={translateCommon('screens.home')} onPress={returnHome} />

@@ -9,18 +9,20 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
+import { EarnedAchievements } from './EarnedAchievements';
 import { FindGrid } from './FindGrid';
 import { formatReaderResult } from './summaryLabels';
 
 function ReaderTile({ result }: { result: ReaderResult }): ReactElement {
   const { t } = useTranslation('curtain');
+  const { t: translateCommon } = useTranslation();
   const { isTwoPane, isShort } = useLayout();
   const { participant } = result;
   return (
     <View accessible testID="reader-result" style={styles.reader}>
       <Avatar member={participant} size={isTwoPane && !isShort ? 60 : 48} />
       <AppText variant="strong" align="center" style={styles.readerText}>
-        {participant.archived ? t('formerMember', { name: participant.name }) : participant.name}
+        {participant.archived ? translateCommon('formerMember', { name: participant.name }) : participant.name}
       </AppText>
       <AppText variant="caption" align="center" style={styles.result}>
         {formatReaderResult(t, result)}
@@ -42,6 +44,7 @@ export function CurtainDetails({ summary }: { summary: CurtainSummary }): ReactE
           ))}
         </View>
       </Section>
+      {summary.achievements.length > 0 && <EarnedAchievements summary={summary} />}
       <Card style={styles.talk}>
         <Section title={t('talk')}>
           <AppText variant="scripture">{talk}</AppText>

@@ -2,7 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFamilySetupForm } from '../../hooks/useFamilySetupForm';
+import type { FamilySetupForm } from '../../hooks/useFamilySetupForm';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -15,6 +15,7 @@ import { SetupMemberList } from './SetupMemberList';
 import { WelcomePanel } from './WelcomePanel';
 
 interface FamilySetupScreenProps {
+  form: FamilySetupForm;
   header?: ReactNode;
   /** Not needed for the first family: the root layout then leaves this screen by itself. */
   onCreated?: () => void;
@@ -22,11 +23,10 @@ interface FamilySetupScreenProps {
   children?: ReactNode;
 }
 
-export function FamilySetupScreen({ header, onCreated, children }: FamilySetupScreenProps): ReactElement {
+export function FamilySetupScreen({ form, header, onCreated, children }: FamilySetupScreenProps): ReactElement {
   const { t } = useTranslation('family');
   const { isTwoPane, isShort, gutter, width, height } = useLayout();
   const hasSidePane = isTwoPane && width > height;
-  const form = useFamilySetupForm();
   const familyNameRef = useRef<TextInput>(null);
   const memberNameRef = useRef<TextInput>(null);
   const hasMembers = form.members.length > 0;
@@ -44,7 +44,6 @@ export function FamilySetupScreen({ header, onCreated, children }: FamilySetupSc
 
   const familyFields = (
     <>
-      {' '}
       <View style={styles.section}>
         <AppText variant="title" role="heading" aria-level={2}>
           {t('setup.title')}

@@ -7,8 +7,8 @@ import { usePressGuard } from '../../hooks/usePressGuard';
 import { normalizeName } from '../../rules/names';
 import type { MemberInput } from '../../types/records';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { Sheet } from '../ui/Sheet';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { MemberFields } from './MemberFields';
 
 interface MemberEditorSheetProps {
@@ -76,14 +76,10 @@ export function MemberEditorSheet({
       />
       <Button size="large" label={saveLabel ?? t('common:save')} onPress={saveMember} />
       {children}
-      <Dialog
+      <DiscardChangesDialog
         isOpen={isConfirmingDiscard}
-        title={t('discard.title')}
+        onDiscard={onClose}
         onClose={() => setIsConfirmingDiscard(false)}
-        actions={[
-          { label: t('discard.confirm'), variant: 'danger', onPress: onClose },
-          { label: t('discard.cancel'), variant: 'secondary', onPress: () => setIsConfirmingDiscard(false) },
-        ]}
       />
     </Sheet>
   );

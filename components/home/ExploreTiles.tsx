@@ -8,8 +8,11 @@ import { colors, memberColors, spacing } from '../../constants/theme';
 import { useGameAvailability } from '../../hooks/useGameQueries';
 import type { HomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
+import { useMemberScores } from '../../hooks/useLeaderboard';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
+import { rankMembers } from '../../rules/leaderboard';
+import type { Standing } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
 import { AvatarStack } from '../ui/Avatar';
 import { TouchableCard } from '../ui/Card';
@@ -62,7 +65,9 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
     library.listBooks().reduce((sum, book) => sum + book.chapterCount, 0),
   );
   const { data: games } = useGameAvailability();
-  const rankedMembers = [...members].sort((first, second) => second.points - first.points);
+  const { data: scores } = useMemberScores();
+  const standings = scores && rankMembers(scores, 'week');
+  const rankedMembers = standings?.map(({ member }) => member) ?? members;
   const emblemSize = width > 1000 && !isLargeText ? 88 : 46;
 
   function getGamesCaption(): string | undefined {
@@ -71,10 +76,9 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
     return t('tiles.gamesReady', { count: Object.values(games.teamLimits).filter((limit) => limit > 0).length });
   }
 
-  function getLeaderCaption(): string {
-    const [leader, runnerUp] = rankedMembers;
-    if (!leader?.points) return t('tiles.noPoints');
-    return leader.points === runnerUp?.points ? t('tiles.tie') : t('tiles.leader', { name: leader.name });
+  function getLeaderCaption([leader, runnerUp]: Standing[]): string {
+    if (!leader?.points) return t(members.some(({ points }) => points > 0) ? 'tiles.newWeek' : 'tiles.noPoints');
+    return leader.rank === runnerUp?.rank ? t('tiles.tie') : t('tiles.leader', { name: leader.member.name });
   }
 
   return (
@@ -102,7 +106,12 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
         <Tile screen="games" caption={getGamesCaption()} backgroundColor={memberColors.teal}>
           <Emblem id="dice" size={emblemSize} color={colors.nightText} />
         </Tile>
-        <Tile screen="leaderboard" caption={getLeaderCaption()} backgroundColor={colors.goldTint} minWidth={120}>
+        <Tile
+          screen="leaderboard"
+          caption={standings && getLeaderCaption(standings)}
+          backgroundColor={colors.goldTint}
+          minWidth={120}
+        >
           <AvatarStack members={rankedMembers.slice(0, 3)} size={Math.min(52, Math.round(emblemSize * 0.8))} />
         </Tile>
       </View>

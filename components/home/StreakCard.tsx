@@ -5,15 +5,21 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useToday } from '../../hooks/useToday';
 import { useActiveFamily } from '../../providers/FamilyContext';
-import { ALL_WEEKDAYS, getVisibleStreak, hasReadToday, isMeetingDay } from '../../rules/streak';
+import { ALL_WEEKDAYS, findNextMeetingWeekday, getVisibleStreak, hasReadToday, isMeetingDay } from '../../rules/streak';
 import { listWeekDates } from '../../rules/week';
-import type { LocalDate } from '../../types/records';
+import type { Family, LocalDate } from '../../types/records';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
 
-function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): ReactElement {
+function WeekDots({
+  family: { id: familyId, meetingDays },
+  today,
+}: {
+  family: Family;
+  today: LocalDate;
+}): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const dates = listWeekDates(today);
   const { data: daysRead = [] } = useServiceQuery({
@@ -28,7 +34,14 @@ function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): 
           <AppText variant="overline" maxScale={1.4} color={date === today ? colors.accent : undefined}>
             {t('common:weekdayInitials', { returnObjects: true })[weekday]}
           </AppText>
-          <View style={[styles.dot, date === today && styles.todayDot, daysRead.includes(date) && styles.readDot]}>
+          <View
+            style={[
+              styles.dot,
+              !meetingDays.includes(weekday) && styles.dayOffDot,
+              date === today && styles.todayDot,
+              daysRead.includes(date) && styles.readDot,
+            ]}
+          >
             {daysRead.includes(date) && <Icon name="checkmark-sharp" size={12} color={colors.onAccent} />}
           </View>
         </View>
@@ -38,13 +51,14 @@ function WeekDots({ familyId, today }: { familyId: string; today: LocalDate }): 
 }
 
 export function StreakCard(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { family } = useActiveFamily();
   const today = useToday();
   const streak = getVisibleStreak(family, today);
   const isDone = hasReadToday(family, today);
   const isDaily = family.meetingDays.length === ALL_WEEKDAYS.length;
-  const pendingKey = isMeetingDay(family, today) ? 'streak.notDone' : 'streak.dayOff';
+  const weekday = t('common:weekdays', { returnObjects: true })[findNextMeetingWeekday(family, today)];
+  const pendingLabel = isMeetingDay(family, today) ? t('streak.notDone') : t('streak.dayOff', { weekday });
 
   return (
     <Card style={styles.card}>
@@ -65,11 +79,11 @@ export function StreakCard(): ReactElement {
             />
           </AppText>
           <AppText variant="caption" color={isDone ? colors.success : undefined}>
-            {t(isDone ? 'streak.done' : pendingKey)}
+            {isDone ? t('streak.done') : pendingLabel}
           </AppText>
         </View>
       </View>
-      <WeekDots familyId={family.id} today={today} />
+      <WeekDots family={family} today={today} />
     </Card>
   );
 }
@@ -90,6 +104,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.hairline,
   },
+  // A small dot, so that a day without a meeting does not look missed.
+  dayOffDot: { borderWidth: 6, borderColor: colors.card, backgroundColor: colors.hairline },
   todayDot: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.card },
-  readDot: { backgroundColor: colors.accent },
+  readDot: { borderWidth: 0, backgroundColor: colors.accent },
 });

@@ -9,6 +9,7 @@ import { FindPicture } from '../curtain/FindPicture';
 import { formatReaderResult } from '../curtain/summaryLabels';
 import { Avatar } from '../ui/Avatar';
 import { Entrance } from '../ui/motion';
+import { TvAchievements } from './TvAchievements';
 import { useTvMetrics } from './TvSurface';
 import { TvText } from './TvText';
 
@@ -59,7 +60,11 @@ function TvReaders({ readers }: Pick<CurtainSummary, 'readers'>): ReactElement {
   );
 }
 
-export function TvCurtain({ summary: { readers, finds, streak } }: { summary: CurtainSummary }): ReactElement {
+export function TvCurtain({
+  summary: { readers, finds, streak, achievements },
+}: {
+  summary: CurtainSummary;
+}): ReactElement {
   const { t } = useTranslation('curtain');
   const { scale, frameThickness, paddingHorizontal } = useTvMetrics();
   const talk = useLiveReading(({ script }) => script.chapter.talk);
@@ -74,6 +79,7 @@ export function TvCurtain({ summary: { readers, finds, streak } }: { summary: Cu
     >
       <View style={styles.fill}>
         <CurtainHeadline streak={streak} scale={2.7 * scale} />
+        {achievements.length > 0 && <TvAchievements achievements={achievements} />}
       </View>
       <Entrance style={[styles.card, cardStyle]}>
         <View style={sectionStyle}>

@@ -36,7 +36,7 @@ const CLASS_NAMES =
   George, Hannah, Irene, Joseph, Justina, Kirollos, Lucia, Marina, Mark, Mina, Monica, Nicholas, Paul, Rita, Sofia,
   Theodore, Verena, Youssef`.split(/,\s+/);
 
-function createMembers(names: string[]): MemberInput[] {
+export function createMembers(names: string[]): MemberInput[] {
   return names.map((name, index) => ({
     name,
     color: MEMBER_COLOR_IDS[index % MEMBER_COLOR_IDS.length],
@@ -95,4 +95,4 @@ export const SAMPLE_FAMILIES = {
   },
 } satisfies Record<string, SampleFamily>;
 
-export type SampleName = keyof typeof SAMPLE_FAMILIES;
+export type SampleName = keyof typeof SAMPLE_FAMILIES | 'heavy';

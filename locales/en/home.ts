@@ -35,7 +35,7 @@ export const home = {
     meetings: '<number>{{count}}</number>-meeting streak',
     done: 'Done for today',
     notDone: 'Not read yet today',
-    dayOff: 'No reading needed today',
+    dayOff: 'Next meeting: {{weekday}}',
     week: 'Read on {{count}} days this week',
     week_one: 'Read on 1 day this week',
   },
@@ -52,6 +52,7 @@ export const home = {
     gamesLocked_one: 'In 1 chapter',
     leader: '{{name}} leads',
     tie: 'It’s a tie',
+    newWeek: 'A fresh week',
     noPoints: 'No points yet',
   },
 } as const;

@@ -10,3 +10,7 @@ export { map } from './map';
 export { stage } from './stage';
 export { treasures } from './treasures';
 export { tv } from './tv';
+export { achievements } from './achievements';
+export { backup } from './backup';
+export { leaderboard } from './leaderboard';
+export { settings } from './settings';

@@ -25,7 +25,7 @@ async function readPickedText(documents: DocumentAdapter): Promise<string | null
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('unreadable', String(error));
   } finally {
-    // A copy that cannot be deleted now does not affect the import, and erasing deletes it.
+    // A copy that cannot be deleted now does not affect the import, and the next launch deletes it.
     await documents.deletePickedCopies().catch(() => undefined);
   }
 }

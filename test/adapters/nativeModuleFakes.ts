@@ -7,7 +7,7 @@ import { unzipSync } from 'fflate';
 
 const joinUris = (...parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 
-export const Paths = { document: { uri: '' }, availableDiskSpace: 2 ** 40, join: joinUris };
+export const Paths = { document: { uri: '' }, cache: { uri: '' }, availableDiskSpace: 2 ** 40, join: joinUris };
 
 class FileSystemEntry {
   constructor(...parts) {
@@ -24,6 +24,11 @@ export class Directory extends FileSystemEntry {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('Directory already exists');
     fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  createFile(name) {
+    const file = new File(this, encodeURIComponent(name));
+    fs.writeFileSync(file.path, '', { flag: 'wx' });
+    return file;
   }
   list() {
     return fs.readdirSync(this.path).map((name) => new FileSystemEntry(this, name));
@@ -46,6 +51,18 @@ export class File extends FileSystemEntry {
       return destination;
     }
     return { downloadAsync, release() {} };
+  }
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  write(text) {
+    fs.writeFileSync(this.path, text);
+  }
+  delete() {
+    fs.rmSync(this.path);
+  }
+  async move(destination) {
+    fs.renameSync(this.path, destination.path);
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
+import { useMemberScores } from '../../hooks/useLeaderboard';
+import { rankMembers } from '../../rules/leaderboard';
+import type { LeaderboardPeriod } from '../../types/achievements';
+import { AchievementSections } from '../achievements/AchievementSections';
+import { ChoicePill } from '../ui/Pill';
+import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { ErrorMessage } from '../ui/StatusMessage';
+import { navigateBack, TitleBar } from '../ui/TitleBar';
+import { TwoPane } from '../ui/TwoPane';
+import { Podium } from './Podium';
+import { StandingList } from './StandingList';
+import { StreakSummary } from './StreakSummary';
+
+const PERIODS: LeaderboardPeriod[] = ['week', 'allTime'];
+
+function Ranking(): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const [period, setPeriod] = useState<LeaderboardPeriod>('week');
+  const { data: scores, hasError, reload } = useMemberScores();
+  if (hasError) return <ErrorMessage onRetry={reload} />;
+  if (!scores) return <Skeleton height={300} count={2} radius={radii.lg} />;
+  const standings = rankMembers(scores, period);
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('period')} style={styles.periods}>
+        {PERIODS.map((option) => (
+          <ChoicePill
+            key={option}
+            label={t(`periods.${option}`)}
+            isSelected={option === period}
+            onPress={() => setPeriod(option)}
+            style={styles.period}
+          />
+        ))}
+      </View>
+      <Podium standings={standings} period={period} />
+      <StandingList standings={standings} period={period} />
+    </>
+  );
+}
+
+export function LeaderboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />}>
+      <TwoPane startFraction={0.56} start={<Ranking />} end={<StreakSummary />} />
+      <AchievementSections memberId={null} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periods: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  period: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import type { LeaderboardPeriod, Standing } from '../../types/achievements';
+import type { Member } from '../../types/records';
+import { AchievementSections } from '../achievements/AchievementSections';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { CollapsibleRowGroup } from '../ui/CollapsibleRowGroup';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+
+interface StandingRowProps {
+  standing: Standing;
+  period: LeaderboardPeriod;
+  onPress: () => void;
+}
+
+function StandingRow({
+  standing: { member, rank, points, weekDayCount },
+  period,
+  onPress,
+}: StandingRowProps): ReactElement {
+  const { t } = useTranslation(['leaderboard', 'common']);
+  const name = member.archived ? t('common:formerMember', { name: member.name }) : member.name;
+  return (
+    <Row
+      title={name}
+      subtitle={period === 'week' ? t('weekDays', { count: weekDayCount }) : t('lines', { count: member.lineCount })}
+      aria-label={rank === null ? t('unranked', { name }) : t('standing', { name, rank, count: points })}
+      leading={
+        <>
+          <AppText variant="heading" color={colors.secondaryText} align="center" maxScale={1.3} style={styles.rank}>
+            {rank ?? '–'}
+          </AppText>
+          <Avatar member={member} />
+        </>
+      }
+      trailing={
+        <AppText variant="heading" maxScale={1.3}>
+          {t('points', { count: points })}
+        </AppText>
+      }
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
+export function StandingList({
+  standings,
+  period,
+}: {
+  standings: Standing[];
+  period: LeaderboardPeriod;
+}): ReactElement {
+  const { t } = useTranslation(['leaderboard', 'achievements']);
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
+  return (
+    <Section title={t('readers')} trailing={<AppText variant="caption">{t('achievements:personalHint')}</AppText>}>
+      <CollapsibleRowGroup>
+        {standings.map((standing) => (
+          <StandingRow
+            key={standing.member.id}
+            standing={standing}
+            period={period}
+            onPress={() => setSelectedMember(standing.member)}
+          />
+        ))}
+      </CollapsibleRowGroup>
+      {selectedMember && (
+        <Sheet isOpen title={selectedMember.name} onClose={() => setSelectedMember(null)}>
+          <AchievementSections memberId={selectedMember.id} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  rank: { minWidth: spacing.lg + spacing.xs },
+});

@@ -1,0 +1,43 @@
+import { getButton } from '../browser/support/app';
+import { advanceToLastLine, buildStageLaunch, closeCurtain, openTvWindow } from '../browser/support/stage';
+import { defineShots } from './defineShots';
+
+const path = '/leaderboard';
+
+const scrollToHeading = (name) => (page) =>
+  page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
+
+defineShots('leaderboard', [
+  { name: 'week', path, sample: 'tannous' },
+  { name: 'empty', path, sample: 'new' },
+  {
+    name: 'class-small-text',
+    path,
+    sample: 'class',
+    readings: [{ bookId: 'RUT', chapter: 4, daysAgo: 0 }],
+    textScale: 0.8,
+  },
+  { name: 'large-text', path, sample: 'longNames', textScale: 2 },
+  { name: 'large-text-readers', path, sample: 'longNames', textScale: 2, prepare: scrollToHeading('Readers') },
+  { name: 'achievements', path, sample: 'tannous', prepare: scrollToHeading('Achievements') },
+  { name: 'member-badges', path, sample: 'tannous', prepare: (page) => getButton(page, /^Mira,/).click() },
+  {
+    name: 'curtain-badges',
+    ...buildStageLaunch('RUT', 1, 30),
+    async prepare(page) {
+      await advanceToLastLine(page);
+      await closeCurtain(page);
+    },
+  },
+  {
+    name: 'curtain-badges-on-tv',
+    ...buildStageLaunch('RUT', 1, 30),
+    sizes: ['tv'],
+    async prepare(page) {
+      const tvPage = await openTvWindow(page);
+      await advanceToLastLine(page);
+      await closeCurtain(page);
+      return tvPage;
+    },
+  },
+]);

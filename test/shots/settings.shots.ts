@@ -1,0 +1,55 @@
+import { expect, getButton } from '../browser/support/app';
+import { exportFamily, importFile, removeMember } from '../browser/support/settings';
+import { fillSetupForm } from '../browser/support/setupForm';
+import { defineShots } from './defineShots';
+
+const tannous = { path: '/settings', sample: 'paused' } as const;
+const largeText = { path: '/settings', sample: 'longNames', textScale: 2 } as const;
+
+const pressButtons =
+  (...names) =>
+  async (page) => {
+    for (const name of names) await getButton(page, name).click();
+  };
+
+async function openReplaceDialog(page) {
+  await importFile(page, await exportFamily(page));
+  await expect(getButton(page, 'Replace')).toBeVisible();
+}
+
+defineShots('settings', [
+  { name: 'family', ...tannous },
+  { name: 'class-small-text', path: '/settings', sample: 'class', textScale: 0.8 },
+  { name: 'large-text', ...largeText },
+  {
+    name: 'meeting-days',
+    ...tannous,
+    async prepare(page) {
+      await removeMember(page, 'Dad');
+      await page.getByRole('radio', { name: 'On meeting days' }).click();
+      await page.getByRole('checkbox', { name: 'Wednesday' }).click();
+    },
+  },
+  { name: 'remove-member', ...tannous, prepare: pressButtons('Edit Sam', 'Remove member') },
+  { name: 'text-size', ...tannous, prepare: pressButtons('Text size', 'Larger text', 'Larger text') },
+  { name: 'text-size-largest', ...largeText, prepare: pressButtons('Text size') },
+  { name: 'books', ...tannous, prepare: pressButtons('Books') },
+  { name: 'about', ...tannous, prepare: pressButtons('About') },
+  { name: 'new-group', ...tannous, prepare: pressButtons('Add a group') },
+  {
+    name: 'groups',
+    ...tannous,
+    async prepare(page) {
+      await getButton(page, 'Add a group').click();
+      await fillSetupForm(page, 'St. Mark Sunday School', ['Cyril']);
+      await pressButtons('Create family', 'Settings')(page);
+      await exportFamily(page);
+      await importFile(page, '{}');
+      await getButton(page, 'Erase all data').scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'replace', ...tannous, prepare: openReplaceDialog },
+  { name: 'erase', ...tannous, prepare: pressButtons('Erase all data') },
+  { name: 'erase-large-text', ...largeText, prepare: pressButtons('Erase all data') },
+  { name: 'first-launch-import', prepare: (page) => importFile(page, '') },
+]);
