@@ -31,7 +31,7 @@ scenes:
       tabernacle-court cloudy
       glory-cloud 50 y:13 size:0.8
       aaron 16 shielding
-      pale-miriam 48 old shrugging sad focus
+      miriam 48 leprous old shrugging sad focus
       moses 82 left praying crying
   - from: 14
     title: Seven days of waiting

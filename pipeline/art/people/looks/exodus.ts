@@ -16,7 +16,10 @@ export const EXODUS_LOOKS: LookTable = {
     },
   },
   aaron: { ...createMan('sky', 'olive', 'saffron', 'old', 'cap', 'mantle'), outfits: HIGH_PRIEST_OUTFITS },
-  miriam: createWoman('teal', 'saffron', 'red', 'kerchief', 'braids', 'dotted'),
+  miriam: {
+    ...createWoman('teal', 'saffron', 'red', 'kerchief', 'braids', 'dotted'),
+    outfits: { plain: {}, leprous: { skinColor: '#faf3ee' } },
+  },
   amram: createMan('camel', 'blue', 'cream', 'striped', 'scarf'),
   jochebed: createWoman('blue', 'cream', 'rust', 'banded'),
   shiphrah: createWoman('mint', 'white', 'teal', 'kerchief'),

@@ -1,5 +1,4 @@
 import { createMan, createWoman, type LookTable } from '../look';
-import { EXODUS_LOOKS } from './exodus';
 
 export const NUMBERS_LOOKS: LookTable = {
   caleb: createMan('sand', 'orange', 'brown', 'curly', 'mantle', 'chestnutHair'),
@@ -20,7 +19,6 @@ export const NUMBERS_LOOKS: LookTable = {
     outfits: { 'long-haired': {}, shorn: { hairStyle: 'shaved' } },
   },
   'cushite-wife': createWoman('coral', 'gold', 'cream', 'necklace', 'darkSkin', 'blackHair'),
-  'pale-miriam': { ...EXODUS_LOOKS.miriam, skinColor: '#faf3ee' },
   'moabite-prince': createMan('indigo', 'red', 'red', 'fez', 'banded', 'squareBeard', 'lightSkin'),
   balaam: createMan('plum', 'saffron', 'teal', 'old', 'longBeard', 'turban', 'mantle', 'dotted'),
   balak: createMan('red', 'indigo', 'gold', 'crown', 'mantle', 'squareBeard', 'blackHair'),
