@@ -20,8 +20,7 @@ function listSceneCells(book: Book, chapters: number[]): ContactSheetCell[] {
   for (const scene of chapters.flatMap((chapter) => compileBookChapter(book, chapter, rolesById).scenes)) {
     try {
       cells.push({ svg: composeScenePicture(scene).svg, caption: `${scene.verseRef} ${scene.title}` });
-      for (const problem of findPictureProblems(scene.picture ?? '', scene.id))
-        console.warn(`${scene.verseRef}: ${problem}`);
+      for (const problem of findPictureProblems(scene.picture, scene.id)) console.warn(`${scene.verseRef}: ${problem}`);
     } catch (error) {
       reportContentError(error);
     }

@@ -10,7 +10,7 @@ const SceneEntrySchema = Type.Object(
     title: Type.String({ maxLength: 36 }),
     alt: Type.String(),
     event: Type.Optional(Type.Boolean()),
-    picture: Type.Optional(Type.String()),
+    picture: Type.String(),
   },
   { additionalProperties: false },
 );
@@ -37,11 +37,13 @@ const ChapterFileSchema = Type.Object(
 export type SceneEntry = Static<typeof SceneEntrySchema>;
 export type ChapterFile = Static<typeof ChapterFileSchema>;
 
-const getChapterFilePath = (book: Book, chapter: number): string => path.join(book.directory, `${String(chapter).padStart(2, '0')}.yaml`);
+const getChapterFilePath = (book: Book, chapter: number): string =>
+  path.join(book.directory, `${String(chapter).padStart(2, '0')}.yaml`);
 
 export const hasChapterFile = (book: Book, chapter: number): boolean => existsSync(getChapterFilePath(book, chapter));
 
-export const readChapterFile = (book: Book, chapter: number): ChapterFile => readYamlFile(getChapterFilePath(book, chapter), ChapterFileSchema);
+export const readChapterFile = (book: Book, chapter: number): ChapterFile =>
+  readYamlFile(getChapterFilePath(book, chapter), ChapterFileSchema);
 
 /** Lists the chapters from 1 up to the first that has no file, so that a book in progress can be tried. */
 export function listAuthoredChapters(book: Book): number[] {
