@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, illuminationColors, radii, spacing } from '../../constants/theme';
 import { returnHome } from '../../hooks/navigation';
+import { useLayout } from '../../hooks/useLayout';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import type { CurtainSummary } from '../../types/reading';
 import { AppText } from '../ui/AppText';
@@ -24,6 +25,7 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
   const { t } = useTranslation('curtain');
   const { t: translateCommon } = useTranslation();
   const { readers, finds, streak, achievements } = summary;
+  const { isTwoPane, isShort } = useLayout();
   return (
     <Entrance testID="curtain" style={styles.container}>
       <LinearGradient colors={VELVET_COLORS} style={StyleSheet.absoluteFill} />
@@ -43,12 +45,12 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.readers}>
         {readers.map((result) => (
           <View key={result.participant.id} accessible testID="reader-result" style={styles.reader}>
-            <Avatar member={result.participant} size={28} />
+            {isTwoPane && !isShort && <Avatar member={result.participant} size={32} />}
             <View>
               <AppText variant="label" color={colors.nightText} maxScale={MAX_SCALE}>
                 {result.participant.name}
               </AppText>
-              <AppText variant="caption" color={colors.goldTint} maxScale={MAX_SCALE}>
+              <AppText variant="caption" color={colors.goldTint} maxScale={MAX_SCALE} style={styles.result}>
                 {formatReaderResult(t, result)}
               </AppText>
             </View>
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
   titles: { flex: 1 },
-  readers: { gap: spacing.lg, paddingHorizontal: spacing.md },
+  result: { fontSize: 12 },
+  readers: { gap: spacing.md, paddingHorizontal: spacing.md },
   reader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -65,7 +65,7 @@ export function CurtainCall({ summary }: { summary: CurtainSummary }): ReactElem
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  stretch: { alignSelf: 'stretch' },
+  stretch: { alignSelf: 'stretch', paddingTop: spacing.xl },
   row: { flexDirection: 'row' },
   panes: {
     flex: 1,

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   halfCard: { width: '48.5%' },
   fullCard: { width: '100%' },
-  picture: { height: 88 },
+  picture: { height: 100 },
   caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { CurtainCall } from '../curtain/CurtainCall';
 import { CurtainTransition } from '../curtain/CurtainTransition';
 import { AudienceReading } from '../tv/AudienceReading';
 import { SplitLayout } from '../tv/SplitLayout';
+import { TvHelpSheet } from '../tv/TvHelpSheet';
 import { AppText } from '../ui/AppText';
 import { Sheet } from '../ui/Sheet';
 import { DeviceLayout } from './DeviceLayout';
@@ -41,6 +42,7 @@ export const Performance = memo(function Performance(): ReactElement {
         {isSplit ? <SplitLayout /> : <DeviceLayout isPromptBook={isTvMode} />}
       </CurtainTransition>
       {overlay?.kind === 'menu' && <ReadingMenu onClose={closeOverlay} />}
+      {overlay?.kind === 'tvHelp' && <TvHelpSheet onClose={closeOverlay} />}
       {overlay?.kind === 'stop' && <StopDialog onClose={closeOverlay} />}
       {overlay?.kind === 'definition' && (
         <Sheet isOpen title={overlay.entry.word} subtitle={overlay.entry.say} onClose={closeOverlay}>

@@ -60,9 +60,10 @@ export function StageControls({ isTablet, isLarge }: StageControlsProps): ReactE
       <ChapterProgress />
       <View style={styles.row}>
         <PreviousLineButton size={isLarge || isTablet ? height : undefined} />
-        {!isLarge && <UpNextStrip isTablet={isTablet} />}
+        {(isTablet || !isLarge) && <UpNextStrip isTablet={isTablet} />}
         <Button
           label={t('next')}
+          icon={isLarge ? 'play' : undefined}
           allowRepeat
           onPress={moveForward}
           style={[{ minHeight: height }, isTablet && styles.tabletNext, isLarge && styles.largeNext]}

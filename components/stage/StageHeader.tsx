@@ -6,18 +6,29 @@ import { useLiveReading } from '../../providers/liveReadingStore';
 import { AppText } from '../ui/AppText';
 import { ExitButton, MenuButton, TvModeButton } from './StageButtons';
 
+const LONG_TITLE_LENGTH = 18;
+/** Fits a title of two rows, so that the page does not move when the scene changes. */
+const HEADER_HEIGHT = 64;
+
 export function StageHeader({ isTablet }: { isTablet: boolean }): ReactElement {
   const { t } = useTranslation(['stage', 'common']);
   const { chapter, scenes } = useLiveReading((state) => state.script);
   const scene = useLiveReading(({ script, position }) => scenes[script.lines[position].sceneIndex]);
   const reference = t('common:chapterRef', { book: chapter.bookTitle, chapter: chapter.chapter });
+  const title = scene?.title ?? chapter.title;
   const maxScale = isTablet ? 1.5 : 1.1;
   return (
     <View style={styles.header}>
       <ExitButton />
       <View style={styles.titles}>
-        <AppText variant={isTablet ? 'title' : 'heading'} role="heading" numberOfLines={1} maxScale={maxScale}>
-          {scene?.title ?? chapter.title}
+        <AppText
+          variant={isTablet ? 'title' : 'heading'}
+          role="heading"
+          numberOfLines={2}
+          maxScale={maxScale}
+          style={!isTablet && title.length > LONG_TITLE_LENGTH && styles.longTitle}
+        >
+          {title}
         </AppText>
         <AppText variant="caption" maxScale={maxScale}>
           {scene
@@ -33,6 +44,13 @@ export function StageHeader({ isTablet }: { isTablet: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: spacing.sm,
+  },
+  longTitle: { fontSize: 15, lineHeight: 17 },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import type { GlossaryEntry } from '../../types/pack';
 
-export type StageOverlay = { kind: 'menu' } | { kind: 'stop' } | { kind: 'definition'; entry: GlossaryEntry };
+export type StageOverlay = { kind: 'menu' | 'stop' | 'tvHelp' } | { kind: 'definition'; entry: GlossaryEntry };
 
 export const OpenOverlayContext = createContext<((overlay: StageOverlay) => void) | null>(null);
 

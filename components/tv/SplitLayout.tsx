@@ -9,6 +9,7 @@ import { concealSensitiveLine } from '../../rules/stage/stageScript';
 import { CompactSummary, useCompactSummary } from '../curtain/CompactSummary';
 import { LineAnnouncer } from '../stage/LineAnnouncer';
 import { LineGestures } from '../stage/LineGestures';
+import { useOpenOverlay } from '../stage/overlayContext';
 import { ExitButton, MenuButton, PreviousLineButton, TvModeButton } from '../stage/StageButtons';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -16,7 +17,8 @@ import { IconButton } from '../ui/IconButton';
 import { TvStage } from './TvStage';
 import { TvSurface } from './TvSurface';
 
-const MIN_PORTRAIT_STAGE_HEIGHT = 560;
+const MIN_STAGE_ASPECT_RATIO = 4 / 3;
+const MIN_PORTRAIT_STAGE_HEIGHT = 420;
 
 /** The device may be mirrored to a TV, so a sensitive passage is concealed until a grown-up reveals it. */
 function RevealableStage(): ReactElement {
@@ -45,15 +47,17 @@ function RevealableStage(): ReactElement {
 
 /** TV mode without an external display: the stage on the device, with its controls beside or below it. */
 export function SplitLayout(): ReactElement {
-  const { t } = useTranslation('stage');
+  const { t } = useTranslation(['stage', 'tv']);
   const { width, isShort, isTwoPane } = useLayout();
   const { moveForward } = useLiveActions();
   const summary = useCompactSummary();
+  const openOverlay = useOpenOverlay();
+  const isTablet = isTwoPane && !isShort;
   return (
     <SafeAreaView style={[styles.screen, isShort && styles.row]}>
       <View style={styles.stageArea}>
         {/* In portrait, when the landscape lock is refused, a full-height stage would crop the picture to a sliver. */}
-        <View style={[styles.fill, { maxHeight: Math.max(width, MIN_PORTRAIT_STAGE_HEIGHT) }]}>
+        <View style={[styles.fill, { maxHeight: Math.max(width / MIN_STAGE_ASPECT_RATIO, MIN_PORTRAIT_STAGE_HEIGHT) }]}>
           <LineGestures>
             <RevealableStage />
           </LineGestures>
@@ -64,9 +68,19 @@ export function SplitLayout(): ReactElement {
         <ExitButton variant="night" />
         <TvModeButton />
         <MenuButton variant="night" />
+        {isTablet && (
+          <Button
+            variant="text"
+            icon="help-circle-outline"
+            color={colors.nightText}
+            label={t('tv:help.title')}
+            onPress={() => openOverlay({ kind: 'tvHelp' })}
+            style={styles.help}
+          />
+        )}
         <View style={styles.fill} />
         <PreviousLineButton variant="night" />
-        {isTwoPane && !isShort ? (
+        {isTablet ? (
           <Button label={t('next')} allowRepeat onPress={moveForward} style={styles.next} />
         ) : (
           <IconButton
@@ -89,6 +103,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.night },
   stageArea: { flex: 1, justifyContent: 'center' },
   controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  help: { flexShrink: 1 },
   next: { minWidth: 200 },
   reveal: { alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { applyAlpha, colors, fonts, radii } from '../../constants/theme';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors, fonts } from '../../constants/theme';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import { formatNames } from '../stage/lineLabels';
 import { Avatar, AvatarStack } from '../ui/Avatar';
@@ -47,13 +47,13 @@ function CastList(): ReactElement {
   );
 }
 
-/** The chapter's title, where the story stands, and the cast. It lies over the picture, so it costs no tap. */
-export function TitleCard(): ReactElement {
+/** The chapter's title, where the story stands, and the cast. It lies under the picture, so it costs no tap. */
+export function TitleCard({ style }: { style: ViewStyle }): ReactElement {
   const { scale } = useTvMetrics();
   const { title, intro } = useLiveReading(({ script }) => script.chapter);
-  const cardStyle = { gap: 14 * scale, padding: 28 * scale, borderRadius: radii.lg * scale, borderWidth: 2 * scale };
+  const cardStyle = { borderTopWidth: 3 * scale };
   return (
-    <Entrance testID="title-card" style={[styles.card, cardStyle]}>
+    <Entrance testID="title-card" style={[styles.card, cardStyle, style]}>
       <TvText variant="title" fontSize={44}>
         {title}
       </TvText>
@@ -66,7 +66,7 @@ export function TitleCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, overflow: 'hidden', borderColor: colors.gold, backgroundColor: applyAlpha(colors.night, 0.9) },
+  card: { flexShrink: 1, overflow: 'hidden', borderColor: colors.gold, backgroundColor: colors.lapis },
   intro: { fontFamily: fonts.scriptureItalic },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },

@@ -22,13 +22,13 @@ function PreviousLine({ line, text }: { line: StageLine; text: string }): ReactE
       <View style={[styles.row, { gap: TV_SIZES.gap * scale }]}>
         <SpeakerAvatar readers={line.readers} size={TV_SIZES.smallAvatar * scale} />
         <TvText
-          variant="overline"
-          fontSize={TV_SIZES.minDetail}
-          color={colors.nightSecondaryText}
+          variant="strong"
+          fontSize={26}
+          color={lightenForNight(getLineColor(line))}
           numberOfLines={1}
           style={styles.fill}
         >
-          {line.kind === 'summary' ? t('summaryLine') : formatNames(t, line.roleNames)}
+          {line.kind === 'summary' ? t('summaryLine') : formatSpeaker(t, line)}
         </TvText>
       </View>
       <ScriptureText
@@ -70,7 +70,7 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
     pronunciations: line.pronunciations,
     upNext: `${t('upNext')} · ${formatSpeaker(t, nextLine)}`,
   };
-  const layout = computeTvScriptLayout(text, metrics, useTextScale());
+  const { labelSizes, ...layout } = computeTvScriptLayout(text, metrics, useTextScale());
 
   const { scale } = metrics;
   const gap = TV_SIZES.gap * scale;
@@ -92,13 +92,13 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
             <TvText
               variant="overline"
               role="heading"
-              fontSize={TV_SIZES.detail}
+              fontSize={labelSizes.detail}
               color={colors.gold}
               style={[styles.fill, headerStyle]}
             >
               {text.sceneTitle}
             </TvText>
-            <TvText variant="overline" fontSize={TV_SIZES.detail} color={colors.gold} style={headerStyle}>
+            <TvText variant="overline" fontSize={labelSizes.detail} color={colors.gold} style={headerStyle}>
               {text.reference}
             </TvText>
           </View>
@@ -111,21 +111,21 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
             </View>
             <View style={{ gap }}>
               {text.cue !== '' && (
-                <TvText fontSize={TV_SIZES.detail} color={colors.nightSecondaryText} style={styles.italic}>
+                <TvText fontSize={labelSizes.detail} color={colors.nightSecondaryText} style={styles.italic}>
                   {text.cue}
                 </TvText>
               )}
               <View style={[styles.row, { gap }]}>
                 <SpeakerAvatar readers={line.readers} size={TV_SIZES.avatar * scale} />
                 <View style={styles.fill}>
-                  <TvText fontSize={TV_SIZES.speaker} color={speakerColor}>
-                    <TvText variant="strong" fontSize={TV_SIZES.speaker} color={speakerColor}>
+                  <TvText fontSize={labelSizes.speaker} color={speakerColor}>
+                    <TvText variant="strong" fontSize={labelSizes.speaker} color={speakerColor}>
                       {role && `${role} · `}
                     </TvText>
                     {reader}
                   </TvText>
                   {text.note !== '' && (
-                    <TvText fontSize={TV_SIZES.detail} color={colors.gold} style={styles.italic}>
+                    <TvText fontSize={labelSizes.detail} color={colors.gold} style={styles.italic}>
                       {text.note}
                     </TvText>
                   )}
@@ -146,9 +146,9 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
               {line.pronunciations.length > 0 && (
                 <View style={[styles.pronunciations, { columnGap: 2 * gap }]}>
                   {line.pronunciations.map(({ word, say }) => (
-                    <TvText key={word} fontSize={layout.pronunciationFontSize} color={colors.nightSecondaryText}>
+                    <TvText key={word} fontSize={labelSizes.detail} color={colors.nightSecondaryText}>
                       {word}{' '}
-                      <TvText variant="strong" fontSize={layout.pronunciationFontSize} color={colors.gold}>
+                      <TvText variant="strong" fontSize={labelSizes.detail} color={colors.gold}>
                         {say}
                       </TvText>
                     </TvText>
@@ -160,7 +160,7 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
 
           <View testID="up-next" style={[styles.row, { gap }]}>
             <SpeakerAvatar readers={nextLine?.readers} size={TV_SIZES.smallAvatar * scale} />
-            <TvText fontSize={TV_SIZES.detail} style={styles.fill}>
+            <TvText fontSize={labelSizes.detail} style={styles.fill}>
               {text.upNext}
             </TvText>
           </View>

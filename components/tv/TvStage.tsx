@@ -17,6 +17,7 @@ import { TvText } from './TvText';
 /** Components designed for a phone are this much larger at 1080p. */
 const OVERLAY_SCALE = 2;
 const MIN_OVERLAY_SCALE = 0.75;
+const ECHO_ENLARGEMENT = 1.2;
 
 interface TvStageProps {
   /** The current line, after `concealSensitiveLine` unless a grown-up has revealed it. */
@@ -31,12 +32,11 @@ export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
   const { scale, frameThickness, paddingHorizontal, paddingVertical } = useTvMetrics();
   const isOpening = useLiveReading(selectIsOpening);
   const overlayScale = Math.max(MIN_OVERLAY_SCALE, scale * OVERLAY_SCALE);
-  const pictureStyle = {
+  const paddingStyle = {
     gap: 12 * scale,
     paddingVertical,
     paddingLeft: 32 * scale,
     paddingRight: paddingHorizontal,
-    borderLeftWidth: 3 * scale,
   };
   const placeholder = (
     <>
@@ -51,13 +51,15 @@ export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
     <IlluminatedFrame thickness={frameThickness} backgroundColor={colors.night}>
       <View style={styles.panes}>
         <TvScript line={line} placeholder={placeholder} />
-        <TapArea style={[styles.picturePane, pictureStyle]}>
-          <ScenePicture hasDrift />
-          <View style={styles.toastArea}>
-            <UnlockToast fixedScale={overlayScale} />
+        <TapArea style={[styles.picturePane, { borderLeftWidth: 3 * scale }]}>
+          <View style={[styles.picture, paddingStyle]}>
+            <ScenePicture hasDrift />
+            <View style={styles.toastArea}>
+              <UnlockToast fixedScale={overlayScale} />
+            </View>
+            <EchoBubble key={line.lineIndex} line={line} fixedScale={overlayScale * ECHO_ENLARGEMENT} />
           </View>
-          <EchoBubble key={line.lineIndex} line={line} fixedScale={overlayScale} />
-          {isOpening && <TitleCard />}
+          {isOpening && <TitleCard style={paddingStyle} />}
         </TapArea>
       </View>
     </IlluminatedFrame>
@@ -67,6 +69,7 @@ export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   picturePane: { flex: 1, borderColor: colors.gold },
+  picture: { flexGrow: 1 },
   toastArea: { flexGrow: 1 },
   notice: { fontFamily: fonts.scriptureItalic },
 });

@@ -4,6 +4,7 @@ import type { Reading } from '../../types/reading';
 import type { Participant } from '../../types/records';
 import type { StageLine, StageScript } from '../../types/stage';
 import { findLineNote, listPerformedLineIndexes } from '../casting';
+import { findNarratorId } from '../casting/dialogue';
 
 type CastReading = Pick<Reading, 'text' | 'plan' | 'participants'>;
 
@@ -80,9 +81,11 @@ export function buildStageScript(reading: CastReading): StageScript {
     const sceneIndex = scenes.findIndex((scene) => index >= scene.firstLineIndex && index <= scene.lastLineIndex);
     return buildStageLine(reading, index, sceneIndex);
   });
+  const narratorId = findNarratorId(text);
   const cast = selectParticipants(participants, plan.readerIds).map((reader) => {
     const ownLines = lines.filter((line) => line.kind !== 'everyone' && line.readers.includes(reader));
-    return { reader, roleNames: [...new Set(ownLines.flatMap((line) => line.roleNames))] };
+    const characterLines = ownLines.filter((line) => text.lines[line.lineIndex].roleId !== narratorId);
+    return { reader, roleNames: [...new Set([...characterLines, ...ownLines].flatMap((line) => line.roleNames))] };
   });
   return { chapter: text, lines, scenes, cast };
 }

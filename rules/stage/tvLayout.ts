@@ -13,25 +13,36 @@ import { scaleFontSize, type TvMetrics } from './tvMetrics';
 
 /** Pixels at 1080p. */
 export const TV_SIZES = {
-  line: 68,
+  line: 76,
   minLine: 48,
-  speaker: 34,
-  previousLine: 32,
-  detail: 27,
-  minDetail: 24,
+  previousLine: 34,
   letterSpacing: 2,
   avatar: 64,
   smallAvatar: 44,
   gap: 16,
-  paneGap: 44,
+  paneGap: 36,
 } as const;
 
+/** Font sizes in pixels at 1080p. */
+interface LabelSizes {
+  speaker: number;
+  detail: number;
+}
+
+const REGULAR_LABEL_SIZES: LabelSizes = { speaker: 36, detail: 28 };
+const COMPACT_LABEL_SIZES: LabelSizes = { speaker: 26, detail: 24 };
+
 const PREVIOUS_LINE_ROW_COUNT = 2;
+const PREVIOUS_LINE_SPACING = 88;
+/** In a browser, a row that holds small capitals is a few pixels taller. */
+const SMALL_CAPS_ALLOWANCE = 16;
+/** Keeps the line larger than its labels on a phone, where they stop at the minimum font size. */
+const MIN_LINE_SCALE = 1 / 3;
 /** The previous line gives up its space before the current line shrinks below this size. */
-const COMFORTABLE_LINE_SIZE = 56;
+const COMFORTABLE_LINE_SIZE = 52;
 /** In the stage's own pixels. A line that overflows even at this size, as it can on a phone, scrolls. */
 const SMALLEST_LINE_FONT_SIZE = 14;
-const WIDESCREEN_ASPECT_RATIO = 1.6;
+const WIDESCREEN_ASPECT_RATIO = 1.5;
 
 /** The strings of the script pane. An empty string takes no space. */
 export interface TvScriptText {
@@ -50,8 +61,7 @@ export interface TvScriptText {
 export interface TvScriptLayout {
   /** In the stage's own pixels. */
   lineFontSize: number;
-  /** In pixels at 1080p. */
-  pronunciationFontSize: number;
+  labelSizes: LabelSizes;
   /** The constant space above the current line that keeps it steady, or zero when the line needs that space. */
   previousLineHeight: number;
   previousLine: string;
@@ -59,74 +69,70 @@ export interface TvScriptLayout {
 
 /** The width of the script pane inside the frame, padding included. */
 export function computeScriptPaneWidth({ width, height, frameThickness }: TvMetrics): number {
-  return Math.round(width * (width / height >= WIDESCREEN_ASPECT_RATIO ? 0.53 : 0.58)) - frameThickness;
+  return Math.round(width * (width / height >= WIDESCREEN_ASPECT_RATIO ? 0.53 : 0.59)) - frameThickness;
+}
+
+function computeTextWidth(metrics: TvMetrics): number {
+  return computeScriptPaneWidth(metrics) - metrics.paddingHorizontal - TV_SIZES.paneGap * metrics.scale;
+}
+
+/** The height that the pane's other rows leave for the previous and current lines. */
+function computeFreeHeight(text: TvScriptText, metrics: TvMetrics, labelSizes: LabelSizes): number {
+  const { scale } = metrics;
+  const width = computeTextWidth(metrics);
+  const gap = TV_SIZES.gap * scale;
+  const detailFont: Font = { family: 'inter', size: scaleFontSize(labelSizes.detail, scale) };
+  const italicFont: Font = { ...detailFont, family: 'lora' };
+  const speakerFont: Font = { family: 'inter', size: scaleFontSize(labelSizes.speaker, scale) };
+
+  const headerFont: Font = { ...detailFont, letterSpacing: TV_SIZES.letterSpacing * scale };
+  const titleWidth = width - gap - measureTextWidth(text.reference.toUpperCase(), headerFont);
+  const headerHeight = measureTextHeight(text.sceneTitle.toUpperCase(), headerFont, titleWidth);
+
+  const avatarSize = TV_SIZES.avatar * scale;
+  const speakerWidth = width - gap - avatarSize;
+  const speakerHeight =
+    measureTextHeight(text.speaker, speakerFont, speakerWidth) + measureTextHeight(text.note, italicFont, speakerWidth);
+
+  const pronunciationWidths = text.pronunciations.map(({ word, say }) =>
+    measureTextWidth(`${word} ${say}`, detailFont),
+  );
+  const smallAvatarSize = TV_SIZES.smallAvatar * scale;
+  const rowHeights = [
+    headerHeight,
+    measureTextHeight(text.cue, italicFont, width),
+    Math.max(avatarSize, speakerHeight),
+    countWrappedRows(pronunciationWidths, 2 * gap, width) * computeRowHeight(detailFont.size),
+    Math.max(smallAvatarSize, measureTextHeight(text.upNext, detailFont, width - gap - smallAvatarSize)),
+  ].filter((height) => height > 0);
+
+  const paneHeight = metrics.height - 2 * (metrics.frameThickness + metrics.paddingVertical);
+  return rowHeights.reduce(
+    (freeHeight, height) => freeHeight - height - gap,
+    paneHeight - SMALL_CAPS_ALLOWANCE * scale,
+  );
 }
 
 export function computeTvScriptLayout(text: TvScriptText, metrics: TvMetrics, textScale: number): TvScriptLayout {
   const { scale } = metrics;
-  const gap = TV_SIZES.gap * scale;
-  const width = computeScriptPaneWidth(metrics) - metrics.paddingHorizontal - TV_SIZES.paneGap * scale;
-  const createFont = (family: Font['family'], size: number, letterSpacing = 0): Font => ({
-    family,
-    size: scaleFontSize(size, scale),
-    letterSpacing: letterSpacing * scale,
-  });
-
-  const headerFont = createFont('inter', TV_SIZES.detail, TV_SIZES.letterSpacing);
-  const titleWidth = width - gap - measureTextWidth(text.reference.toUpperCase(), headerFont);
-  const headerHeight = measureTextHeight(text.sceneTitle.toUpperCase(), headerFont, titleWidth);
-
-  const speakerWidth = width - gap - TV_SIZES.avatar * scale;
-  const speakerHeight = Math.max(
-    TV_SIZES.avatar * scale,
-    measureTextHeight(text.speaker, createFont('inter', TV_SIZES.speaker), speakerWidth) +
-      measureTextHeight(text.note, createFont('lora', TV_SIZES.detail), speakerWidth),
-  );
-  const cueHeight = text.cue ? measureTextHeight(text.cue, createFont('lora', TV_SIZES.detail), width) + gap : 0;
-
-  const detailFont = createFont('inter', TV_SIZES.detail);
-  const smallAvatarSize = TV_SIZES.smallAvatar * scale;
-  const footerHeight = Math.max(
-    smallAvatarSize,
-    measureTextHeight(text.upNext, detailFont, width - gap - smallAvatarSize),
-  );
-
-  const paneHeight = metrics.height - 2 * (metrics.frameThickness + metrics.paddingVertical);
-  const freeHeight = paneHeight - headerHeight - cueHeight - speakerHeight - footerHeight - 4 * gap;
-
-  function measurePronunciations(fontSize: number): number {
-    if (text.pronunciations.length === 0) return 0;
-    const font = createFont('inter', fontSize);
-    const itemWidths = text.pronunciations.map(({ word, say }) => measureTextWidth(`${word} ${say}`, font));
-    return gap + countWrappedRows(itemWidths, 2 * gap, width) * computeRowHeight(font.size);
-  }
-
-  const previousFont = createFont('lora', TV_SIZES.previousLine);
+  const width = computeTextWidth(metrics);
+  const previousFont: Font = { family: 'lora', size: scaleFontSize(TV_SIZES.previousLine, scale) };
   const previousLine = truncateStart(text.previousLine, previousFont, width, PREVIOUS_LINE_ROW_COUNT);
-  const previousLineHeight = (PREVIOUS_LINE_ROW_COUNT + 1) * computeRowHeight(previousFont.size) + 4 * gap;
+  const previousLineHeight =
+    (PREVIOUS_LINE_ROW_COUNT + 1) * computeRowHeight(previousFont.size) + PREVIOUS_LINE_SPACING * scale;
 
-  // A phone's stage is scaled so far down that the line would be no larger than its labels.
-  const toLineSize = (size: number): number => Math.max(size * scale, size / 3);
-  const maxFontSize = toLineSize(Math.max(TV_SIZES.minLine, TV_SIZES.line * textScale));
+  const scaleLineSize = (size: number): number => size * Math.max(scale, MIN_LINE_SCALE);
+  const maxFontSize = scaleLineSize(TV_SIZES.line * textScale);
+  const smallestLayout = { previousLineHeight: 0, labelSizes: COMPACT_LABEL_SIZES };
   const candidates = [
-    { previousLineHeight, pronunciationFontSize: TV_SIZES.detail, minFontSize: toLineSize(COMFORTABLE_LINE_SIZE) },
-    { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.detail, minFontSize: toLineSize(TV_SIZES.minLine) },
-    { previousLineHeight: 0, pronunciationFontSize: TV_SIZES.minDetail, minFontSize: SMALLEST_LINE_FONT_SIZE },
+    { previousLineHeight, labelSizes: REGULAR_LABEL_SIZES, minFontSize: scaleLineSize(COMFORTABLE_LINE_SIZE) },
+    { previousLineHeight: 0, labelSizes: REGULAR_LABEL_SIZES, minFontSize: scaleLineSize(TV_SIZES.minLine) },
+    { ...smallestLayout, minFontSize: SMALLEST_LINE_FONT_SIZE },
   ];
-  for (const { minFontSize, ...candidate } of candidates) {
-    const height = freeHeight - candidate.previousLineHeight - measurePronunciations(candidate.pronunciationFontSize);
-    const lineFontSize = fitFontSize(text.line, {
-      width,
-      height,
-      maxFontSize,
-      minFontSize: Math.min(minFontSize, maxFontSize),
-    });
-    if (lineFontSize !== null) return { ...candidate, lineFontSize, previousLine };
+  for (const { minFontSize, ...layout } of candidates) {
+    const height = computeFreeHeight(text, metrics, layout.labelSizes) - layout.previousLineHeight;
+    const lineFontSize = fitFontSize(text.line, { width, height, minFontSize, maxFontSize });
+    if (lineFontSize !== null) return { ...layout, lineFontSize, previousLine };
   }
-  return {
-    previousLineHeight: 0,
-    pronunciationFontSize: TV_SIZES.minDetail,
-    lineFontSize: SMALLEST_LINE_FONT_SIZE,
-    previousLine,
-  };
+  return { ...smallestLayout, lineFontSize: SMALLEST_LINE_FONT_SIZE, previousLine };
 }

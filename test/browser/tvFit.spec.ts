@@ -19,11 +19,12 @@ const LENGTH_METRICS = {
   names: (line) => line.pronunciations.length,
 };
 
+/** Omits each chapter's first and last line: the tests advance to a line, then resume on it. */
 function listAudienceLines({ bookId }) {
   const { lines, notes, words } = readBuiltPack(bookId);
   const pronunciationsByWord = new Map(words.map(({ word, say }) => [word, say ? `${word} ${say} ` : '']));
   return lines
-    .filter((line) => line.index > 0 && !findLineNote(notes, line))
+    .filter((line, index) => line.index > 0 && lines[index + 1]?.index > 0 && !findLineNote(notes, line))
     .map((line) => ({
       ...line,
       bookId,
@@ -66,24 +67,23 @@ const longestLines = Object.values(LENGTH_METRICS).map((measureLength) =>
   findLongestLine(linesByBook.flat(), measureLength),
 );
 
-for (const line of new Set([...longestLines, ...fullestLines])) {
-  for (const textScale of [1, 2]) {
-    test(`${line.verseRef}, line ${line.index}, fits every display at ${textScale * 100}% text`, async ({ page }) => {
-      await launchApp(page, {
-        ...buildStageLaunch(line.bookId, line.chapter, line.index - 1),
-        sample: 'longNames',
-        textScale,
-      });
-      await getButton(page, 'Next').click();
-      const tvPage = await openTvWindow(page);
-      await expect(getCurrentLine(tvPage)).toHaveText(line.text);
-
-      for (const size of DISPLAY_SIZES) {
-        await tvPage.setViewportSize(size);
-        const expectedWidth = `${computeScriptPaneWidth(computeTvMetrics(size))}px`;
-        await expect(tvPage.getByTestId('tv-script')).toHaveCSS('width', expectedWidth);
-        expect(await tvPage.evaluate(listLayoutViolations), `${size.width}×${size.height}`).toEqual([]);
-      }
-    });
+async function expectLineToFit(page, line) {
+  const tvPage = await openTvWindow(page);
+  await expect(getCurrentLine(tvPage)).toHaveText(line.text);
+  for (const size of DISPLAY_SIZES) {
+    await tvPage.setViewportSize(size);
+    const expectedWidth = `${computeScriptPaneWidth(computeTvMetrics(size))}px`;
+    await expect(tvPage.getByTestId('tv-script')).toHaveCSS('width', expectedWidth);
+    expect(await tvPage.evaluate(listLayoutViolations), `${size.width}×${size.height}`).toEqual([]);
   }
+}
+
+for (const line of new Set([...longestLines, ...fullestLines])) {
+  test(`${line.verseRef}, line ${line.index}, fits every display at 100% and 200% text`, async ({ page }) => {
+    await launchApp(page, { ...buildStageLaunch(line.bookId, line.chapter, line.index - 1), sample: 'longNames' });
+    await getButton(page, 'Next').click();
+    await expectLineToFit(page, line);
+    await launchApp(page, { path: '/perform', textScale: 2 });
+    await expectLineToFit(page, line);
+  });
 }
