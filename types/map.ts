@@ -38,7 +38,9 @@ export interface Camera extends Position {
 export interface TileLevel {
   /** The number of columns, and of rows, that would cover the whole map. */
   gridSize: number;
-  /** The greatest camera scale at which this level is shown. */
+  /** The camera scale from which this level is shown. */
+  minScale: number;
+  /** The greatest camera scale where no deeper level has tiles. */
   maxScale: number;
   /** The area that has tiles, in map units. */
   bounds: Bounds;

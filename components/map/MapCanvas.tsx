@@ -17,6 +17,7 @@ import type { Bounds, Size } from '../../types/map';
 import { IconButton } from '../ui/IconButton';
 import { JourneyLayer } from './JourneyLayer';
 import { MapMarker } from './MapMarker';
+import { COMPOSITED_LAYER_STYLE, snapToPixel } from './compositing';
 import { TileLayer } from './TileLayer';
 
 interface MapCanvasProps {
@@ -70,9 +71,10 @@ export function MapCanvas({
     [camera, hasDragged, onPressMarker],
   );
 
-  const cameraStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = camera.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ scale: camera.get().scale }] }));
+  const panStyle = useAnimatedStyle(() => {
+    const { x, y } = camera.get();
+    return { transform: [{ translateX: snapToPixel(x) }, { translateY: snapToPixel(y) }] };
   });
 
   return (
@@ -80,11 +82,13 @@ export function MapCanvas({
       <View ref={canvasRef} role="group" aria-label={t('canvas')} tabIndex={0} style={styles.canvas}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.canvas}>
-            <Animated.View aria-hidden style={[styles.art, cameraStyle]}>
-              {selectTileLevels(renderWindow.scale).map((level) => (
-                <TileLayer key={level.gridSize} level={level} bounds={renderWindow.bounds} />
-              ))}
-              <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
+            <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
+              <Animated.View style={[styles.art, zoomStyle]}>
+                {selectTileLevels(renderWindow.scale).map((level) => (
+                  <TileLayer key={level.gridSize} level={level} bounds={renderWindow.bounds} />
+                ))}
+                <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
+              </Animated.View>
             </Animated.View>
             {markers
               .filter((marker) => containsPosition(markerBounds, marker.place.position))

@@ -19,6 +19,7 @@ import type { Camera } from '../../types/map';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { FEATURE_STYLES } from './mapStyle';
+import { COMPOSITED_LAYER_STYLE, snapToPixel } from './compositing';
 
 interface MapMarkerProps {
   marker: Marker;
@@ -30,6 +31,20 @@ interface MapMarkerProps {
 
 const CENTER = sizes.touchTarget / 2;
 const LABEL_ALIGNMENTS = { below: 'center', above: 'center', right: 'flex-start', left: 'flex-end' } as const;
+
+/** Each zoom step lays out new marker objects, most of which look the same as before. */
+function areMarkerPropsEqual(previous: MapMarkerProps, next: MapMarkerProps): boolean {
+  const listValues = ({ marker, ...otherProps }: MapMarkerProps): unknown[] => [
+    ...Object.values(otherProps),
+    marker.place,
+    marker.clusteredCount,
+    marker.hasDrawing,
+    marker.label?.box.left,
+    marker.label?.box.top,
+  ];
+  const nextValues = listValues(next);
+  return listValues(previous).every((value, index) => value === nextValues[index]);
+}
 
 /** A pin is not a tab stop: there are hundreds, and the list reaches the same places by keyboard. */
 export const MapMarker = memo(function MapMarker({
@@ -48,7 +63,12 @@ export const MapMarker = memo(function MapMarker({
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y, scale } = camera.get();
-    return { transform: [{ translateX: x + position.x * scale }, { translateY: y + position.y * scale }] };
+    return {
+      transform: [
+        { translateX: snapToPixel(x) + snapToPixel(position.x * scale) },
+        { translateY: snapToPixel(y) + snapToPixel(position.y * scale) },
+      ],
+    };
   });
 
   function getAccessibleName(): string {
@@ -59,7 +79,7 @@ export const MapMarker = memo(function MapMarker({
   }
 
   return (
-    <Animated.View style={[styles.marker, unlock && styles.foundMarker, positionStyle]}>
+    <Animated.View style={[styles.marker, COMPOSITED_LAYER_STYLE, unlock && styles.foundMarker, positionStyle]}>
       <Pressable
         role="button"
         aria-label={getAccessibleName()}
@@ -118,7 +138,7 @@ export const MapMarker = memo(function MapMarker({
       </Pressable>
     </Animated.View>
   );
-});
+}, areMarkerPropsEqual);
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute', left: -CENTER, top: -CENTER },

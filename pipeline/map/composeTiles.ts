@@ -45,22 +45,26 @@ function arrangeSprites(waters: Waters): { overviewSprites: Sprite[]; detailSpri
   };
 }
 
+const drawSprite = (sprite: Sprite): { bounds: Bounds; markup: string } => ({
+  bounds: getSpriteBounds(sprite, CULLING_SIZE_RATIO),
+  markup: applyTransform(sprite, sprite.glyph.markup),
+});
+
 /** Returns one SVG per tile, holding only the sprites that the tile shows. */
 export function composeMapTiles(): ArtSource[] {
   const waters = loadWaters();
   const frame = drawFrame();
   const { overviewSprites, detailSprites } = arrangeSprites(waters);
 
-  return TILE_LEVELS.flatMap((level) =>
-    listTiles(level).map(({ id, bounds }): ArtSource => {
-      const sprites = (level.bounds === MAP_BOUNDS ? overviewSprites : detailSprites)
-        .filter((sprite) => hasOverlap(getSpriteBounds(sprite, CULLING_SIZE_RATIO), bounds))
-        .map((sprite) => applyTransform(sprite, sprite.glyph.markup));
+  return TILE_LEVELS.flatMap((level) => {
+    const drawnSprites = (level.bounds === MAP_BOUNDS ? overviewSprites : detailSprites).map(drawSprite);
+    return listTiles(level).map(({ id, bounds }): ArtSource => {
+      const sprites = drawnSprites.filter((sprite) => hasOverlap(sprite.bounds, bounds)).map((sprite) => sprite.markup);
       const layers = [drawTerrain(waters, bounds), ...sprites, touchesFrame(bounds) ? frame : ''];
       // applyTransform rounds its offset, which would misalign adjacent tiles.
       const transform = `scale(${getPixelsPerUnit(level)}) translate(${-bounds.left} ${-bounds.top})`;
       const body = `<g transform="${transform}">${layers.join('')}</g>`;
       return { id, kind: 'mapTile', svg: createSvgDocument(TILE_PIXEL_WIDTH, TILE_PIXEL_HEIGHT, body) };
-    }),
-  );
+    });
+  });
 }

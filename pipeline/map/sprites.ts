@@ -70,7 +70,7 @@ export function scatterScenery({ waters, obstacles, scale, isInArea }: ScatterOp
     const rowOccupiedBounds = occupiedBounds.filter((bounds) => hasOverlap(bounds, rowBounds));
     for (let left = 0; left < MAP_WIDTH; left += spacing) {
       if (!isInArea({ x: left, y: top })) continue;
-      // Every cell consumes the same count of values, so an edit to one area changes only that area's tiles.
+      // Every cell consumes the same count of values, so an edit to one zone changes only that zone's tiles.
       const [jitterX, jitterY, presence, choice, size] = Array.from({ length: 5 }, getRandom);
       const position = { x: left + jitterX * spacing, y: top + jitterY * spacing };
       const { scenery, density } = findBiome(position, waters);

@@ -10,8 +10,9 @@ export interface CameraTarget {
   maxScale: number;
 }
 
-/** Points between framed bounds and the edge of the area, which leave room for a pin and its label. */
-const FRAME_PADDING = 48;
+// Points between framed bounds and the edge of the area: room for labels, drawings and the floating buttons.
+const FRAME_PADDING_X = 48;
+const FRAME_PADDING_Y = 100;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
@@ -72,9 +73,10 @@ export function limitCameraScale(camera: Camera, area: Bounds): Camera {
 
 export function frameTarget({ bounds, minScale, maxScale }: CameraTarget, area: Bounds): Camera {
   const center = getCenter(bounds);
+  const paddingY = Math.min(FRAME_PADDING_Y, (area.bottom - area.top) / 5);
   const fittingScale = Math.min(
-    (area.right - area.left - 2 * FRAME_PADDING) / Math.max(1, bounds.right - bounds.left),
-    (area.bottom - area.top - 2 * FRAME_PADDING) / Math.max(1, bounds.bottom - bounds.top),
+    (area.right - area.left - 2 * FRAME_PADDING_X) / Math.max(1, bounds.right - bounds.left),
+    (area.bottom - area.top - 2 * paddingY) / Math.max(1, bounds.bottom - bounds.top),
   );
   const scale = clampValue(
     clampValue(fittingScale, minScale, maxScale),

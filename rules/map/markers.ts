@@ -22,8 +22,8 @@ export interface MarkerOptions {
   featuredPlaceId?: string;
 }
 
-/** Includes every tile level's `maxScale`, so that a step never spans two levels. */
-export const ZOOM_STEPS = [0.04, 0.07, 0.1, 0.14, 0.2, 0.28, 0.4, 0.56, 0.8, 1.15, 1.7, 2.2, 2.9, 3.7, 4.8, 6.2, 8];
+/** Includes every tile level's `minScale` and `maxScale`, so that a step never spans two levels. */
+export const ZOOM_STEPS = [0.04, 0.07, 0.1, 0.14, 0.2, 0.28, 0.4, 0.56, 0.8, 1.15, 1.7, 2, 2.7, 3.7, 4.8, 6.2, 8];
 
 export const PIN_SIZE = 26;
 export const DRAWING_SIZE = 84;

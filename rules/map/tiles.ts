@@ -9,15 +9,15 @@ export const MAP_BOUNDS: Bounds = { left: 0, top: 0, right: MAP_WIDTH, bottom: M
 export const TILE_PIXEL_WIDTH = 800;
 export const TILE_PIXEL_HEIGHT = 600;
 
-const LEVANT_BOUNDS: Bounds = { left: 400, top: 600, right: 1200, bottom: 1700 };
-const CANAAN_BOUNDS: Bounds = { left: 640, top: 680, right: 1010, bottom: 1280 };
+const LEVANT_BOUNDS: Bounds = { left: 400, top: 600, right: 1066, bottom: 1650 };
+const CANAAN_BOUNDS: Bounds = { left: 640, top: 680, right: 960, bottom: 1280 };
 
 export const TILE_LEVELS: readonly TileLevel[] = [
-  { gridSize: 2, maxScale: 0.4, bounds: MAP_BOUNDS },
-  { gridSize: 4, maxScale: 0.8, bounds: MAP_BOUNDS },
-  { gridSize: 8, maxScale: 1.7, bounds: MAP_BOUNDS },
-  { gridSize: 18, maxScale: 3.7, bounds: LEVANT_BOUNDS },
-  { gridSize: 45, maxScale: 8, bounds: CANAAN_BOUNDS },
+  { gridSize: 2, minScale: 0, maxScale: 0.4, bounds: MAP_BOUNDS },
+  { gridSize: 4, minScale: 0.4, maxScale: 0.8, bounds: MAP_BOUNDS },
+  { gridSize: 8, minScale: 0.8, maxScale: 1.7, bounds: MAP_BOUNDS },
+  { gridSize: 18, minScale: 2, maxScale: 3.7, bounds: LEVANT_BOUNDS },
+  { gridSize: 45, minScale: 4.8, maxScale: 8, bounds: CANAAN_BOUNDS },
 ];
 
 /** Converts the 0-1 position that a pack stores to map units. */
@@ -44,7 +44,7 @@ export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = MAP_BO
 
 /** The level for `scale`, over its parent and the overview, which show while it decodes and where it has no tiles. */
 export function selectTileLevels(scale: number): TileLevel[] {
-  const levelIndex = TILE_LEVELS.slice(0, -1).filter((level) => scale >= level.maxScale).length;
+  const levelIndex = TILE_LEVELS.slice(1).filter((level) => scale >= level.minScale).length;
   return TILE_LEVELS.filter((_, index) => [0, levelIndex - 1, levelIndex].includes(index));
 }
 

@@ -135,6 +135,17 @@ test('the list opens a place by keyboard', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Bethlehem' })).toBeVisible();
 });
 
+test('with motion on, choosing a journey flies to it and traces it to the end', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await launchApp(page, { sample: 'paused', path: '/map?placeId=ur' });
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Journeys').click();
+  await getButton(page, 'Ruth’s journey').click();
+
+  await expect(getButton(page, 'Bethlehem')).toBeInViewport();
+  await expect(getCanvas(page).locator('path').last()).toHaveCSS('stroke-dashoffset', '0px');
+});
+
 test('only a journey with found stops is drawn', async ({ page }) => {
   await launchApp(page, { sample: 'paused', path: '/map' });
   await expect(page.getByTestId('journey-ruth')).toBeVisible();

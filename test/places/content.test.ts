@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { compileBookChapter } from '../../pipeline/chapter/compileBookChapter';
 import { listBooks } from '../../pipeline/content/books';
+import { loadRoles } from '../../pipeline/content/cast';
+import { listAuthoredChapters } from '../../pipeline/content/chapterFile';
 import { composePlaceDrawings } from '../../pipeline/map/placeDrawings';
 import { projectLocation } from '../../pipeline/map/projection';
 import { loadWaters } from '../../pipeline/map/waters';
-import { compilePlace } from '../../pipeline/places/assignPlaces';
+import { assignPlaces, compilePlace } from '../../pipeline/places/assignPlaces';
 import { compileJourneys } from '../../pipeline/places/journeys';
 import { findMentionProblems, listLinePlaceIds } from '../../pipeline/places/mentions';
 import { readPlaceEntries } from '../../pipeline/places/placeEntries';
@@ -26,15 +29,41 @@ function listVersePlaceIds(verseRef) {
   return listLinePlaceIds({ verseRef, text: getVerseText(verse) }, entries);
 }
 
+function isSourceMissing(book) {
+  try {
+    loadBookVerses(book);
+    return false;
+  } catch (error) {
+    return error instanceof MissingSourceError;
+  }
+}
+
 describe('mentions', () => {
   test.for(books)('every occurrence of a spelling in $title is a mention or an exclusion', (book, { skip }) => {
-    try {
-      loadBookVerses(book);
-    } catch (error) {
-      skip(error instanceof MissingSourceError && !process.env.CI);
-    }
+    skip(isSourceMissing(book) && !process.env.CI);
     expect(findMentionProblems(entries, book.bookId, loadBookVerses(book))).toEqual([]);
   });
+
+  test.for(books)(
+    'every mention in $title survives the split of its verse into lines',
+    { timeout: 60_000 },
+    (book, { skip }) => {
+      skip(isSourceMissing(book) && !process.env.CI);
+      const chapters = listAuthoredChapters(book);
+      const rolesById = loadRoles(books);
+      const lines = chapters.flatMap((chapter) => compileBookChapter(book, chapter, rolesById).lines);
+      assignPlaces(lines, books);
+
+      const unlocks = new Set(
+        lines.flatMap((line) => line.unlockIds.map((id) => `${line.verseRef.split('-')[0]} ${id}`)),
+      );
+      const isAuthored = ({ bookId, chapter }) => bookId === book.bookId && chapters.includes(chapter);
+      const expectedUnlocks = entries.flatMap(({ id, mentionRefs }) =>
+        mentionRefs.filter((verseRef) => isAuthored(parseVerseRef(verseRef))).map((verseRef) => `${verseRef} ${id}`),
+      );
+      expect(unlocks).toEqual(new Set(expectedUnlocks));
+    },
+  );
 
   test('the check reports an occurrence that is in neither list', () => {
     const dothan = { ...entries.find((entry) => entry.id === 'dothan'), mentionRefs: [] };
