@@ -61,7 +61,7 @@ questions: |
   100 | 2 | What did Moses see on fire that did not burn up? | A bush | A tent | A haystack | A boat
   200 | 5 | What did God tell Moses to take off on holy ground? | His sandals | His cloak | His belt | His ring
   300 | 8 | At Horeb, God promised Moses a land flowing with what? | Milk and honey | Oil and wine | Silver and gold | Rivers and springs
-  400 | 14 | What did God answer when Moses asked his name? | I AM WHO I AM | God Most High | The God who sees | The Ancient of Days
+  400 | 14 | What did God answer when Moses asked his name? | I AM WHO I AM | I AM MOST HIGH | I AM HE WHO SEES | I AM THE FIRST
   500 | 18 | How long a journey into the wilderness was Moses to ask the king of Egypt for? | Three days | Seven days | Twelve days | Forty days
 
 quotations: |

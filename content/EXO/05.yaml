@@ -10,7 +10,7 @@ speeches: |
   4 Why do you | pharaoh-of-exodus | snapping
   5 Behold, the people | pharaoh-of-exodus
   7 You shall no | pharaoh-of-exodus | giving orders
-  10 This is what | egyptian-taskmasters | announcing
+  10 This is what | egyptian-taskmasters+israelite-foremen | announcing
   13 Fulfill your | egyptian-taskmasters | shouting
   14 Why haven’t | egyptian-taskmasters | harshly
   15 Why do you | israelite-foremen | pleading

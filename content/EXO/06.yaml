@@ -1,6 +1,6 @@
 title: I will bring you out
 story: Let my people go
-intro: Pharaoh has made the work harder, and everyone blames Moses. Moses has asked God why, and now God answers.
+intro: Pharaoh has made the work harder, and the people blame Moses. Moses has asked God why, and now God answers.
 talk: The people were too tired and sad to listen, but God still kept his promise. How can you cheer up someone who has stopped hoping?
 
 speeches: |
@@ -53,7 +53,7 @@ echoes: |
 questions: |
   100 | 13 | Out of which land were Moses and Aaron told to bring Israel? | Egypt | Moab | Edom | Midian
   200 | 5 | What did God tell Moses he had heard from the Israelite slaves? | Their groaning | Their singing | Their laughing | Their trumpets
-  300 | 16 | Whose sons were Gershon, Kohath and Merari? | Levi | Reuben | Simeon | Judah
+  300 | 16 | Who was the father of Gershon, Kohath and Merari? | Levi | Reuben | Simeon | Judah
   400 | 20 | What was the name of Moses’ mother? | Jochebed | Zipporah | Shiphrah | Asenath
   500 | 23 | What was the name of Aaron’s wife? | Elisheba | Keturah | Shelomith | Basemath
 

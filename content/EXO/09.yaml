@@ -72,7 +72,7 @@ questions: |
   100 | 23 | What fell on Egypt with the thunder and lightning? | Hail | Leaves | Feathers | Sand
   200 | 6 | How many of Israel’s animals died when Egypt’s livestock fell sick? | Not one | About half | Only the oldest | Nearly all
   300 | 10 | What did Moses sprinkle toward the sky to begin the plague of boils? | Ashes | Salt | Flour | Water
-  400 | 20 | What did Pharaoh’s servants who feared God’s word do before the great storm? | Brought their livestock into houses | Gathered in all their grain | Sailed away down the river | Took gifts to Moses
+  400 | 20 | What did Pharaoh’s servants who feared God’s word do before the great storm? | Hurried their livestock into houses | Gathered all their grain into barns | Sailed their families down the river | Carried gifts of silver to Moses
   500 | 31 | Which two crops were ruined by the seventh plague? | Flax and barley | Wheat and spelt | Beans and lentils | Grapes and olives
 
 quotations: |

@@ -39,7 +39,7 @@ questions: |
   200 | 2 | What were the Israelites to ask their Egyptian neighbors for? | Silver and gold | Bread and cheese | Boats and oars | Swords and shields
   300 | 4 | At what time did Moses say the last plague would come? | Midnight | Sunrise | Noon | Sunset
   400 | 8 | How did Moses leave Pharaoh after warning him of the last plague? | In hot anger | In bitter tears | In great fear | In quiet joy
-  500 | 5 | In Moses’ last warning, Pharaoh sits on his throne. Where is the servant woman? | Behind the mill | Beside the well | At the loom | Near the oven
+  500 | 3 | Just before the last plague, what was Moses in the sight of Pharaoh’s servants? | Very great | Very foolish | Very cruel | Very weak
 
 puzzleWords: |
   3 Moses | He became very great in the eyes of Egypt

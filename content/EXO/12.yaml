@@ -72,7 +72,7 @@ echoes: |
   11 sandals on your feet
   13 I will pass over you
   32 bless me also
-  38 with flocks, herds
+  39 They baked unleavened cakes
 
 questions: |
   100 | 3 | Which animal did each household take for the first Passover? | A lamb | A calf | A dove | A fish

@@ -56,7 +56,7 @@ questions: |
   500 | 10 | In the song by the sea, Pharaoh’s army sank like which metal? | Lead | Iron | Bronze | Gold
 
 quotations: |
-  21 Sing to the LORD ... gloriously
+  24 What shall we drink
 
 puzzleWords: |
   20 Miriam | She danced with a tambourine

@@ -11,7 +11,8 @@ speeches: |
   9 Tell all | moses
   12 I have heard | god | patiently
   15 What is it | israelites | puzzled
-  15-16 It is the bread ... | moses | gladly
+  15 It is the bread ... | moses | gladly
+  16 This is the thing ... | moses
   19 Let no one ... | moses | warning
   23 This is that ... | moses | explaining
   25-26 Eat that today ... | moses

@@ -57,9 +57,9 @@ echoes: |
   24 Moses listened
 
 questions: |
-  100 | 5 | Whom did Jethro bring to Moses in the wilderness? | Moses’ wife and sons | Pharaoh’s soldiers | Seven shepherds | Two magicians
-  200 | 13 | How long did people stand waiting for Moses on the day Jethro watched? | From morning to evening | For just one hour | Until the noon meal | All through the night
-  300 | 21-22 | What did Jethro advise Moses to do? | Choose able men to help judge | Go back home to Midian | Build a wall around the camp | Get up earlier every day
+  100 | 5 | Whom did Jethro bring to Moses in the wilderness? | Moses’ wife and sons | Moses’ mother and father | Pharaoh and his soldiers | Two magicians
+  200 | 13 | How long did people stand waiting for Moses on the day Jethro watched? | From morning to evening | From breakfast to noon | From sunset to midnight | From midnight to sunrise
+  300 | 21-22 | What did Jethro advise Moses to do? | Choose able men to help judge | Take his family home to Midian | Build a wall around the camp | Get up earlier every morning
   400 | 25 | What was the smallest group given its own ruler, as Jethro advised? | Tens | Fives | Twelves | Twenties
   500 | 4 | One of Moses’ sons was Gershom. Who was the other? | Eliezer | Ithamar | Abihu | Phinehas
 

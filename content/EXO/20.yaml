@@ -49,7 +49,7 @@ echoes: |
 questions: |
   100 | 12 | Whom do the Ten Commandments tell you to honor? | Your father and mother | Your king and queen | The rich and strong | The brave and clever
   200 | 8 | Which day do the Ten Commandments say to remember and keep holy? | The Sabbath | The new moon | Harvest day | Market day
-  300 | 3 | Which of these commandments did God speak first at Sinai? | Have no other gods | Do not steal | Do not murder | Do not covet
+  300 | 3 | Which of these commandments did God speak first at Sinai? | Do not have other gods | Do not misuse God’s name | Do not give false testimony | Do not steal
   400 | 19 | After hearing the commandments, whom did the people ask to speak to them instead of God? | Moses | Aaron | Joshua | An angel
   500 | 25 | Just after the Ten Commandments, what did God say not to build his altar with? | Cut stones | Plain earth | River clay | Cedar beams
 

@@ -40,6 +40,7 @@ scenes:
 notes: |
   6 | violent | A servant who chooses to stay is given a mark on his ear.
   7-11 | sexual | A servant girl who is taken as a wife must be cared for fairly, or else go free.
+  15-17 | violent | Attacking or cursing a father or mother, and kidnapping anyone, bring the heaviest punishment.
   20-27 | violent | These laws set the penalties for badly hurting a servant or a mother-to-be, and a penalty may not be greater than the harm.
 
 echoes: |

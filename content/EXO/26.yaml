@@ -40,6 +40,6 @@ echoes: |
 questions: |
   100 | 1 | Which colors did God choose for the tabernacle’s curtains? | Blue, purple and scarlet | Black, gray and brown | Green, yellow and pink | Orange, tan and green
   200 | 33 | What was to separate the holy place from the most holy place? | A veil | A stone wall | An iron gate | A stream
-  300 | 33 | What was to be kept inside the most holy place? | The ark of the covenant | The bronze basin | The silver trumpets | The lamp stand
+  300 | 33 | What was to be kept inside the most holy place? | The ark of the covenant | The basin for washing | The table for the bread | The lamp stand of pure gold
   400 | 7 | What were the eleven curtains covering the tabernacle to be made of? | Goats’ hair | Camels’ skin | Lambs’ wool | Woven reeds
   500 | 35 | On which side of the tabernacle did God say to put the table? | North | South | East | West

@@ -1,4 +1,4 @@
-title: How to make a priest
+title: Set apart to serve
 story: Priests for God’s tent
 intro: Beautiful robes are not enough. God tells Moses how Aaron and his sons are to be set apart for their holy work.
 talk: Israel gave God an offering every morning and every evening. What could we offer him when we wake and when we go to bed?
@@ -58,7 +58,7 @@ questions: |
   200 | 7 | What was Moses to pour on Aaron’s head to make him a priest? | Anointing oil | Sweet honey | New wine | Fine flour
   300 | 38 | What did God tell Moses at Sinai to offer on the altar every single day? | Two lambs | Seven doves | Three goats | Twelve loaves
   400 | 35 | For how many days did God say Aaron and his sons must be consecrated? | Seven | Three | Twelve | Forty
-  500 | 31 | How was the meat of the ram of consecration to be cooked? | Boil it in a holy place | Roast it outside the camp | Bake it with bitter herbs | Dry it under the sun
+  500 | 31 | What was Moses to do with the meat of the ram of consecration? | Boil it in a holy place | Roast it outside the camp | Bake it with bitter herbs | Dry it under the sun
 
 quotations: |
   45 I will dwell among the children of Israel

@@ -55,7 +55,7 @@ echoes: |
 questions: |
   100 | 19 | What were the priests to wash at the bronze basin? | Their hands and feet | Their cups and plates | Their hair and beards | Their sheep and goats
   200 | 7 | What was Aaron to burn on the small golden altar every morning? | Incense | Straw | Bread | Wool
-  300 | 15 | How much was each man, rich or poor, to give when he was counted? | Half a shekel | Five talents | Ten gerahs | One gold ring
+  300 | 15 | How much was each man of Israel, rich or poor, to give when he was counted? | Half a shekel | Half a talent | Ten shekels | One gold ring
   400 | 23 | Which of these spices went into the holy anointing oil? | Cinnamon | Ginger | Saffron | Cumin
   500 | 35 | What was the holy incense to be seasoned with? | Salt | Honey | Mint | Wine
 

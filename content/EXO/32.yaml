@@ -82,7 +82,7 @@ questions: |
   200 | 19 | What did Moses do with the tablets when he saw the people dancing? | Broke them | Hid them | Read them aloud | Gave them to Aaron
   300 | 2-3 | What did the people bring Aaron to make their idol? | Rings from their ears | Coins from their bags | Cups from their tents | Bells from their camels
   400 | 17 | What did Joshua think he heard as he came down Sinai with Moses? | The noise of war | A wedding song | A thunderstorm | A herd of cattle
-  500 | 26 | Whose sons came when Moses called, “Whoever is on the LORD’s side, come to me”? | Levi | Judah | Reuben | Benjamin
+  500 | 26 | Which tribe came when Moses called, “Whoever is on the LORD’s side, come to me”? | Levi | Judah | Reuben | Benjamin
 
 quotations: |
   24 I threw it into the fire, and out came this calf

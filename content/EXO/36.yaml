@@ -48,7 +48,7 @@ echoes: |
 
 questions: |
   100 | 5 | How much did the people bring for building the tabernacle? | More than enough | Nothing at all | Only a little | About half
-  200 | 6 | What did Moses tell the people after the tabernacle’s builders came to him? | Make nothing else for the offering | Bring twice as much gold | Pack up all the tents | Go and cut more trees
+  200 | 6 | What did Moses tell the people after the tabernacle’s builders came to him? | Make nothing else | Bring twice as much | Pack up the tents | Go and cut more trees
   300 | 3 | How often did people bring their gifts for building the sanctuary? | Every morning | Every Sabbath | Every new moon | Every harvest
   400 | 20 | From which wood were the tabernacle’s boards made? | Acacia | Cedar | Olive | Oak
   500 | 13 | How many gold clasps joined the tabernacle’s linen curtains? | Fifty | Twelve | Forty | Seventy

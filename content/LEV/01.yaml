@@ -35,13 +35,16 @@ scenes:
       poor-woman 18 offering happy holding:dove+perched
       girl 46 offering happy holding:dove+perched focus
       priest 83 left speaking happy
+notes: |
+  15-17 | violent | The priest prepares the bird and offers it on the altar, and this small gift pleases the LORD too.
+
 echoes: |
   1 the Tent of Meeting
   13 a pleasant aroma
   14 young pigeons
 questions: |
   100 | 1 | Whom did the LORD call from the new Tent of Meeting, to teach about offerings? | Moses | Noah | Joseph | Jacob
-  200 | 14 | Which birds could be brought as a burnt offering? | Turtledoves or pigeons | Eagles or hawks | Ravens or owls | Storks or herons
+  200 | 14 | Which birds could be brought as a burnt offering? | Turtledoves or pigeons | Peacocks or ostriches | Sparrows or nightingales | Storks or herons
   300 | 7 | Whose sons put the fire and wood on the altar for the burnt offering? | Aaron’s | Caleb’s | Joshua’s | Jethro’s
   400 | 4 | Where did a man lay his hand when he brought a bull as a burnt offering? | On its head | On its back | On the altar | On his heart
   500 | 11 | On which side of the altar was a sheep or goat killed for a burnt offering? | North | South | East | West

@@ -45,7 +45,7 @@ questions: |
   100 | 7 | Which woolly animal could be brought as a peace offering? | A lamb | A camel | A rabbit | A bear
   200 | 2 | Where did a person bring a peace offering from the herd? | To the Tent of Meeting | To the top of Sinai | To the edge of the camp | To the tent of Moses
   300 | 16 | In the law of the peace offering, which part is said to be all the LORD’s? | The fat | The wool | The horns | The hide
-  400 | 17 | The law of the peace offering ends by telling Israel to eat neither fat nor what? | Blood | Yeast | Honey | Salt
-  500 | 1 | Which animals of the herd could be a peace offering, if they had no defect? | Male or female | Only males | Only females | Only the firstborn
+  400 | 2 | What did the priests sprinkle around on the altar at a peace offering? | Blood | Water | Wine | Salt
+  500 | 5 | On top of which other offering did a peace offering go on the altar? | The burnt offering | The sin offering | The trespass offering | The drink offering
 puzzleWords: |
   2 Aaron | Father of the priests at the altar

@@ -1,6 +1,6 @@
 title: I didn’t mean to
 story: Making things right
-intro: Sometimes people do wrong without meaning to. God shows the way back for everyone, from the high priest to the plainest person in the camp.
+intro: Sometimes people do wrong without meaning to. God shows the way back for everyone, from the high priest to the most ordinary person in the camp.
 talk: If you hurt someone by accident, why does it still help to say that you are sorry?
 speeches: |
   2-12 Speak to the children ... | god | seriously

@@ -36,6 +36,9 @@ scenes:
       priest 86 left pointing
       ram 42 y:99 size:0.8
       coins 66 y:98
+notes: |
+  8-9 | violent | The priest offers the first bird at the altar as a sin offering.
+
 echoes: |
   4 to do good
   7 two turtledoves

@@ -4,7 +4,7 @@ intro: God finishes his teaching about offerings. One of them is simply for sayi
 talk: If our family held a thank-you feast for God tonight, what would you thank him for, and whom would you invite?
 speeches: |
   1-10 This is the law ... | god | steadily
-  11-21 This is the law ... | god | gladly, then gravely
+  11-21 This is the law ... | god | gladly
   23 Speak to the children | god | firmly
   29 Speak to the children | god | generously
 scenes:

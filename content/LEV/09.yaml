@@ -47,12 +47,12 @@ scenes:
       woman 83 left prostrate y:98
 echoes: |
   1 On the eighth day
-  17 filled his hand
+  23 blessed the people
   24 they shouted
 questions: |
   100 | 24 | What came out from before the LORD on Aaron’s first day at the altar? | Fire | Rain | Wind | Snow
   200 | 22 | What did Aaron lift up when he first blessed the people? | His hands | His staff | A trumpet | A banner
-  300 | 24 | What did the people do when God accepted Aaron’s first offering? | Shouted and fell on their faces | Ran and hid in their tents | Danced with tambourines | Went quietly home
+  300 | 24 | What did the people do when God accepted Aaron’s first offering? | Shouted and fell on their faces | Ran away and hid in their tents | Danced and shook their tambourines | Wept and went quietly home
   400 | 1 | On which day did Moses call the newly consecrated Aaron to begin his work? | The eighth | The third | The tenth | The fortieth
   500 | 8 | Which animal was Aaron’s own sin offering on his first day at the altar? | A calf | A goat | A lamb | A dove
 puzzleWords: |

@@ -49,7 +49,7 @@ questions: |
   100 | 1 | Who was the father of Nadab and Abihu? | Aaron | Moses | Joshua | Caleb
   200 | 1 | What did Nadab and Abihu offer that the LORD had not commanded? | Strange fire | Sour wine | Stale bread | Stolen gold
   300 | 9 | What must priests not drink when they go into the Tent of Meeting? | Wine | Water | Milk | Broth
-  400 | 3 | What did Aaron do when Moses first spoke to him after Nadab and Abihu died? | He held his peace | He tore his clothes | He left the camp | He cried aloud
+  400 | 3 | After Nadab and Abihu died, what did their father do when Moses first spoke to him? | He held his peace | He tore his clothes | He left the camp | He cried aloud
   500 | 4 | Which two men carried Nadab and Abihu out of the camp? | Mishael and Elzaphan | Eleazar and Ithamar | Bezalel and Oholiab | Eldad and Medad
 quotations: |
   19 If I had eaten ... sight

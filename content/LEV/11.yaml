@@ -73,7 +73,7 @@ questions: |
   100 | 9 | What must a water creature have for the Israelites to eat it? | Fins and scales | Claws and a shell | Teeth and a tail | Spots and stripes
   200 | 22 | Which hopping creature were the Israelites allowed to eat? | The grasshopper | The frog | The hare | The flea
   300 | 7 | Which animal was unclean because it has a split hoof but does not chew the cud? | The pig | The camel | The goat | The horse
-  400 | 45 | Ending the food laws, God said, “You shall therefore be holy, for I am” what? | Holy | Mighty | Near | Faithful
+  400 | 19 | Which flying creature comes last in the list of those that Israel must not eat? | The bat | The stork | The raven | The eagle
   500 | 33 | What must you do with an earthen vessel if a dead lizard falls into it, by the food laws? | Break it | Rinse it | Bury it | Sell it
 quotations: |
   45 You shall therefore be holy ... I am holy

@@ -33,7 +33,7 @@ echoes: |
   6 a year old lamb
   8 two turtledoves
 questions: |
-  100 | 6 | Which woolly animal did a new mother bring as her burnt offering? | A lamb | A camel | A rabbit | A puppy
+  100 | 6 | Which animal did a new mother bring as her burnt offering? | A lamb | A camel | A donkey | A deer
   200 | 6 | To whom did a new mother hand her offering? | The priest | The midwife | The judge | Her father
   300 | 8 | What could a new mother bring if she was poor? | Two turtledoves | Two small fish | Two copper coins | Two barley loaves
   400 | 6 | Where did a mother bring her offering after having a baby? | The door of the Tent of Meeting | The foot of Mount Sinai | A clean place outside the camp | The inside of the Holy Place

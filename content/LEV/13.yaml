@@ -66,7 +66,7 @@ scenes:
 echoes: |
   6 and be clean
   21 seven days
-  40 he is bald
+  37 He is clean
   49 greenish or reddish
 questions: |
   100 | 2 | In Israel’s camp, who looked at a person with a strange spot on the skin? | A priest | A soldier | A shepherd | A baker

@@ -71,7 +71,7 @@ echoes: |
 questions: |
   100 | 7 | What was set free in the open field when a person was healed of leprosy? | A bird | A lamb | A rabbit | A donkey
   200 | 9 | What did a person healed of leprosy do with all his hair? | Shaved it off | Braided it | Dyed it red | Let it grow long
-  300 | 36 | What did a family do before the priest went in to inspect their home for mildew? | Empty the house | Paint the door | Light a lamp | Wash the floor
+  300 | 36 | What must a family do before the priest goes in to inspect their home for mildew? | Empty the house | Paint the door | Light a lamp | Wash the floor
   400 | 40 | If mildew had spread in a house after seven days, what was taken out and thrown away? | The stones | The doors | The beds | The lamps
   500 | 4 | Which wood was used, with scarlet and hyssop, to cleanse a healed leper? | Cedar | Acacia | Olive | Oak
 puzzleWords: |

@@ -40,17 +40,19 @@ scenes:
 notes: |
   2-4 | bodily | When a man has a certain kind of sickness, he and the things he lies or sits on are counted unclean.
   6-9 | bodily | Anyone who touches him or his seat must wash and wait until evening.
-  16-28 | bodily | God gives men and women rules about washing and waiting at private times in the life of the body.
+  11-13 | bodily | Whatever he touches must be washed or replaced. When he is well, he waits seven days and bathes in running water.
+  15-28 | bodily | The priest offers his gift. Then God gives men and women rules about washing and waiting at private times in the life of the body.
+  30 | bodily | The priest offers her gift to the LORD.
   32-33 | bodily | These are the laws of cleanness for men and for women.
 echoes: |
   5 wash his clothes
-  13 in running water
+  14 two young pigeons
   29 two turtledoves
 questions: |
   100 | 5 | What did a person bathe in after touching an unclean bed? | Water | Milk | Oil | Sand
   200 | 5 | Until when was a person unclean after touching an unclean bed? | The evening | Noon | The Sabbath | The new moon
-  300 | 14 | Which birds did a man bring to the priest after he had washed in running water and was clean again? | Turtledoves or pigeons | Sparrows or swallows | Quails or partridges | Hens or geese
-  400 | 12 | What was done with a wooden vessel that an unclean man had touched? | It was rinsed | It was burned | It was broken | It was buried
-  500 | 31 | God told Israel to keep from uncleanness so as not to defile what, that was among them? | His tabernacle | His mountain | His scroll | His vineyard
+  300 | 14 | Which birds did a man bring to the priest when he was well and clean again? | Turtledoves or pigeons | Sparrows or nightingales | Quails or partridges | Hens or geese
+  400 | 14 | On which day after getting well did a man bring his two birds to the priest? | The eighth | The third | The tenth | The fortieth
+  500 | 31 | What did God say was among the Israelites, which their uncleanness must not defile? | His tabernacle | His holy mountain | His scroll | His vineyard
 puzzleWords: |
   31 Israel | God’s tabernacle stood among this people

@@ -1,7 +1,7 @@
 title: Life belongs to God
 story: A holy people
 intro: Some people have been making sacrifices out in the fields, to gods that are not real. God calls them back to his own door, and tells them why every life is precious.
-talk: God says that the life of every creature is precious to him. How can we show respect for animals, and for the food on our table?
+talk: The life of every creature belongs to God. How can we show respect for animals, and for the food on our table?
 speeches: |
   2-9 Speak to Aaron ... | god | firmly
   10-16 Any man of the house ... | god | solemnly
@@ -38,6 +38,6 @@ questions: |
   200 | 11 | God said, “The life of the flesh is in the” what? | Blood | Bones | Breath | Heart
   300 | 15 | What must a person wash after eating an animal that had died of itself? | His clothes | His tent | His table | His knife
   400 | 13 | With what did a hunter cover the blood of an animal that he had caught? | Dust | Leaves | Stones | Salt
-  500 | 12 | Besides the Israelites themselves, who was forbidden to eat blood? | Foreigners living among them | The people of Egypt | The kings of Canaan | Traders in distant lands
+  500 | 8-9 | What happened to a man who offered a sacrifice away from the Tent of Meeting? | He was cut off from his people | He was unclean until the evening | He was shut in for seven days | He was fined thirty shekels
 puzzleWords: |
   2 Israel | The people told to bring every sacrifice to God’s door

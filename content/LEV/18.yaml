@@ -52,7 +52,7 @@ echoes: |
 questions: |
   100 | 3 | God told Israel not to copy the ways of which land, where they used to live? | Egypt | Moab | Babylon | Edom
   200 | 3 | God told Israel not to copy the ways of which land, where he was bringing them? | Canaan | Midian | Assyria | Persia
-  300 | 4 | God said, “You shall keep my statutes and” do what “in them”? | Walk | Rest | Hide | Sing
+  300 | 4 | Which word completes God’s command, “You shall keep my statutes and … in them”? | Walk | Rest | Hide | Sing
   400 | 5 | What did God promise about a man who does his statutes and ordinances? | He shall live in them | He shall grow rich by them | He shall rule by them | He shall be praised for them
   500 | 25 | What did God say that the defiled land did to its inhabitants? | Vomited them out | Swallowed them up | Hid them away | Lulled them to sleep
 puzzleWords: |

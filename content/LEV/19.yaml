@@ -53,6 +53,7 @@ scenes:
       stranger 90 left speaking happy
 notes: |
   20-22 | sexual | A man who wrongs a slave woman promised in marriage must answer for it and seek forgiveness.
+  28 | violent | God’s people must not hurt or mark their bodies, even when they mourn.
   29 | sexual | A father must protect his daughter’s honor.
 echoes: |
   2 You shall be holy

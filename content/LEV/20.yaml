@@ -41,7 +41,8 @@ scenes:
       cow 30 back grazing
       beehive 80 back size:1.5
 notes: |
-  2-6 | violent | God forbids giving children to the idol Molech or turning to wizards, and sets the heaviest punishment.
+  2-4 | violent | God forbids giving children to the idol Molech, and sets the heaviest punishment.
+  5-6 | sexual | God turns away from those who are unfaithful to him by following Molech or wizards.
   9 | violent | Cursing a father or mother is a very grave sin.
   10-21 | sexual | God sets out the punishments for sins against marriage and the family.
   27 | violent | Nobody in Israel may be a medium or a wizard.

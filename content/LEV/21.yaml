@@ -37,6 +37,7 @@ scenes:
       priest 68 left seated blind
       priest 89 youth left offering happy holding:bread
 notes: |
+  5 | violent | Priests must not shave their heads or hurt their bodies when they mourn.
   7 | sexual | A priest must choose his wife with special care, because he is holy to God.
   9 | sexual | A priest’s daughter who lives shamefully is severely punished.
   13-14 | sexual | The high priest must marry a woman of his own people who has never been married.
@@ -47,7 +48,7 @@ echoes: |
   22 eat the bread
 questions: |
   100 | 1 | Whose sons were the priests of Israel? | Aaron’s | Pharaoh’s | Joshua’s | Noah’s
-  200 | 5 | Priests were told not to shave off the corners of their what? | Beards | Eyebrows | Sandals | Blankets
+  200 | 10 | What was the high priest never to let hang loose? | His hair | His sash | His sleeves | His sandals
   300 | 10 | What was the high priest never to do to his clothes? | Tear them | Wash them | Fold them | Mend them
   400 | 22 | What could a priest who was blind or lame still do? | Eat the bread of his God | Serve at the altar | Go near the veil | Offer the burnt offering
   500 | 12 | God said that the high priest has upon him “the crown of” what? | The anointing oil | The twelve tribes | The kingdom | Long life

@@ -61,7 +61,7 @@ echoes: |
   27 with its mother
 questions: |
   100 | 27 | With whom must a newborn calf, lamb or goat stay for its first seven days? | Its mother | The priest | The shepherd | The children
-  200 | 19-20 | What kind of animal did God accept as a burnt offering? | One without defect | One that was blind | One that was injured | One that was sick
+  200 | 19-20 | What kind of animal did God ask for as a burnt offering? | One without defect | One without horns | One with black wool | One with a long tail
   300 | 7 | When could an unclean priest who had bathed eat the holy food again? | When the sun was down | When the rooster crowed | When the trumpet blew | When the moon was full
   400 | 10 | Which of these was not allowed to eat a priest’s holy food? | His hired servant | His own son | Someone born in his house | His unmarried daughter
   500 | 14 | What did a man add when he paid back holy food that he had eaten by mistake? | A fifth of its value | A tenth of its value | Half of its value | Twice its value

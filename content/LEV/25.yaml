@@ -69,7 +69,7 @@ scenes:
 echoes: |
   4 rest for the land
   9 sound the loud trumpet
-  23 the land is mine
+  19 eat your fill
   41 his own family
   54 the Year of Jubilee
 questions: |

@@ -53,6 +53,7 @@ scenes:
       boy 76 pointing-up joyful
       bundle 8
 notes: |
+  22 | violent | Wild animals will bring great sorrow to the land, and the roads will be empty.
   29-30 | violent | There will be terrible hunger and death, and the idols will be torn down.
 echoes: |
   6 peace in the land
