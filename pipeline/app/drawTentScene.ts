@@ -131,8 +131,8 @@ export function drawWelcomeScene(): string {
       drawCircle(random() * CANVAS_SIZE, random() * 680, 0.6 + random() * 1.4, '#FFFFFF', 0.3 + random() * 0.6),
     ),
     drawRepeated(22, (index) => drawSparkle((index + random()) * 46, 30 + random() * 540, 5 + random() * 9)),
-    drawGlow(690, 400, 90, STARLIGHT, 0.45),
-    drawSparkle(690, 400, 34),
+    drawGlow(752, 452, 90, STARLIGHT, 0.45),
+    drawSparkle(752, 452, 34),
     drawPath(
       'M0 650 L110 585 L190 630 L280 570 L430 680 L640 660 L790 575 L880 630 L960 595 L1024 640 V800 H0Z',
       '#4A3C80',
