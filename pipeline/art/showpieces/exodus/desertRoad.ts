@@ -5,7 +5,7 @@ import { drawRays, drawSparkle } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
 import { applyClip, applyTransform, drawCircle, drawEllipse, drawRepeated, drawStroke } from '../../svg';
 import { EXODUS_TREASURES } from '../../treasures/exodus';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const drawMannaFlake = (x: number, y: number, radius: number): string =>
   drawEllipse(x + 1, y + 3, radius, radius * 0.75, '#d8b070') + drawEllipse(x, y, radius, radius * 0.75, '#fffdf2');

@@ -16,7 +16,7 @@ import {
   drawStroke,
   type Point,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawProcession } from './procession';
 
 /** Insects stream from the left horizon, growing as they near the upper right. */

@@ -1,5 +1,5 @@
 import { drawRepeated, type Point } from '../../svg';
-import { drawKitPart } from './kitParts';
+import { drawKitPart } from '../kitParts';
 
 const TRAVELERS = [
   'man carrying happy',

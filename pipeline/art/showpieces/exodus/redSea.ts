@@ -12,7 +12,7 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawProcession } from './procession';
 
 const FOAM_COLOR = '#f2fffa';

@@ -15,7 +15,7 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const TABLET_COLOR = '#cfc4b8';
 const TABLET_OUTLINE = 'M-80 0V-190C-80-290 80-290 80-190V0Z';

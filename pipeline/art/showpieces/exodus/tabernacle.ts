@@ -15,7 +15,7 @@ import {
   drawStroke,
   type Point,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const CURTAIN_COLORS = [BLUE, PURPLE, SCARLET];
 

@@ -4,7 +4,7 @@ import { drawBlock, drawMetal, drawRod, drawSolid } from '../../materials/surfac
 import { drawSparkle } from '../../nature/skyShapes';
 import type { PartTable } from '../../part';
 import { drawRepeated, drawStroke } from '../../svg';
-import { drawKitPart } from './kitParts';
+import { drawKitPart } from '../kitParts';
 
 const CLOTH_COLORS = [BLUE, SCARLET, PURPLE];
 const GIFT_ROWS = [

@@ -15,7 +15,7 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const drawBushBranch = (): string =>
   drawStroke('M0 0Q-14-90 0-190', '#5a3420', 9) +

@@ -13,7 +13,7 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { drawKitPart } from '../exodus/kitParts';
+import { drawKitPart } from '../kitParts';
 
 /** Top to bottom; the sum is the 31 kings of Joshua 12. */
 const CROWN_ROW_COUNTS = [1, 4, 5, 6, 7, 8];

@@ -15,7 +15,7 @@ import {
   drawStroke,
   markLuminous,
 } from '../../svg';
-import { drawKitPart } from '../exodus/kitParts';
+import { drawKitPart } from '../kitParts';
 
 const HOUSE_COLORS = ['#f3dfb8', '#e8c898', '#fff0d2', '#efd2b0'];
 const TOWER_COLOR = '#b8683c';

@@ -14,7 +14,7 @@ import {
   drawStroke,
   markLuminous,
 } from '../../svg';
-import { drawKitPart } from '../exodus/kitParts';
+import { drawKitPart } from '../kitParts';
 
 const UNLIT_LAMP_INDEX = 8;
 const LETTER_S_PATH = 'M16-100C-20-116-30-84 0-78S20-40-18-54';

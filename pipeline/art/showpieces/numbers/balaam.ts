@@ -15,7 +15,7 @@ import {
   drawStroke,
   mapColors,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from '../exodus/kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawTentRows } from './tents';
 
 const WALL_STONE_COLORS = ['#c9b49a', '#b09c8c', '#dcc8a8'];

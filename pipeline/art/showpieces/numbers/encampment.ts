@@ -16,7 +16,7 @@ import {
   drawStroke,
   mapColors,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from '../exodus/kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawDistantTent, drawTentRows } from './tents';
 
 interface Division {

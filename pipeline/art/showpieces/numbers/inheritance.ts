@@ -2,7 +2,7 @@ import { BLUE, SANDSTONE, SCARLET, WHEAT, WHITE } from '../../materials/palette'
 import { drawCord } from '../../materials/surfaces';
 import type { PartTable } from '../../part';
 import { createGradient, drawEllipse, drawPath, drawRect, drawRepeated, drawStroke, type Transform } from '../../svg';
-import { defineCanvasPart, drawKitPart } from '../exodus/kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const CANAAN_OUTLINE =
   'M520 150L720 110L930 170L900 300L850 400L830 700L850 930L700 1060L480 1070L250 930Q450 600 520 150Z';

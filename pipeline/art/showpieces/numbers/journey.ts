@@ -4,7 +4,7 @@ import { drawRays } from '../../nature/skyShapes';
 import { drawVineLeaf } from '../../objects/produce';
 import type { PartTable } from '../../part';
 import { applyTransform, createGradient, drawPath, drawRect, drawRepeated, drawStroke, type Point } from '../../svg';
-import { defineCanvasPart, drawKitPart } from '../exodus/kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawProcession } from '../exodus/procession';
 import { drawDistantTent, TENT_COLORS } from './tents';
 

@@ -38,7 +38,7 @@ import {
 } from '../../materials/surfaces';
 import type { PartContext, PartTable } from '../../part';
 import { applyTransform, drawRect, drawRepeated, drawStroke } from '../../svg';
-import { drawKitPart } from '../exodus/kitParts';
+import { drawKitPart } from '../kitParts';
 
 const drawTally = (x: number, y: number): string =>
   drawStroke(`M${x} ${y}v30m11 0v-30m11 0v30m11 0v-30m7 5l-47 20`, SCARLET, 4);

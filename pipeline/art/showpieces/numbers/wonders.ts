@@ -14,7 +14,7 @@ import {
   drawRepeated,
   drawStroke,
 } from '../../svg';
-import { defineCanvasPart, drawKitPart } from '../exodus/kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 import { drawTentRows } from './tents';
 
 const QUAIL_COUNT = 46;

@@ -1,11 +1,11 @@
-import { createSeededRandom } from '../../../random';
-import { ANIMAL_PARTS } from '../../animals';
-import { NATURE_PARTS } from '../../nature';
-import { OBJECT_PARTS } from '../../objects';
-import { CANVAS_SIZE, type Part, type PartTable } from '../../part';
-import { PEOPLE_PARTS } from '../../people';
-import { STRUCTURE_PARTS } from '../../structures';
-import { applyTransform, type Transform } from '../../svg';
+import { createSeededRandom } from '../../random';
+import { ANIMAL_PARTS } from '../animals';
+import { NATURE_PARTS } from '../nature';
+import { OBJECT_PARTS } from '../objects';
+import { CANVAS_SIZE, type Part, type PartTable } from '../part';
+import { PEOPLE_PARTS } from '../people';
+import { STRUCTURE_PARTS } from '../structures';
+import { applyTransform, type Transform } from '../svg';
 
 const KIT_PARTS: PartTable = { ...ANIMAL_PARTS, ...NATURE_PARTS, ...OBJECT_PARTS, ...PEOPLE_PARTS, ...STRUCTURE_PARTS };
 
