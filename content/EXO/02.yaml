@@ -46,20 +46,26 @@ scenes:
     picture: |
       brickfield afternoon
       moses 77 prince running afraid focus
-      poor-man 35 pointing angry
-      servant 12 shielding
+      quarreling-hebrew 36 pointing angry
+      servant 13 shielding
       bricks 54
   - from: 16
     title: Seven sisters at the well
     event: true
-    alt: Moses draws water at a well for the thirsty sheep of seven sisters.
+    alt: Moses pours water into a trough for the thirsty sheep of seven sisters.
     picture: |
       well afternoon
-      crowd 76 middle women happy left size:0.9
-      moses 20 adult pouring happy focus
-      trough 44
-      sheep 68 left grazing
-      lamb 88 left
+      woman 62 middle left happy size:0.8 y:72 color:blue
+      woman 76 middle left happy size:0.8 y:72 color:purple
+      woman 90 middle left waving size:0.8 y:72 color:orange
+      girl 58 middle left joyful y:84 color:red
+      girl 70 middle left happy y:84 color:green
+      girl 82 middle left waving y:84 color:pink
+      girl 93 middle left happy y:84 color:teal
+      moses 14 adult pouring happy y:96 focus
+      trough 36 y:98
+      sheep 60 left grazing size:0.8 y:99
+      lamb 80 left size:0.8 y:99
 
 echoes: |
   3 by the river’s bank

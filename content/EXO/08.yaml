@@ -42,8 +42,8 @@ scenes:
     picture: |
       egypt noon
       aaron 20 working stern holding:staff focus
-      egyptian-magician 64 left shielding
-      egyptian-magician 87 left pointing-up afraid
+      jannes 64 left shielding
+      jambres 87 left pointing-up afraid
       lice-cloud
   - from: 20
     title: Swarms of flies

@@ -16,15 +16,15 @@ scenes:
   - from: 1
     title: The animals fall sick
     event: true
-    alt: A thin cow and a camel lie sick beside a weeping Egyptian, while an Israelite’s sheep stand healthy behind them.
+    alt: A thin cow and a donkey lie sick and tearful beside a weeping Egyptian, while an Israelite’s sheep stand healthy behind them.
     picture: |
-      egypt noon drought
+      egypt noon cloudy
       grass 76 back count:6 spread:36
       sheep 72 back count:3 spread:20
       shepherd 92 back left happy
-      egyptian-man 13 weeping
-      camel 38 middle lying bare size:0.85
-      cow 56 thin lying left focus
+      egyptian-man 12 weeping
+      donkey 42 middle lying bare crying left y:76
+      cow 60 thin lying crying left size:1.25 y:96 color:brown focus
   - from: 8
     title: Ashes in the air
     event: true
@@ -32,10 +32,10 @@ scenes:
     picture: |
       egypt afternoon
       ash-plume
-      oven 10
+      oven 10 color:gray
       moses 28 reaching stern
-      sore-magician 62 left focus
-      sore-magician 86 left size:0.95
+      sore-magician 60 left focus
+      sore-magician 86 jambres left size:0.95
   - from: 13
     title: Hurry to shelter
     event: true

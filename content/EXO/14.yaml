@@ -19,10 +19,10 @@ scenes:
     alt: Pharaoh’s horses and chariots race across the desert in a cloud of dust.
     picture: |
       desert afternoon wind wide
-      pyramid 12 far size:1.4
-      egyptian-chariot 22 guard middle y:70 size:0.85
-      egyptian-chariot 80 guard middle y:69 size:0.8
-      egyptian-chariot 52 size:1.15 y:97 focus
+      pyramid 50 far size:1.4
+      egyptian-chariot 20 guard middle y:58 size:0.7
+      egyptian-chariot 80 guard middle y:58 size:0.7
+      egyptian-chariot 58 size:1.1 y:98 focus
   - from: 10
     title: Trapped by the sea
     event: true

@@ -19,20 +19,19 @@ scenes:
       servant 79 praising focus
   - from: 12
     title: Until he is healed
-    alt: A hurt man gets up from his bed with a staff, and the sorry man who hit him brings food and coins.
+    alt: A bandaged man gets up from his bed with a crutch, and the sorry man who hit him brings food and coins.
     picture: |
-      house-interior
-      bed 26 middle
-      man 30 walking tired holding:staff focus
-      shepherd 72 left offering sad holding:basket+bread
-      coins 52 size:1.2
-      money-bag 90
+      house-interior close
+      bed 18 middle
+      bandaged-man 32 focus
+      repentant-man 80 left offering sad holding:basket+bread
+      coins 58
   - from: 28
     title: Cover your pit
-    alt: A donkey peers out of an open pit, while the man who dug it hands coins to its owner.
+    alt: A tearful donkey peers out of an open pit, while the man who dug it hands coins to its owner.
     picture: |
       plowed-field afternoon
-      man 62 middle offering sad holding:coins
+      repentant-man 62 middle offering sad holding:coins
       elder 88 middle left shrugging
       donkey-in-pit 36 size:1.2 y:96 focus
       shovel 80 rotate:70 y:97

@@ -12,7 +12,7 @@ scenes:
     alt: An ashamed man brings four sheep to the neighbor whose one sheep he stole.
     picture: |
       pasture morning
-      man 10 bowing sad
+      repentant-man 11 speaking sad
       four-sheep 50 size:0.9 focus
       shepherd 90 left amazed holding:crook
   - from: 6
@@ -28,13 +28,13 @@ scenes:
       woman 14 running worried holding:jar
   - from: 21
     title: A cloak for the night
-    alt: As the sun sets, a man hands a warm cloak back to his poor neighbor, while a widow with her baby looks on.
+    alt: As the sun sets, a man hands a warm cloak back to his poor neighbor, who kneels on a thin sleeping mat.
     picture: |
-      street sunset
-      widow 91 middle left cradling size:0.9
-      man 20 offering happy
-      cloak 43 flying y:68 size:1.1 focus
-      poor-man 68 left offering joyful
+      street sunset close
+      sun 60 y:24
+      man 20 offering happy holding:cloak focus
+      mat 72
+      poor-man 72 left kneeling joyful
 
 notes: |
   16-17 | sexual | A man must take responsibility for a young woman he has treated as his wife.

@@ -9,13 +9,12 @@ speeches: |
 scenes:
   - from: 1
     title: The fallen donkey
-    alt: A man lifts a heavy sack off a fallen donkey, to the surprise of its owner.
+    alt: A man lifts a heavy sack off a fallen, tearful donkey, to the surprise of its owner.
     picture: |
       road noon
-      merchant 86 middle left shrugging amazed
-      donkey 58 lying loaded left size:1.15 focus
-      man 18 carrying happy
-      sack 90 rotate:70
+      merchant 86 middle left shrugging amazed y:74
+      donkey 60 lying loaded crying left size:1.3 y:96 focus
+      man 17 carrying calm
   - from: 10
     title: Three feasts a year
     alt: A family celebrates beside flat bread, a sheaf of grain and a basket of fruit.

@@ -9,39 +9,42 @@ speeches: |
 scenes:
   - from: 1
     title: Gifts from willing hearts
-    alt: Heaps of gold, jewels, oil jars and blue, purple and scarlet cloth shine before Moses on the mountain.
+    alt: From his ledge in the cloud, Moses is shown a heap of gold, jewels and colored cloth under a glowing heart.
     picture: |
-      desert morning
-      sinai-heights
-      light 60
-      gift-heap 48 focus size:0.95
-      moses 11 amazed speaking
+      camp morning
+      mountain-vision
+      glowing-heart 54 y:25
+      gift-heap 56 y:86 size:0.9 focus
+      moses 12 speaking amazed size:0.62 y:91
   - from: 10
     title: The ark of the covenant
-    alt: The golden ark glows among clouds, with two cherubim spreading their wings over its lid.
+    alt: In the cloud, Moses kneels before a vision of the golden ark, with two cherubim spreading their wings over its lid.
     picture: |
-      heavens dusk still-life
-      light 50 burst y:45
-      ark-of-covenant 50 focus
-      sparkles 18 y:30
-      sparkles 82 y:34
+      heavens dusk
+      mountain-vision right-ledge
+      glow 46
+      ark-of-covenant 46 size:1.65 y:78 focus
+      moses 88 left praying amazed size:0.62 y:91
   - from: 23
     title: The golden table
-    alt: A golden table holds two stacks of bread, with golden bowls and a pitcher.
+    alt: In the cloud, Moses is shown a golden table with two stacks of bread, a golden bowl and a pitcher.
     picture: |
-      holy-place close
-      showbread-table 50 size:1.35 focus
-      pitcher 10 color:gold
-      bowl 89 color:gold
+      heavens noon
+      mountain-vision
+      showbread-table 55 size:1.7 y:76 focus
+      pitcher 42 color:gold size:1.3 y:90
+      bowl 64 color:gold size:1.3 y:89
+      moses 12 pointing happy size:0.62 y:91
   - from: 31
     title: A lamp like an almond tree
-    alt: A golden lamp stand with seven flames shines in the night between blossoming almond branches.
+    alt: In the cloud, Moses is shown a golden lamp stand with seven flames beside a blossoming almond branch.
     picture: |
-      hills night starry close
-      glow 50
-      lampstand 50 size:1.35 focus
-      budding-rod 10 size:1.1
-      budding-rod 90 left size:1.1
+      space night starry
+      mountain-vision right-ledge
+      glow 54
+      lampstand 54 size:1.6 y:84 focus
+      budding-rod 19 size:1.2 y:76
+      moses 88 left looking-up amazed size:0.62 y:91
 
 echoes: |
   4 blue, purple, scarlet

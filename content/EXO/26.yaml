@@ -9,28 +9,28 @@ speeches: |
 scenes:
   - from: 1
     title: Loops and golden clasps
-    alt: Long curtains of blue, purple and scarlet hang side by side, joined by blue loops and golden clasps.
+    alt: In the cloud, Moses is shown curtains of blue, purple and scarlet, joined by blue loops and golden clasps.
     picture: |
-      desert morning
-      clasped-curtains 50 focus
-      yarn 14 y:99
-      yarn 86 y:99
+      heavens morning
+      mountain-vision
+      clasped-curtains 54 size:0.8 y:72 focus
+      moses 12 kneeling amazed size:0.62 y:91
   - from: 15
     title: Boards standing tall
-    alt: A row of tall golden boards stands in silver sockets, held by long bars, with Moses looking up at them.
+    alt: In the cloud, Moses looks up at a row of tall golden boards standing in silver sockets, held by long bars.
     picture: |
-      desert noon
-      boards 62 size:1.35 focus
-      moses 13 looking-up amazed size:0.85
-      sparkles 70 y:22
+      heavens noon
+      mountain-vision right-ledge
+      boards 46 size:1.2 y:80 focus
+      moses 88 left pointing-up amazed size:0.62 y:91
   - from: 31
     title: The veil
-    alt: A great veil woven with cherubim hangs on four golden pillars, with the lamp stand and the table before it.
+    alt: In the cloud, Moses bows before a great veil woven with cherubim and hung on four golden pillars.
     picture: |
       most-holy-place
-      veil 50 size:1.15 y:86 focus
-      lampstand 16 size:0.85 y:98
-      showbread-table 83 size:0.85 y:98
+      mountain-vision
+      veil 53 size:0.85 y:80 focus
+      moses 12 praying peaceful size:0.62 y:91
 
 echoes: |
   4 loops of blue

@@ -9,20 +9,22 @@ speeches: |
 scenes:
   - from: 1
     title: The bronze altar
-    alt: A big square bronze altar with four horns and carrying poles stands with its pots and shovels.
+    alt: In the cloud, Moses is shown a square bronze altar with four horns and carrying poles, with its pot and shovel.
     picture: |
-      desert dusk starry
-      glow 50
-      bronze-altar 50 size:1.45 y:86 focus
-      pot 18 color:bronze y:98
-      shovel 52 rotate:80 color:bronze y:99
-      bowl 84 color:bronze y:97
+      heavens morning
+      mountain-vision right-ledge
+      bronze-altar 47 size:1.3 y:74 focus
+      pot 30 color:bronze y:88
+      shovel 54 rotate:80 color:bronze y:92
+      moses 88 left thinking size:0.62 y:91
   - from: 9
     title: A fence of white linen
-    alt: Seen from above, a long fence of white linen with a colorful gate surrounds God’s tent.
+    alt: Moses looks down through the cloud at a long fence of white linen, with a colorful gate, around God’s tent.
     picture: |
       desert noon
       court-from-above
+      mountain-vision
+      moses 12 pointing happy size:0.62 y:91 focus
   - from: 20
     title: Oil for the light
     alt: At night under an olive tree, a girl brings a jar of oil to Aaron for a brightly burning lamp.

@@ -20,21 +20,23 @@ scenes:
       aaron 50 vestments happy size:1.25 focus
   - from: 15
     title: Twelve shining stones
-    alt: The square breastplate hangs on golden chains, sparkling with four rows of colored jewels.
+    alt: In the cloud, Moses is shown the square breastplate on its golden chains, sparkling with four rows of jewels.
     picture: |
-      tent-interior still-life
-      light 50 burst y:50
-      breastplate 50 focus
-      sparkles 14 y:40
-      sparkles 86 y:56
+      heavens noon
+      mountain-vision
+      glow 54
+      breastplate 54 size:4.2 y:80 focus
+      moses 12 praising amazed size:0.62 y:91
   - from: 31
     title: A bell and a pomegranate
-    alt: The high priest’s blue robe is spread wide, with golden bells and red pomegranates all around its hem.
+    alt: In the cloud, Moses is shown the high priest’s blue robe, with golden bells and pomegranates all around its hem.
     picture: |
-      holy-place close
-      priest-robe 50 size:1.8 focus
-      bell 12 size:1.5
-      pomegranate 88 size:1.5
+      heavens dawn
+      mountain-vision right-ledge
+      priest-robe 48 size:2 y:76 focus
+      bell 36 size:2 y:93
+      pomegranate 58 size:1.9 y:93
+      moses 88 left speaking happy size:0.62 y:91
 
 echoes: |
   2 for glory and for beauty

@@ -8,24 +8,27 @@ speeches: |
 
 scenes:
   - from: 1
-    title: Oil on Aaron’s head
-    alt: Moses pours oil from a horn over the head of Aaron, who kneels in his new robes.
+    title: Robes, a crown and holy oil
+    alt: In the cloud, Moses is shown Aaron kneeling in his new robes under a horn of oil, beside a basket of bread.
     picture: |
       tabernacle-court morning
-      aaron 61 left vestments praying size:1.1 y:96 focus
-      moses 30 raising calm holding:oil-horn size:1.3 y:96
-      oil-stream 58 y:43 size:1.5
-      basket 88 bread
+      mountain-vision
+      aaron 56 left vestments praying size:1.15 y:90 focus
+      oil-horn 45 flying y:30 rotate:50 size:1.5
+      oil-stream 56 y:39 size:1.2
+      basket 33 bread y:88
+      moses 12 looking-up happy size:0.62 y:91
   - from: 10
     title: A bull and two rams
-    alt: Aaron and his son reach out their hands to a young bull, with two rams waiting beside it.
+    alt: In the cloud, Moses is shown Aaron laying his hands on a young bull, with two rams waiting beside it.
     picture: |
       tabernacle-court noon
-      nadab 9 middle blessing
-      bull 62 left y:86 focus
-      aaron 24 vestments blessing y:90
-      ram 58 left size:0.75 y:99
-      ram 85 left size:0.75 y:99
+      mountain-vision right-ledge
+      bull 58 left y:74 size:0.85 focus
+      aaron 24 vestments blessing y:78 size:0.9
+      ram 38 size:0.7 y:92
+      ram 62 left size:0.7 y:92
+      moses 88 left thinking size:0.62 y:91
   - from: 23
     title: The basket of bread
     alt: Aaron and his sons sit at the door of the holy tent, sharing a basket of bread beside a steaming pot.

@@ -13,19 +13,21 @@ speeches: |
 scenes:
   - from: 1
     title: The altar of incense
-    alt: Curls of sweet smoke rise from a small golden altar as Aaron prays before the veil.
+    alt: In the cloud, Moses is shown sweet smoke rising from a small golden altar as Aaron prays before the veil.
     picture: |
       holy-place
-      incense-altar 60 size:1.45 focus
-      smoke on:incense-altar color:white size:0.7
-      aaron 24 vestments praising peaceful
+      mountain-vision
+      incense-altar 46 size:1.35 y:88 focus
+      smoke on:incense-altar color:white size:0.6
+      aaron 73 left vestments praising peaceful size:0.9 y:84
+      moses 12 praying peaceful size:0.62 y:91
   - from: 11
     title: The same for rich and poor
-    alt: A rich man and a poor man each hold out the same small gift of money over one bowl.
+    alt: A rich man and a poor man each hold out one silver coin of the same size over a bowl.
     picture: |
       camp noon close
-      merchant 22 offering happy holding:coins
-      poor-man 78 left offering happy holding:coins
+      merchant 22 offering happy holding:half-shekel
+      poor-man 78 left offering happy holding:half-shekel
       stool 50
       bowl on:stool size:1.6 color:silver focus
   - from: 17

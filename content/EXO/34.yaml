@@ -46,10 +46,9 @@ scenes:
     alt: Moses comes down with the tablets, his face shining like the sun, and Aaron and the people shrink back.
     picture: |
       mountain-foot dusk
-      light 50 burst y:42
-      moses 50 shining cradling happy holding:tablets size:1.2 focus
-      aaron 15 shielding
-      woman 85 left shielding
+      radiant-moses 48 size:1.35 y:96 focus
+      aaron 13 shielding
+      woman 87 left shielding
 
 notes: |
   15-16 | sexual | God warns his people not to be unfaithful to him by joining their neighbors in worshiping other gods.

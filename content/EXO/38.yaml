@@ -10,11 +10,12 @@ scenes:
     alt: Women bring their shiny hand mirrors to Bezalel, who stands by the new bronze basin.
     picture: |
       camp morning
-      bezalel 88 left welcoming
-      basin 66 size:1.1
-      woman 12 happy holding:mirror
-      woman 36 reaching happy holding:mirror
-      mirror 52 size:1.5 y:99 rotate:20 focus
+      bezalel 89 left happy holding:hammer
+      basin 66 size:1.1 y:84
+      woman 11 offering happy holding:mirror
+      woman 33 middle reaching happy holding:mirror
+      mirror 46 size:2.3 y:98 rotate:-12 focus
+      mirror 31 size:1.7 y:99 rotate:-35
   - from: 9
     title: Pillars, hooks and pins
     event: true

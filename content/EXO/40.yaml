@@ -9,15 +9,15 @@ speeches: |
 scenes:
   - from: 1
     title: A place for everything
-    alt: Moses holds a horn of oil over the basin, the altar and the lamp stand, lined up in the morning light.
+    alt: Moses lifts a horn of oil to anoint the basin and the altar, each in its place before the door of the Tent.
     picture: |
-      camp morning
-      light 60
-      bronze-altar 74 middle unlit y:74
-      moses 20 blessing holding:oil-horn focus
-      basin 42 y:97
-      lampstand 68 size:0.75 y:98
-      incense-altar 90 size:0.8 y:98
+      tabernacle-court dawn
+      light 50
+      bronze-altar 78 unlit size:0.85 y:95
+      moses 16 pointing-up calm y:96 focus
+      oil-horn 35 flying y:48 rotate:50 size:1.3
+      oil-stream 45 y:60 size:1.4
+      basin 45 y:95
   - from: 17
     title: Up goes the tabernacle
     event: true

@@ -32,15 +32,16 @@ scenes:
       smoke 50 middle
   - from: 11
     title: Do not forget the salt
-    alt: A girl reaches for a big dish of salt beside the fresh grain, while the honey pot stays off the table.
+    alt: A woman sprinkles salt over flat bread and fresh grain, while the honey pot stays off the table.
     picture: |
-      tent-interior morning close
-      table 62 size:1.1
-      salt 56 on:table size:1.9 focus
+      tent-interior dusk close
+      woman 18 reaching happy
+      table 58 size:1.05 y:99
+      flatbread 43 on:table size:1.2
+      salt 62 on:table size:1.5 focus
       wheat 77 on:table
-      girl 20 reaching joyful
-      honey 88 y:98
-      sheaf 92 middle
+      falling-salt 40 y:54 size:1.1
+      honey 92 y:98
 echoes: |
   1 pour oil on it
   4 baked in the oven

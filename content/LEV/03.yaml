@@ -9,16 +9,17 @@ speeches: |
 scenes:
   - from: 1
     title: From the herd
-    alt: A glad family leads a cow through the camp toward the rising smoke of the altar.
+    alt: A glad family leads a cow and a bull toward the altar, under a dove of peace.
     picture: |
-      camp morning
-      bronze-altar 85 back
+      pasture morning
+      bronze-altar 88 back
       smoke on:bronze-altar size:1.5
-      cow 42 walking focus
-      man 76 walking joyful
-      woman 12 middle walking happy
-      girl 10 dancing
-      dove 45 y:25
+      bull 26 middle walking y:72
+      cow 42 walking y:97 focus
+      man 74 walking joyful
+      girl 10 dancing y:98
+      dove 48 y:22 size:1.5
+      olive-sprig 61 flying y:23
   - from: 6
     title: A woolly lamb
     alt: At dawn, a boy and his father choose a woolly lamb from their flock.

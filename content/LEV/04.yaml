@@ -10,23 +10,22 @@ speeches: |
 scenes:
   - from: 1
     title: When the priest does wrong
-    alt: The high priest kneels, sorry, with a bowl before the veil and the golden altar of incense.
+    alt: The high priest, sorry for his sin, sprinkles seven drops before the veil and the golden altar of incense.
     picture: |
       holy-place close
-      aaron 28 vestments kneeling sad holding:bowl focus
-      incense-altar 70
-      smoke on:incense-altar size:0.6
+      aaron 22 vestments pointing sad holding:bowl focus
+      incense-altar 78
+      seven-drops 62 y:43
   - from: 13
     title: When everyone does wrong
-    alt: Gray-haired elders lay their hands on one young bull while all the people look on.
+    alt: Two gray-haired elders lay their hands on one young bull while all the people kneel behind them.
     picture: |
-      camp noon
-      crowd 50 back many sad
-      bull 50 size:0.9 focus
-      elder 14 blessing sad
-      elder 86 left blessing sad
-      elder 36 middle blessing sad
-      elder 68 middle left blessing sad
+      desert noon cloudy
+      crowd 26 back many kneeling sad y:56
+      crowd 74 back many kneeling sad left y:56
+      bull 50 size:0.85 y:97 focus
+      elder 17 blessing sad size:0.85 y:98
+      elder 85 left blessing sad size:0.85 y:98
   - from: 22
     title: When a ruler does wrong
     alt: A ruler in fine robes kneels humbly beside the goat that he has brought to the priest.

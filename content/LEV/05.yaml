@@ -27,15 +27,13 @@ scenes:
       light-beam 48
   - from: 14
     title: Pay it back, and more
-    alt: A man brings a ram and weighs silver on the priest’s scales to pay for a holy thing.
+    alt: A man brings a ram and silver to the priest, under a row of five coins with one more added.
     picture: |
-      camp afternoon
-      table 52
-      scales on:table size:1.4 focus
-      man 17 offering worried holding:coins
-      priest 86 left pointing
-      ram 42 y:99 size:0.8
-      coins 66 y:98
+      tabernacle-court afternoon
+      added-fifth 50 y:20
+      man 14 offering worried holding:coins
+      priest 87 left offering holding:scales
+      ram 50 size:1.25 y:96 focus
 notes: |
   8-9 | violent | The priest offers the first bird at the altar as a sin offering.
 

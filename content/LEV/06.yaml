@@ -14,8 +14,8 @@ scenes:
     alt: A sorry man hands a jar back to his surprised neighbor, with extra coins besides.
     picture: |
       street morning close
-      man 24 offering sad holding:jar focus
-      man 77 left welcoming amazed
+      repentant-man 24 offering sad holding:jar focus
+      man 79 left speaking amazed color:blue
       coins 50 size:1.4
       money-bag 60 y:97
   - from: 8
@@ -40,14 +40,13 @@ scenes:
       flatbread on:pan focus
   - from: 24
     title: Clay pots and bronze pots
-    alt: A priest scrubs a shining bronze pot beside the pieces of a broken clay one.
+    alt: A priest rinses a shining bronze pot beside the pieces of a broken clay one.
     picture: |
       camp morning close
-      priest 24 gleaning calm holding:cloth
-      pot 56 size:1.7 color:bronze focus
-      sparkles 57 y:62 size:0.7
-      broken-jar 84 y:97 size:1.2
-      basin 82 middle
+      priest 18 pouring calm holding:pitcher
+      pot 46 size:1.7 color:bronze y:96 focus
+      sparkles 52 y:62 size:0.7
+      broken-jar 81 y:95 size:2
 echoes: |
   5 restore it in full
   13 it shall not go out

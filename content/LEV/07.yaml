@@ -10,35 +10,35 @@ speeches: |
 scenes:
   - from: 1
     title: A fair share for each priest
-    alt: Three priests each hold a basket of bread, one as full as another, beside the oven.
+    alt: Three priests each hold up a basket of bread, one as full as another.
     picture: |
-      tabernacle-court morning
-      priest 14 offering happy holding:basket+bread
-      priest 44 offering joyful holding:basket+bread focus
-      priest 86 left offering happy holding:basket+bread
-      oven 63 y:99 size:0.9
+      camp morning
+      priest 17 balancing happy holding:basket+bread size:1.1
+      priest 50 balancing joyful holding:basket+bread size:1.1 focus
+      priest 83 left balancing happy holding:basket+bread size:1.1
+      oven 34 middle size:0.9
+      pan 66 size:1.2
   - from: 11
     title: Cakes for thanksgiving
     alt: A happy family gives thanks around a table heaped with cakes, loaves and meat at sunset.
     picture: |
-      camp sunset
-      table 50 size:1.3 focus
-      cakes 38 on:table size:1.2
-      meat 52 on:table
+      camp afternoon
+      man 13 praising joyful
+      woman 88 left offering happy holding:basket+bread
+      boy 40 praising y:86 size:1.2
+      girl 60 left praising y:86 size:1.2
+      table 50 size:1.15 y:98 focus
+      cakes 38 on:table size:1.3
+      meat 51 on:table
       bread 63 on:table
-      man 15 praising joyful
-      woman 87 left offering happy holding:basket+bread
-      boy 38 middle y:72 praising
-      girl 60 middle y:72 left dancing
   - from: 22
     title: With his own hands
-    alt: A man lifts his gift high with his own hands and waves it before the altar, with Mount Sinai behind.
+    alt: A man carries his gift to Aaron with his own hands, beside the altar at the foot of Mount Sinai.
     picture: |
-      mountain-foot noon
-      man 32 raising joyful holding:meat size:1.1 focus
-      bronze-altar 64 middle
-      aaron 87 vestments left happy
-      boy 9 looking-up happy
+      mountain-foot noon close
+      bronze-altar 52 back size:1.3 y:88
+      man 22 offering joyful holding:meat focus
+      aaron 82 vestments left offering happy
 echoes: |
   9 baked in the oven
   12 for a thanksgiving

@@ -32,38 +32,41 @@ scenes:
   - from: 14
     title: A bull and two rams
     event: true
-    alt: Aaron and his sons lay their hands on a bull while two rams wait beside the altar.
+    alt: Aaron and a son lay their hands on a bull while Moses waits at the altar with two rams.
     picture: |
       camp afternoon
-      bronze-altar 66 back
-      bull 58 left size:0.85 focus
-      aaron 26 vestments blessing
-      nadab 8 middle blessing
-      abihu 46 middle blessing
-      ram 87 middle left
-      ram 86 left y:99 size:0.8
+      bronze-altar 44 back y:60
+      moses 60 back left y:61
+      bull 50 left size:0.8 y:88 focus
+      aaron 16 vestments blessing
+      nadab 86 left blessing
+      ram 34 y:100 size:0.65
+      ram 68 left y:100 size:0.65
   - from: 22
     title: Ear, thumb, toe and bread
     event: true
-    alt: Moses fills Aaron’s hands with cakes from a great basket of unleavened bread.
+    alt: Moses fills Aaron’s hands with bread, beneath pictures of an ear, a thumb and a big toe, each marked with red.
     picture: |
-      tabernacle-court sunset close
-      moses 20 offering happy holding:flatbread
-      aaron 80 vestments left offering amazed holding:cakes
-      basket 50 bread size:1.8 focus
+      camp sunset
+      ear-thumb-toe 50 y:26 focus
+      moses 22 offering happy holding:flatbread y:96
+      aaron 78 vestments left offering calm holding:cakes y:96
+      basket 50 bread size:1.8 y:96
   - from: 30
     title: Seven days at the door
     event: true
-    alt: Aaron and his sons sit at the door of the Tent by night, with a cooking pot and a basket of bread.
+    alt: Under seven moons, Aaron and his four sons sit at the door of the Tent around a cooking pot.
     picture: |
-      tabernacle-court night starry
-      aaron 20 vestments sitting peaceful focus
-      nadab 36 middle sitting
-      abihu 64 middle left sitting asleep
-      eleazar 83 linen left sitting tired
-      campfire 50
-      pot 50 y:94
-      basket 66 bread y:99
+      tabernacle-court night
+      seven-moons 50 y:20
+      aaron 14 vestments sitting peaceful focus
+      nadab 33 middle sitting
+      ithamar 50 middle sitting y:74
+      abihu 67 middle left sitting asleep
+      eleazar 86 left sitting tired
+      campfire 50 y:97
+      pot 50 y:97
+      basket 68 bread y:99
 echoes: |
   9 the holy crown
   11 seven times

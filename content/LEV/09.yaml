@@ -22,14 +22,14 @@ scenes:
   - from: 8
     title: Aaron’s first offering
     event: true
-    alt: Aaron lifts a bowl at the altar while his sons hand him the offerings.
+    alt: Aaron lifts a bowl at the altar for the first time, with his calf beside him and a son bringing flour.
     picture: |
       tabernacle-court noon
-      bronze-altar 75 size:0.85
+      bronze-altar 78 size:0.85
       smoke on:bronze-altar
-      aaron 40 vestments raising peaceful holding:bowl focus
-      eleazar 12 linen offering holding:flour
-      ithamar 26 middle offering holding:jug
+      aaron 46 vestments reaching peaceful holding:bowl focus
+      eleazar 11 offering holding:flour y:86
+      calf 27 y:99 size:0.95
   - from: 22
     title: The glory appears
     event: true

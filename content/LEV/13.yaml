@@ -14,20 +14,20 @@ scenes:
     title: A spot on the skin
     alt: Aaron looks closely at white spots on a worried man’s outstretched arm.
     picture: |
-      pasture morning portrait
-      poor-man 25 pointing worried
-      aaron 80 vestments left thinking focus
-      skin-spots 46 y:50 size:0.3
-      skin-spots 53 y:48.7 size:0.28
-      skin-spots 11.5 y:73 size:0.28
+      camp morning close
+      sick-man 24 pointing worried
+      aaron 72 vestments left thinking focus
+      skin-spots 38 y:50 size:0.32
+      skin-spots 42 y:49.3 size:0.3
+      skin-spots 14 y:64 size:0.3
+      skin-spots 27 y:85 size:0.34
   - from: 9
     title: White from head to foot
-    alt: A priest raises his hands over a man whose skin has turned white from head to foot, and calls him clean.
+    alt: A priest looks over a man whose sickness has turned his skin and hair pale from head to foot.
     picture: |
       camp noon close
       pale-man 30 welcoming amazed focus
-      priest 76 left blessing happy
-      sparkles 30 y:25
+      priest 80 left thinking calm
   - from: 18
     title: Wait seven days
     alt: A man sits alone by his tent, waiting, while seven suns cross the sky.
@@ -40,21 +40,21 @@ scenes:
       bread 58
   - from: 29
     title: He is bald, he is clean
-    alt: A bald man cheers as the priest looks at his shiny head and smiles.
+    alt: A bald man laughs as the priest looks at his shiny head and smiles.
     picture: |
       camp afternoon portrait
-      bald-man 29 praising joyful focus
-      priest 77 left pointing-up happy
-      sparkles 30 y:24 size:0.7
+      bald-man 27 speaking joyful focus
+      priest 79 left thinking happy
+      sparkles 28 y:20 size:0.6
   - from: 45
     title: Outside the camp
     alt: A man in patched clothes sits alone at dusk, far from the tents of the camp.
     picture: |
-      wilderness dusk
+      wilderness sunset
       camp 76 far
-      poor-man 28 sitting sad size:1.25 focus
-      bowl 52
-      sparrow 68 perched left
+      sick-man 28 sitting sad size:1.4 focus
+      bowl 56
+      sparrow 72 perched left
   - from: 47
     title: Spots on a coat
     alt: A priest points at green and red patches on a tunic that hangs from a line.

@@ -23,14 +23,15 @@ scenes:
       wildflowers 50 middle
   - from: 10
     title: Ear, thumb and big toe
-    alt: A priest touches oil to the head of a kneeling, clean-shaven man, with three lambs nearby.
+    alt: A priest brings oil to a kneeling, clean-shaven man, beneath pictures of an ear, a thumb and a big toe marked with golden drops.
     picture: |
-      tabernacle-court morning close
-      priest 18 pointing happy holding:oil
-      healed-man 52 left kneeling joyful focus
-      lamb 86 left y:98 size:0.9
-      lamb 88 middle left
-      lamb 82 back left y:64
+      tabernacle-court morning
+      ear-thumb-toe 50 y:24 color:yellow focus
+      priest 16 offering happy holding:oil y:96
+      healed-man 46 left kneeling joyful y:96
+      lamb 70 left y:98
+      lamb 89 left y:97
+      lamb 80 middle left
   - from: 21
     title: What he can afford
     alt: A poor man with a shaved head comes to the Tent with one lamb, two doves and a little jug of oil.

@@ -33,10 +33,10 @@ scenes:
     alt: A woman who is well again walks gladly to the shining tabernacle with two doves.
     picture: |
       desert dawn
-      tabernacle 68 back size:0.85
-      glory-cloud 68 y:32 size:0.7
-      woman 24 walking joyful holding:dove+perched size:1.15 focus
-      dove 50 y:66
+      tabernacle 70 back size:0.8
+      glory-cloud 70 y:32 size:0.7
+      woman 22 walking joyful holding:dove+perched size:1.15 focus
+      dove 48 perched size:1.4 y:94
 notes: |
   2-4 | bodily | When a man has a certain kind of sickness, he and the things he lies or sits on are counted unclean.
   6-9 | bodily | Anyone who touches him or his seat must wash and wait until evening.

@@ -11,23 +11,23 @@ scenes:
     alt: A man turns his back on a stone goat idol in the field and leads his lamb toward the tabernacle.
     picture: |
       pasture afternoon
-      rock 16 middle size:1.3
-      goat on:rock color:gray size:0.8
+      goat-idol 18 size:0.95
       tabernacle 80 back size:0.6
       glory-cloud 80 y:42 size:0.45
-      man 46 walking happy holding:staff focus
-      lamb 70 walking
+      man 48 walking happy holding:staff focus
+      lamb 74 walking
   - from: 10
     title: The life of every creature
-    alt: A hunter lays down his bow and kneels in the dust, with a deer and wild birds nearby.
+    alt: A hunter with his bow laid aside shovels dust over the ground, while a deer and wild birds go free.
     picture: |
       forest dawn
-      man 32 kneeling peaceful focus
-      bow 10
-      deer 74 left size:1.15
-      quail 52
-      sparrow 52 y:35
-      light-beam 72
+      deer 80 middle walking
+      man 30 working calm holding:shovel focus
+      bow 9
+      quiver 16 y:99
+      grain-heap 58 color:brown size:0.55 y:95
+      quail 84 y:97
+      sparrow 58 y:35
 notes: |
   7 | sexual | The people must never again be unfaithful to God by sacrificing to goat idols.
 echoes: |

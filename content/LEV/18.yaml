@@ -25,25 +25,24 @@ scenes:
     alt: A grandfather, parents, a girl and a baby gather safely around the fire outside their tent.
     picture: |
       camp night
-      tent 50 middle lit
-      elder 11 seated happy
-      woman 31 cradling happy holding:baby focus
-      campfire 51
-      girl 68 left sitting joyful
-      man 88 left welcoming happy
+      tent 50 back size:1.5
+      elder 12 seated happy
+      woman 32 cradling happy holding:baby focus
+      campfire 52 size:0.8 y:97
+      girl 69 left sitting joyful
+      man 87 left speaking happy
   - from: 24
     title: Do not spoil the land
     alt: People leave a withered land of dead trees and idols under a dark sky.
     picture: |
-      wilderness afternoon drought
+      wilderness afternoon cloudy
       oak 22 middle bare
-      cloud 30 dark y:14 size:1.6
-      cloud 76 dark y:22 size:1.3
       idol 12
       fallen-idol 36
-      man 64 carrying sad holding:bundle focus
-      woman 86 walking sad
+      man 63 carrying sad holding:bundle focus
+      woman 87 walking sad
       asherah-pole 46 back
+      withered-grain 46
 notes: |
   6-23 | sexual | God gives laws that honor marriage and protect children and everyone in a family from harm.
 echoes: |

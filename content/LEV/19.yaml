@@ -10,15 +10,14 @@ speeches: |
 scenes:
   - from: 1
     title: Leave some for the poor
-    alt: A farmer waves a poor mother and child toward the grain and grapes left at the corner of his field.
+    alt: A farmer leaves grain and fallen grapes for a poor mother and her child to gather.
     picture: |
-      field morning
-      vine 48 middle size:1.1
-      standing-grain 46 focus
-      man 15 welcoming happy holding:sickle
-      poor-woman 86 left offering joyful holding:basket
-      girl 68 left gleaning joyful
-      grapes 34 y:99 size:0.8
+      vineyard morning
+      man 12 speaking happy
+      sheaf 33 size:1.2
+      grapes 48 size:1.5 y:97 focus
+      girl 64 left offering joyful holding:grapes
+      poor-woman 87 left offering joyful holding:basket+grain
   - from: 11
     title: Love your neighbor
     alt: A boy clears stones from the path while a girl guides a blind man, under a glowing heart.

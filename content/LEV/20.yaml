@@ -23,11 +23,11 @@ scenes:
     alt: Under a wedding canopy, a bride and groom receive the blessing of an old father and mother.
     picture: |
       orchard afternoon
-      canopy 34
-      bride 24 happy focus
-      man 44 offering happy color:white holding:flowers
-      elder 72 left blessing happy
-      woman 90 old left joyful
+      canopy 32
+      bride 20 happy focus
+      man 42 left happy color:white
+      elder 74 left speaking happy
+      woman 91 old left joyful
   - from: 22
     title: Milk and honey
     alt: A great jug of milk and a dripping honeycomb stand in a green land, with bees and happy children.

@@ -19,13 +19,12 @@ scenes:
       smoke on:bronze-altar
   - from: 10
     title: The high priest’s crown
-    alt: The high priest stands close, in his turban and golden crown, beside the anointing oil in the sanctuary.
+    alt: The high priest stands close, in his turban and golden crown, beside the anointing oil.
     picture: |
-      holy-place portrait
-      aaron 50 vestments speaking peaceful focus
-      stool 14 middle size:1.5
-      oil-horn on:stool
-      sparkles 50 y:24
+      tabernacle-court dawn portrait
+      aaron 62 left vestments speaking peaceful focus
+      stool 18 middle size:1.6
+      oil-horn on:stool size:1.3
   - from: 16
     title: A place at the table
     alt: A young priest brings holy bread to a lame priest and a blind priest seated at the table.

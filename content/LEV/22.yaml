@@ -29,16 +29,14 @@ scenes:
       bundle 10 y:98
   - from: 17
     title: The best of the flock
-    alt: A shepherd and his girl pick out one splendid, shining ram from all their sheep.
+    alt: A shepherd and his girl show a priest their finest ram, and he looks it over carefully.
     picture: |
       pasture noon
-      glow 52
-      rock 52 size:1.3
-      ram on:rock size:0.9 focus
-      sparkles 52 y:45
-      shepherd 14 pointing happy holding:crook
-      girl 86 left praising
-      sheep 80 back count:4
+      sheep 50 back count:4 spread:30
+      ram 52 size:1.45 y:96 focus
+      shepherd 11 speaking happy
+      girl 27 happy y:98
+      priest 88 left thinking happy
   - from: 26
     title: Seven days with its mother
     alt: A newborn calf, lamb and kid each stay close beside their mothers.

@@ -29,10 +29,10 @@ scenes:
     alt: Two men quarrel between the tents as a mother weeps and Moses lifts his hand to stop them.
     picture: |
       camp noon wind
-      man 30 wrestling angry focus
-      egyptian-man 54 left wrestling angry
-      shelomith 9 middle weeping
-      moses 86 left refusing stern
+      quarreling-hebrew 26 pointing angry focus
+      shelomiths-son 64 left refusing angry
+      shelomith 8 middle weeping
+      moses 89 left refusing stern
 notes: |
   14 | violent | God says that the man who cursed must be punished.
   16 | violent | Anyone who blasphemes the LORD’s name faces the heaviest punishment.

@@ -28,15 +28,13 @@ scenes:
     alt: A priest blows a great ram’s horn from a hilltop and people dance for joy.
     picture: |
       hills dawn
-      light 30 burst
-      rock 20 size:1.5
-      priest on:rock blowing holding:shofar size:0.72 focus
-      melody 66 y:22 size:1.15
-      woman 56 dancing holding:tambourine
-      boy 74 dancing
-      man 88 left praising joyful
-      crowd 66 back many dancing
-      chains 70 y:99
+      rock 20 size:1.2
+      priest on:rock blowing holding:shofar size:0.8 focus
+      melody 62 y:17 size:1.05
+      woman 56 dancing holding:tambourine size:0.9
+      boy 73 dancing y:97
+      man 87 left praising joyful size:0.9
+      chains 44 y:99
   - from: 23
     title: The family field comes back
     alt: A kinsman pays a bag of silver so that a poor family can go back to its house and field.
@@ -49,12 +47,12 @@ scenes:
       girl 88 running joyful
   - from: 35
     title: Hold your brother up
-    alt: A man reaches down to lift a poor neighbor from the street while his daughter brings bread.
+    alt: A man holds out his hands to lift a poor neighbor from the street while his daughter brings bread.
     picture: |
       street afternoon close
-      poor-man 52 left kneeling amazed focus
-      man 22 gleaning happy
-      girl 84 left offering happy holding:basket+bread
+      poor-man 54 left kneeling happy focus
+      man 18 offering happy
+      girl 85 left offering happy holding:basket+bread
   - from: 47
     title: Free, with his children
     alt: A father and his children run from a rich man’s gate to their uncle, leaving a broken chain behind.

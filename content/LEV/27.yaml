@@ -41,13 +41,13 @@ scenes:
       boundary-stone 56 middle
   - from: 26
     title: Under the shepherd’s rod
-    alt: Ten sheep line up at a shepherd’s rod, and the tenth one shines.
+    alt: Ten sheep line up to pass under a shepherd’s rod, and the tenth one sparkles.
     picture: |
       pasture morning wide
-      shepherd 86 left reaching happy holding:crook size:1.5
-      glow 62
-      lamb 62 size:2.2 color:gold focus
-      sparkles 62 y:66
+      shepherd 88 left pointing happy size:1.5
+      staff 60 flying rotate:-90 y:60 size:1.1
+      lamb 62 size:2.2 focus
+      sparkles 62 y:70 size:0.7
       sheep 38 walking
       sheep 16 walking
       sheep 8 middle

@@ -3,7 +3,15 @@ import type { PartTable } from '../part';
 import { drawCutout } from '../people/cutout';
 import { applyTransform, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../svg';
 import { BLUSH_COLOR, drawEye, drawTube, IVORY_COLOR } from './features';
-import { drawCanineFace, drawEars, drawForelock, drawHoofedFace, drawMouth, drawSheepFace } from './heads';
+import {
+  drawCanineFace,
+  drawEars,
+  drawForelock,
+  drawHoofedFace,
+  drawMouth,
+  drawSheepFace,
+  type Expression,
+} from './heads';
 import { createQuadrupedPart, type Species } from './quadruped';
 
 const HOOF_COLOR = '#43323a';
@@ -37,9 +45,9 @@ export const drawSpots = (color: string, radius: number): string =>
     ),
   );
 
-const drawSheepHead = (color: string, isMouthOpen: boolean): string =>
+const drawSheepHead = (color: string, expression: Expression): string =>
   drawEars(SHEEP_SKIN_COLOR, 44, 24, 105) +
-  drawSheepFace(SHEEP_SKIN_COLOR, isMouthOpen) +
+  drawSheepFace(SHEEP_SKIN_COLOR, expression) +
   applyTransform({ y: -34 }, drawFleece(24, 8, 11, color));
 
 const FLOCK_VARIETIES: Species['varieties'] = {
@@ -72,7 +80,7 @@ const SHEEP: Species = {
     drawStroke('M-60-14q4 16 20 10M-14-30q4 16 20 10M-30 20q4 16 20 10M22 8q4 16 20 10', shadeColor(color, 0.14), 3),
 };
 
-function drawCattleHead(color: string, isMouthOpen: boolean, hornLength: number): string {
+function drawCattleHead(color: string, expression: Expression, hornLength: number): string {
   const horn = drawCutout(
     `M10-34Q${22 + hornLength * 0.6}-36 ${20 + hornLength * 0.6} ${-38 - hornLength}Q${44 + hornLength}-30 22-20Z`,
     '#f6e9c8',
@@ -80,7 +88,7 @@ function drawCattleHead(color: string, isMouthOpen: boolean, hornLength: number)
   return (
     drawEars(color, 42, 28, 95) +
     (hornLength > 0 ? horn + applyTransform({ isFlipped: true }, horn) : '') +
-    drawHoofedFace(color, '#f0c3ae', isMouthOpen) +
+    drawHoofedFace(color, '#f0c3ae', expression) +
     drawForelock(shadeColor(color, 0.3))
   );
 }
@@ -96,7 +104,7 @@ const OX: Species = {
   headScale: 1,
   headClearance: 72,
   neckWidth: 66,
-  drawHead: (color, isMouthOpen) => drawCattleHead(color, isMouthOpen, 34),
+  drawHead: (color, expression) => drawCattleHead(color, expression, 34),
   drawTail: drawTuftedTail,
 };
 
@@ -116,8 +124,8 @@ const DONKEY: Species = {
   headClearance: 92,
   neckWidth: 52,
   saddleY: -52,
-  drawHead: (color, isMouthOpen) =>
-    drawEars(color, 72, 26, 16) + drawHoofedFace(color, '#f1e7dc', isMouthOpen) + drawForelock('#54474f'),
+  drawHead: (color, expression) =>
+    drawEars(color, 72, 26, 16) + drawHoofedFace(color, '#f1e7dc', expression) + drawForelock('#54474f'),
   drawTail: drawTuftedTail,
   drawMarkings: (color) => drawEllipse(-8, 56, 56, 24, tintColor(color, 0.6)),
 };
@@ -128,9 +136,9 @@ export const LIVESTOCK: PartTable = {
   ram: createQuadrupedPart({
     ...SHEEP,
     scale: 0.82,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawTube('M22-34C56-56 72-8 48 2', HORN_COLOR, 15) +
-      drawSheepHead(color, isMouthOpen) +
+      drawSheepHead(color, expression) +
       drawTube('M-20-34C-52-66-90-16-62 8C-44 20-28 0-44-10', HORN_COLOR, 17) +
       drawStroke('M-42-50l2 14M-66-36l11 8M-77-10l14-1M-56 17l2-12', shadeColor(HORN_COLOR), 2),
   }),
@@ -146,11 +154,11 @@ export const LIVESTOCK: PartTable = {
     headClearance: 78,
     neckWidth: 46,
     varieties: FLOCK_VARIETIES,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawCutout('M-18-30Q-20-62-46-72Q-4-78-2-34ZM8-34Q8-64-12-78Q28-74 24-28Z', HORN_COLOR) +
       drawEars(color, 50, 22, 115) +
       drawCutout('M4 40Q6 62 16 72Q30 58 30 40Z', IVORY_COLOR) +
-      drawSheepFace(tintColor(color, 0.25), isMouthOpen),
+      drawSheepFace(tintColor(color, 0.25), expression),
     drawTail: (color) => drawCutout('M-90-14Q-126-26-120-62Q-94-52-80-34Z', color),
   }),
   ox: createQuadrupedPart(OX),
@@ -161,7 +169,7 @@ export const LIVESTOCK: PartTable = {
     color: '#bd7745',
     headClearance: 54,
     drawMarkings: drawPatches,
-    drawHead: (color, isMouthOpen) => drawCattleHead(color, isMouthOpen, 14),
+    drawHead: (color, expression) => drawCattleHead(color, expression, 14),
     varieties: {
       plain: {},
       fat: { girth: 76, legLength: 36 },
@@ -187,7 +195,7 @@ export const LIVESTOCK: PartTable = {
     headClearance: 50,
     head: [96, -66],
     drawMarkings: drawPatches,
-    drawHead: (color, isMouthOpen) => drawCattleHead(color, isMouthOpen, 0),
+    drawHead: (color, expression) => drawCattleHead(color, expression, 0),
   }),
   donkey: createQuadrupedPart(DONKEY),
   horse: createQuadrupedPart({
@@ -200,9 +208,9 @@ export const LIVESTOCK: PartTable = {
     head: [112, -102],
     headScale: 0.95,
     headClearance: 60,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawEars(color, 38, 20, 14) +
-      drawHoofedFace(color, tintColor(color, 0.45), isMouthOpen) +
+      drawHoofedFace(color, tintColor(color, 0.45), expression) +
       drawStroke('M8-22L18 6', IVORY_COLOR, 7) +
       drawForelock('#3d2a2c'),
     drawTail: () => drawPath('M-90-34C-146-52-126 14-142 48Q-98 50-98-8Z', '#3d2a2c'),
@@ -220,9 +228,9 @@ export const LIVESTOCK: PartTable = {
     neckWidth: 38,
     neckBend: [150, 30],
     saddleY: -84,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawEars(color, 28, 22, 60) +
-      drawHoofedFace(color, tintColor(color, 0.4), isMouthOpen) +
+      drawHoofedFace(color, tintColor(color, 0.4), expression) +
       drawForelock(shadeColor(color, 0.25)) +
       drawStroke('M-15-9Q-6-16 2-9M18-13Q25-19 32-13', HOOF_COLOR, 3),
     drawTail: drawTuftedTail,
@@ -239,10 +247,10 @@ export const LIVESTOCK: PartTable = {
     headScale: 1.3,
     headClearance: 56,
     neckWidth: 60,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawEars(color, 38, 34, 35) +
       drawCutout('M-38 2a40 38 0 1 1 0 .1', color) +
-      drawMouth(14, 28, isMouthOpen) +
+      drawMouth(14, 28, expression) +
       drawCutout('M8 12a19 13 0 1 1 0 .1', BLUSH_COLOR) +
       drawStroke('M21 10v4M34 10v4', '#8c4a52', 4.5) +
       drawEye(-6, -8, 6.5) +
@@ -259,9 +267,9 @@ export const LIVESTOCK: PartTable = {
     headScale: 1.55,
     headClearance: 42,
     neckWidth: 58,
-    drawHead: (color, isMouthOpen) =>
+    drawHead: (color, expression) =>
       drawCutout('M20-34Q54-38 50 0L30-4Z', shadeColor(color, 0.35)) +
-      drawCanineFace(color, isMouthOpen) +
+      drawCanineFace(color, expression) +
       drawPath('M22 30q0 18 9 17t7-18Z', '#e8736f') +
       drawCutout('M-14-36C-54-44-62 14-44 20C-24 22-22-14-14-36', shadeColor(color, 0.35)),
     drawTail: (color) => drawTube('M-90-20Q-130-36-120-84', color, 17),

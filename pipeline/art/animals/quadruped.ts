@@ -5,6 +5,7 @@ import { drawCutout } from '../people/cutout';
 import { DYES } from '../people/look';
 import { applyClip, applyTransform, drawCircle, drawPath, drawRepeated, drawStroke, type Point } from '../svg';
 import { drawTube } from './features';
+import type { Expression } from './heads';
 
 export interface Species {
   /** Converts body coordinates to part units. */
@@ -28,7 +29,7 @@ export interface Species {
   saddleY?: number;
   /** Overrides by `variety` keyword. The first entry is the default. */
   varieties?: Record<string, Partial<Species>>;
-  drawHead: (color: string, isMouthOpen: boolean) => string;
+  drawHead: (color: string, expression: Expression) => string;
   drawTail: (color: string) => string;
   /** Clipped to the body. */
   drawMarkings?: (color: string) => string;
@@ -41,6 +42,12 @@ export interface Species {
 type Options = PartContext['options'];
 
 const POSTURES = ['standing', 'walking', 'grazing', 'lying', 'kneeling'];
+const EXPRESSIONS_BY_VOICE: Record<string, Expression> = {
+  quiet: 'smiling',
+  speaking: 'openMouthed',
+  roaring: 'openMouthed',
+  crying: 'sad',
+};
 const GRAZING_ROTATION = 32;
 const TAIL_REACH = 130;
 const MUZZLE_REACH = 70;
@@ -148,7 +155,7 @@ function drawQuadruped(species: Species, options: Options): string {
     applyClip(body, (species.drawMarkings?.(color) ?? '') + (species.drawCoat ? '' : bellyShadow)),
     isResting(options) ? nearLegs : '',
     drawTack(species, options),
-    applyTransform(headTransform, species.drawHead(color, options.voice === 'speaking' || options.voice === 'roaring')),
+    applyTransform(headTransform, species.drawHead(color, EXPRESSIONS_BY_VOICE[options.voice])),
   ];
   return applyTransform(
     {
@@ -183,7 +190,7 @@ export function createQuadrupedPart(baseSpecies: Species): Part {
     seating: baseSpecies.saddleY === undefined ? undefined : 'astride',
     options: {
       posture: POSTURES,
-      voice: ['quiet', 'speaking', 'roaring'],
+      voice: Object.keys(EXPRESSIONS_BY_VOICE),
       ...(baseSpecies.saddleY !== undefined && { load: ['saddled', 'loaded', 'bare'] }),
       ...(baseSpecies.varieties && { variety: Object.keys(baseSpecies.varieties) }),
     },

@@ -18,7 +18,7 @@ export const UPRIGHT_ANIMALS: PartTable = {
       applyTransform(
         { x: 30, y: -104 },
         drawEars(color, 76, 30, 10) +
-          drawSheepFace(color, false) +
+          drawSheepFace(color, 'smiling') +
           drawStroke('M2 22l-24 2M2 27l-20 10M40 20l18-2M40 25l16 7', IVORY_COLOR, 1.6),
       ),
   ),
@@ -43,7 +43,7 @@ export const UPRIGHT_ANIMALS: PartTable = {
       drawEye(-2, -152, 7) +
       drawEye(24, -152, 6.6) +
       drawStroke('M9-137h.1M16-137h.1', INK_COLOR, 3.4) +
-      drawMouth(13, -124, false)
+      drawMouth(13, -124, 'smiling')
     );
   }),
   owl: createSimplePart(

@@ -101,12 +101,15 @@ export function drawArm(joints: ArmJoints, look: Look, shadeRatio: number): stri
 
 export function drawLeg([knee, ankle, footRotation]: Leg, look: Look, shadeRatio: number): string {
   const skinColor = shadeColor(look.skinColor, shadeRatio);
-  const foot = drawPath('M-10-6Q-15 12-8 13H28Q37 12 33 6Q28 2 20 0L9-8Z', skinColor);
+  const shin = formatPolyline([knee, ankle]);
+  const width = 21 * Math.sqrt(look.build ?? 1);
+  const foot = drawCutout('M-10-6Q-15 12-8 13H28Q37 12 33 6Q28 2 20 0L9-8Z', skinColor);
   const sandal = look.isBarefoot
     ? ''
     : drawStroke('M-12 13H34', DYES.umber, 4.5) + drawStroke('M20 1L16 12M-10-2L9-4L1 12', DYES.brown, 3.6);
   return (
-    drawStroke(formatPolyline([knee, ankle]), skinColor, 21 * Math.sqrt(look.build ?? 1)) +
+    drawStroke(shin, shadeColor(skinColor, 0.22), width + 2.5) +
+    drawStroke(shin, skinColor, width) +
     applyTransform({ x: ankle[0], y: ankle[1], rotation: footRotation }, foot + sandal)
   );
 }

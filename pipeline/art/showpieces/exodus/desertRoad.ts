@@ -1,5 +1,5 @@
-import { drawMirrored } from '../../materials/ornaments';
-import { DARK_WOOD, LINEN, SCARLET, TEAL, WHITE, WOOD, YELLOW } from '../../materials/palette';
+import { drawMirrored, drawRosette } from '../../materials/ornaments';
+import { DARK_WOOD, LINEN, SCARLET, SILVER, TEAL, WHITE, WOOD, YELLOW } from '../../materials/palette';
 import { drawOval, drawRod, drawSolid } from '../../materials/surfaces';
 import { drawRays, drawSparkle } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
@@ -56,12 +56,21 @@ const drawWashingLine = (): string =>
 
 const drawDonkeyInPit = (): string =>
   drawKitPart('pit', {}) +
-  applyClip('M-200-400H220V-50Q0-14-200-50Z', drawKitPart('donkey bare speaking', { x: 10, y: 130, rotation: -16 }));
+  applyClip('M-200-400H220V-50Q0-14-200-50Z', drawKitPart('donkey bare crying', { x: 10, y: 130, rotation: -16 }));
 
 const drawFourSheep = (): string =>
   drawRepeated(4, (index) =>
     drawKitPart('sheep', { x: (index % 2) * 230 - 130 + Math.floor(index / 2) * 30, y: index < 2 ? -130 : 0 }),
   );
+
+const drawBandagedMan = (): string =>
+  drawRod('M70-250L96 0M44-246Q70-236 96-254', WOOD, 12) +
+  drawKitPart('sick-man speaking tired', {}) +
+  drawRod('M-44-350Q0-372 48-366M-40-368Q0-384 38-382', WHITE, 17) +
+  drawRod('M-36-44h24M-36-58h24', WHITE, 13);
+
+const drawHalfShekel = (): string =>
+  drawOval(0, -26, 26, 26, SILVER) + drawRosette(0, -26, 16, WHITE) + drawSparkle(28, -54, 12, WHITE);
 
 export const DESERT_ROAD_PARTS: PartTable = {
   'manna-fall': defineCanvasPart('backdrop', drawMannaFall),
@@ -74,5 +83,7 @@ export const DESERT_ROAD_PARTS: PartTable = {
   'eagle-with-chick': { width: 780, height: 330, anchor: 'air', draw: drawEagleWithChick },
   'sinai-washing-line': { width: 680, height: 405, isOpenwork: true, draw: drawWashingLine },
   'donkey-in-pit': { width: 414, height: 270, draw: drawDonkeyInPit },
+  'bandaged-man': { width: 200, height: 400, draw: drawBandagedMan },
+  'half-shekel': { width: 52, height: 52, draw: drawHalfShekel },
   'four-sheep': { width: 480, height: 295, draw: drawFourSheep },
 };

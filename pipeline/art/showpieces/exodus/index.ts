@@ -4,6 +4,7 @@ import { PLAGUE_PARTS } from './plagues';
 import { RED_SEA_PARTS } from './redSea';
 import { SINAI_PARTS } from './sinai';
 import { TABERNACLE_PARTS } from './tabernacle';
+import { VISION_PARTS } from './visions';
 import { WORKSHOP_PARTS } from './workshop';
 import { YOUNG_MOSES_PARTS } from './youngMoses';
 
@@ -13,6 +14,7 @@ export const EXODUS_PARTS: PartTable = {
   ...RED_SEA_PARTS,
   ...DESERT_ROAD_PARTS,
   ...SINAI_PARTS,
+  ...VISION_PARTS,
   ...TABERNACLE_PARTS,
   ...WORKSHOP_PARTS,
 };

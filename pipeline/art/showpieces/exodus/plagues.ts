@@ -72,8 +72,8 @@ const SORE_POSITIONS: Point[] = [
   [88, -244],
 ];
 
-const drawSoreMagician = (): string =>
-  drawKitPart('egyptian-magician shrugging crying', {}) +
+const drawSoreMagician = ({ options }: PartContext): string =>
+  drawKitPart(`${options.person} shrugging crying`, {}) +
   SORE_POSITIONS.map(([x, y]) => drawCircle(x, y, 7, '#d8404a') + drawCircle(x - 1, y - 1, 3, '#f8b0a8')).join('');
 
 function drawAshPlume({ getRandom }: PartContext): string {
@@ -161,7 +161,7 @@ export const PLAGUE_PARTS: PartTable = {
   'lice-cloud': defineCanvasPart('overlay', drawLiceCloud),
   'fly-plague': defineCanvasPart('backdrop', (context) => drawInsectStream('fly', context)),
   'ash-plume': defineCanvasPart('backdrop', drawAshPlume),
-  'sore-magician': { width: 220, height: 400, draw: drawSoreMagician },
+  'sore-magician': { width: 220, height: 400, options: { person: ['jannes', 'jambres'] }, draw: drawSoreMagician },
   'egypt-hailstorm': defineCanvasPart('backdrop', drawHailstorm),
   'locust-plague': defineCanvasPart('backdrop', (context) => drawInsectStream('locust', context)),
   'light-in-goshen': defineCanvasPart('overlay', drawLightInGoshen),

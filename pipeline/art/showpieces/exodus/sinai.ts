@@ -22,7 +22,7 @@ const TABLET_OUTLINE = 'M-80 0V-190C-80-290 80-290 80-190V0Z';
 const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'];
 const NUMERAL_STROKES: Record<string, string> = { I: 'M0-13V13', V: 'M-8-13L0 13L8-13', X: 'M-8-13L8 13M8-13L-8 13' };
 const CLOUD_COLORS: Record<string, [body: string, rim: string, tintStep: number]> = {
-  fiery: ['#ffc860', '#f59a3c', 0.48],
+  fiery: ['#ffe2a0', '#ffc860', 0.4],
   dark: ['#2c2648', '#c87848', 0.09],
 };
 
@@ -76,7 +76,7 @@ const drawShatteringTablets = ({ getRandom }: PartContext): string =>
 /** A cloud 700 wide and 400 high, with its origin at the center of its base. */
 function drawThickCloud(tone: string, getRandom: () => number): string {
   const [bodyColor, rimColor, tintStep] = CLOUD_COLORS[tone];
-  return [4, 6, 5]
+  return [3, 5, 6]
     .map((count, rowIndex) => {
       const billows = Array.from({ length: count }, (_, index): Billow => [
         (index - (count - 1) / 2) * 108,
