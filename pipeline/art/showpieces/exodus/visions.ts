@@ -1,7 +1,7 @@
 import { drawBillows, drawRays, drawSparkle, type Billow } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
 import { applyTransform, createGradient, drawGlow, drawPath, drawRepeated } from '../../svg';
-import { defineCanvasPart, drawKitPart } from './kitParts';
+import { defineCanvasPart, drawKitPart } from '../kitParts';
 
 const RING_BILLOW_COUNT = 34;
 const CLOUD_RINGS = [

@@ -6,7 +6,7 @@ import { drawCrescent } from '../../nature/skyShapes';
 import type { Part, PartContext, PartTable } from '../../part';
 import { drawCutout } from '../../people/cutout';
 import { applyTransform, drawCircle, drawGlow, drawRepeated, drawStroke, mapColors, type Point } from '../../svg';
-import { drawKitPart } from '../exodus/kitParts';
+import { drawKitPart } from '../kitParts';
 
 const SKIN_COLOR = '#d29a68';
 
