@@ -15,13 +15,15 @@ export interface Transform {
 
 export const roundCoordinate = (value: number): number => Math.round(value * 10) / 10;
 
-const formatOpacity = (opacity: number): string => (opacity < 1 ? ` opacity="${opacity.toFixed(2)}"` : '');
+// Shapes use `fill-opacity` or `stroke-opacity`: plain `opacity` makes the renderer allocate a layer.
+const formatOpacity = (attribute: string, opacity: number): string =>
+  opacity < 1 ? ` ${attribute}="${opacity.toFixed(2)}"` : '';
 
 export const drawPath = (data: string, fill: string, opacity = 1): string =>
-  `<path d="${data}" fill="${fill}"${formatOpacity(opacity)}/>`;
+  `<path d="${data}" fill="${fill}"${formatOpacity('fill-opacity', opacity)}/>`;
 
 export const drawStroke = (data: string, color: string, width: number, opacity = 1): string =>
-  `<path d="${data}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"${formatOpacity(opacity)}/>`;
+  `<path d="${data}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"${formatOpacity('stroke-opacity', opacity)}/>`;
 
 export const drawEllipse = (
   x: number,
@@ -31,7 +33,7 @@ export const drawEllipse = (
   fill: string,
   opacity = 1,
 ): string =>
-  `<ellipse cx="${roundCoordinate(x)}" cy="${roundCoordinate(y)}" rx="${roundCoordinate(radiusX)}" ry="${roundCoordinate(radiusY)}" fill="${fill}"${formatOpacity(opacity)}/>`;
+  `<ellipse cx="${roundCoordinate(x)}" cy="${roundCoordinate(y)}" rx="${roundCoordinate(radiusX)}" ry="${roundCoordinate(radiusY)}" fill="${fill}"${formatOpacity('fill-opacity', opacity)}/>`;
 
 export const drawCircle = (x: number, y: number, radius: number, fill: string, opacity = 1): string =>
   drawEllipse(x, y, radius, radius, fill, opacity);
@@ -42,7 +44,8 @@ export const drawRect = (x: number, y: number, width: number, height: number, fi
 export const drawRepeated = (count: number, drawItem: (index: number) => string): string =>
   Array.from({ length: count }, (_, index) => drawItem(index)).join('');
 
-export const applyOpacity = (opacity: number, body: string): string => `<g${formatOpacity(opacity)}>${body}</g>`;
+export const applyOpacity = (opacity: number, body: string): string =>
+  `<g${formatOpacity('opacity', opacity)}>${body}</g>`;
 
 export function applyTransform({ x = 0, y = 0, scale = 1, rotation = 0, isFlipped }: Transform, body: string): string {
   const scaleX = isFlipped ? -scale : scale;

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
 import sharp, { type Sharp } from 'sharp';
+import { CANVAS_SIZE } from '../art/part';
 import { computeSha256 } from '../hash';
 import { RASTER_CACHE_DIRECTORY } from '../paths';
 
@@ -26,17 +27,20 @@ interface Variant {
 
 const SILHOUETTE_RGB = [30, 42, 74];
 const WEBP_EFFORT = 2;
+const SVG_DENSITY = 72;
+// Fills the picture's half of a 1080p television, and keeps the nine packs within 45 MB.
+const SCENE_PIXEL_SIZE = 1024;
 
 const VARIANTS: Record<ArtSource['kind'], Variant[]> = {
   scene: [
-    { suffix: '', quality: 55 },
-    { suffix: '-small', quality: 58, width: 240 },
+    { suffix: '', quality: 52, width: SCENE_PIXEL_SIZE },
+    { suffix: '-small', quality: 50, width: 224 },
   ],
   treasure: [
-    { suffix: '', quality: 80 },
+    { suffix: '', quality: 70 },
     { suffix: '-silhouette', quality: 50, width: 256, isSilhouette: true },
   ],
-  mapDrawing: [{ suffix: '', quality: 80 }],
+  mapDrawing: [{ suffix: '', quality: 70 }],
   mapTile: [{ suffix: '', quality: 82 }],
 };
 
@@ -53,7 +57,8 @@ const getCachePath = (source: ArtSource, variant: Variant): string =>
   );
 
 async function writeVariantsToCache(source: ArtSource): Promise<void> {
-  const rendering = sharp(Buffer.from(source.svg));
+  const scale = source.kind === 'scene' ? SCENE_PIXEL_SIZE / CANVAS_SIZE : 1;
+  const rendering = sharp(Buffer.from(source.svg), { density: SVG_DENSITY * scale });
   if (source.kind === 'scene' || source.kind === 'mapTile') rendering.removeAlpha();
   const { data, info } = await rendering.raw().toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
