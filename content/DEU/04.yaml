@@ -69,8 +69,8 @@ echoes: |
   39 There is no one else
 questions: |
   100 | 13 | How many commandments did God write on the two stone tablets? | Ten | Three | Seven | Twenty
-  200 | 9 | To whom did Moses tell Israel to make known the things that their eyes had seen? | Their children | Their enemies | The Egyptians | The traders
-  300 | 12 | When God spoke from the fire at Horeb, the people saw no form. What did they hear? | A voice | A harp | A waterfall | A lion
+  200 | 12 | At the burning mountain of Horeb, the people saw no form. What did they hear? | A voice | A harp | A waterfall | A lion
+  300 | 28 | Moses warned of gods that “neither see, nor hear, nor eat, nor smell.” What were they made of? | Wood and stone | Silver and gold | Clay and straw | Iron and bronze
   400 | 20 | What did Moses call Egypt, out of which God had brought his people? | The iron furnace | The deep pit | The lion’s den | The broken reed
   500 | 43 | Which city of refuge did Moses set apart for the Reubenites? | Bezer | Golan | Ramoth | Hebron
 puzzleWords: |

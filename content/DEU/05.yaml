@@ -3,9 +3,8 @@ story: Hear, Israel!
 intro: Most of these people were small, or not yet born, when God spoke from the mountain. So Moses says the great words over again, for them.
 talk: On the Sabbath everyone got to rest, even the servants and the donkey. Who works hard for you, and how could you give them a rest?
 speeches: |
-  1-11 Hear, Israel ... | moses | calling out
-  12-21 Observe the Sabbath ... | moses | slowly and clearly
-  22-33 The LORD spoke these ... | moses | in awe
+  1-22 Hear, Israel ... | moses | slowly and clearly
+  23-33 When you heard ... | moses | in awe
 scenes:
   - from: 1
     title: A covenant with us

@@ -46,7 +46,7 @@ echoes: |
   9 the faithful God
   22 little by little
 questions: |
-  100 | 8 | Why did Moses say that the LORD chose Israel? | He loves them | They were tall | They were rich | They were clever
+  100 | 7-8 | Why did Moses say that the LORD chose Israel? | He loves them | He needs soldiers | He wants their gold | He likes their tents
   200 | 20 | Which stinging insect did Moses say that God would send among Israel’s enemies? | The hornet | The ant | The mosquito | The horsefly
   300 | 22 | How did Moses say that God would cast out the nations before Israel? | Little by little | All in one night | In seven days | With a great flood
   400 | 1 | How many nations “greater and mightier than you” did Moses name in the promised land? | Seven | Five | Ten | Twelve

@@ -45,9 +45,9 @@ echoes: |
   15 the gazelle and the deer
   28 good and right
 questions: |
-  100 | 12 | What were sons and daughters to do before the LORD at the place that he chose? | Rejoice | Hide | Sleep | Weep
+  100 | 12 | What were Israel’s sons and daughters to do when they came before the LORD? | Rejoice | Hide | Sleep | Grumble
   200 | 3 | What was Israel to do to the altars of Canaan’s idols? | Break them down | Paint them white | Move them home | Sell them
-  300 | 14 | Where was Israel to offer burnt offerings in the promised land? | In the place the LORD chooses | On every high hill | Under every green tree | At each family’s door
+  300 | 14 | Where was Israel to offer burnt offerings in the promised land? | In one chosen place | On every high hill | Under a green tree | At each family’s door
   400 | 19 | Whom was Israel told not to forsake as long as they lived in their land? | The Levite | The soldier | The merchant | The shepherd
   500 | 22 | Moses said that meat at home could be eaten just like which two wild animals? | Gazelle and deer | Hare and hyrax | Quail and dove | Ibex and antelope
 puzzleWords: |

@@ -44,9 +44,9 @@ echoes: |
   17 show you mercy
 questions: |
   100 | 4 | To whom did Moses tell Israel to cling, whatever a dreamer might say? | The LORD | Pharaoh | The dreamer | The giants
-  200 | 3 | What should Israel do if a wonder-worker said, “Let’s go after other gods”? | Not listen | Follow him | Pay him | Crown him
-  300 | 6 | How did Moses say that a close friend might entice someone to serve other gods? | Secretly | Loudly | Angrily | Tearfully
-  400 | 14 | What must Israel do first on hearing that a city had turned to other gods? | Inquire and investigate | Blow the trumpets | Gather the army | Fast for seven days
+  200 | 2-3 | What should Israel do if a wonder-worker said, “Let’s go after other gods”? | Refuse to listen | Ask for another sign | Follow for a year | Cast lots to decide
+  300 | 3 | When a dreamer called Israel to other gods, what did Moses say that God was doing? | Testing them | Leaving them | Punishing them | Rewarding them
+  400 | 14 | What must Israel do first on hearing that a city had turned to other gods? | Ask diligently | Blow the trumpets | Gather the army | Fast for a week
   500 | 16 | What was a city that turned to idols to be forever? | A heap | A pasture | A pool | A prison
 puzzleWords: |
   5 Egypt | God redeemed his people from bondage there

@@ -37,6 +37,9 @@ scenes:
       calf 76 middle left
       shears 66 y:98
       yoke 85 y:98 size:0.65
+notes: |
+  17 | bodily | The servant’s ear is pierced, as a sign of staying with that household for life.
+
 echoes: |
   8 open your hand
   12 let him go free

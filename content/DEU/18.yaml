@@ -39,6 +39,9 @@ scenes:
       glow 64 back size:1.6
       man 64 back left speaking happy color:white size:1.35 y:78
       girl 88 left looking-up amazed
+notes: |
+  10 | violent | No one in Israel may harm a child for an idol, tell fortunes or practice magic.
+
 echoes: |
   4 the fleece of your sheep
   13 You shall be blameless

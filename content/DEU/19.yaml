@@ -47,6 +47,6 @@ questions: |
   200 | 2 | How many safe cities was Israel to set apart at first in the middle of the land? | Three | Two | Ten | Twelve
   300 | 14 | What thing of a neighbor’s, set “of old time,” must never be removed? | His landmark | His tent peg | His ladder | His beehive
   400 | 15 | What is the smallest number of witnesses that could establish a matter? | Two | One | Five | Seven
-  500 | 19 | What was to be done to a false witness? | What he thought to do to his brother | He was fined fifty shekels | He was sent to a safe city | He was kept silent for a year
+  500 | 19 | In Moses’ law, what punishment did a false witness receive? | What he meant for his brother | A fine of fifty silver shekels | Seven years in a city of refuge | A year of silence at the gate
 puzzleWords: |
   13 Israel | The people who must protect the innocent

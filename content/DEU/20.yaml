@@ -48,15 +48,16 @@ scenes:
       soldier 16 striking amazed holding:axe
       basket 88 fruit y:98
 notes: |
-  13-17 | violent | Moses tells what is to happen to the people of conquered cities, far away and in Canaan.
+  13-14 | violent | When such a city falls, its men lose their lives, and its families and goods are taken.
+  16-17 | violent | The cities of the nations of Canaan are not to be spared.
 echoes: |
   3 Don’t be afraid
   5 a new house
   10 proclaim peace
   19 the tree of the field
 questions: |
-  100 | 1 | Why did Moses say that Israel need not fear horses and chariots? | God is with them | They can run fast | They have big shields | Horses are gentle
-  200 | 19 | What were Israel’s soldiers not to cut down around a city, because they could eat from them? | Its trees | Its gates | Its tents | Its flags
+  100 | 1 | Why did Moses say that Israel need not fear horses and chariots? | God is with them | Their legs are fast | Their shields are big | Horses are gentle
+  200 | 19-20 | Which trees were Israel’s soldiers never to cut down around a city? | Trees for food | Trees for shade | Trees with nests | Trees by a well
   300 | 10 | What was Israel to proclaim to a city before fighting against it? | Peace | A fast | A curse | Victory
   400 | 2 | Who spoke to the people first when they drew near to battle? | The priest | The king | The captain | The trumpeter
   500 | 8 | Why was a fearful man sent home from the army? | Lest his brother’s heart melt | Lest he drop his sword | Lest he join the enemy | Lest his family go hungry

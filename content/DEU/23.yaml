@@ -1,4 +1,4 @@
-title: Grapes for the passer-by
+title: Grapes for the passerby
 story: Laws for good neighbors
 intro: Moses gives rules about who may join the assembly, how to keep a camp clean, and how much you may nibble in a neighbor’s vineyard.
 talk: You could eat a neighbor’s grapes, but not fill a basket. How can you tell when you have taken enough of something that is shared?
@@ -50,7 +50,8 @@ scenes:
 notes: |
   1-2 | bodily | Moses names some who may not enter the LORD’s assembly.
   10-11 | bodily | A soldier who becomes unclean stays outside the camp, washes, and returns at sunset.
-  17-18 | sexual | No one in Israel may sell his or her body, or bring such money to God’s house.
+  12-13 | bodily | The soldiers’ toilet must be outside the camp, and each carries a little shovel to keep it clean.
+  17-18 | sexual | God’s people must treat their bodies with honor, and never bring him money earned by doing wrong.
 echoes: |
   5 your God loved you
   14 your camp shall be holy

@@ -56,7 +56,6 @@ notes: |
 echoes: |
   4 treads out the grain
   15 a perfect and just weight
-  19 You shall not forget
 questions: |
   100 | 4 | Which animal must not be muzzled while it treads out the grain? | The ox | The dog | The camel | The goat
   200 | 9 | What did a widow take off a man who refused to build up his brother’s house? | His sandal | His hat | His ring | His belt

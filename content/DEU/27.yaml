@@ -83,7 +83,7 @@ echoes: |
 questions: |
   100 | 15 | What were all the people to answer after each of the Levites’ warnings? | Amen | Hosanna | Alleluia | Shalom
   200 | 8 | On what was Israel to write the law very plainly after crossing the Jordan? | Stones | Trees | Tents | Shields
-  300 | 2 | With what was Israel to coat the things that the law would be written on, across the Jordan? | Plaster | Gold | Tar | Wax
+  300 | 4 | What coating was Israel to use on Mount Ebal before writing out the law? | Plaster | Gold | Pitch | Beeswax
   400 | 5 | What must not be used in building the altar on Mount Ebal? | An iron tool | A wooden cart | A measuring line | A rope
   500 | 13 | Which of these tribes was to stand on Mount Ebal? | Reuben | Judah | Levi | Benjamin
 puzzleWords: |

@@ -1,4 +1,4 @@
-title: Be strong and courageous
+title: A new leader for Israel
 story: Moses says goodbye
 intro: Moses is very old, and he will not be crossing the river. The people need a new leader, and a way to remember.
 talk: Joshua had a big new job, and Moses told him that God would go with him. What new thing feels big to you, and what words would help?

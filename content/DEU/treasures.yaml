@@ -2,7 +2,7 @@
   name: King Og’s iron bed
   verse: '3:11'
   words: bedstead of iron
-  note: This bed was more than thirteen feet long and six feet wide. Try measuring that on your bedroom floor!
+  note: This bed was more than thirteen feet long and about six feet wide. Try measuring that on your bedroom floor!
 - id: door-posts
   name: The words on the doorposts
   verse: '6:9'

@@ -79,8 +79,8 @@ echoes: |
 questions: |
   100 | 14 | What animal was Achsah riding when she came to her father Caleb? | A donkey | A camel | A horse | An ox
   200 | 2 | After Joshua died, which tribe did God say should go up first? | Judah | Dan | Asher | Reuben
-  300 | 19 | Why could Judah not drive out the people of the valley? | They had chariots of iron | They had walls of bronze | They had ships of war | They had hidden in caves
-  400 | 3 | Which brother tribe did Judah invite to fight beside him after Joshua died? | Simeon | Levi | Zebulun | Gad
+  300 | 19 | After Joshua died, why could the people of the valley not be driven out? | They had chariots of iron | They had walls of bronze | They had ships of war | They had hidden in caves
+  400 | 3 | After Joshua died, which tribe was told by its brother, “Come up with me into my lot”? | Simeon | Levi | Zebulun | Gad
   500 | 23 | What was the earlier name of Bethel, the city that the house of Joseph spied out? | Luz | Dor | Acco | Gezer
 
 quotations: |

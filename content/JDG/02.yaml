@@ -42,6 +42,9 @@ scenes:
       woman 50 praying y:91 size:0.75
       shofar 20 flying y:49 size:1.5
 
+notes: |
+  17 | sexual | Yet the people do not listen to their judges. They are unfaithful to God and bow down to idols.
+
 echoes: |
   1 out of Egypt
   7 The people served the LORD
@@ -53,9 +56,6 @@ questions: |
   300 | 16 | After Joshua’s time, whom did God raise up to save Israel from raiders? | Judges | Kings | Giants | Scribes
   400 | 13 | Which false god did Israel serve, along with the Ashtaroth, after Joshua’s generation? | Baal | Dagon | Molech | Chemosh
   500 | 22 | Why did God leave some nations in the land after Joshua died? | To test Israel | To trade with Israel | To farm for Israel | To guard Israel
-
-quotations: |
-  2 Why have you done this
 
 puzzleWords: |
   5 Bochim | The place where Israel wept

@@ -67,7 +67,7 @@ questions: |
 quotations: |
   8 If you will go with me, then I will go
   14 Hasn’t the LORD gone out before you
-  19 Please give me ... I am thirsty
+  20 Stand in the door of the tent
 
 puzzleWords: |
   4 Deborah | The judge under the palm tree

@@ -1,7 +1,7 @@
 title: Gideon will not be king
 story: Gideon
 intro: The Midianites are running, and Gideon’s three hundred are close behind. But not everyone in Israel is cheering.
-talk: Gideon calmed angry people with a kind answer. What could you say the next time someone is cross with you?
+talk: Gideon calmed angry people with a kind answer. What could you say the next time someone is upset with you?
 
 speeches: |
   1 Why have | men-of-ephraim | offended
@@ -84,6 +84,8 @@ notes: |
   7 | violent | Gideon warns the leaders of Succoth that he will punish them.
   16-17 | violent | Gideon harshly punishes the two towns that would not help.
   20-21 | violent | Gideon puts the two kings of Midian to death.
+  27 | sexual | Gideon makes the gold into an ephod, like a priest’s, and the people wrongly treat it as an idol.
+  33 | sexual | As soon as Gideon has died, the people are unfaithful to God again and follow the Baals.
 
 echoes: |
   4 faint, yet pursuing
@@ -95,7 +97,7 @@ questions: |
   200 | 23 | When Israel asked Gideon to be their ruler, who did he say would rule them? | The LORD | His son | The priest | The elders
   300 | 24 | What did Gideon ask each man to give him from the plunder? | Earrings | Swords | Camels | Cloaks
   400 | 12 | Which two kings of Midian did Gideon capture? | Zebah and Zalmunna | Oreb and Zeeb | Sihon and Og | Evi and Rekem
-  500 | 27 | What did Gideon make from Midian’s gold that became a snare to his house? | An ephod | A calf | A throne | A crown
+  500 | 14 | How many princes and elders of Succoth did a young man describe for Gideon? | Seventy-seven | Twenty-four | Thirty-three | Ninety-nine
 
 quotations: |
   23 I will not rule over you ... my son rule over you

@@ -93,9 +93,9 @@ echoes: |
   36 the tops of the mountains
 
 questions: |
-  100 | 8 | In Jotham’s story, who went looking for a king? | The trees | The birds | The fish | The stars
+  100 | 8 | In Jotham’s story, what did the trees want to have? | A king | A gardener | A pond | A fence
   200 | 11 | In Jotham’s story, which tree would not leave its sweetness and good fruit? | The fig | The oak | The cedar | The palm
-  300 | 14-15 | In Jotham’s story, which plant agreed to be king? | The bramble | The olive | The vine | The reed
+  300 | 15 | In Jotham’s story, which plant said, “Come and take refuge in my shade”? | The bramble | The olive | The vine | The cypress
   400 | 36 | What did Zebul tell Gaal that the approaching soldiers were? | Shadows of the mountains | Flocks of wild goats | Trees in the wind | Clouds of desert dust
   500 | 7 | From which mountain did Jotham call to the men of Shechem? | Gerizim | Ebal | Zalmon | Tabor
 

@@ -73,7 +73,7 @@ scenes:
       tambourine 32 y:98
 
 notes: |
-  1 | sexual | Jephthah of Gilead is a mighty warrior, whose mother was not his father’s wife.
+  1 | sexual | Jephthah, the son of Gilead, is a mighty warrior. He has a different mother from his brothers.
   31 | violent | Jephthah rashly promises to give up whatever first comes out of his house to meet him.
   37-39 | violent | Jephthah’s daughter grieves with her friends, and then loses her life because of a vow that God never asked for.
 

@@ -46,9 +46,6 @@ scenes:
       donkey 82 walking saddled size:0.7
       boy on:donkey waving size:1.3
 
-notes: |
-  6 | violent | The guards know the men of Ephraim because they say Sibboleth instead of Shibboleth, and very many lose their lives.
-
 echoes: |
   5 Let me go over
   14 seventy donkey colts
@@ -56,12 +53,12 @@ echoes: |
 questions: |
   100 | 14 | What did Abdon’s sons and grandsons ride? | Donkey colts | Tall camels | War horses | Iron chariots
   200 | 5 | At which river did the men of Gilead guard the crossings against Ephraim? | The Jordan | The Nile | The Kishon | The Tigris
-  300 | 1 | Why did the men of Ephraim say they were angry with Jephthah? | He didn’t call them to fight | He didn’t share his gold | He didn’t return their sheep | He didn’t come to their feast
-  400 | 8 | Which town was Ibzan the judge from? | Bethlehem | Pirathon | Aijalon | Shamir
-  500 | 7 | How long did Jephthah judge Israel? | Six years | Seven years | Eight years | Ten years
+  300 | 6 | Which word did the guards of Gilead ask each man to say at the river? | Shibboleth | Hallelujah | Jeshurun | Zamzummim
+  400 | 1 | Why did the men of Ephraim say they were angry with Jephthah? | He didn’t call them to fight | He didn’t share his gold | He didn’t return their sheep | He didn’t come to their feast
+  500 | 8 | Which town was Ibzan the judge from? | Bethlehem | Pirathon | Aijalon | Shamir
 
 quotations: |
-  3 I put my life in my hand
+  5 Are you an Ephraimite
 
 puzzleWords: |
   8 Ibzan | A judge with thirty sons and thirty daughters

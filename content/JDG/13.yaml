@@ -68,7 +68,7 @@ echoes: |
   24 the LORD blessed him
 
 questions: |
-  100 | 3 | What good news did the angel bring to Manoah’s wife? | She would have a son | She would find gold | She would be a queen | She would get a house
+  100 | 9 | Where was Manoah’s wife sitting when the angel came again? | In the field | In a boat | On the roof | On a camel
   200 | 24 | What name did Manoah’s wife give her child? | Samson | Samuel | Gideon | Simeon
   300 | 5 | What did the angel say must never come on the head of Manoah’s child? | A razor | A crown | A helmet | A turban
   400 | 20 | How did the angel leave Manoah and his wife? | In the flame of the altar | On a ladder of light | In a chariot of cloud | On the wings of the wind

@@ -72,9 +72,9 @@ echoes: |
 questions: |
   100 | 5 | Which animal roared at Samson by the vineyards? | A lion | A bear | A wolf | A leopard
   200 | 9 | What sweet food did Samson find and share with his parents? | Honey | Figs | Dates | Raisins
-  300 | 17 | Who gave away the answer to Samson’s riddle? | His wife, who wept until he told her | His father, who had guessed it | His mother, who had followed him | His servant, who had overheard it
+  300 | 16-17 | Who gave away the answer to Samson’s riddle? | His wife | His father | His mother | His servant
   400 | 12 | What prize did Samson offer for solving his riddle? | Thirty changes of clothing | Thirty pieces of silver | Thirty jars of new wine | Thirty young donkeys
-  500 | 1 | In which town did Samson see the Philistine woman he wanted to marry? | Timnah | Gaza | Ashkelon | Ekron
+  500 | 5 | Near which town’s vineyards did a wild animal roar at Samson? | Timnah | Gaza | Ashkelon | Ekron
 
 quotations: |
   14 Out of the eater ... came out sweetness

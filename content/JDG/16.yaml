@@ -13,7 +13,7 @@ speeches: |
   10 Behold, you | delilah | pouting
   11 If they | samson | playfully
   12 The Philistines | delilah | shouting
-  13 Until now | delilah | crossly
+  13 Until now | delilah | annoyed
   13 If you | samson | making it up
   14 The Philistines | delilah | loudly
   15 How can | delilah | acting hurt

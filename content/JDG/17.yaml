@@ -1,6 +1,6 @@
 title: Micah’s homemade gods
 story: No king in Israel
-intro: The stories of the judges are over. The last chapters show how muddled life became when people made up their own rules, beginning with some missing silver.
+intro: The stories of the judges are over. The last chapters show how mixed up life became when people made up their own rules, beginning with some missing silver.
 talk: Everyone did what was right in his own eyes. What would happen in a game if each player made up the rules?
 
 speeches: |

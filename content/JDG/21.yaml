@@ -13,7 +13,7 @@ speeches: |
   10 Go and | israelites
   16 How shall | elders-at-shiloh | troubled
   17 There must | elders-at-shiloh | thinking hard
-  19 Behold, there | elders-at-shiloh | getting an idea
+  19 Behold, there | elders-at-shiloh | in low voices
   20 Go and | elders-at-shiloh
 
 scenes:

@@ -75,7 +75,7 @@ questions: |
   100 | 20 | What happened to Jericho’s wall when the people shouted? | It fell down flat | It turned to gold | It grew taller | It floated away
   200 | 15 | How many times did Israel march around Jericho on the last day? | Seven | Three | Ten | Twelve
   300 | 4 | What were the priests’ trumpets at Jericho made of? | Rams’ horns | Beaten silver | Sea shells | Cedar wood
-  400 | 10 | What did Joshua forbid on the first six days of marching around Jericho? | Speaking any word | Eating any bread | Carrying any weapon | Wearing any sandals
+  400 | 10 | What did Joshua forbid on the march around Jericho, until he gave the signal? | Speaking any word | Eating any bread | Carrying any weapon | Wearing any sandals
   500 | 24 | Where did Israel put the silver and gold of Jericho? | In the LORD’s treasury | In Joshua’s own tent | In the Jordan River | In a cave at Gilgal
 
 quotations: |

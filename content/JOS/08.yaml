@@ -73,7 +73,7 @@ questions: |
   500 | 9 | Joshua’s ambush hid between Ai and which other town? | Bethel | Jericho | Gibeon | Shiloh
 
 quotations: |
-  4 Don’t go very far ... be ready
+  4 you shall lie in ambush ... behind the city
 
 puzzleWords: |
   30 Ebal | The mountain where Joshua built an altar

@@ -26,9 +26,9 @@ echoes: |
   24 all the kings
 
 questions: |
-  100 | 24 | Joshua’s long list, which says “one” after each city, counts what kind of people? | Kings | Shepherds | Priests | Farmers
+  100 | 7 | The book of Joshua counts, one by one, the people whom Joshua defeated. Who were they? | Kings | Shepherds | Sailors | Farmers
   200 | 6 | Who led Israel when Sihon and Og were defeated? | Moses | Gideon | Samson | Jacob
-  300 | 24 | How many rulers are counted in the list of those Joshua defeated west of the Jordan? | Thirty-one | Twenty-four | Forty-eight | Seventy-two
+  300 | 24 | What total ends the list of those whom Joshua defeated west of the Jordan? | Thirty-one | Twenty-four | Forty-eight | Seventy-two
   400 | 4 | Which land did Og rule? | Bashan | Moab | Edom | Ammon
   500 | 2 | In which city did Sihon the Amorite live? | Heshbon | Ashtaroth | Edrei | Megiddo
 

@@ -31,7 +31,7 @@ echoes: |
   8 ended at the sea
 
 questions: |
-  100 | 3 | Where did the border of Joseph’s children end in the west? | At the sea | At a cave | At a tower | At a forest
+  100 | 8 | Where did the border of Ephraim’s land end in the west? | At the sea | At a cave | At a tower | At a forest
   200 | 4 | Manasseh and Ephraim were the children of whom? | Joseph | Moses | Judah | Aaron
   300 | 7 | Which river did Ephraim’s border reach after Jericho? | The Jordan | The Nile | The Euphrates | The Arnon
   400 | 10 | In which city did Ephraim let the Canaanites stay? | Gezer | Bethel | Shiloh | Janoah

@@ -7,7 +7,7 @@ speeches: |
   2 You have | joshua | proud and grateful
   8 Return with | joshua | blessing them
   11 Behold, the | bringer-of-altar-news | shocked
-  16 The whole | phinehas | accusing
+  16 The whole | phinehas+leaders-of-israel | accusing
   22 The Mighty | eastern-tribes | earnestly
   31 Today we | phinehas | relieved
   34 A Witness | narrator

@@ -44,7 +44,7 @@ echoes: |
 
 questions: |
   100 | 11 | Whom did old Joshua tell Israel’s leaders to take good care to love? | The LORD their God | The kings of Canaan | The gods of Egypt | The richest people
-  200 | 3 | Who did old Joshua say had fought for Israel? | The LORD | Pharaoh | The giants | The Philistines
+  200 | 6 | Old Joshua told the leaders to keep all that is written in the law of whom? | Moses | Aaron | Abraham | Noah
   300 | 10 | Joshua said that one man of Israel would chase how many? | A thousand | A hundred | Fifty | A dozen
   400 | 13 | Joshua warned that if Israel turned back, the nations would be what in their eyes? | Thorns | Smoke | Sand | Tears
   500 | 14 | How did Joshua tell the leaders that he would soon die? | I am going the way of all the earth | I am being gathered like a sheaf | I am crossing the last river | I am laying down my staff

@@ -7,7 +7,7 @@
   name: Rahab’s scarlet cord
   verse: '2:18'
   words: scarlet thread
-  note: Everyone in the house with the red cord was kept safe. The first Christians saw in it a sign of the saving blood of Christ.
+  note: Everyone in the house with the red cord was kept safe. Early Christians saw in it a sign of the saving blood of Christ.
 - id: jordan-stones
   name: The twelve stones from the Jordan
   verse: '4:20'
