@@ -62,10 +62,11 @@ scenes:
       girl 70 middle left happy y:84 color:green
       girl 82 middle left waving y:84 color:pink
       girl 93 middle left happy y:84 color:teal
-      moses 14 adult pouring happy y:96 focus
-      trough 36 y:98
-      sheep 60 left grazing size:0.8 y:99
-      lamb 80 left size:0.8 y:99
+      moses 19 adult pouring happy y:96 focus
+      poured-stream 44 y:76.5 size:1.05
+      trough 40 y:98
+      sheep 66 left grazing size:0.8 y:99
+      lamb 85 left size:0.8 y:99
 
 echoes: |
   3 by the river’s bank

@@ -18,10 +18,10 @@ scenes:
     event: true
     alt: Pharaoh’s horses and chariots race across the desert in a cloud of dust.
     picture: |
-      desert afternoon wind wide
+      desert afternoon wide
       pyramid 50 far size:1.4
-      egyptian-chariot 20 guard middle y:58 size:0.7
-      egyptian-chariot 80 guard middle y:58 size:0.7
+      egyptian-chariot 18 guard middle y:63 size:0.7
+      egyptian-chariot 82 guard middle y:61 size:0.7
       egyptian-chariot 58 size:1.1 y:98 focus
   - from: 10
     title: Trapped by the sea
@@ -40,9 +40,9 @@ scenes:
     picture: |
       parted-sea morning
       sea-crossing
-      moses 31 raising y:97 size:0.95 focus
-      girl 72 pointing amazed y:97 size:0.9
-      lamb 56 y:97 size:0.8
+      moses 34 raising y:97 size:0.75 focus
+      girl 71 pointing amazed y:97 size:0.72
+      lamb 57 y:97 size:0.65
   - from: 26
     title: Safe on the other side
     event: true

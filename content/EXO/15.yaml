@@ -17,8 +17,11 @@ scenes:
     picture: |
       seashore morning
       light 50 burst
-      crowd 18 men few praising size:0.85
-      crowd 82 few praising left size:0.85
+      melody 76 y:24 size:0.7
+      man 13 praising joyful size:0.85
+      boy 29 praising joyful y:97
+      girl 71 left praising joyful y:97
+      woman 87 left praising joyful size:0.85
       moses 50 praising size:1.1 focus
   - from: 19
     title: Miriam’s tambourine

@@ -32,9 +32,10 @@ scenes:
     picture: |
       street sunset close
       sun 60 y:24
-      man 20 offering happy holding:cloak focus
-      mat 72
-      poor-man 72 left kneeling joyful
+      man 18 offering happy
+      mat 74
+      cloak 45 flying y:67 size:0.95 focus
+      poor-man 76 left kneeling joyful
 
 notes: |
   16-17 | sexual | A man must take responsibility for a young woman he has treated as his wife.

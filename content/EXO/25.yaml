@@ -23,7 +23,7 @@ scenes:
       heavens dusk
       mountain-vision right-ledge
       glow 46
-      ark-of-covenant 46 size:1.65 y:78 focus
+      ark-of-covenant 47 size:1.55 y:70 focus
       moses 88 left praying amazed size:0.62 y:91
   - from: 23
     title: The golden table

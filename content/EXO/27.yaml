@@ -13,7 +13,7 @@ scenes:
     picture: |
       heavens morning
       mountain-vision right-ledge
-      bronze-altar 47 size:1.3 y:74 focus
+      bronze-altar 45 size:1.2 y:72 focus
       pot 30 color:bronze y:88
       shovel 54 rotate:80 color:bronze y:92
       moses 88 left thinking size:0.62 y:91

@@ -33,9 +33,9 @@ scenes:
     picture: |
       heavens dawn
       mountain-vision right-ledge
-      priest-robe 48 size:2 y:76 focus
-      bell 36 size:2 y:93
-      pomegranate 58 size:1.9 y:93
+      priest-robe 50 size:1.9 y:69 focus
+      bell 38 size:1.6 y:92
+      pomegranate 59 size:1.5 y:92
       moses 88 left speaking happy size:0.62 y:91
 
 echoes: |

@@ -26,10 +26,13 @@ scenes:
     alt: A rich man and a poor man each hold out one silver coin of the same size over a bowl.
     picture: |
       camp noon close
-      merchant 22 offering happy holding:half-shekel
-      poor-man 78 left offering happy holding:half-shekel
+      merchant 22 offering happy
+      poor-man 78 left offering happy
+      half-shekel 39 flying y:53 size:0.55
+      half-shekel 61 flying y:53 size:0.55
       stool 50
       bowl on:stool size:1.6 color:silver focus
+      coins on:bowl size:0.9
   - from: 17
     title: Clean hands and feet
     alt: Two priests wash at a big bronze basin of splashing water.

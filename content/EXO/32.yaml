@@ -29,20 +29,21 @@ scenes:
     alt: People dance around a gleaming golden calf on a pedestal while Aaron looks on uneasily.
     picture: |
       mountain-foot sunset
-      altar 54
-      golden-calf on:altar size:1.3 left focus
-      woman 12 dancing holding:tambourine size:0.75 y:88
-      man 27 dancing size:0.75 y:99
-      aaron 87 left worried thinking size:0.9
-      earrings 72 y:99 size:0.8
+      crowd 17 back many dancing y:63 size:0.8
+      crowd 84 back many dancing left y:63 size:0.8
+      golden-calf 52 size:1.9 left y:88 focus
+      woman 15 dancing holding:tambourine size:0.75 y:98
+      aaron 89 left worried thinking size:0.8 y:98
+      earrings 44 y:98 size:0.8
+      jewels 60 y:98
   - from: 7
     title: Moses begs for the people
     event: true
-    alt: High on the mountain Moses kneels and pleads before a fiery cloud, with the tiny calf far below.
+    alt: High on the mountain Moses kneels and pleads before a shining cloud, with the tiny calf far below.
     picture: |
       desert sunset
       sinai-heights
-      sinai-cloud 62 y:30
+      glory-cloud 66 y:28 size:1.2
       golden-calf 86 back y:93
       crowd 74 far few dancing y:87
       moses 30 kneeling crying size:1.15 focus

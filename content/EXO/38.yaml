@@ -7,15 +7,13 @@ scenes:
   - from: 1
     title: The women’s mirrors
     event: true
-    alt: Women bring their shiny hand mirrors to Bezalel, who stands by the new bronze basin.
+    alt: Two women hold up their shiny hand mirrors beside the new bronze basin.
     picture: |
-      camp morning
-      bezalel 89 left happy holding:hammer
-      basin 66 size:1.1 y:84
-      woman 11 offering happy holding:mirror
-      woman 33 middle reaching happy holding:mirror
-      mirror 46 size:2.3 y:98 rotate:-12 focus
-      mirror 31 size:1.7 y:99 rotate:-35
+      camp morning close
+      woman 17 offering happy holding:mirror
+      woman 83 left offering joyful holding:mirror
+      basin 50 size:1.05 y:97 focus
+      sparkles 50 y:62 size:0.6
   - from: 9
     title: Pillars, hooks and pins
     event: true

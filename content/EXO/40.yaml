@@ -16,7 +16,7 @@ scenes:
       bronze-altar 78 unlit size:0.85 y:95
       moses 16 pointing-up calm y:96 focus
       oil-horn 35 flying y:48 rotate:50 size:1.3
-      oil-stream 45 y:60 size:1.4
+      oil-stream 46 y:63 size:1.9
       basin 45 y:95
   - from: 17
     title: Up goes the tabernacle

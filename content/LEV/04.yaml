@@ -13,9 +13,9 @@ scenes:
     alt: The high priest, sorry for his sin, sprinkles seven drops before the veil and the golden altar of incense.
     picture: |
       holy-place close
-      aaron 22 vestments pointing sad holding:bowl focus
+      aaron 26 vestments pointing sad holding:bowl focus
       incense-altar 78
-      seven-drops 62 y:43
+      seven-drops 72 y:44
   - from: 13
     title: When everyone does wrong
     alt: Two gray-haired elders lay their hands on one young bull while all the people kneel behind them.

@@ -45,8 +45,8 @@ scenes:
       camp morning close
       priest 18 pouring calm holding:pitcher
       pot 46 size:1.7 color:bronze y:96 focus
-      sparkles 52 y:62 size:0.7
-      broken-jar 81 y:95 size:2
+      poured-stream 49 y:67 size:0.65
+      broken-jar 81 y:95 size:1.6
 echoes: |
   5 restore it in full
   13 it shall not go out

@@ -17,7 +17,6 @@ scenes:
       priest 50 balancing joyful holding:basket+bread size:1.1 focus
       priest 83 left balancing happy holding:basket+bread size:1.1
       oven 34 middle size:0.9
-      pan 66 size:1.2
   - from: 11
     title: Cakes for thanksgiving
     alt: A happy family gives thanks around a table heaped with cakes, loaves and meat at sunset.

@@ -42,11 +42,11 @@ scenes:
       locust 50 size:1.9
   - from: 24
     title: A lizard in the pot
-    alt: A woman throws up her hands at a lizard climbing into her clay pot, while another runs past the oven.
+    alt: A woman throws up her hands at a lizard on top of her clay pot, while another runs past the oven.
     picture: |
       house-interior morning close
       jar 58 size:1.9
-      lizard 60 y:60 rotate:-20 left size:1.7 focus
+      lizard 60 flying y:55 left size:1.5 focus
       woman 22 shrugging afraid
       oven 86 middle
       lizard 82 y:98 color:orange left

@@ -17,8 +17,8 @@ scenes:
       camp morning close
       sick-man 24 pointing worried
       aaron 72 vestments left thinking focus
-      skin-spots 38 y:50 size:0.32
-      skin-spots 42 y:49.3 size:0.3
+      skin-spots 38 y:46.3 size:0.34
+      skin-spots 43 y:45.3 size:0.32
       skin-spots 14 y:64 size:0.3
       skin-spots 27 y:85 size:0.34
   - from: 9
@@ -43,8 +43,8 @@ scenes:
     alt: A bald man laughs as the priest looks at his shiny head and smiles.
     picture: |
       camp afternoon portrait
-      bald-man 27 speaking joyful focus
-      priest 79 left thinking happy
+      bald-man 31 speaking joyful focus
+      priest 82 left thinking happy
       sparkles 28 y:20 size:0.6
   - from: 45
     title: Outside the camp

@@ -18,14 +18,14 @@ scenes:
       lamb 74 walking
   - from: 10
     title: The life of every creature
-    alt: A hunter with his bow laid aside shovels dust over the ground, while a deer and wild birds go free.
+    alt: A hunter with his bow laid aside shovels dust into a hole, while a deer and wild birds go free.
     picture: |
       forest dawn
       deer 80 middle walking
       man 30 working calm holding:shovel focus
       bow 9
       quiver 16 y:99
-      grain-heap 58 color:brown size:0.55 y:95
+      dug-hole 60 size:0.55 y:95
       quail 84 y:97
       sparrow 58 y:35
 notes: |

@@ -15,7 +15,7 @@ scenes:
       vineyard morning
       man 12 speaking happy
       sheaf 33 size:1.2
-      grapes 48 size:1.5 y:97 focus
+      grapes 47 size:1.4 y:98 rotate:70 focus
       girl 64 left offering joyful holding:grapes
       poor-woman 87 left offering joyful holding:basket+grain
   - from: 11

@@ -32,10 +32,10 @@ scenes:
     alt: A shepherd and his girl show a priest their finest ram, and he looks it over carefully.
     picture: |
       pasture noon
-      sheep 50 back count:4 spread:30
-      ram 52 size:1.45 y:96 focus
+      sheep 50 far count:4 spread:40
+      ram 55 size:1.3 y:96 focus
       shepherd 11 speaking happy
-      girl 27 happy y:98
+      girl 26 happy y:98
       priest 88 left thinking happy
   - from: 26
     title: Seven days with its mother

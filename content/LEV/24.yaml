@@ -28,9 +28,9 @@ scenes:
     title: A fight in the camp
     alt: Two men quarrel between the tents as a mother weeps and Moses lifts his hand to stop them.
     picture: |
-      camp noon wind
-      quarreling-hebrew 26 pointing angry focus
-      shelomiths-son 64 left refusing angry
+      camp noon cloudy
+      quarreling-hebrew 28 pointing angry focus
+      shelomiths-son 63 left refusing angry
       shelomith 8 middle weeping
       moses 89 left refusing stern
 notes: |

@@ -30,11 +30,10 @@ scenes:
       hills dawn
       rock 20 size:1.2
       priest on:rock blowing holding:shofar size:0.8 focus
-      melody 62 y:17 size:1.05
+      melody 59 y:15 size:1.05
       woman 56 dancing holding:tambourine size:0.9
       boy 73 dancing y:97
       man 87 left praising joyful size:0.9
-      chains 44 y:99
   - from: 23
     title: The family field comes back
     alt: A kinsman pays a bag of silver so that a poor family can go back to its house and field.

@@ -45,7 +45,7 @@ scenes:
     picture: |
       pasture morning wide
       shepherd 88 left pointing happy size:1.5
-      staff 60 flying rotate:-90 y:60 size:1.1
+      staff 56 flying rotate:-90 y:57.3 size:1
       lamb 62 size:2.2 focus
       sparkles 62 y:70 size:0.7
       sheep 38 walking

@@ -1,5 +1,5 @@
-import { drawMirrored, drawRosette } from '../../materials/ornaments';
-import { DARK_WOOD, LINEN, SCARLET, SILVER, TEAL, WHITE, WOOD, YELLOW } from '../../materials/palette';
+import { drawMirrored } from '../../materials/ornaments';
+import { DARK_WOOD, LINEN, SCARLET, TEAL, WHITE, WOOD, YELLOW } from '../../materials/palette';
 import { drawOval, drawRod, drawSolid } from '../../materials/surfaces';
 import { drawRays, drawSparkle } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
@@ -69,9 +69,6 @@ const drawBandagedMan = (): string =>
   drawRod('M-44-350Q0-372 48-366M-40-368Q0-384 38-382', WHITE, 17) +
   drawRod('M-36-44h24M-36-58h24', WHITE, 13);
 
-const drawHalfShekel = (): string =>
-  drawOval(0, -26, 26, 26, SILVER) + drawRosette(0, -26, 16, WHITE) + drawSparkle(28, -54, 12, WHITE);
-
 export const DESERT_ROAD_PARTS: PartTable = {
   'manna-fall': defineCanvasPart('backdrop', drawMannaFall),
   'manna-pot': {
@@ -84,6 +81,5 @@ export const DESERT_ROAD_PARTS: PartTable = {
   'sinai-washing-line': { width: 680, height: 405, isOpenwork: true, draw: drawWashingLine },
   'donkey-in-pit': { width: 414, height: 270, draw: drawDonkeyInPit },
   'bandaged-man': { width: 200, height: 400, draw: drawBandagedMan },
-  'half-shekel': { width: 52, height: 52, draw: drawHalfShekel },
   'four-sheep': { width: 480, height: 295, draw: drawFourSheep },
 };

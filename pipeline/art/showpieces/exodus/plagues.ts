@@ -64,12 +64,9 @@ const drawLiceCloud = ({ getRandom }: PartContext): string =>
 const SORE_POSITIONS: Point[] = [
   [-20, -312],
   [34, -308],
-  [8, -366],
-  [-16, -356],
-  [-62, -232],
-  [-86, -240],
-  [64, -234],
-  [88, -244],
+  [8, -348],
+  [-14, -294],
+  [26, -292],
 ];
 
 const drawSoreMagician = ({ options }: PartContext): string =>

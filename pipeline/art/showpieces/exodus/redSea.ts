@@ -59,18 +59,18 @@ const drawSeaCrossing = ({ getRandom }: PartContext): string =>
       drawMirrored(applyTransform(transform, drawWave(colors, getRandom))),
     ).join(''),
   ) +
-  applyOpacity(0.85, drawKitPart('whale', { x: 1180, y: 640, scale: 0.46, isFlipped: true, rotation: 16 })) +
+  applyOpacity(0.85, drawKitPart('whale', { x: 1110, y: 620, scale: 0.46, isFlipped: true, rotation: 16 })) +
   drawRepeated(6, (index) =>
     drawKitPart(
       'fish',
-      { x: 50 + (index % 2) * 50, y: 330 + index * 95, scale: 0.9 },
+      { x: 60 + ((index * 53) % 130), y: 330 + index * 78, scale: 0.7 + (index % 3) * 0.25, rotation: index * 7 - 20 },
       index % 2 ? '#ffb43c' : '#f2706a',
     ),
   ) +
   drawRepeated(3, (index) =>
     drawKitPart('fish', { x: 1060 + (index % 2) * 70, y: 800 + index * 100, scale: 1.1, isFlipped: true }, '#ffc84a'),
   ) +
-  drawProcession(30, { farPoint: [600, 690], nearPoint: [660, 1010], nearScale: 0.72, sway: 22 });
+  drawProcession(30, { farPoint: [600, 690], nearPoint: [660, 1010], nearScale: 0.56, sway: 30 });
 
 const drawClosingSea = ({ getRandom }: PartContext): string =>
   drawRect(0, 700, 1200, 500, createGradient(['#4cb4c8', '#15508c'])) +

@@ -80,8 +80,8 @@ function drawThickCloud(tone: string, getRandom: () => number): string {
     .map((count, rowIndex) => {
       const billows = Array.from({ length: count }, (_, index): Billow => [
         (index - (count - 1) / 2) * 108,
-        -290 + rowIndex * 95 + getRandom() * 34,
-        76 + getRandom() * 24,
+        -300 + rowIndex * 90 + (index % 2) * 56 + getRandom() * 20,
+        72 + getRandom() * 40,
       ]);
       return drawBillows(billows, tintColor(bodyColor, rowIndex * tintStep), rimColor);
     })

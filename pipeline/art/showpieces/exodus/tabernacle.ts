@@ -1,7 +1,7 @@
 import { drawMirrored, drawRosette } from '../../materials/ornaments';
 import { BLUE, BRONZE, GOLD, LINEN, PURPLE, SCARLET, SILVER, STRAW, WHITE } from '../../materials/palette';
 import { createOvalPath, drawCord, drawPanel, drawRod } from '../../materials/surfaces';
-import { drawCloudPillar, drawFire } from '../../nature/fire';
+import { drawFire } from '../../nature/fire';
 import { drawRays } from '../../nature/skyShapes';
 import type { PartContext, PartTable } from '../../part';
 import {
@@ -73,11 +73,12 @@ const drawRisingTabernacle = (): string =>
   drawCord('M150-300Q260-220 380-190M60-376Q260-330 470-190', STRAW, 8);
 
 const drawGloryOnTabernacle = ({ getRandom }: PartContext): string =>
-  applyTransform({ x: 600, y: 420 }, drawRays(28, 1100, 360, '#ffe29a', 1)) +
-  drawGlow(600, 860, 620, '#ffd070', 0.8) +
-  applyTransform({ x: 600, y: 700, scale: 0.85 }, drawCloudPillar('#fff4d8', getRandom)) +
-  drawKitPart('glory-cloud', { x: 600, y: 440, scale: 1.9 }) +
-  applyTransform({ x: 600, y: 400, scale: 1.15 }, drawFire(getRandom)) +
+  drawRect(0, 0, 1200, 900, createGradient(['#171a52', '#5a3a88', '#e8984c'])) +
+  drawRect(0, 890, 1200, 310, createGradient(['#e8b068', '#7a5058'])) +
+  applyTransform({ x: 600, y: 600 }, drawRays(28, 1100, 360, '#ffe29a', 1)) +
+  applyTransform({ x: 600 }, drawMirrored(drawKitPart('glory-cloud', { x: 330, y: 900, scale: 1.1 }))) +
+  drawKitPart('glory-cloud', { x: 600, y: 760, scale: 2.3 }) +
+  applyTransform({ x: 600, y: 560, scale: 0.95 }, drawFire(getRandom)) +
   drawKitPart('tabernacle', { x: 600, y: 950, scale: 0.66 }) +
   drawGlow(780, 830, 230, '#fff6d0', 0.8);
 

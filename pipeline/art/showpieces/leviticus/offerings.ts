@@ -1,6 +1,6 @@
-import { mixColors, shadeColor } from '../../color';
-import { drawDroplet, drawRosette, drawSparkle } from '../../materials/ornaments';
-import { GOLD, SCARLET, SILVER, STONE, WHITE, YELLOW } from '../../materials/palette';
+import { mixColors, shadeColor, tintColor } from '../../color';
+import { drawDroplet, drawGrainEar, drawSparkle } from '../../materials/ornaments';
+import { GOLD, IRON, SCARLET, SILVER, STONE, WHITE, YELLOW } from '../../materials/palette';
 import { drawBlock, drawOval } from '../../materials/surfaces';
 import { drawCrescent } from '../../nature/skyShapes';
 import type { Part, PartContext, PartTable } from '../../part';
@@ -49,7 +49,11 @@ const drawSevenDrops = (): string =>
 const drawSevenMoons = (): string =>
   drawRepeated(7, (index) => drawCrescent((index - 3) * 150, (index - 3) ** 2 * 16 - 210, 50));
 
-const drawCoin = (x: number): string => drawOval(x, -50, 48, 48, SILVER) + drawRosette(x, -50, 30, WHITE);
+const drawCoin = (x: number): string =>
+  drawCircle(x + 4, -47, 48, IRON) +
+  drawCircle(x, -50, 48, tintColor(SILVER, 0.6)) +
+  drawOval(x, -50, 38, 38, SILVER) +
+  drawGrainEar(x, -24, 50, 0, IRON);
 
 const drawAddedFifth = (): string =>
   drawRepeated(5, (index) => drawCoin(index * 104 - 330)) +
@@ -81,6 +85,7 @@ export const OFFERING_PARTS: PartTable = {
   'seven-drops': defineEmblem(350, 130, drawSevenDrops),
   'seven-moons': defineEmblem(1020, 270, drawSevenMoons),
   'added-fifth': defineEmblem(780, 110, drawAddedFifth),
+  'half-shekel': { width: 40, height: 40, draw: () => applyTransform({ scale: 0.4 }, drawCoin(0)) },
   'falling-salt': { width: 80, height: 120, anchor: 'air', isOpenwork: true, draw: drawFallingSalt },
   'goat-idol': { width: 220, height: 360, draw: drawGoatIdol },
 };
