@@ -43,7 +43,7 @@ export function useGameLabels(familyMembers: readonly Member[]): GameLabelers {
     const names = formatNames(winners);
     if (winners.length === 0) return t('victory.nobody');
     if (gameType === 'jeopardy') return t('victory.team', { names });
-    if (teams.length === 1) return t('victory.together', { names });
+    if (teams.length === 1) return t('victory.together', { names, count: teams[0].members.length });
     if (winners.length === teams.length) return t('victory.everyone');
     return t(winners.length === 1 ? 'victory.player' : 'victory.players', { names });
   }

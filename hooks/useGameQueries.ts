@@ -1,9 +1,7 @@
 import { useActiveFamily } from '../providers/FamilyContext';
 import type { Game, GameAvailability, TeamGameResult } from '../types/games';
-import type { Member } from '../types/records';
+import type { GameType, Member } from '../types/records';
 import { useServiceQuery, type QueryResult } from './useServiceQuery';
-
-const MAX_LISTED_RESULTS = 100;
 
 export interface GameOverview {
   availability: GameAvailability;
@@ -38,11 +36,22 @@ export function useGameOverview({ isRefreshedByGames }: { isRefreshedByGames: bo
   });
 }
 
-export function useGameResults(): QueryResult<TeamGameResult[]> {
+export function useGameResults(limit: number, offset: number): QueryResult<TeamGameResult[]> {
   const familyId = useActiveFamily().family.id;
   return useServiceQuery({
-    key: [familyId],
+    key: [familyId, limit, offset],
     topics: ['games'],
-    load: ({ games }) => games.listResults(familyId, MAX_LISTED_RESULTS),
+    load: ({ games }) => games.listResults(familyId, limit, offset),
   });
+}
+
+/** The family's best score when the caller mounted. Zero until it has loaded. */
+export function useBestScore(gameType: GameType): number {
+  const familyId = useActiveFamily().family.id;
+  const { data: bestScore = 0 } = useServiceQuery({
+    key: [familyId, gameType],
+    topics: [],
+    load: ({ games }) => games.getBestScore(familyId, gameType),
+  });
+  return bestScore;
 }

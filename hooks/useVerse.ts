@@ -1,22 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { extractVerseText } from '../rules/games/verseText';
+import { extractVerseText, findVerseScene } from '../rules/games/verse';
 import { parseVerseRef } from '../rules/verseRef';
+import type { Scene } from '../types/pack';
 import { useSubscribedQuery } from './useServiceQuery';
 import { useBooks } from './useServiceSnapshot';
+
+interface Verse {
+  bookId: string;
+  reference: string;
+  text: string;
+  scene: Scene | null;
+}
 
 export function useBookTitle(bookId: string): string {
   return useBooks().find((book) => book.bookId === bookId)?.title ?? bookId;
 }
 
-/** `text` is empty while it loads, and when the book is not installed. */
-export function useVerse(verseRef: string): { reference: string; text: string } {
+/** Null while it loads. A verse whose book was deleted has no text or scene. */
+export function useVerse(verseRef: string): Verse | null {
   const { t } = useTranslation('games');
   const { bookId, chapter } = parseVerseRef(verseRef);
   const book = useBookTitle(bookId);
-  const { data: text = '' } = useSubscribedQuery({
-    key: [verseRef],
+  const { data: chapterText, hasError } = useSubscribedQuery({
+    key: [bookId, chapter],
     topics: ['content'],
-    load: async ({ content }) => extractVerseText(await content.loadChapter(bookId, chapter), verseRef),
+    load: ({ content }) => content.loadChapter(bookId, chapter),
   });
-  return { reference: t('verseRef', { book, verse: verseRef.split(' ')[1] }), text };
+  if (!chapterText && !hasError) return null;
+  return {
+    bookId,
+    reference: t('verseRef', { book, verse: verseRef.split(' ')[1] }),
+    text: chapterText ? extractVerseText(chapterText, verseRef) : '',
+    scene: chapterText ? findVerseScene(chapterText, verseRef) : null,
+  };
 }

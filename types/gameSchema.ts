@@ -80,9 +80,7 @@ export const QuotationGameSchema = Type.Object({
     Type.Object({
       key: ItemKey,
       text: Text,
-      storyTitle: Text,
       verseRef: VerseRef,
-      scene: Type.Union([SceneSchema, Type.Null()]),
       choices: Type.Array(Text, { minItems: 2 }),
       answerIndex: Index,
       chosenIndex: Type.Union([Index, Type.Null()]),

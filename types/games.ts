@@ -69,6 +69,8 @@ export interface GameService {
   saveGame(familyId: string, game: Game): Promise<void>;
   /** Stores the result of `game` and awards its points. Idempotent. */
   endGame(familyId: string, game: Game): Promise<TeamGameResult>;
-  /** The latest `limit` results, newest first. */
-  listResults(familyId: string, limit: number): Promise<TeamGameResult[]>;
+  /** Up to `limit` results, newest first, after skipping `offset`. */
+  listResults(familyId: string, limit: number, offset?: number): Promise<TeamGameResult[]>;
+  /** The highest team score in the family's results, or 0. */
+  getBestScore(familyId: string, gameType: GameType): Promise<number>;
 }

@@ -31,7 +31,7 @@ export function GameSession<State extends Game>({
   const { game, result, updateGame, endGame } = useGamePlay(initialGame);
   const { labelTeam, labelResult } = useGameLabels(members);
   useScreenAwake();
-  if (result) return <VictoryScreen game={game} result={labelResult(result)} onPlayAgain={onPlayAgain} />;
   const teams = game.teams.map((memberIds, teamIndex) => labelTeam(game.gameType, memberIds, teamIndex));
+  if (result) return <VictoryScreen game={game} teams={teams} result={labelResult(result)} onPlayAgain={onPlayAgain} />;
   return <PlayView game={game} teams={teams} updateGame={updateGame} endGame={endGame} />;
 }

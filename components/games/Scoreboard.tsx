@@ -22,11 +22,13 @@ interface ScoreboardProps {
 
 export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): ReactElement {
   const { t } = useTranslation('games');
-  const { width, isTablet, isShort, isLargeText } = useGameLayout();
+  const { width, isTablet, isShort, isLargeText, pieceScale } = useGameLayout();
   const scores = computeScores(game);
   const hasRoomForNames = !isShort && width / teams.length >= MIN_NAMED_TEAM_WIDTH * (isLargeText ? 1.5 : 1);
+  const isCrowded = !isTablet && teams.length > 3;
+  const avatarSize = isCrowded ? 24 : 30 * pieceScale;
   return (
-    <View style={styles.scoreboard}>
+    <View style={[styles.scoreboard, isCrowded && styles.crowdedScoreboard]}>
       {teams.map(({ name, avatars }, teamIndex) => {
         const isActive = teamIndex === activeTeamIndex && teams.length > 1;
         const score = scores[teamIndex];
@@ -37,9 +39,9 @@ export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): R
             accessible
             role="group"
             aria-label={t(isActive ? 'play.activeTeamScore' : 'play.teamScore', { name, score })}
-            style={[styles.team, isActive && styles.activeTeam]}
+            style={[styles.team, isCrowded && styles.crowdedTeam, isActive && styles.activeTeam]}
           >
-            <AvatarStack members={avatars} size={isTablet ? 44 : 32} />
+            <AvatarStack members={avatars} size={avatarSize} isOnNight={!isActive} />
             {hasRoomForNames && avatars.length === 1 && (
               <AppText variant={isTablet ? 'strong' : 'label'} color={color} maxScale={1.4} style={styles.name}>
                 {name}
@@ -74,7 +76,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: applyAlpha(colors.nightText, 0.12),
   },
+  crowdedScoreboard: { columnGap: spacing.xs },
+  crowdedTeam: { gap: spacing.xs, paddingRight: spacing.sm },
   activeTeam: { backgroundColor: colors.nightText },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   pointer: { position: 'absolute', left: 0, right: 0, bottom: -12, alignItems: 'center' },
 });

@@ -39,7 +39,11 @@ export function Standings({ gameType, teams, isCompact }: StandingsProps): React
             ) : (
               <IconBadge icon="people" size={avatarSize} />
             )}
-            <AppText variant={isCompact ? 'caption' : 'strong'} style={styles.name}>
+            <AppText
+              variant={isCompact ? 'caption' : 'strong'}
+              maxScale={isCompact ? undefined : 1.5}
+              style={styles.name}
+            >
               {label}
             </AppText>
             {isWinner && <Icon name="trophy" size={isCompact ? 15 : 20} color={illuminationColors.darkGold} />}
@@ -53,5 +57,5 @@ export function Standings({ gameType, teams, isCompact }: StandingsProps): React
 
 const styles = StyleSheet.create({
   team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -8,7 +8,7 @@ const MAX_ASPECT_RATIO = 1.5;
 /** The largest card size at which `cardCount` cards fit in `area`. */
 export function fitCardSize(area: Size, cardCount: number, gap: number): Size {
   const sizes = Array.from({ length: cardCount }, (_, index) => {
-    const columnCount = index + 1;
+    const columnCount = Math.ceil(cardCount / (index + 1));
     const cellWidth = Math.floor((area.width + gap) / columnCount - gap);
     const cellHeight = Math.floor((area.height + gap) / Math.ceil(cardCount / columnCount) - gap);
     return {

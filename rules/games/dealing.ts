@@ -43,7 +43,9 @@ function groupBy<Item>(items: Iterable<Item>, getKey: (item: Item) => string): M
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
   }
   return groups;
 }

@@ -6,11 +6,11 @@ import { sortBy } from '../casting/collections';
 import {
   computeRoundCount,
   createItemKey,
-  getStoryTitle,
   groupByStory,
   MAX_TURN_TAKERS,
   rankItems,
   rankStories,
+  removeDuplicates,
   type DealContext,
   type Dealer,
 } from './dealing';
@@ -18,12 +18,15 @@ import { shuffleItems, type Random } from './random';
 
 const TARGET_ROUND_COUNT = 10;
 const MIN_ROUND_COUNT = 3;
+const MIN_CHOICE_COUNT = 3;
 const STORY_COUNT = 8;
 const CHOICE_COUNTS: Record<ReadingLevel, number> = { nonReader: 2, beginner: 3, confident: 4, adult: 4 };
 /** Together they answer at most half of a game's rounds. */
 const FREQUENT_SPEAKER_IDS = ['god', 'moses'];
 /** The text often names one for the other, so neither is a wrong choice when the other speaks. */
 const DIVINE_ROLE_IDS = ['god', 'angel-of-the-lord'];
+
+type Choice = Pick<Role, 'id' | 'name'>;
 
 interface Candidate {
   key: string;
@@ -49,14 +52,20 @@ function listCandidates(story: ChapterGameContent[]): Candidate[] {
   );
 }
 
-/** The names that are wrong answers for `speaker`. Quoted roles come first, because they are the better known. */
-function listDistractors(chapters: readonly ChapterGameContent[], speaker: Role, random: Random): string[] {
-  const quotedIds = new Set(chapters.flatMap(({ quotations }) => quotations.map(({ roleId }) => roleId)));
+/** The wrong answers for `speaker`. Quoted roles come first, because they are the better known. */
+function listDistractors(chapters: readonly ChapterGameContent[], speaker: Role, random: Random): Choice[] {
+  const labelsByQuotedId = new Map(
+    chapters.flatMap(({ quotations }) => quotations.map(({ roleId, label }) => [roleId, label] as const)),
+  );
   const excludedIds = DIVINE_ROLE_IDS.includes(speaker.id) ? DIVINE_ROLE_IDS : [speaker.id];
-  const roles = chapters
-    .flatMap((chapter) => chapter.roles)
-    .filter(({ id, kind, name }) => kind !== 'narrator' && name !== speaker.name && !excludedIds.includes(id));
-  return sortBy(shuffleItems(roles, random), ({ id }) => [quotedIds.has(id) ? 0 : 1]).map(({ name }) => name);
+  const roles = removeDuplicates(
+    chapters.flatMap((chapter) => chapter.roles),
+    ({ id }) => id,
+  ).filter(({ id, kind, name }) => kind !== 'narrator' && name !== speaker.name && !excludedIds.includes(id));
+  return sortBy(shuffleItems(roles, random), ({ id }) => [labelsByQuotedId.has(id) ? 0 : 1]).map(({ id, name }) => ({
+    id,
+    name: labelsByQuotedId.get(id) ?? name,
+  }));
 }
 
 function createRound(
@@ -66,15 +75,19 @@ function createRound(
   random: Random,
 ): QuotationRound {
   const answer = quotation.label ?? speaker.name;
-  const names = new Set([answer, ...listDistractors(story, speaker, random)]);
-  if (names.size < choiceCount) listDistractors(chapters, speaker, random).forEach((name) => names.add(name));
-  const choices = shuffleItems([...names].slice(0, choiceCount), random);
+  const storyDistractors = listDistractors(story, speaker, random);
+  // Other stories lend names only when this one has too few speakers.
+  const distractors = removeDuplicates(
+    [...storyDistractors, ...listDistractors(chapters, speaker, random)],
+    ({ id }) => id,
+  );
+  const maxChoiceCount = Math.max(MIN_CHOICE_COUNT, storyDistractors.length + 1);
+  const names = new Set([answer, ...distractors.map(({ name }) => name)]);
+  const choices = shuffleItems([...names].slice(0, Math.min(choiceCount, maxChoiceCount)), random);
   return {
     key,
     text: quotation.text,
-    storyTitle: getStoryTitle(story),
     verseRef: quotation.verseRef,
-    scene: story.flatMap(({ scenes }) => scenes).find(({ id }) => id === quotation.sceneId) ?? null,
     choices,
     answerIndex: choices.indexOf(answer),
     chosenIndex: null,

@@ -12,7 +12,7 @@ import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 import { createChapterIndexLoader } from './chapterIndex';
 import { deleteGame, recordAskedItems, replaceGame, selectAskedTimes, selectGames, updateGame } from './gameStore';
-import { insertResult, selectLatestResults, selectResult } from './resultStore';
+import { insertResult, selectBestScore, selectLatestResults, selectResult } from './resultStore';
 
 interface FinishedChapters extends Omit<GameAvailability, 'teamLimits'> {
   /** The installed ones. Empty while the games are locked. */
@@ -115,6 +115,8 @@ export function createGameService(context: ServiceContext, content: ContentServi
         return result;
       }),
 
-    listResults: (familyId, limit) => selectLatestResults(database, familyId, limit),
+    listResults: (familyId, limit, offset = 0) => selectLatestResults(database, familyId, limit, offset),
+
+    getBestScore: (familyId, gameType) => selectBestScore(database, familyId, gameType),
   };
 }

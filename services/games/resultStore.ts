@@ -1,6 +1,6 @@
 import { computeScores, isWinningScore } from '../../rules/games/catalog';
 import type { Game, TeamGameResult, TeamResult } from '../../types/games';
-import type { GameResult } from '../../types/records';
+import type { GameResult, GameType } from '../../types/records';
 import type { SqlReader, Transaction } from '../database/database';
 import { ServiceError } from '../serviceError';
 
@@ -46,10 +46,11 @@ export async function selectLatestResults(
   reader: SqlReader,
   familyId: string,
   limit: number,
+  offset: number,
 ): Promise<TeamGameResult[]> {
   const rows = await reader.query<ResultRow>(
-    'SELECT * FROM game_results WHERE familyId = ? ORDER BY startedAt DESC, rowid DESC LIMIT ?',
-    [familyId, limit],
+    'SELECT * FROM game_results WHERE familyId = ? ORDER BY startedAt DESC, rowid DESC LIMIT ? OFFSET ?',
+    [familyId, limit, offset],
   );
   return attachScores(reader, rows);
 }
@@ -62,6 +63,15 @@ export async function selectResult(reader: SqlReader, familyId: string, gameId: 
   const [result] = await attachScores(reader, rows);
   if (!result) throw new ServiceError('notFound', `Family ${familyId} has no result for game ${gameId}`);
   return result;
+}
+
+export async function selectBestScore(reader: SqlReader, familyId: string, gameType: GameType): Promise<number> {
+  const [{ bestScore }] = await reader.query<{ bestScore: number | null }>(
+    `SELECT max(score) AS bestScore FROM game_results JOIN game_scores ON gameResultId = id
+     WHERE familyId = ? AND gameType = ?`,
+    [familyId, gameType],
+  );
+  return bestScore ?? 0;
 }
 
 export async function insertResult(transaction: Transaction, familyId: string, game: Game): Promise<void> {

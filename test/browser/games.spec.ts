@@ -63,7 +63,7 @@ test('the quiz resumes at its open question after a relaunch, and plays to its e
   await pressButtons(page, 'Bible Jeopardy, Resume');
   await expect(page.getByTestId('quiz-prompt')).toHaveText(prompt);
   await expect(page.getByTestId('quiz-category')).toHaveText(/ · Ruth$/);
-  await pressButtons(page, 'Right', 'Back to the board');
+  await pressButtons(page, 'Right', 'Next question');
   await playToEnd(page, () => pressButtons(page, / for \d00$/, 'Nobody knows'));
   await expect(page.getByRole('heading', { name: 'The Doves win!' })).toBeVisible();
 });
@@ -76,13 +76,13 @@ test('the TV shows the board, question and scores, and the answer only once it i
 
   await pressButtons(page, / for 300$/, 'Wrong');
   const { prompt, answer, verseRef } = await findOpenQuestion(page);
-  await expect(page.getByTestId('quiz-answer')).toHaveText(answer);
+  await expect(page.getByTestId('host-answer')).toHaveText(answer);
   await expect(tvPage.getByText('Not quite! Doves, your try')).toBeVisible();
   await expect(tvPage.getByTestId('quiz-prompt')).toHaveText(prompt);
   await expect(tvPage.getByText(answer, { exact: true })).toHaveCount(0);
 
   await pressButtons(page, 'Right');
-  await expect(tvPage.getByTestId('quiz-answer')).toHaveText(answer);
+  await expect(tvPage.getByTestId('revealed-answer')).toHaveText(answer);
   await expect(tvPage.getByText(verseRef.replace('RUT', 'Ruth'))).toBeVisible();
   await expect(tvPage.getByTestId('team-score')).toHaveText(['0', '300']);
   await endGameEarly(page);

@@ -5,7 +5,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { gameColors, gameThemes } from '../../../constants/gameTheme';
 import { colors, illuminationColors, memberColors } from '../../../constants/theme';
 import type { GameType } from '../../../types/records';
-import { Ark, Cloud, EmblemShape, Lettering, MysterySpeaker, Placed, RainbowBand, Speaker, Trophy } from './parts';
+import { Ark, Cloud, EmblemShape, Lettering, Placed, QuestionMedallion, RainbowBand, Speaker, Trophy } from './parts';
 import { drawSparkles, drawStar } from './shapes';
 
 const SPARKLES_PATH = drawSparkles(480, 130, 34, 4);
@@ -123,12 +123,11 @@ function QuotationDrawing(): ReactElement {
     <>
       <Sky color={gameThemes.whoSaid.sky[1]} hasStars />
       <Circle cx={120} cy={150} r={118} fill={memberColors.violet} opacity={0.55} />
-      <Circle cx={120} cy={136} r={62} fill={colors.gold} />
       <Speaker x={-46} y={188} scale={0.9} robeColor={memberColors.ochre} headclothColor={gameColors.sea} />
       <Speaker x={286} y={188} scale={0.9} robeColor={memberColors.cedar} headclothColor={gameColors.dune} hasBeard />
       <Speaker x={36} y={186} angle={5} robeColor={memberColors.river} headclothColor={colors.nightText} hasBeard />
       <Speaker x={204} y={186} angle={-5} robeColor={memberColors.teal} headclothColor={illuminationColors.vermilion} />
-      <MysterySpeaker x={120} y={181} scale={1.12} />
+      <QuestionMedallion x={120} y={126} />
       <Path d="M88 14H152A22 22 0 0 1 152 58H132L116 74L114 58H88A22 22 0 0 1 88 14Z" fill={colors.scriptPage} />
       {[100, 120, 140].map((x) => (
         <Circle key={x} cx={x} cy={36} r={6} fill={memberColors.violet} />

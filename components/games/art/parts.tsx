@@ -3,8 +3,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect, Text } from 'react-native-svg';
 import { emblemPaths } from '../../../build/app/emblemPaths';
 import type { EmblemId } from '../../../constants/emblems';
-import { gameColors, gameThemes } from '../../../constants/gameTheme';
-import { colors, fonts, illuminationColors } from '../../../constants/theme';
+import { gameColors } from '../../../constants/gameTheme';
+import { colors, fonts, illuminationColors, memberColors } from '../../../constants/theme';
+import { drawStar } from './shapes';
 
 interface Placement {
   x: number;
@@ -58,15 +59,13 @@ export function EmblemShape({
   );
 }
 
-const SHOULDERS_PATH = 'M-38 0C-38-22-24-34 0-34S38-22 38 0Z';
-const HEADCLOTH_PATH = 'M-23-58C-23-92 23-92 23-58L28-22Q0-12-28-22Z';
-
-export function MysterySpeaker(placement: Placement): ReactElement {
+/** Stands for an unknown speaker. It is not a figure, because the speaker can be God. `y` locates its center. */
+export function QuestionMedallion(placement: Placement): ReactElement {
   return (
     <Placed {...placement}>
-      <Path d={SHOULDERS_PATH} fill={gameThemes.whoSaid.ground} />
-      <Path d={HEADCLOTH_PATH} fill={gameThemes.whoSaid.ground} />
-      <Lettering y={-36} size={42} color={colors.gold} text="?" />
+      <Path d={drawStar(0, 0, 48, { pointCount: 16, innerRatio: 0.84 })} fill={colors.gold} />
+      <Circle r={33} fill={colors.goldTint} />
+      <Lettering y={18} size={52} color={memberColors.violet} text="?" />
     </Placed>
   );
 }
@@ -79,8 +78,8 @@ export function Speaker({
 }: Placement & { robeColor: string; headclothColor: string; hasBeard?: boolean }): ReactElement {
   return (
     <Placed {...placement}>
-      <Path d={SHOULDERS_PATH} fill={robeColor} />
-      <Path d={HEADCLOTH_PATH} fill={headclothColor} />
+      <Path d="M-38 0C-38-22-24-34 0-34S38-22 38 0Z" fill={robeColor} />
+      <Path d="M-23-58C-23-92 23-92 23-58L28-22Q0-12-28-22Z" fill={headclothColor} />
       <Ellipse cy={-53} rx={16} ry={19} fill={gameColors.skin} />
       {hasBeard && <Path d="M-16-52Q-8-44 0-47Q8-44 16-52C18-20-18-20-16-52Z" fill={gameColors.hair} />}
       <Path d="M-21-66Q0-76 21-66" fill="none" stroke={colors.gold} strokeWidth={6} strokeLinecap="round" />

@@ -27,7 +27,7 @@ export function getScatterPoint(index: number): [number, number] {
 /** SVG path data for `count` four-pointed sparkles scattered over a rectangle at the origin. */
 export function drawSparkles(width: number, height: number, count: number, maxRadius: number): string {
   return Array.from({ length: count }, (_, index) => {
-    const [x, y] = getScatterPoint(index * index);
+    const [x, y] = getScatterPoint(index);
     return drawStar(x * width, y * height, maxRadius * (0.4 + (index % 4) * 0.2), { pointCount: 4, innerRatio: 0.32 });
   }).join('');
 }

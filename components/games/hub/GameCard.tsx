@@ -41,12 +41,12 @@ function CardButton({
 
 export function HeroGameCard({ gameType, status }: GameCardProps): ReactElement {
   const { t } = useTranslation('games');
-  const { isTablet } = useGameLayout();
+  const { isTablet, textScale } = useGameLayout();
   return (
     <CardButton gameType={gameType} status={status} style={styles.hero}>
       <GameArt gameType={gameType} style={{ height: isTablet ? 270 : 164 }} />
       <View style={styles.heroCaption}>
-        <View style={styles.heroText}>
+        <View style={[styles.heroText, { flexBasis: 160 * textScale }]}>
           <AppText variant="title" color={colors.nightText}>
             {t(`titles.${gameType}`)}
           </AppText>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   hero: { borderRadius: radii.lg, borderWidth: 0, backgroundColor: colors.night },
   heroCaption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-  heroText: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  heroText: { flexGrow: 1, flexShrink: 1 },
   heroAction: {
     flexDirection: 'row',
     alignItems: 'center',

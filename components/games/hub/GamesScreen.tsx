@@ -47,7 +47,7 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
       </View>
     </View>
   );
-  const results = <ResultList members={overview.members} isHiddenWhenEmpty={isLocked} />;
+  const results = <ResultList members={overview.members} />;
 
   return isWide ? (
     <TwoPane

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useGameLabels } from '../../../hooks/useGameLabels';
 import { useGameResults } from '../../../hooks/useGameQueries';
+import { useActiveFamily } from '../../../providers/FamilyContext';
 import type { Member } from '../../../types/records';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { RowGroup } from '../../ui/Card';
+import { Card, RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
@@ -16,47 +17,54 @@ import { Standings } from '../Standings';
 
 const PAGE_SIZE = 5;
 
-export function ResultList({
-  members,
-  isHiddenWhenEmpty,
-}: {
-  members: Member[];
-  isHiddenWhenEmpty: boolean;
-}): ReactElement | null {
+/** The results from `offset` on. Each page loads only when the host asks for it. */
+function ResultPages({ members, offset }: { members: Member[]; offset: number }): ReactElement {
   const { t } = useTranslation('games');
   const { labelResult } = useGameLabels(members);
-  const { data: results, hasError, reload } = useGameResults();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // One extra result shows whether there is another page.
+  const { data: results, hasError, reload } = useGameResults(PAGE_SIZE + 1, offset);
+  const [isNextPageShown, setIsNextPageShown] = useState(false);
   if (hasError) return <ErrorMessage onRetry={reload} />;
-  if (!results?.length && isHiddenWhenEmpty) return null;
   if (!results) return <Skeleton height={120} />;
+  if (results.length === 0) {
+    return (
+      <RowGroup>
+        <Row icon="trophy-outline" title={t('hub.noResults')} subtitle={t('hub.noResultsMessage')} />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      {results.slice(0, PAGE_SIZE).map((result) => {
+        const { headline, teams } = labelResult(result);
+        return (
+          <Card key={result.id} testID="game-result" style={styles.result}>
+            <View>
+              <AppText variant="caption">
+                {t('hub.resultHeading', { title: t(`titles.${result.gameType}`), date: new Date(result.startedAt) })}
+              </AppText>
+              <AppText variant="heading">{headline}</AppText>
+            </View>
+            <Standings gameType={result.gameType} teams={teams} isCompact />
+          </Card>
+        );
+      })}
+      {isNextPageShown && <ResultPages members={members} offset={offset + PAGE_SIZE} />}
+      {!isNextPageShown && results.length > PAGE_SIZE && (
+        <Button variant="secondary" label={t('hub.moreResults')} onPress={() => setIsNextPageShown(true)} />
+      )}
+    </>
+  );
+}
 
+export function ResultList({ members }: { members: Member[] }): ReactElement {
+  const { t } = useTranslation('games');
+  const { family } = useActiveFamily();
   return (
     <Section title={t('hub.results')}>
-      <RowGroup>
-        {results.length === 0 && (
-          <Row icon="trophy-outline" title={t('hub.noResults')} subtitle={t('hub.noResultsMessage')} />
-        )}
-        {results.slice(0, visibleCount).map((result) => {
-          const { headline, teams } = labelResult(result);
-          return (
-            <View key={result.id} testID="game-result" style={styles.result}>
-              <View>
-                <AppText variant="caption">
-                  {t('hub.resultHeading', { title: t(`titles.${result.gameType}`), date: new Date(result.startedAt) })}
-                </AppText>
-                <AppText variant="heading">{headline}</AppText>
-              </View>
-              <Standings gameType={result.gameType} teams={teams} isCompact />
-            </View>
-          );
-        })}
-      </RowGroup>
-      {results.length > visibleCount && (
-        <Button variant="secondary" label={t('hub.moreResults')} onPress={() => setVisibleCount(visibleCount * 2)} />
-      )}
+      <ResultPages key={family.id} members={members} offset={0} />
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ result: { gap: spacing.sm, padding: spacing.lg } });
+const styles = StyleSheet.create({ result: { gap: spacing.sm } });

@@ -70,7 +70,7 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
     <>
       <PlayFrame
         game={game}
-        phaseKey={`${game.openClueKey} ${game.marks.length}`}
+        phaseKey={`${game.openClueKey} ${game.marks.length} ${game.areChoicesShown}`}
         subtitle={t('quiz.remaining', { count: remainingCount })}
         onEnd={endGame}
         headerControls={

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { applyAlpha, colors, fonts, memberColors, radii, sizes, spacing } from '../../../constants/theme';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useBookTitle } from '../../../hooks/useVerse';
@@ -11,10 +11,10 @@ import { ScriptureText } from '../../stage/ScriptureText';
 import { AppText } from '../../ui/AppText';
 import { Entrance } from '../../ui/motion';
 import { Touchable } from '../../ui/Touchable';
-import { MysterySpeaker } from '../art/parts';
+import { QuestionMedallion } from '../art/parts';
 
 const CHOICE_COLORS = [memberColors.terracotta, memberColors.teal, memberColors.river, memberColors.fig];
-const MIN_HEIGHT_FOR_FIGURE = 720;
+const MIN_HEIGHT_FOR_MEDALLION = 720;
 
 export function QuotationQuestion({
   round,
@@ -24,10 +24,10 @@ export function QuotationQuestion({
   onChoose: (choiceIndex: number) => void;
 }): ReactElement {
   const { t } = useTranslation('games');
-  const { pieceScale, gutter, height } = useGameLayout();
+  const { pieceScale, gutter, height, isLargeText, isTwoPane } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
   // A short screen shows only the bubble's tail.
-  const drawingHeight = height >= MIN_HEIGHT_FOR_FIGURE ? 128 : 18;
+  const drawingHeight = height >= MIN_HEIGHT_FOR_MEDALLION ? 128 : 18;
   return (
     <View style={styles.question}>
       <Entrance effect="zoom" style={[styles.bubble, { padding: gutter * 1.25 }]}>
@@ -51,9 +51,7 @@ export function QuotationQuestion({
         aria-hidden
       >
         <Path d="M28 0H62Q56 8 60 17Q40 14 28 0Z" fill={colors.scriptPage} />
-        <Circle cx={70} cy={86} r={64} fill={applyAlpha(colors.gold, 0.2)} />
-        <Circle cx={70} cy={86} r={54} fill={colors.gold} />
-        <MysterySpeaker x={70} y={128} />
+        <QuestionMedallion x={70} y={68} />
       </Svg>
       <View style={styles.choices}>
         {round.choices.map((choice, index) => (
@@ -65,6 +63,7 @@ export function QuotationQuestion({
             style={[
               styles.choice,
               {
+                width: isLargeText && !isTwoPane ? '100%' : '45%',
                 minHeight: (sizes.touchTarget + spacing.md) * pieceScale,
                 backgroundColor: CHOICE_COLORS[index % CHOICE_COLORS.length],
               },
@@ -94,8 +93,6 @@ const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
     justifyContent: 'center',
-    minWidth: '45%',
-    maxWidth: '100%',
     padding: spacing.sm,
     borderRadius: radii.md,
     borderBottomWidth: 5,

@@ -36,7 +36,7 @@ export function SetupLayout({ gameType, canStart, onStart, children }: SetupLayo
     >
       <View style={[styles.panes, { gap: gutter }, isWide && styles.row]}>
         <View style={[{ gap: gutter }, isWide && styles.fill]}>
-          <GameArt gameType={gameType} style={[styles.art, { height: isTablet ? 320 : 150 }]} />
+          <GameArt gameType={gameType} style={styles.art} />
           <AppText color={colors.nightText} align="center" style={isTablet && styles.largeInstructions}>
             {t(`instructions.${gameType}`, { points: POINTS_PER_QUIZ_WIN })}
           </AppText>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   panes: { marginVertical: 'auto' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1 },
-  art: { borderRadius: radii.lg, borderWidth: 2, borderColor: applyAlpha(colors.gold, 0.7) },
+  art: { aspectRatio: 2.3, borderRadius: radii.lg, borderWidth: 2, borderColor: applyAlpha(colors.gold, 0.7) },
   largeInstructions: { fontSize: 20 },
   panel: { gap: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.page },
 });

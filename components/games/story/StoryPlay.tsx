@@ -1,34 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../constants/theme';
-import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { useAudienceView } from '../../../hooks/useAudienceView';
+import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useServices } from '../../../providers/ServicesContext';
-import { fitCardSize } from '../../../rules/games/cardGrid';
 import { getCurrentRound, getRoundTeamIndex } from '../../../rules/games/rounds';
-import { chooseCard, isStoryComplete, sortCards } from '../../../rules/games/story';
+import { chooseCard, isStoryComplete } from '../../../rules/games/story';
 import type { StoryGame } from '../../../types/games';
+import { useTvMetrics } from '../../tv/TvSurface';
 import { NextRoundButton } from '../GameButton';
 import type { PlayViewProps } from '../GameSession';
+import { GameTvFrame, type GameTvProps } from '../GameTvFrame';
 import { PlayFrame } from '../PlayFrame';
 import { PlayLayout } from '../PlayLayout';
 import { Prompt } from '../Prompt';
 import { Scoreboard } from '../Scoreboard';
 import { Confetti } from '../victory/Confetti';
-import { SceneCard } from './SceneCard';
+import { SceneButton, SceneCard } from './SceneCard';
+import { SceneGrid } from './SceneGrid';
 import { StarRating, StoryStrip } from './StoryProgress';
 
-const CARD_GAP = spacing.md;
+function StoryTv(props: GameTvProps<StoryGame>): ReactElement {
+  const { scale } = useTvMetrics();
+  const round = getCurrentRound(props.game);
+  return (
+    <GameTvFrame {...props}>
+      <SceneGrid round={round} renderCard={(card) => <SceneCard round={round} card={card} scale={2.2 * scale} />} />
+    </GameTvFrame>
+  );
+}
 
 export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
   const { game, teams, updateGame, endGame } = props;
   const { t } = useTranslation('games');
   const { playHaptic } = useServices();
-  const [area, handleLayout] = useMeasuredSize();
+  const { pieceScale } = useGameLayout();
   const round = getCurrentRound(game);
   const teamIndex = getRoundTeamIndex(game);
   const isComplete = isStoryComplete(round);
-  const cardSize = area && fitCardSize(area, round.cards.length, CARD_GAP);
 
   function getPrompt(): string {
     if (isComplete) return round.storyTitle;
@@ -41,6 +49,9 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
     playHaptic(storyIndex === round.placedCount ? 'success' : 'light');
     updateGame((current) => chooseCard(current, storyIndex));
   }
+
+  const prompt = getPrompt();
+  useAudienceView(<StoryTv game={game} teams={teams} activeTeamIndex={teamIndex} prompt={prompt} />);
 
   return (
     <>
@@ -55,41 +66,19 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
             <>
               <Scoreboard game={game} teams={teams} activeTeamIndex={teamIndex} />
               {isComplete ? <StarRating round={round} /> : <StoryStrip round={round} />}
-              <Prompt text={getPrompt()} />
+              <Prompt text={prompt} />
             </>
           }
         >
-          <View style={styles.area} onLayout={handleLayout}>
-            <View style={styles.cards}>
-              {cardSize &&
-                (isComplete ? sortCards(round) : round.cards).map((card) => (
-                  <SceneCard
-                    key={card.key}
-                    round={round}
-                    card={card}
-                    size={cardSize}
-                    onPress={() => handleChoice(card.storyIndex)}
-                  />
-                ))}
-            </View>
-          </View>
+          <SceneGrid
+            round={round}
+            renderCard={(card) => (
+              <SceneButton round={round} card={card} scale={pieceScale} onPress={() => handleChoice(card.storyIndex)} />
+            )}
+          />
         </PlayLayout>
       </PlayFrame>
       {isComplete && <Confetti />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 260 },
-  // Absolute, so that the cards do not affect the area that sizes them.
-  cards: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-    gap: CARD_GAP,
-  },
-});

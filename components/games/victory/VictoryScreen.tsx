@@ -7,52 +7,53 @@ import type { ResultLabel } from '../../../hooks/useGameLabels';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useNameList } from '../../../hooks/useNameList';
 import { POINTS_PER_QUIZ_WIN } from '../../../rules/points';
-import type { Game } from '../../../types/games';
 import { useTvMetrics } from '../../tv/TvSurface';
 import { TvText } from '../../tv/TvText';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { GameButton } from '../GameButton';
 import { GameFrame, returnToHub } from '../GameFrame';
-import { GameTvFrame } from '../GameTvFrame';
+import { GameTvFrame, type GameTvProps } from '../GameTvFrame';
 import { Prompt } from '../Prompt';
 import { Standings } from '../Standings';
 import { Confetti } from './Confetti';
 import { VICTORY_CANVAS, VictoryArt } from './VictoryArt';
 
-interface VictoryProps {
-  game: Game;
+interface VictoryProps extends Pick<GameTvProps, 'game' | 'teams'> {
   result: ResultLabel;
 }
 
-function VictoryTv({ game, result }: VictoryProps): ReactElement {
-  const { t } = useTranslation('games');
+function VictoryTv({ game, teams, result, award }: VictoryProps & { award: string | null }): ReactElement {
   const { scale } = useTvMetrics();
   return (
-    <GameTvFrame gameType={game.gameType}>
+    <GameTvFrame game={game} teams={teams} activeTeamIndex={null} prompt={award ?? ''}>
       <View style={styles.panes}>
-        <VictoryArt game={game} result={result} scale={2.6 * scale} />
-        <TvText variant="display" fontSize={84} align="center" numberOfLines={2} role="heading">
+        <VictoryArt game={game} result={result} scale={2.5 * scale} />
+        <TvText variant="display" fontSize={80} align="center" numberOfLines={2} role="heading">
           {result.headline}
-        </TvText>
-        <TvText variant="strong" fontSize={40} color={colors.gold} align="center" numberOfLines={2}>
-          {result.teams.map(({ name, score }) => t('play.teamScore', { name, score })).join('  ·  ')}
         </TvText>
       </View>
     </GameTvFrame>
   );
 }
 
-export function VictoryScreen({ game, result, onPlayAgain }: VictoryProps & { onPlayAgain: () => void }): ReactElement {
+export function VictoryScreen({
+  game,
+  teams,
+  result,
+  onPlayAgain,
+}: VictoryProps & { onPlayAgain: () => void }): ReactElement {
   const { t } = useTranslation(['games', 'common']);
   const { formatNames } = useNameList();
-  const { width, height, gutter, isWide, pieceScale } = useGameLayout();
+  const { width, height, gutter, isWide, isShort, pieceScale } = useGameLayout();
   const winners = result.teams.filter(({ isWinner }) => isWinner).flatMap(({ members }) => members);
   const artScale = Math.min(
     ((isWide ? Math.min(width, sizes.wideContentWidth) / 2 : width) - 2 * gutter) / VICTORY_CANVAS.width,
     (height * (isWide ? 0.6 : 0.32)) / VICTORY_CANVAS.height,
   );
-  useAudienceView(<VictoryTv game={game} result={result} />);
+  const hasAward = game.gameType === 'jeopardy' && winners.length > 0;
+  const award = hasAward ? t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) }) : null;
+  useAudienceView(<VictoryTv game={game} teams={teams} result={result} award={award} />);
 
   return (
     <>
@@ -66,7 +67,10 @@ export function VictoryScreen({ game, result, onPlayAgain }: VictoryProps & { on
           </>
         }
       >
-        <View testID="victory" style={[styles.panes, { gap: gutter }, isWide && styles.row]}>
+        <View
+          testID="victory"
+          style={[styles.panes, { gap: gutter }, isWide && styles.row, isShort && styles.topAligned]}
+        >
           <VictoryArt game={game} result={result} scale={artScale} />
           <View style={[styles.summary, isWide && styles.sideSummary]}>
             <AppText
@@ -79,12 +83,7 @@ export function VictoryScreen({ game, result, onPlayAgain }: VictoryProps & { on
             >
               {result.headline}
             </AppText>
-            {game.gameType === 'jeopardy' && winners.length > 0 && (
-              <Prompt
-                color={colors.gold}
-                text={t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) })}
-              />
-            )}
+            {award && <Prompt color={colors.gold} text={award} />}
             <Card style={styles.standings}>
               <Standings gameType={game.gameType} teams={result.teams} />
             </Card>
@@ -99,6 +98,7 @@ export function VictoryScreen({ game, result, onPlayAgain }: VictoryProps & { on
 const styles = StyleSheet.create({
   panes: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row' },
+  topAligned: { alignItems: 'flex-start' },
   summary: { gap: spacing.md, width: '100%', maxWidth: sizes.narrowContentWidth },
   sideSummary: { flex: 1, maxWidth: sizes.sheetWidth },
   standings: { borderRadius: radii.lg, backgroundColor: colors.scriptPage },

@@ -10,7 +10,7 @@ import { Entrance } from '../../ui/motion';
 import { Prompt } from '../Prompt';
 import { ClayTile } from './ClayTile';
 
-interface IntermissionProps {
+export interface IntermissionProps {
   title: string;
   message: string;
   avatars?: TeamLabel['avatars'];

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { gameColors } from '../../../constants/gameTheme';
-import { applyAlpha, colors, sizes, spacing } from '../../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useTileInput } from '../../../hooks/useTileInput';
 import { useServices } from '../../../providers/ServicesContext';
@@ -43,7 +43,8 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
   const letters = [...puzzle.scramble];
   const isWrong = text.length === letters.length;
   const tileSize = isShort ? sizes.touchTarget : TILE_SIZE * pieceScale;
-  const slotSize = Math.min(tileSize, (width - 2 * gutter) / letters.length - spacing.xs);
+  const slotSize = Math.min(tileSize, (width - 2 * (gutter + spacing.sm)) / letters.length - spacing.xs);
+  const gap = isShort ? spacing.sm : spacing.md * pieceScale;
 
   function getFeedback(): string {
     const outcome = round.outcomes.at(-1);
@@ -58,49 +59,51 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
   }
 
   return (
-    <View style={[styles.board, { gap: isShort ? spacing.sm : spacing.lg * pieceScale }]}>
+    <View style={[styles.board, { gap }]}>
       <Entrance key={`${puzzle.key} ${isWrong}`} effect="zoom">
         <Prompt text={getFeedback()} color={colors.gold} />
       </Entrance>
-      <AppText
-        variant="title"
-        color={colors.nightText}
-        align="center"
-        testID="word-clue"
-        style={{ fontSize: 21 * pieceScale }}
-      >
-        {puzzle.hint}
-      </AppText>
-      <View style={styles.slots}>
-        {letters.map((_, index) =>
-          index < text.length ? (
-            <ClayTile
-              key={index}
-              text={text[index]}
-              height={slotSize}
-              backgroundColor={index < round.hintCount ? colors.gold : colors.nightText}
-            />
-          ) : (
-            <EmptySlot key={index} size={slotSize} isNext={index === text.length} />
-          ),
-        )}
-        {/* React Native delivers hardware keys only to a focused input, so an invisible one covers the slots. */}
-        <TextInput
-          ref={inputRef}
-          aria-label={t('word.answer')}
-          value={text}
-          onChangeText={setText}
-          autoFocus
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          caretHidden
-          contextMenuHidden
-          showSoftInputOnFocus={false}
-          submitBehavior="submit"
-          style={styles.input}
-        />
+      <View style={[styles.tablet, { gap, paddingVertical: gap }]}>
+        <AppText
+          variant="title"
+          color={gameColors.clayText}
+          align="center"
+          testID="word-clue"
+          style={{ fontSize: 21 * pieceScale }}
+        >
+          {puzzle.hint}
+        </AppText>
+        <View style={styles.slots}>
+          {letters.map((_, index) =>
+            index < text.length ? (
+              <ClayTile
+                key={index}
+                text={text[index]}
+                height={slotSize}
+                backgroundColor={index < round.hintCount ? colors.gold : gameColors.clay}
+              />
+            ) : (
+              <EmptySlot key={index} size={slotSize} isNext={index === text.length} />
+            ),
+          )}
+          {/* React Native delivers hardware keys only to a focused input, so an invisible one covers the slots. */}
+          <TextInput
+            ref={inputRef}
+            aria-label={t('word.answer')}
+            value={text}
+            onChangeText={setText}
+            autoFocus
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            caretHidden
+            contextMenuHidden
+            showSoftInputOnFocus={false}
+            submitBehavior="submit"
+            style={styles.input}
+          />
+        </View>
       </View>
       <View style={styles.row}>
         {letters.map((letter, index) => {
@@ -157,12 +160,16 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
-  slot: {
-    borderWidth: 2,
-    borderColor: applyAlpha(gameColors.clay, 0.3),
-    backgroundColor: applyAlpha(colors.night, 0.25),
+  tablet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 900,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.scriptPage,
   },
-  nextSlot: { borderWidth: 3, borderColor: colors.gold },
+  slot: { borderWidth: 2, borderStyle: 'dashed', borderColor: gameColors.clayEdge },
+  nextSlot: { borderWidth: 3, borderStyle: 'solid', borderColor: colors.ember },
   input: { position: 'absolute', inset: 0, opacity: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

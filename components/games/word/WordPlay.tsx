@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAudienceView } from '../../../hooks/useAudienceView';
+import { useGameLayout } from '../../../hooks/useGameLayout';
+import { useBestScore } from '../../../hooks/useGameQueries';
 import { useRoundTimer } from '../../../hooks/useRoundTimer';
+import { computeScores } from '../../../rules/games/catalog';
 import { getCurrentRound, getRoundTeamIndex } from '../../../rules/games/rounds';
 import {
   deductTime,
@@ -9,6 +13,7 @@ import {
   hasRoundStarted,
   listFoundWords,
   listMissedWords,
+  scoreWordRound,
 } from '../../../rules/games/word';
 import type { WordGame } from '../../../types/games';
 import { IconButton } from '../../ui/IconButton';
@@ -17,9 +22,10 @@ import type { PlayViewProps } from '../GameSession';
 import { PlayFrame } from '../PlayFrame';
 import { PlayLayout } from '../PlayLayout';
 import { Scoreboard } from '../Scoreboard';
-import { Intermission } from './Intermission';
+import { Intermission, type IntermissionProps } from './Intermission';
 import { PuzzleBoard } from './PuzzleBoard';
 import { SunTimer } from './SunTimer';
+import { WordTv } from './WordTv';
 
 function RunningTimer({
   onElapse,
@@ -35,6 +41,8 @@ function RunningTimer({
 function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
   const { game, teams, updateGame, endGame } = props;
   const { t } = useTranslation('games');
+  const { pieceScale } = useGameLayout();
+  const bestScore = useBestScore('word');
   const [isPaused, setIsPaused] = useState(true);
   const round = getCurrentRound(game);
   const teamIndex = getRoundTeamIndex(game);
@@ -42,29 +50,39 @@ function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
   const isRunning = puzzle !== null && !isPaused;
   const pauseRound = (): void => setIsPaused(true);
 
-  function renderPhase(): ReactElement {
-    if (isRunning) return <PuzzleBoard round={round} puzzle={puzzle} updateGame={updateGame} />;
+  function describeIntermission(): IntermissionProps {
     if (!puzzle) {
       const foundWords = listFoundWords(round);
-      return (
-        <Intermission
-          title={t(round.remainingMs > 0 ? 'word.outOfWords' : 'word.timeUp')}
-          message={t('word.found', { count: foundWords.length })}
-          foundWords={foundWords}
-          missedWords={listMissedWords(round)}
-        />
-      );
+      const isNewBest =
+        bestScore > 0 && scoreWordRound(round) > Math.max(bestScore, ...computeScores(game).slice(0, teamIndex));
+      const endTitle = t(round.remainingMs > 0 ? 'word.outOfWords' : 'word.timeUp');
+      const message = t('word.found', { count: foundWords.length });
+      return {
+        title: isNewBest ? t('word.newBest') : endTitle,
+        message,
+        foundWords,
+        missedWords: listMissedWords(round),
+      };
     }
-    return hasRoundStarted(round) ? (
-      <Intermission title={t('word.paused')} message={t('word.pausedMessage', { count: getRemainingSeconds(round) })} />
-    ) : (
-      <Intermission
-        title={t('play.turn', { name: teams[teamIndex].name })}
-        message={t('word.ready')}
-        avatars={teams[teamIndex].avatars}
-      />
-    );
+    if (hasRoundStarted(round)) {
+      return { title: t('word.paused'), message: t('word.pausedMessage', { count: getRemainingSeconds(round) }) };
+    }
+    const { name, avatars } = teams[teamIndex];
+    const title = teams.length > 1 ? t('play.turn', { name }) : t('word.readyTitle');
+    return { title, avatars, message: t('word.ready', { count: bestScore }) };
   }
+
+  const intermission = describeIntermission();
+  useAudienceView(
+    <WordTv
+      game={game}
+      teams={teams}
+      activeTeamIndex={teamIndex}
+      puzzle={isRunning ? puzzle : null}
+      title={intermission.title}
+      prompt={isRunning ? t('word.unscramble') : intermission.message}
+    />,
+  );
 
   const startButton = (
     <GameButton
@@ -94,11 +112,15 @@ function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
         status={
           <>
             <Scoreboard game={game} teams={teams} activeTeamIndex={teamIndex} />
-            <SunTimer round={round} />
+            <SunTimer round={round} scale={pieceScale} />
           </>
         }
       >
-        {renderPhase()}
+        {isRunning ? (
+          <PuzzleBoard round={round} puzzle={puzzle} updateGame={updateGame} />
+        ) : (
+          <Intermission {...intermission} />
+        )}
       </PlayLayout>
     </PlayFrame>
   );

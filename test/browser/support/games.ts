@@ -58,7 +58,7 @@ export async function orderStoryCards(page: Page) {
 
 /** Repeats `playRound` until the game's result is on screen. */
 export async function playToEnd(page: Page, playRound: (page: Page) => Promise<void>) {
-  const continueButton = getButton(page, /^(Next|Next player|Back to the board|See results)$/);
+  const continueButton = getButton(page, /^(Next|Next player|Next question|See results)$/);
   let isLastRound = false;
   while (!isLastRound) {
     await playRound(page);

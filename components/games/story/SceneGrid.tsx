@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { fitCardSize } from '../../../rules/games/cardGrid';
+import { isStoryComplete, sortCards } from '../../../rules/games/story';
+import type { StoryCard, StoryRound } from '../../../types/games';
+
+const CARD_GAP = spacing.md;
+
+/** Fills the free space with the round's cards: shuffled, and then in order once the story is complete. */
+export function SceneGrid({
+  round,
+  renderCard,
+}: {
+  round: StoryRound;
+  renderCard: (card: StoryCard) => ReactElement;
+}): ReactElement {
+  const [area, handleLayout] = useMeasuredSize();
+  const cardSize = area && fitCardSize(area, round.cards.length, CARD_GAP);
+  const cards = isStoryComplete(round) ? sortCards(round) : round.cards;
+  return (
+    <View style={styles.area} onLayout={handleLayout}>
+      <View style={styles.cards}>
+        {cardSize &&
+          cards.map((card) => (
+            <View key={card.key} style={cardSize}>
+              {renderCard(card)}
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, minHeight: 260 },
+  // Absolute, so that the cards do not affect the area that sizes them.
+  cards: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: CARD_GAP,
+  },
+});
