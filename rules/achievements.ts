@@ -88,6 +88,13 @@ export function isAchievementDue({ unlockedAt, count, targetCount }: Achievement
   return unlockedAt === null && count === targetCount;
 }
 
+/** The family's locked achievement that is furthest along. */
+export function findNearestAchievement(statuses: readonly AchievementStatus[]): AchievementStatus | undefined {
+  return statuses
+    .filter(({ memberId, unlockedAt }) => memberId === null && unlockedAt === null)
+    .sort((first, second) => second.count / second.targetCount - first.count / first.targetCount)[0];
+}
+
 /** One entry per achievement, with all the members who earned it. */
 export function groupEarnedAchievements(achievements: readonly AchievementProgress[]): EarnedAchievement[] {
   const groups = new Map<string, EarnedAchievement>();

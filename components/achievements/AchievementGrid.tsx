@@ -5,13 +5,13 @@ import { colors, illuminationColors, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { getAchievementId, isAchievementDue } from '../../rules/achievements';
+import { getAchievementId } from '../../rules/achievements';
 import type { AchievementStatus } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
-import { formatAchievementTitle } from './achievementTitle';
+import { formatAchievementProgress, formatAchievementTitle } from './achievementLabels';
 import { Badge } from './Badge';
 
 const MIN_TILE_WIDTH = 150;
@@ -25,8 +25,7 @@ function AchievementTile({ achievement }: { achievement: AchievementStatus }): R
   const isLocked = unlockedAt === null;
   const title = formatAchievementTitle(t, achievement);
   const rule = t(`kinds.${kind}.rule`);
-  const progress = isAchievementDue(achievement) ? t('due') : t('progress', { count, total: targetCount });
-  const status = isLocked ? progress : formatDate(unlockedAt);
+  const status = isLocked ? formatAchievementProgress(t, achievement) : formatDate(unlockedAt);
 
   return (
     <Card

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { getAchievementId } from '../../rules/achievements';
 import type { CurtainSummary } from '../../types/reading';
-import { formatAchievementTitle } from '../achievements/achievementTitle';
+import { formatAchievementTitle } from '../achievements/achievementLabels';
 import { Badge } from '../achievements/Badge';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/motion';
@@ -17,6 +17,8 @@ const BADGE_INTERVAL_MS = 220;
 export function EarnedAchievements({ summary: { achievements, readers } }: { summary: CurtainSummary }): ReactElement {
   const { t } = useTranslation('achievements');
   const { textScale } = useLayout();
+  // On a phone, four badges wrap into two even rows.
+  const flexBasis = (achievements.length === 4 ? 116 : 92) * Math.max(1, textScale);
 
   function formatMembers(memberIds: string[]): string {
     if (memberIds.length === 0) return t('everyone');
@@ -39,7 +41,7 @@ export function EarnedAchievements({ summary: { achievements, readers } }: { sum
             accessible
             effect="zoom"
             delayMs={(index + 1) * BADGE_INTERVAL_MS}
-            style={[styles.badge, { flexBasis: 96 * textScale }]}
+            style={[styles.badge, { flexBasis }]}
           >
             <Badge achievement={achievement} size={76} />
             <AppText variant="label" color={colors.nightText} align="center" style={styles.text}>

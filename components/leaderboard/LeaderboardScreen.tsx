@@ -6,6 +6,7 @@ import { useMemberScores } from '../../hooks/useLeaderboard';
 import { rankMembers } from '../../rules/leaderboard';
 import type { LeaderboardPeriod } from '../../types/achievements';
 import { AchievementSections } from '../achievements/AchievementSections';
+import { NextAchievement } from '../achievements/NextAchievement';
 import { ChoicePill } from '../ui/Pill';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
@@ -48,13 +49,22 @@ export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />}>
-      <TwoPane startFraction={0.56} start={<Ranking />} end={<StreakSummary />} />
+      <TwoPane
+        startFraction={0.56}
+        start={<Ranking />}
+        end={
+          <>
+            <StreakSummary />
+            <NextAchievement />
+          </>
+        }
+      />
       <AchievementSections memberId={null} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  periods: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  period: { flexGrow: 1, minWidth: '45%' },
+  periods: { flexDirection: 'row', gap: spacing.sm },
+  period: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -52,8 +52,8 @@ function Step({ step: { rank, points, members }, index }: { step: PodiumStep; in
         <AppText variant="title" color={textColor} fixedScale={1}>
           {rank}
         </AppText>
-        <AppText variant="caption" color={textColor} fixedScale={1}>
-          {t('points', { count: points })}
+        <AppText variant="caption" color={textColor} align="center" fixedScale={1}>
+          {t('stepPoints', { count: points })}
         </AppText>
       </LinearGradient>
     </Entrance>

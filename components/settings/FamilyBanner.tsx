@@ -77,7 +77,12 @@ export function FamilyBanner(): ReactElement {
           {t('family.memberCount', { count: members.length })}
         </AppText>
       </View>
-      <IconButton variant="night" icon="pencil" label={t('family.rename')} onPress={() => setIsRenaming(true)} />
+      <IconButton
+        variant="night"
+        icon="create-outline"
+        label={t('family.rename')}
+        onPress={() => setIsRenaming(true)}
+      />
       {isRenaming && <RenameFamilyDialog onClose={() => setIsRenaming(false)} />}
     </View>
   );

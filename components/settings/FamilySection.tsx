@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
 import { createMemberDraft } from '../../rules/memberDraft';
@@ -17,6 +18,7 @@ import { RemoveMemberButton } from './RemoveMemberButton';
 
 export function FamilySection(): ReactElement {
   const { t } = useTranslation(['settings', 'family']);
+  const { isLargeText } = useLayout();
   const services = useServices();
   const { family, members } = useActiveFamily();
   const [isAdding, setIsAdding] = useState(false);
@@ -35,6 +37,7 @@ export function FamilySection(): ReactElement {
             leading={<Avatar member={member} />}
             title={member.name}
             subtitle={t(`family:levels.${member.level}`)}
+            trailing={isLargeText ? null : undefined}
             aria-label={t('family:editMember', { name: member.name })}
             onPress={() => setEditedMemberId(member.id)}
           />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAchievementId } from '../../rules/achievements';
 import type { EarnedAchievement } from '../../types/achievements';
-import { formatAchievementTitle } from '../achievements/achievementTitle';
+import { formatAchievementTitle } from '../achievements/achievementLabels';
 import { Badge } from '../achievements/Badge';
 import { Entrance } from '../ui/motion';
 import { useTvMetrics } from './TvSurface';

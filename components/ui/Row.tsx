@@ -31,7 +31,7 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="strong" color={titleColor}>
+        <AppText variant="strong" color={titleColor} align="left">
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -1,5 +1,6 @@
 export const achievements = {
   title: 'Achievements',
+  nextTitle: 'Next to earn',
   booksTitle: 'Book achievements',
   personalHint: 'Tap a name for their badges',
   unlockedCount: '{{count}} of {{total}}',

@@ -6,6 +6,8 @@ export const leaderboard = {
   emptyTitle: { week: 'A fresh week', allTime: 'The stage is set' },
   emptyMessage: 'Every line earns a point, and every chapter ten more.',
   emptyAction: 'Read a chapter',
+  stepPoints: '{{count, number}} pts',
+  stepPoints_one: '1 pt',
   sharedStep: '{{count}} tied',
   applause: 'Extra applause for {{name}}: every word is a big one when you’re learning.',
   applause_other: 'Extra applause for our {{count}} early readers: every word is a big one when you’re learning.',

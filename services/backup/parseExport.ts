@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { validateFamilyExport } from '../../build/app/validators';
 import { findExportProblem } from '../../rules/backup/exportIntegrity';
 import { normalizeName } from '../../rules/names';
@@ -9,6 +11,15 @@ import { EXPORT_HEADER } from './exportTables';
 export const MAX_IMPORT_MEGABYTES = 150;
 
 const APP_MARKER = new RegExp(`"app"\\s*:\\s*"${EXPORT_HEADER.app}"`);
+const TIMESTAMP_FIELD = /(At"\s*:\s*")([\d-]{10}[T ][\d:.]{5,18}(?:Z|[+-][\d:]{4,5}))(?=")/g;
+
+/** Some JSON tools rewrite timestamps in the local zone. Stored timestamps are UTC, because they are sorted as text. */
+function convertTimestampsToUtc(text: string): string {
+  return text.replace(TIMESTAMP_FIELD, (field: string, prefix: string, timestamp: string) => {
+    const date = parseISO(timestamp);
+    return isValid(date) ? prefix + date.toISOString() : field;
+  });
+}
 
 function parseJson(text: string): { app?: unknown; format?: unknown } {
   try {
@@ -25,13 +36,14 @@ export function parseExport(fileText: string): FamilyExport {
   if (text === '') throw new ImportError('emptyFile', 'The file holds no text');
   if (!APP_MARKER.test(text)) throw new ImportError('wrongFile', `The file does not match ${APP_MARKER}`);
 
-  const data = parseJson(text);
+  const data = parseJson(convertTimestampsToUtc(text));
   if (typeof data.format === 'number' && data.format > EXPORT_HEADER.format) {
     throw new ImportError('newerFormat', `format ${data.format} is above ${EXPORT_HEADER.format}`);
   }
   if (!validateFamilyExport(data)) {
     const [error] = validateFamilyExport.errors ?? [];
-    throw new ImportError('damaged', `${error.instancePath} ${error.message}`.trim());
+    const message = error.keyword === 'pattern' ? 'has the wrong format' : error.message;
+    throw new ImportError('damaged', `${error.instancePath} ${message}`.trim());
   }
   for (const record of [data.family, ...data.members]) record.name = normalizeName(record.name);
   const problem = findExportProblem(data, MAX_ACTIVE_MEMBERS);

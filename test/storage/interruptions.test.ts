@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { afterEach, describe, expect, it } from 'vitest';
+import { exportText, importText, readFixtureExport } from '../backup/backupActions';
 import { createTestServices } from '../support/createTestServices';
 import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { createTestFamily, startTestReading } from '../support/readingActions';
@@ -27,6 +29,7 @@ async function prepareOperation(operation) {
   const services = await createTestServices(content);
   const family = await createTestFamily(services);
   const { session } = await startTestReading(services, family);
+  const earlierExport = await exportText(services, family.familyId);
   await services.reading.moveToLine(session.id, 6);
   await services.close();
 
@@ -40,7 +43,7 @@ async function prepareOperation(operation) {
         interceptWrites(adapters, () => writeIndex >= 0 && onWrite(writeIndex++, rootDirectory)),
     });
     writeIndex = 0;
-    const hasSucceeded = await operation(copy, family, session.id).then(
+    const hasSucceeded = await operation(copy, family, session.id, earlierExport).then(
       (result) => typeof result !== 'string',
       () => false,
     );
@@ -54,6 +57,9 @@ async function prepareOperation(operation) {
   return { runOnCopy, stateBefore, stateAfter, writeCount };
 }
 
+// The adapters are synchronous, and Vitest's worker times out unless the event loop turns.
+afterEach(() => setImmediate());
+
 describe.each([
   ['advancing', (services, _, sessionId) => services.reading.moveToNextLine(sessionId)],
   ['finishing', (services, _, sessionId) => services.reading.moveToLine(sessionId, 9)],
@@ -62,6 +68,12 @@ describe.each([
   ['upgrading', async ({ library }) => (await library.checkForUpdates()) ?? library.installBook('RUT')],
   ['deleting a book', (services) => services.library.deleteBook('RUT')],
   ['deleting a family', (services, { familyId }) => services.families.deleteFamily(familyId)],
+  ['importing another family', (services) => importText(services, readFixtureExport())],
+  [
+    'replacing a family',
+    (services, _, __, earlierExport) => importText(services, earlierExport, { replaceExisting: true }),
+  ],
+  ['erasing', (services) => services.backup.eraseAllData()],
 ])('%s', (_, operation) => {
   it('is wholly before or wholly after when the app is killed at any write', async () => {
     const { runOnCopy, stateBefore, stateAfter } = await prepareOperation(operation);

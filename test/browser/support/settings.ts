@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import type { Page } from '@playwright/test';
-import { expect, getButton } from './app';
+import { AFTER_DOUBLE_TAP_INTERVAL, expect, getButton } from './app';
 
 /** Presses Export in Settings, and returns the saved file's text. */
 export async function exportFamily(page: Page) {
@@ -11,8 +11,7 @@ export async function exportFamily(page: Page) {
 
 export async function importFile(page: Page, content: string | Uint8Array, mimeType = 'application/json') {
   const fileChooser = page.waitForEvent('filechooser');
-  // The delay keeps consecutive imports outside the double-tap interval.
-  await getButton(page, 'Import').click({ delay: 400 });
+  await getButton(page, 'Import').click(AFTER_DOUBLE_TAP_INTERVAL);
   await (await fileChooser).setFiles({ name: 'family.json', mimeType, buffer: Buffer.from(content) });
 }
 

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { illuminationColors, spacing } from '../../constants/theme';
+import { useAchievements } from '../../hooks/useLeaderboard';
+import { findNearestAchievement } from '../../rules/achievements';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Section } from '../ui/Section';
+import { formatAchievementProgress, formatAchievementTitle } from './achievementLabels';
+import { Badge } from './Badge';
+
+export function NextAchievement(): ReactElement | null {
+  const { t } = useTranslation('achievements');
+  const { data = [] } = useAchievements();
+  const achievement = findNearestAchievement(data);
+  if (!achievement) return null;
+  const title = formatAchievementTitle(t, achievement);
+  return (
+    <Section title={t('nextTitle')}>
+      <Card style={styles.card}>
+        <Badge achievement={achievement} size={96} />
+        <View style={styles.text}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption">{t(`kinds.${achievement.kind}.rule`)}</AppText>
+          <ProgressBar
+            label={title}
+            progress={achievement.count / achievement.targetCount}
+            color={illuminationColors.darkGold}
+          />
+          <AppText variant="label">{formatAchievementProgress(t, achievement)}</AppText>
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+});

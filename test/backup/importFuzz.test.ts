@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { parseExport } from '../../services/backup/parseExport';
+import { ImportError } from '../../services/serviceError';
+import { createTestServices } from '../support/createTestServices';
+import { finishReading } from '../support/readingActions';
+import { exportText, readFixtureExport } from './backupActions';
+
+const fixtureText = readFixtureExport();
+
+/** Every nested value of `value`, as its parent and key. */
+function listSlots(value) {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.keys(value).flatMap((key) => [{ parent: value, key }, ...listSlots(value[key])]);
+}
+
+const fixtureSlots = listSlots(JSON.parse(fixtureText));
+
+/** Replaces one value with an arbitrary one, or with one of its type from elsewhere in the file, which often validates. */
+const editedTextArbitrary = fc.noBias(fc.nat(fixtureSlots.length - 1)).chain((slotIndex) => {
+  const values = fixtureSlots.map(({ parent, key }) => parent[key]);
+  const similarValues = values.filter((value) => typeof value === typeof values[slotIndex]);
+  return fc
+    .oneof(
+      { weight: 4, arbitrary: fc.constantFrom(...similarValues) },
+      fc.jsonValue(),
+      fc.constantFrom(undefined, [], {}, -1, 1e6),
+    )
+    .map((value) => {
+      const data = JSON.parse(fixtureText);
+      const { parent, key } = listSlots(data)[slotIndex];
+      parent[key] = value;
+      return JSON.stringify(data);
+    });
+});
+
+/** Returns null for a refusal, and throws any other error. */
+function parseOrRefuse(text) {
+  try {
+    return parseExport(text);
+  } catch (error) {
+    expect(error).toBeInstanceOf(ImportError);
+    return null;
+  }
+}
+
+it('accepts or refuses a file with any span of text overwritten', () => {
+  const property = fc.property(
+    fc.nat(fixtureText.length),
+    fc.nat(40),
+    fc.string({ unit: 'binary' }),
+    (offset, length, text) => {
+      parseOrRefuse(fixtureText.slice(0, offset) + text + fixtureText.slice(offset + length));
+    },
+  );
+  fc.assert(property, { seed: 9, numRuns: 500 });
+});
+
+it('can use and export again every edited file that it accepts', async () => {
+  const services = await createTestServices();
+  let acceptedCount = 0;
+  const property = fc.asyncProperty(editedTextArbitrary, async (text) => {
+    const data = parseOrRefuse(text);
+    if (!data) return;
+    acceptedCount++;
+    const familyId = data.family.id;
+    await services.backup.eraseAllData();
+    await services.backup.importFamily(data);
+    await services.leaderboard.listAchievements(familyId, '2026-03-04');
+    await services.games.listResults(familyId, 10);
+    for (const game of await services.games.listGamesInProgress(familyId)) await services.games.endGame(familyId, game);
+    const nextReading = await services.progress.getNextReading(familyId);
+    if (nextReading?.session && nextReading.summary) {
+      await services.reading.resumeReading(nextReading.session.id);
+      await finishReading(services, nextReading.session.id);
+    }
+    parseExport(await exportText(services, familyId));
+  });
+  await fc.assert(property, { seed: 9, numRuns: 200 });
+  expect(acceptedCount).toBeGreaterThan(20);
+});

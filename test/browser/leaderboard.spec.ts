@@ -1,0 +1,35 @@
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test } from './support/app';
+import { advanceToLastLine, buildStageLaunch, closeCurtain } from './support/stage';
+
+test('the Leaderboard shows the streaks and the achievements, and passes axe', async ({ page }) => {
+  await launchApp(page, { path: '/leaderboard', sample: 'tannous' });
+  await page.getByRole('radio', { name: 'All time' }).click();
+  for (const name of [
+    'Family streak: 3',
+    'Longest streak: 7',
+    'All of Ruth, unlocked',
+    'All of Genesis, locked. Read every chapter. 6 / 50',
+  ]) {
+    await expect(page.getByRole('img', { name })).toBeVisible();
+  }
+  await expectNoSeriousAxeViolations(page);
+});
+
+test('the week, the streak and the month turn over at midnight while on screen', async ({ page }) => {
+  await page.clock.install({ time: '2026-02-28T23:30' });
+  await launchApp(page, { path: '/leaderboard', sample: 'paused' });
+  await expect(getButton(page, /^Mira, rank/)).toBeVisible();
+
+  await page.clock.setSystemTime('2026-03-01T00:01');
+
+  await expect(getButton(page, 'Mira, no points yet')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Family streak: 0' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'March 2026' })).toBeVisible();
+});
+
+test('the Curtain celebrates new achievements', async ({ page }) => {
+  await launchApp(page, buildStageLaunch('RUT', 1, 30));
+  await advanceToLastLine(page);
+  await closeCurtain(page);
+  await expect(page.getByTestId('curtain')).toContainText('First chapter');
+});
