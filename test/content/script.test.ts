@@ -55,6 +55,10 @@ describe('the script', () => {
     expect(listSpeakers(verseRef)).toEqual(expectedSpeakers);
   });
 
+  it('removes the outer quotation marks that reopen in EXO 16:16', () => {
+    expect(getVerseText('EXO 16:16')).toMatch(/^This is the thing [^“”]+$/);
+  });
+
   it('labels Abraham as Abram before Genesis 17, and only then', () => {
     const abrahamLines = lines.filter((line) => line.roleId === 'abraham');
     expect(abrahamLines.map((line) => line.label)).toEqual(
