@@ -1,8 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useIsLayerCovered } from '../../providers/layerStore';
+import { IosModal } from './IosModal';
 import { WriteFailureBanner } from './WriteFailureBanner';
+
+const PlatformModal = Platform.OS === 'ios' ? IosModal : Modal;
 
 interface ModalLayerProps {
   label: string;
@@ -13,7 +16,7 @@ interface ModalLayerProps {
 export function ModalLayer({ label, onClose, children }: PropsWithChildren<ModalLayerProps>): ReactElement {
   const isCovered = useIsLayerCovered();
   return (
-    <Modal
+    <PlatformModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -26,7 +29,7 @@ export function ModalLayer({ label, onClose, children }: PropsWithChildren<Modal
         <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
       </KeyboardAvoidingView>
       {!isCovered && <WriteFailureBanner />}
-    </Modal>
+    </PlatformModal>
   );
 }
 
