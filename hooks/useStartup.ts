@@ -30,11 +30,16 @@ async function startServices(adapters: Adapters): Promise<StartupState> {
   }
 }
 
+// Android remounts the root when it recreates the activity. A second set of services would share the database
+// connection without sharing its queue, and delete the files of an install that the first is still running.
+let startup: Promise<StartupState> | undefined;
+
 /** Creates the services once. They stay open until the process exits. */
 export function useStartup(adapters: Adapters): StartupState {
   const [state, setState] = useState<StartupState>({ status: 'starting' });
   useEffect(() => {
-    if (state.status === 'starting') void startServices(adapters).then(setState);
-  }, [adapters, state.status]);
+    startup ??= startServices(adapters);
+    void startup.then(setState);
+  }, [adapters]);
   return state;
 }
