@@ -27,6 +27,16 @@ const importZones = [
   },
 ];
 
+// Node and browsers have these and TypeScript accepts them, so only a device would show the failure.
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+const BROWSER_ONLY_GLOBALS = ['crypto', 'indexedDB', 'localStorage', 'location', 'matchMedia', 'navigator', 'window'];
+
 module.exports = defineConfig([
   globalIgnores(['build', 'ios', 'android', '**/dist', '**/.expo']),
   expoConfig,
@@ -46,6 +56,19 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: APP_SOURCES.map((source) => (source.endsWith('.tsx') ? source : `${source}/**`)),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes does not reliably provide it.' })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_ONLY_GLOBALS.map((name) => ({ name, message: 'It is a browser API. Use an adapter.' })),
+      ],
+    },
   },
   {
     files: ['{app,components}/**'],
