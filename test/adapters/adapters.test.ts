@@ -33,7 +33,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({ default: {} }));
 vi.mock('expo-haptics', () => ({}));
 vi.mock('expo-screen-orientation', () => ({}));
 vi.mock('expo-sqlite', () => ({}));
-vi.mock('../../services/device/deviceDocuments', () => ({ deviceDocuments: {} }));
+vi.mock('../../services/device/deviceDocuments', () => ({ deviceDocuments: { deletePickedCopies: async () => {} } }));
 vi.mock('../../services/device/externalDisplay', () => ({ createExternalDisplay: vi.fn() }));
 
 async function startPackHost(sendArchive) {
