@@ -75,12 +75,11 @@ scenes:
   - from: 41
     title: Run to Haran
     event: true
-    alt: By night, Rebekah points Jacob down the road while Esau glares by the campfire.
+    alt: By night, Rebekah points Jacob down the road while Esau glares from beside his tent.
     picture: |
       road dusk
       tent 12 back lit
       esau 12 middle sitting angry size:1.2
-      campfire 27 middle size:0.6
       rebekah 42 pointing worried y:96
       jacob 74 running afraid holding:bundle y:96 focus
 

@@ -2,7 +2,8 @@ import { createSeededRandom } from '../random';
 import { getBounds } from './composer/bounds';
 import { applyZoom } from './composer/camera';
 import { drawPlacement } from './composer/drawPlacement';
-import { findFocusLine, isFullCanvas, layoutPicture } from './composer/layoutPicture';
+import { getFocusPoint } from './composer/focusPoint';
+import { findFocusLine, layoutPicture } from './composer/layoutPicture';
 import type { Placement } from './composer/layoutPicture';
 import { applySettingLight, getLighting } from './composer/lighting';
 import { parsePicture } from './composer/parsePicture';
@@ -24,14 +25,6 @@ const OPEN_SKY_HEIGHT = 160;
 const FRAME_SIDE_JITTER = 300;
 const DEFAULT_WATER_COLOR = '#2688b4';
 
-function getFocusPoint(subject: Placement | undefined): [number, number] {
-  if (!subject || isFullCanvas(subject.line.part)) return [0.5, 0.5];
-  const { left, top, right, bottom } = getBounds(subject);
-  const isUpright = bottom - top > right - left;
-  const normalize = (pixels: number): number => Number(Math.min(1, Math.max(0, pixels / CANVAS_SIZE)).toFixed(2));
-  return [normalize((left + right) / 2), normalize(top + (bottom - top) * (isUpright ? 0.22 : 0.42))];
-}
-
 /** Returns the side with more free space beside the parts, or a seeded one where the two are about equal. */
 function chooseFrameSide(placements: Placement[], seed: string): 'left' | 'right' {
   const offsets = placements.map(({ x }) => x - CANVAS_SIZE / 2);
@@ -48,7 +41,15 @@ export function composePicture(source: string, seed: string): ComposedPicture {
   const isSkyOccupied = placements.some(
     (placement) => placement.contact === 'air' || getBounds(placement).top < OPEN_SKY_HEIGHT,
   );
-  const context = { hour, weather, lighting, waterColor, isSkyOccupied, frameSide: chooseFrameSide(placements, seed), getRandom: createSeededRandom(seed) };
+  const context = {
+    hour,
+    weather,
+    lighting,
+    waterColor,
+    isSkyOccupied,
+    frameSide: chooseFrameSide(placements, seed),
+    getRandom: createSeededRandom(seed),
+  };
 
   const drawLayer = (layer: Part['layer']): string =>
     placements
@@ -72,6 +73,9 @@ export function composePicture(source: string, seed: string): ComposedPicture {
   ];
   return {
     svg: createSvgDocument(CANVAS_SIZE, CANVAS_SIZE, body.join('')),
-    focus: getFocusPoint(placements.find(({ line }) => line === findFocusLine(picture))),
+    focus: getFocusPoint(
+      placements.find(({ line }) => line === findFocusLine(picture)),
+      placements,
+    ),
   };
 }
