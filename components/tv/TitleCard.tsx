@@ -35,7 +35,7 @@ function CastList(): ReactElement {
       {cast.map(({ reader, roleNames }) => (
         <View key={reader.id} style={rowStyle}>
           <Avatar member={reader} size={40 * scale} />
-          <TvText variant="strong" fontSize={25} numberOfLines={2} style={styles.fill}>
+          <TvText variant="strong" fontSize={25} style={styles.fill}>
             {reader.name}{' '}
             <TvText fontSize={25} color={colors.gold}>
               {roleNames.length > 0 ? t('cast.roles', { roles: formatNames(t, roleNames) }) : t('cast.noRole')}

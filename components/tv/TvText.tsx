@@ -16,7 +16,7 @@ export function TvText({ fontSize, color = colors.nightText, style, ...textProps
       {...textProps}
       color={color}
       fixedScale={scale}
-      style={[{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO, maxWidth: '100%' }, style]}
+      style={[{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO, minWidth: 0, maxWidth: '100%' }, style]}
     />
   );
 }

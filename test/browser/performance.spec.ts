@@ -81,6 +81,8 @@ test('a chapter after missed days restarts the streak and keeps the longest', as
   await advanceToLastLine(page);
   await getButton(page, 'Home').click();
   await expect(page.getByTestId('streak')).toHaveText('1');
+  await launchApp(page, { path: '/leaderboard' });
+  await expect(page.getByRole('img', { name: 'Longest streak: 3' })).toBeVisible();
 });
 
 test('Continue reopens the same line with the same readers after a relaunch', async ({ page }) => {

@@ -117,3 +117,30 @@ test.describe('the last line of a passage for grown-ups', () => {
     await expect(page.locator('body')).not.toContainText(lastWords);
   });
 });
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  /** Runs in the display's window. At the start of each fade, records whether the two pictures have loaded. */
+  function recordFades() {
+    window.fades = [];
+    document.querySelector('[data-testid="scene-picture"]').addEventListener('transitionrun', ({ target }) => {
+      const layers = [target.previousElementSibling, target];
+      window.fades.push(layers.map((layer) => layer.querySelector('img').naturalWidth > 0));
+    });
+  }
+
+  test('the display cross-fades between loaded pictures, forward and back', async ({ page }) => {
+    await launchApp(page, buildStageLaunch('GEN', 1, secondSceneIndex - 1));
+    const tvPage = await openTvWindow(page);
+    await tvPage.evaluate(recordFades);
+    const getFades = () => tvPage.evaluate(() => window.fades);
+    await getButton(page, 'Next').click();
+    await expect.poll(getFades).toHaveLength(1);
+    await getButton(page, 'Back').click();
+    await expect.poll(getFades).toEqual([
+      [true, true],
+      [true, true],
+    ]);
+  });
+});
