@@ -21,16 +21,14 @@ scenes:
       crowd 30 back many walking
   - from: 9
     title: As many as the stars
-    alt: Under a sky crowded with stars, a tired Moses chooses wise men to help him lead the camp.
+    alt: Moses points to a sky crowded with stars, above a crowded camp and the wise men who will help him.
     picture: |
-      camp night starry
-      stars 50 y:20
-      moses 18 pointing tired focus
-      elder 50 left happy holding:staff
-      judge 70 left calm
-      elder 89 left happy
-      crowd 40 back many
-      lantern 35
+      camp night starry wide
+      stars 50 y:24 size:1.3
+      crowd 50 middle many size:0.9
+      moses 16 pointing-up amazed size:1.5 focus
+      elder 72 left looking-up happy size:1.25 y:97
+      judge 89 left looking-up happy size:1.25 y:97
   - from: 19
     title: It is a good land
     alt: Scouts come down from the green hills with grapes, figs and pomegranates.

@@ -21,16 +21,16 @@ scenes:
       camel 48 back loaded
   - from: 8
     title: Over the brook Zered
-    alt: Families and their sheep wade across the brook Zered.
+    alt: Families wade across the brook Zered with their donkey, and the sheep follow.
     picture: |
-      river morning
-      man 62 water walking happy holding:staff focus
-      woman 36 water balancing happy holding:bundle
-      sheep 84 water
-      boy 20 running joyful
-      lamb 44 walking
-      stone 66 count:3 spread:22
-      crowd 70 back few walking
+      river morning wide
+      man 62 water walking happy holding:staff size:1.5 focus
+      woman 38 water balancing happy holding:bundle size:1.5
+      donkey 84 water loaded size:1.1
+      boy 18 running joyful size:1.4
+      lamb 40 walking size:1.4
+      sheep 62 walking size:1.2
+      crowd 16 back several walking
   - from: 24
     title: King Sihon says no
     alt: King Sihon and his guard block the highway as two messengers ask to pass in peace.

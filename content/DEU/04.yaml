@@ -10,28 +10,26 @@ speeches: |
 scenes:
   - from: 1
     title: Tell your children’s children
-    alt: A grandfather points his grandchildren to the mountain that burns to the heart of the sky.
+    alt: A grandfather tells his grandchildren about the burning mountain, pictured above them.
     picture: |
-      mountain-foot dusk
-      fire 50 back y:30 size:2.8
-      fire 38 back y:38 size:1.3
-      fire 63 back y:40 size:1.4
-      elder 20 pointing-up amazed focus
-      girl 62 left looking-up amazed
-      boy 82 left looking-up amazed
+      tent-interior
+      elder 18 seated happy size:1.1
+      dream 62 night size:1.15 focus
+      fire in:dream 50 y:58 size:1.5
+      mountain in:dream 50 size:1.4
+      girl 52 left sitting amazed size:1.15
+      boy 78 left sitting amazed size:1.15
   - from: 15
     title: Not the sun, moon or stars
-    alt: Under the sun, moon and stars, Moses says no to carved statues of a bird, a beast and a fish.
+    alt: Under the sun, moon and stars, Moses says no to golden statues of a bird, a beast and a fish.
     picture: |
       desert dusk starry
       sun 22 y:18 size:0.8
       moon 80 y:16
-      moses 16 refusing stern focus
-      stool 44
-      eagle on:stool perched color:gray left size:0.8
-      golden-calf 68 middle left
-      stool 86
-      fish on:stool color:gray left size:1.4
+      moses 15 refusing stern focus
+      animal-statue 42 eagle
+      animal-statue 64 calf
+      animal-statue 86 fish
   - from: 25
     title: Seek him and you will find him
     alt: In the dark, a girl with a lamp turns from stone idols toward a beam of light.
@@ -60,8 +58,8 @@ scenes:
       city 17 far y:48.5 size:0.5
       city 83 far y:48.5 size:0.5
       sun 68 y:26
-      moses 30 pointing-up happy size:0.85 y:97
-      man 70 middle running
+      moses 32 pointing-up happy size:0.85 y:97
+      woodcutter 70 running size:0.65 y:94
 echoes: |
   9 your children’s children
   19 the sun and the moon

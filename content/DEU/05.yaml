@@ -30,13 +30,11 @@ scenes:
     title: Go near for us
     alt: Frightened elders beg Moses to go up to the dark, burning mountain for them.
     picture: |
-      mountain-foot sunset cloudy
-      fire 50 back y:28 size:2.3
-      lightning 20 size:0.8
-      lightning 80 size:0.8
-      elder 14 shielding afraid
-      elder 38 kneeling afraid focus
-      moses 76 left speaking calm holding:staff
+      mountain-foot night
+      sinai-ablaze
+      elder 13 shielding afraid size:0.85 y:98
+      elder 36 kneeling afraid size:0.85 y:98 focus
+      moses 82 left speaking calm holding:staff size:0.9 y:98
 echoes: |
   1 Hear, Israel
   12 keep it holy

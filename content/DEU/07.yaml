@@ -31,16 +31,15 @@ scenes:
       lamb 76 left
   - from: 17
     title: Little by little
-    alt: Big striped hornets fly ahead of Israel as soldiers run and hide behind the rocks.
+    alt: Big striped hornets send the soldiers of Canaan running to hide behind a rock.
     picture: |
       wilderness afternoon
-      bee 26 y:36 size:2.2 color:orange focus
-      bee 50 y:22 size:1.5 color:orange
-      bee 44 y:55 size:1.4 color:orange
-      soldier 66 running afraid
-      soldier 88 left shielding afraid
-      rock 84 y:99 size:1.3
-      crowd 18 back walking happy
+      bee 20 y:40 size:1.8 color:orange focus
+      bee 44 y:24 size:1.3 color:orange
+      bee 32 y:62 size:1.3 color:orange
+      canaanite-soldier 58 running afraid
+      canaanite-soldier 86 left kneeling afraid
+      rock 84 y:99 size:1.2
 echoes: |
   8 the LORD loves you
   9 the faithful God

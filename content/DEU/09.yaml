@@ -12,11 +12,13 @@ scenes:
     title: Walls up to the sky
     alt: Towering sons of Anak guard a high-walled city as a pillar of fire goes before little Israel.
     picture: |
-      city-walls afternoon
-      giant 66 left stern holding:spear focus
-      giant 88 left stern
-      pillar-of-fire 36 middle
-      crowd 16 few looking-up amazed size:0.55
+      desert afternoon wide
+      tower 88 middle size:1.5
+      tower 58 middle size:1.5
+      son-of-anak 62 left stern holding:spear size:1.1 focus
+      son-of-anak 87 left stern color:olive size:1.1
+      pillar-of-fire 32 middle
+      crowd 13 few looking-up amazed size:0.85
   - from: 7
     title: Forty days on the mountain
     alt: High on the mountain under the stars, Moses kneels to receive two shining tablets from the fire.

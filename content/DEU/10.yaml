@@ -21,23 +21,20 @@ scenes:
     title: Levi carries the ark
     alt: Levites carry the golden ark on its poles through a land of brooks.
     picture: |
-      oasis afternoon
-      levite 18 walking peaceful
-      levite 82 walking peaceful
-      ark-of-covenant 50 y:72 size:1.4 focus
-      glow 50
-      pool 50 y:98
+      river afternoon
+      levite 20 walking happy
+      levite 80 walking happy
+      ark-of-covenant 50 y:74 size:1.4 focus
   - from: 12
     title: Love the foreigner
-    alt: Under the stars, a family gives bread and a warm coat to a stranger and his child.
+    alt: A family gives bread and a warm coat to a stranger and his child.
     picture: |
-      street night starry
-      stranger 64 left reaching amazed focus
-      boy 88 left joyful
-      man 36 offering happy holding:cloak
-      girl 12 offering happy holding:bread
-      glow 50
-      lantern 76 y:99
+      street sunset
+      stranger 70 left offering joyful focus
+      boy 89 left joyful
+      man 30 offering happy
+      cloak 50 flying y:72 size:0.9
+      girl 10 offering happy holding:bread
 notes: |
   16 | bodily | Moses tells the people to open their hearts to God and stop being stubborn.
 echoes: |

@@ -31,13 +31,13 @@ scenes:
       deer 84 middle
   - from: 28
     title: Do not be caught in the snare
-    alt: A mother calls back a curious boy from a net spread in front of an old idol.
+    alt: A mother calls back a curious boy from a trap baited with jewels in front of an idol.
     picture: |
-      forest dusk
-      idol 84 left size:1.4
-      net 66 size:1.5 y:97 focus
-      boy 44 walking amazed
-      woman 17 reaching worried
+      forest afternoon
+      idol 86 back left size:2
+      cage-trap 70 size:1.05 y:97 focus
+      boy 40 walking amazed size:1.1
+      woman 15 blessing worried
 notes: |
   31 | violent | Those nations do cruel things for their gods, and the LORD must never be worshiped that way.
 echoes: |

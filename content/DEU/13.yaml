@@ -9,15 +9,15 @@ speeches: |
 scenes:
   - from: 1
     title: A dreamer of dreams
-    alt: A showy dreamer makes sparkles in the night beside an idol, but a family walks away.
+    alt: A showy dreamer tells his dream of a golden idol, but a father and daughter walk away.
     picture: |
       street night
-      egyptian-magician 30 praising sly focus
-      sparkles 30 y:28 size:1.4
-      idol 9
-      man 68 walking stern
+      false-prophet 22 praising sly focus
+      dream 56 night size:0.9
+      idol in:dream color:gold
+      sparkles 20 y:30
+      man 68 walking stern size:0.9
       girl 88 walking calm
-      glow 30 color:purple
   - from: 6
     title: A secret whisper
     alt: In a dark street, a young man shows his friend a little hidden idol, and the friend says no.

@@ -53,10 +53,11 @@ scenes:
     alt: At the town gate, a judge refuses a rich man’s bag of money while a poor woman watches.
     picture: |
       city-gate noon
-      judge 50 refusing stern focus
-      merchant 84 left offering sly holding:money-bag
-      poor-woman 16 happy
-      coins 68
+      judge 42 refusing stern size:1.1 focus
+      proud-merchant 85 left offering sly size:1.05
+      money-bag 68 flying y:62 size:1.5
+      poor-woman 13 happy
+      coins 66
 echoes: |
   1 keep the Passover
   9 count seven weeks

@@ -9,14 +9,14 @@ speeches: |
 scenes:
   - from: 1
     title: Ask carefully
-    alt: Two witnesses tell an elder about a man who bows down to the moon and stars.
+    alt: Two witnesses show a judge a man who kneels to worship the moon and stars.
     picture: |
       rooftop night starry
-      moon 84 full y:18
-      man 84 middle praying
-      elder 12 thinking stern focus
-      man 38 left speaking worried
-      woman 58 pointing worried
+      moon 84 full y:12
+      false-prophet 80 praying
+      judge 12 thinking stern focus
+      man 34 middle pointing worried
+      woman 56 middle pointing worried
   - from: 8
     title: A case too hard
     alt: Two quarreling neighbors bring one goat before a priest and a judge at God’s Tent.

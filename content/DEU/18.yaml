@@ -24,11 +24,11 @@ scenes:
     picture: |
       desert dusk
       tent 20 middle size:0.7
-      egyptian-magician 12 blessing sly
-      pot 34 size:1.4
+      false-prophet 13 blessing sly
+      pot 36 size:1.4
       smoke on:pot color:purple size:0.8
-      man 64 left refusing stern focus
-      girl 86 walking calm
+      man 66 left refusing stern focus
+      girl 87 walking calm
   - from: 15
     title: Listen to him
     alt: Moses points down the road to a far-off prophet who speaks in the light of dawn.

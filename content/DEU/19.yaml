@@ -13,8 +13,8 @@ scenes:
     picture: |
       road afternoon
       gate 76 middle open size:0.6
-      man 40 running worried focus
-      axe 14 rotate:70
+      woodcutter 42 running worried focus
+      axe 14 rotate:70 size:1.3
       firewood 14 y:98
       oak 10 middle size:0.8
       signpost 88 size:0.7
@@ -29,15 +29,15 @@ scenes:
       elder 84 left offering stern holding:lantern
   - from: 15
     title: Two or three witnesses
-    alt: Three witnesses raise their hands before a judge and a priest, beside a great pair of scales.
+    alt: Three witnesses raise their hands before a judge, beside a pair of scales.
     picture: |
-      hall noon
-      man 10 waving calm
-      woman 28 waving calm
-      elder 46 waving calm
-      scales 68 size:1.2 focus
-      judge 89 left seated
-      priest 72 middle left y:74
+      street noon
+      man 10 waving calm size:0.9
+      woman 29 waving calm size:0.9
+      shepherd 48 waving calm size:0.9
+      stool 69 y:97
+      scales on:stool size:1.1 focus
+      judge 89 left thinking
 echoes: |
   3 prepare the way
   9 love the LORD your God

@@ -13,12 +13,12 @@ scenes:
     alt: A priest lifts his hands over nervous soldiers as horses and chariots appear far off.
     picture: |
       desert dawn
-      priest 20 blessing peaceful focus
-      soldier 52 left kneeling worried holding:shield size:0.85 y:98
-      soldier 82 left kneeling worried size:0.85 y:98
-      horse 56 back left y:63
-      chariot 78 back left y:63
-      light-beam 20
+      priest 18 blessing peaceful focus
+      soldier 52 left kneeling worried holding:shield size:0.8 y:99
+      soldier 82 left kneeling worried size:0.8 y:99
+      iron-chariot-team 54 back left y:60 size:0.7
+      iron-chariot-team 84 back left y:60 size:0.7 color:black
+      light-beam 18
   - from: 5
     title: Go home to your vineyard
     alt: A young man drops his shield and runs home to his new house, his vineyard and his bride.
@@ -39,13 +39,13 @@ scenes:
       soldier 80 middle left thinking holding:spear
   - from: 19
     title: Spare the fruit trees
-    alt: An officer stops a soldier from swinging his ax at a tree full of fruit.
+    alt: An officer stops a soldier with an ax from cutting down a tree full of fruit.
     picture: |
       pasture afternoon
       city 22 far
       fruit-tree 72 size:0.95 focus
       soldier 60 left refusing stern
-      soldier 16 striking amazed holding:axe
+      soldier 14 amazed holding:axe
       basket 88 fruit y:98
 notes: |
   13-14 | violent | When such a city falls, its men lose their lives, and its families and goods are taken.

@@ -33,11 +33,11 @@ scenes:
     title: A railing on the roof
     alt: A builder hammers a railing around his flat roof, where a child stands safely.
     picture: |
-      hills morning wide
-      house 50 railing size:1.25 focus
-      man 30 middle y:46 striking happy holding:hammer size:1.2
-      girl 62 middle y:44 waving joyful size:1.4
-      ladder 93 size:1.2
+      pasture morning wide
+      house 50 railing size:1.15 y:100 focus
+      man 32 middle y:55 striking happy holding:hammer size:1.5
+      girl 62 middle y:55 waving joyful size:2
+      ladder 90 size:1.1 y:99
   - from: 13
     title: A daughter’s good name
     alt: A father and mother stand up for their daughter before the elders at the gate.

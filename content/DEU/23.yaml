@@ -35,9 +35,9 @@ scenes:
       hills dusk
       doorway 76 open
       woman 78 left welcoming happy size:0.9
-      servant 34 running tired focus
-      chains 12 size:1.3
-      girl 57 left offering happy holding:bread
+      young-attendant 28 running tired size:1.1 focus
+      snapped-chain 12 size:0.6 y:94
+      girl 58 left offering happy holding:bread
   - from: 21
     title: Eat your fill
     alt: Two children eat grapes in a neighbor’s vineyard and leave their basket empty.

@@ -21,10 +21,12 @@ scenes:
     title: Give back his coat by sunset
     alt: As the sun goes down, a lender hands a warm cloak back to a poor man.
     picture: |
-      street sunset close
-      man 22 offering happy holding:cloak focus
-      poor-man 78 left reaching joyful
-      mat 60 y:99 size:0.7
+      desert sunset close
+      sun 50 y:32 size:0.8
+      man 20 offering happy
+      cloak 50 flying y:66 size:0.95 focus
+      poor-man 80 left offering joyful
+      mat 70 y:99 size:0.7
   - from: 19
     title: Leave it for the widow
     alt: A widow and her child find a great sheaf left in the field, beside an olive tree.

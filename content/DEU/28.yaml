@@ -64,13 +64,12 @@ scenes:
       crowd 78 assyrians several left stern size:0.6
   - from: 58
     title: Far from home
-    alt: A ship carries a few sad people across a dark sea toward the pyramids.
+    alt: At dusk a ship carries a few sad people back to the pyramids of Egypt.
     picture: |
-      sea dusk cloudy
-      pyramid 84 far y:56 size:0.9
-      boat 42 size:1.3 focus
-      man 30 on:boat sitting sad size:0.55
-      woman 54 on:boat weeping size:0.5
+      nile dusk cloudy
+      boat 46 water size:1.35 focus
+      man 34 on:boat sitting sad size:0.55
+      woman 56 on:boat weeping size:0.5
 notes: |
   26 | violent | Many will die, with no one to bury them.
   30 | sexual | Others will take the bride, the house and the vineyard that a man had hoped for.

@@ -45,13 +45,13 @@ scenes:
   - from: 24
     title: The book beside the ark
     event: true
-    alt: A Levite kneels to lay the finished scroll beside the golden ark as Moses points.
+    alt: A Levite kneels to set the finished scroll beside the golden ark as Moses watches.
     picture: |
       tent-interior afternoon
-      ark-of-covenant 74 size:1.1
-      glow 74
-      levite 36 kneeling peaceful holding:scroll focus
-      moses 12 pointing calm
+      ark-of-covenant 78 size:1.1
+      scroll 56 size:1.5 focus
+      levite 36 kneeling happy
+      moses 11 calm
 notes: |
   16 | sexual | God tells Moses that after he dies, the people will be unfaithful and follow other gods.
 echoes: |

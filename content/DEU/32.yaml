@@ -36,33 +36,33 @@ scenes:
     alt: Under storm clouds, people feast and dance around an idol with their backs to the great rock.
     picture: |
       wilderness sunset cloudy
-      rock 16 middle size:2.6
-      glow 16 middle
-      idol 88 left size:1.5 color:gold
-      merchant 46 dancing holding:cup focus
-      woman 68 dancing
-      meat 26 y:98
-      cloud 72 dark y:16 size:1.5
+      flat-topped-cliff 16 middle size:1.2
+      light 14
+      idol 90 left size:1.4 color:gold
+      proud-merchant 46 dancing holding:cup focus
+      woman 72 middle dancing
+      meat 66 y:98 size:1.3
   - from: 28
     title: There is no god with me
     alt: A snake coils by a bitter vine and a fallen idol as light breaks out over God’s people.
     picture: |
-      hills dawn storm
-      light 72 opening
-      vine 18 color:olive
-      snake 32 y:98 focus
-      fallen-idol 66 y:98
-      crowd 74 middle few praising joyful
+      hills dawn cloudy
+      light 68 opening
+      vine 16 middle color:olive
+      snake 14 y:96
+      fallen-idol 38 y:97 size:1.1
+      woman 62 praising joyful size:0.9 focus
+      boy 86 left praising
   - from: 44
     title: Go up Mount Nebo
     event: true
-    alt: Moses leaves Joshua and looks up at the path to a shining mountaintop.
+    alt: Moses leaves Joshua and sets off toward the winding path up a shining mountain.
     picture: |
-      mountain-foot sunset
-      glory-cloud 50 y:18 size:0.5
-      footprint-trail
-      moses 54 looking-up peaceful holding:staff focus
-      joshua 16 waving sad
+      desert sunset wide
+      mount-tabor 62 back size:1.5
+      light 62 opening
+      moses 46 walking calm holding:staff size:1.35 focus
+      joshua 14 waving sad size:1.35
 notes: |
   24-25 | violent | Hunger, sickness and war will come on young and old.
   42 | violent | God will utterly defeat the enemy.

@@ -32,11 +32,9 @@ scenes:
     picture: |
       camp morning
       priest 14 offering peaceful holding:censer
-      incense-altar 40
+      incense-altar 42
       smoke on:incense-altar size:0.7
-      boy 80 left riding joyful y:56 size:0.95
-      man 75 left walking happy focus
-      light-beam 76
+      shoulder-ride 76 left focus
   - from: 13
     title: Precious things for Joseph
     alt: A mighty horned ox stands among fruit and grain, under both the sun and the moon.
@@ -54,11 +52,11 @@ scenes:
     alt: A lion’s cub leaps beside a lioness on the shore, near a ship and treasure in the sand.
     picture: |
       seashore morning
-      boat 76 size:0.7
-      lion 22 lioness lying
-      lion 52 cub flying y:62 rotate:-18 size:1.3 focus
-      chest 82 open size:1.2
-      jewels 64 y:98
+      boat 76 size:0.6
+      lion 18 lioness lying size:0.9
+      lion 52 cub walking y:91 rotate:-14 size:1.3 focus
+      chest 84 open size:1.2
+      jewels 68 y:98
   - from: 26
     title: Israel dwells in safety
     alt: A family sleeps beside a fountain, cradled in a great curve of shining cloud.

@@ -41,21 +41,19 @@ scenes:
     alt: A soldier of Judah stops short at the sight of horses and iron chariots in the valley.
     picture: |
       valley noon
-      chariot 80 middle left color:gray
-      soldier on:chariot stern holding:spear
-      horse 46 middle left color:black
-      chariot 70 left color:gray y:99 focus
-      soldier 13 shielding
+      iron-chariot-team 30 back left y:62
+      iron-chariot-team 62 left color:black size:0.72 focus
+      soldier 11 shielding size:0.9
   - from: 22
     title: The way into Bethel
     event: true
     alt: At dusk a man shows two crouching scouts the way into the walled city of Bethel.
     picture: |
       hills dusk
-      city 68 back size:0.8
-      man 56 pointing sly holding:lantern focus
+      city 70 back size:0.9
+      woodcutter 54 pointing worried holding:lantern focus
       soldier 12 kneeling
-      soldier 33 kneeling sly
+      soldier 32 kneeling amazed
       bush 20 y:100 size:0.8
   - from: 27
     title: The work left unfinished

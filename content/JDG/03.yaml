@@ -40,18 +40,18 @@ scenes:
       hall afternoon
       doorway 50 closed size:0.95
       servant 16 shrugging
-      servant 86 left offering worried
-      key 64 flying y:62 size:1.8 color:gold rotate:-75 focus
+      young-attendant 86 left offering worried size:1.1
+      key 64 flying y:64 size:2 color:gold rotate:-75 focus
   - from: 26
     title: A trumpet and an ox goad
     event: true
     alt: Ehud blows a horn in the hills, and Shamgar stands ready with his ox and goad.
     picture: |
       hills dawn
-      rock 22 size:1.3
-      ehud on:rock blowing size:0.8 focus
-      ox 62 middle left
-      shamgar 85 left stern holding:goad
+      ehud 20 blowing size:1.15 focus
+      crowd 46 far soldiers several left running
+      ox 60 left size:0.75
+      shamgar 87 left stern holding:goad
 
 notes: |
   21-22 | violent | Ehud kills King Eglon with his hidden sword.

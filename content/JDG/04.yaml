@@ -17,26 +17,30 @@ scenes:
   - from: 1
     title: The judge under the palm
     event: true
-    alt: Deborah sits under her tall palm tree and gives Barak God’s message.
+    alt: Deborah sits under her tall palm tree and gives Barak God’s message, while a family waits its turn.
     picture: |
-      hills morning
-      palm 32 size:1.05
-      glow 32
-      stool 32
+      pasture morning
+      palm 24 middle size:1.3 y:84
+      light 50
+      stool 41 size:1.15
       deborah on:stool pointing happy focus
-      barak 74 left speaking worried
-      crowd 56 back families few left
+      barak 84 left speaking worried size:1.05
+      crowd 10 back families few
+      dates 20 y:97
+      shield 66 y:96
   - from: 10
     title: Down from Mount Tabor
     event: true
     alt: Deborah points the way from Mount Tabor, Barak charges, and Sisera runs from his chariot.
     picture: |
-      valley cloudy wide
-      mount-tabor 32 back size:1.35
-      deborah 30 pointing y:37 size:0.85
-      barak 32 running stern holding:sword size:1.2 focus
-      crowd 12 middle soldiers few running
-      chariot 60 color:gray rotate:14
+      valley morning wide
+      mount-tabor 30 back size:1.35
+      light 30
+      deborah 28 pointing happy y:39 size:0.85
+      crowd 18 middle soldiers several running y:72 size:0.8
+      barak 28 running stern holding:sword size:1.25 y:96 focus
+      iron-chariot 58 rotate:10 size:1.15
+      iron-chariot 68 back size:1.2
       sisera 85 running afraid size:1.2
   - from: 17
     title: Jael’s tent

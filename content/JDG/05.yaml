@@ -32,11 +32,12 @@ scenes:
     title: The stars and the river fight
     alt: Under shooting stars, the river Kishon sweeps Sisera’s empty chariots away.
     picture: |
-      sea night starry
+      river night starry
       fighting-stars
-      river-wave 32 y:74 size:1.2
-      chariot 72 water color:gray rotate:24 size:1.2 y:76 focus
-      wheel 50 water y:92
+      river-wave 28 water size:1.2
+      iron-chariot 70 water rotate:20 size:1.5 focus
+      helmet 36 rotate:40
+      shield 66 size:0.8
   - from: 24
     title: Like the rising sun
     alt: A great sun rises over an empty road while Sisera’s mother watches from her lattice window.

@@ -32,11 +32,12 @@ scenes:
     alt: A family hides in a cave while Midian’s camels carry off the harvest.
     picture: |
       cave noon
-      camel 52 back loaded walking size:1.4
-      zebah 68 back carrying holding:sheaf
+      camel 44 back loaded walking size:1.1
+      midianite-raider 64 back carrying sly holding:sheaf size:1.2
       woman 14 cradling worried focus
       boy 32 sitting afraid
       man 84 left kneeling afraid
+      basket 56 empty size:1.3
   - from: 11
     title: A mighty man in hiding
     event: true
@@ -44,11 +45,11 @@ scenes:
     picture: |
       hills afternoon
       oak 80 middle
-      winepress 32 empty size:0.8
-      gideon 30 striking amazed y:84 size:0.85 focus
-      sheaf 12 y:98
+      winepress 32 empty size:1.05 y:94
+      gideon 28 working amazed holding:staff y:79 size:0.8 focus
+      sheaf 9 y:98
       angel-of-judges 80 left blessing happy
-      grain-heap 52 size:0.7 y:98
+      grain-heap 58 size:0.7 y:98
   - from: 19
     title: Fire from the rock
     event: true
@@ -56,11 +57,12 @@ scenes:
     picture: |
       hills dusk
       oak 16 middle
-      rock 52 size:1.4
-      fire 52 size:2.3 y:76
-      flatbread on:rock size:0.8
-      angel-of-judges 20 striking holding:staff
-      gideon 84 left shielding amazed focus
+      rock 54 size:1.1
+      fire 54 size:1.9 y:80
+      flatbread on:rock
+      pot 70 y:98
+      angel-of-judges 22 working calm holding:staff
+      gideon 86 left shielding amazed focus
   - from: 25
     title: The idol comes down
     event: true
@@ -75,11 +77,13 @@ scenes:
   - from: 33
     title: A bowl full of dew
     event: true
-    alt: At dawn Gideon wrings a dripping, woolly fleece into a bowl.
+    alt: At dawn Gideon holds up a woolly fleece, and the dew streams from it into a bowl.
     picture: |
-      threshing-floor dawn close
-      gideon 30 offering amazed size:1.1
+      pasture dawn close
+      gideon 24 blessing amazed size:1.05
       dripping-fleece 62 size:1.15 focus
+      sheep 88 back left
+      sparkles 62 y:40 size:0.7
 
 echoes: |
   12 The LORD is with you

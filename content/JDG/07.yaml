@@ -20,53 +20,52 @@ scenes:
   - from: 1
     title: The test at the water
     event: true
-    alt: Gideon watches as one soldier drinks from his hand and others bow right down to the stream.
+    alt: Gideon points to a soldier who drinks from his hands, while a dog laps at the stream and other men stoop to the water.
     picture: |
       river morning
-      gideon 87 left armored pointing size:0.9
-      soldier 16 kneeling happy focus
-      soldier 56 left prostrate y:91 size:0.9
-      soldier 42 back prostrate
-      soldier 62 back left prostrate
-      pool 36 y:98 size:0.8
+      gideon 88 left armored pointing happy
+      soldier 20 praying happy size:1.3 focus
+      handful-of-water 33 y:74 size:1.1
+      dog 58 grazing y:82 size:1.2
+      soldier 42 back gleaning
+      soldier 64 back left gleaning
   - from: 9
     title: The dream of the barley loaf
     event: true
     alt: Gideon listens in the dark as a Midianite tells of a giant loaf knocking a tent upside down.
     picture: |
       camp night
-      dream 60 day size:1.15 focus
+      dream 50 day size:1.1 focus
       bread in:dream 22 y:85 rotate:30 size:1.5
       tent in:dream 72 flying y:50 rotate:160 size:1.2
-      soldier 34 sitting afraid
-      soldier 62 left sitting amazed
-      campfire 48 size:0.6
-      gideon 88 left thinking happy
+      midianite-raider 20 sitting afraid
+      midianite-raider 60 left sitting amazed color:purple
+      campfire 40 size:0.6
+      gideon 87 left kneeling happy
+      bush 86 y:100 size:0.8
   - from: 16
     title: Break the pitchers!
     event: true
-    alt: Pitchers shatter, torches blaze and horns sound in a ring of fire around the camp.
+    alt: Gideon’s pitcher shatters and his torch blazes, as horns sound and a ring of torches surrounds Midian’s tents.
     picture: |
-      valley night
+      pasture night starry
       torch-ring
-      camp 50 far size:1.5 y:66
-      glow 48
-      gideon 48 armored blowing focus
-      soldier 12 reaching stern size:0.9
-      soldier 88 left reaching stern size:0.9
-      bursting-pitcher 27 y:37 size:0.85
-      bursting-pitcher 73 y:37 size:0.85
+      bursting-pitcher 41 y:42 size:0.85
+      gideon 21 armored reaching happy size:1.05 y:99 focus
+      soldier 87 left blowing size:0.9 y:99
+      broken-jar 52 y:96 size:1.2
   - from: 22
     title: Midian runs away
     event: true
-    alt: Midianites and their camels flee from their toppled tents toward the Jordan.
+    alt: The Midianites and their camel flee from a toppled tent at dawn.
     picture: |
-      river dawn
-      tent 20 back rotate:-25 size:0.8
-      camel 32 walking speaking size:0.9
-      zalmunna 62 running afraid focus
-      zebah 86 running afraid
-      broken-jar 10
+      desert dawn wide
+      tent 18 middle rotate:-22 size:0.75 y:76
+      camel 56 middle walking speaking
+      midianite-raider 36 running afraid size:1.15 y:98
+      zalmunna 62 running afraid size:1.15 y:98 focus
+      zebah 86 running afraid size:1.15 y:96
+      broken-jar 12 y:96
 
 notes: |
   25 | violent | Two princes of Midian, Oreb and Zeeb, are caught and killed.

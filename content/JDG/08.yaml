@@ -25,13 +25,12 @@ scenes:
   - from: 1
     title: A gentle answer
     event: true
-    alt: Gideon holds out a big bunch of grapes to calm the angry men of Ephraim.
+    alt: Gideon holds out a big bunch of grapes to calm an angry man of Ephraim.
     picture: |
-      vineyard morning
+      vineyard morning close
       gideon 20 armored offering happy
-      grapes 42 flying y:60 size:1.9 focus
-      man 66 left refusing angry
-      soldier 87 left thinking
+      grapes 46 flying y:52 size:1.5 focus
+      man-of-ephraim 80 left refusing angry
   - from: 4
     title: Tired, hungry and turned away
     event: true

@@ -22,14 +22,14 @@ scenes:
   - from: 1
     title: Abimelech grabs a crown
     event: true
-    alt: By the oak and pillar of Shechem, Abimelech lifts a crown for himself, with silver at his feet.
+    alt: By the oak and pillar of Shechem, Abimelech wears a crown and waves a scepter, with silver at his feet.
     picture: |
-      hills sunset cloudy
+      hills sunset
       oak 76 middle
-      standing-stone 78
-      abimelech-son-of-gideon 34 raising sly holding:crown focus
-      coins 56
-      money-bag 12
+      standing-stone 82
+      abimelech-son-of-gideon 34 raising sly holding:scepter size:1.2 focus
+      coins 62 count:4
+      money-bag 10 size:1.4
   - from: 7
     title: The trees choose a king
     event: true
@@ -54,14 +54,15 @@ scenes:
   - from: 34
     title: Only shadows?
     event: true
-    alt: At dawn Gaal points to soldiers coming down the mountain, and Zebul shrugs.
+    alt: At dawn Gaal points to soldiers coming down from the hills, and Zebul shrugs.
     picture: |
       hills dawn
-      mountain 74 back size:0.7
-      crowd 76 back soldiers few left walking y:62
+      crowd 66 far soldiers several left walking y:50
+      crowd 88 far soldiers several left walking y:54
+      crowd 80 back soldiers several left walking
       gate 10 middle size:0.7
       gaal 44 pointing afraid focus
-      zebul 18 shrugging sly
+      zebul 17 shrugging sly
   - from: 42
     title: Branches from Mount Zalmon
     alt: Grim Abimelech and his men cut branches in the forest and carry them off.
@@ -77,9 +78,9 @@ scenes:
     picture: |
       hills afternoon wide
       village 20 back
-      tower 62 size:0.85 focus
-      woman 60 left offering stern holding:millstone y:37 size:0.95
-      abimelech-son-of-gideon 34 looking-up afraid holding:torch size:1.1
+      tower 64 size:0.85 y:97 focus
+      woman 62 middle left offering stern holding:millstone y:54 size:1.7
+      abimelech-son-of-gideon 30 looking-up afraid holding:torch size:1.3
 
 notes: |
   5 | violent | Abimelech kills his brothers, but Jotham, the youngest, hides and is safe.

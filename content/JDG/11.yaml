@@ -49,9 +49,9 @@ scenes:
     alt: A messenger holds out Jephthah’s scroll, but the king of Ammon refuses it from his throne.
     picture: |
       hall sunset
-      throne 74 left
-      king on:throne left refusing angry focus
-      servant 24 offering worried holding:scroll
+      throne 74 left size:1.15
+      king-of-ammon on:throne left refusing angry focus
+      young-attendant 22 offering worried holding:scroll size:1.2
   - from: 29
     title: Tambourines at the door
     alt: Jephthah’s daughter dances out of the house with a tambourine, and her father covers his face.

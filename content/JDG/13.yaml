@@ -44,14 +44,14 @@ scenes:
   - from: 15
     title: Up in the flame
     event: true
-    alt: The angel rises to the sky in the altar’s towering flame as Manoah and his wife fall to the ground.
+    alt: The angel rises to the sky in the altar’s towering flame as Manoah and his wife fall to their knees.
     picture: |
       hills dusk
-      altar 50 unlit
-      ascending-flame 50 y:77 size:0.9
-      angel-of-judges 50 flying y:36 praising size:0.75 focus
-      manoah 17 prostrate size:0.8
-      manoahs-wife 85 left kneeling amazed
+      altar 50 unlit size:0.85
+      ascending-flame 50 y:80 size:0.85
+      angel-of-judges 50 flying y:31 welcoming peaceful size:0.8 focus
+      manoah 16 kneeling amazed
+      manoahs-wife 85 left praying
   - from: 24
     title: Baby Samson
     event: true

@@ -20,12 +20,12 @@ scenes:
   - from: 1
     title: A lion in the vineyard
     event: true
-    alt: A huge young lion leaps roaring at long-haired Samson among the vines.
+    alt: A huge young lion springs roaring at long-haired Samson among the vines.
     picture: |
       vineyard afternoon
-      samson 22 wrestling size:1.1
-      lion 70 left roaring flying y:58 rotate:22 size:1.3 focus
-      glow 22
+      samson 22 wrestling size:1.2
+      lion 70 left roaring walking y:88 rotate:12 size:1.2 focus
+      grapes 48 y:98
   - from: 8
     title: A handful of honey
     event: true
@@ -39,16 +39,17 @@ scenes:
   - from: 10
     title: The riddle at the feast
     event: true
-    alt: At the wedding table Samson points to a prize garment while the Philistine guests puzzle over his riddle.
+    alt: At the wedding table Samson tells his riddle, and the guests puzzle beside a line of prize clothes.
     picture: |
-      hall afternoon
-      samson 18 pointing-up sly focus
-      philistine 66 middle left thinking worried
-      philistine 85 left shrugging
-      table 48
-      fruit 41 on:table
-      cup 55 on:table
-      tunic 44 flying y:32 size:0.7
+      vineyard afternoon
+      washing-line 46 middle laundry size:0.9
+      samson 17 speaking sly focus
+      philistine 69 left thinking worried
+      philistine 89 left thinking worried
+      question-bubble 76 y:20
+      table 44 y:97 size:0.9
+      fruit 38 on:table
+      cup 50 on:table
   - from: 15
     title: The secret slips out
     event: true

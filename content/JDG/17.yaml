@@ -42,9 +42,9 @@ scenes:
       house 50 back
       micah 18 offering happy focus
       tunic 38 flying y:68 size:0.7
-      levite 80 youth left happy holding:staff
+      levite-of-micah 78 left happy holding:staff size:1.1
       coins 54
-      bundle 93
+      bundle 92
 
 echoes: |
   9 Where did you come from

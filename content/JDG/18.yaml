@@ -26,12 +26,12 @@ scenes:
     picture: |
       hills sunset wide
       house 84 middle size:0.9
-      levite 88 youth left speaking size:1.25 focus
-      stranger 64 pointing amazed size:1.15
-      man 49 holding:staff size:1.15
-      man 35 holding:staff size:1.15
-      man 21 holding:bundle size:1.15
-      man 7 holding:staff size:1.15
+      levite-of-micah 88 left speaking size:1.3 focus
+      first-danite-scout 62 pointing amazed size:1.25
+      second-danite-scout 48 holding:staff size:1.25
+      man 35 holding:staff size:1.2
+      man 21 holding:bundle size:1.2
+      man 8 holding:staff size:1.2
   - from: 7
     title: Quiet Laish
     event: true
@@ -42,26 +42,28 @@ scenes:
       village 66 back size:0.9
       spring 58 middle size:0.7
       sheep 84 grazing left
-      stranger 18 kneeling sly size:1.15 focus
+      first-danite-scout 18 kneeling sly size:1.15 focus
       bush 26 y:99 size:1.2
   - from: 14
     title: Hush, and come with us
     event: true
     alt: Men of Dan run off with Micah’s silver idol and ephod while the young priest stares.
     picture: |
-      street dusk
-      levite 14 youth shrugging amazed
-      stranger 48 running sly holding:ephod
-      man 78 balancing sly holding:idol focus
+      hills sunset
+      house 16 back
+      levite-of-micah 16 shrugging amazed
+      second-danite-scout 46 running sly holding:ephod
+      first-danite-scout 76 offering sly focus
+      idol 89 flying y:53 color:silver size:0.85
   - from: 21
     title: You have taken my gods!
     event: true
-    alt: Micah chases a cart that is carrying his idol away, and a soldier bars the road.
+    alt: Micah chases a cart that is carrying his idol away, and a man of Dan bars the road.
     picture: |
       road afternoon
       micah 18 running crying
-      soldier 50 left refusing
-      cart 80 size:0.75
+      first-danite-scout 50 left refusing
+      cart 78 size:0.75
       idol on:cart color:silver size:1.5 focus
   - from: 27
     title: A city called Dan

@@ -38,10 +38,10 @@ scenes:
       road sunset wide
       city 62 back size:1.2
       donkey 17 loaded walking
-      servant 38 youth walking tired
+      young-attendant 38 walking tired size:1.1
       donkey 62 saddled walking focus
       levites-wife on:donkey riding
-      levite-of-ephraim 86 pointing
+      levite-of-ephraim 85 pointing size:1.1
   - from: 16
     title: One open door
     alt: An old man with a lantern welcomes the travelers who are sitting in the street with their donkey.

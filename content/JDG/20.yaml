@@ -60,13 +60,13 @@ scenes:
       soldier 86 left shielding
   - from: 41
     title: The rock of Rimmon
-    alt: A few tired men huddle with their wolf banner on top of a great rock in the wilderness.
+    alt: Two tired men keep watch with their wolf banner on top of a great rock in the wilderness.
     picture: |
       wilderness sunset
       flat-topped-cliff 50 size:0.95 focus
       banner 62 wolf y:40 size:0.5
-      soldier 40 sitting tired y:40 size:0.6
-      soldier 54 left sitting sad y:40 size:0.6
+      soldier 38 left sitting tired y:40 size:0.6
+      soldier 53 sitting sad y:40 size:0.6
 
 notes: |
   4-6 | sexual | The Levite tells the tribes how the men of Gibeah caused his wife’s death.

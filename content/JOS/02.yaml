@@ -43,8 +43,8 @@ scenes:
     picture: |
       hills night starry
       rahabs-window
-      second-jericho-spy 41 reaching flying y:60 size:0.8 worried focus
-      first-jericho-spy 15 looking-up size:0.8
+      second-jericho-spy 39 reaching flying y:62 size:0.8 worried focus
+      first-jericho-spy 14 looking-up size:0.8
       moon 14 y:16
   - from: 22
     title: Three days in the hills

@@ -23,24 +23,22 @@ scenes:
   - from: 7
     title: At the water’s edge
     event: true
-    alt: Joshua points to the wide Jordan, and the priests carry the ark to the water’s edge.
+    alt: Joshua stands in a beam of light and sends the priests with the ark to the very edge of the Jordan.
     picture: |
       river noon
-      jordan-ark-bearers 63 size:0.72 y:88 focus
-      joshua 12 pointing size:0.85 y:97
-      palm 88 back
+      light-beam 16
+      jordan-ark-bearers 66 size:0.66 y:85 focus
+      joshua 16 pointing happy size:0.9 y:98
   - from: 14
     title: Across on dry ground
     event: true
     alt: The river towers up in one heap while the priests hold the ark and families cross the dry riverbed.
     picture: |
       dry-jordan morning wide
-      jordan-ark-bearers 60 middle size:1.5 y:74 focus
-      light 60
-      crowd 20 families few walking amazed y:97
-      girl 52 dancing y:96
-      sheep 68 walking y:96
-      boy 85 running joyful y:96
+      jordan-column
+      light 50
+      jordan-ark-bearers 46 y:96 focus
+      girl 84 left pointing-up joyful y:97 size:1.25
 
 echoes: |
   5 the LORD will do wonders

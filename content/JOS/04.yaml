@@ -25,12 +25,14 @@ scenes:
   - from: 10
     title: The river comes back
     event: true
-    alt: The priests carry the ark up the bank, and a great wave of the Jordan rushes back behind them.
+    alt: The priests stand safely on the bank with the ark, and the Jordan comes rushing back with leaping fish.
     picture: |
       river afternoon
-      river-wave 35 middle size:1.15 y:80 focus
-      jordan-ark-bearers 68 size:0.68
-      fish 52 flying y:28 rotate:-30
+      river-wave 31 water size:0.95 focus
+      fish 56 flying y:36 rotate:-30
+      fish 68 flying y:44 rotate:30 color:orange
+      jordan-ark-bearers 68 size:0.55 y:99
+      frog 24
   - from: 19
     title: What do these stones mean?
     event: true

@@ -26,14 +26,10 @@ scenes:
   - from: 8
     title: Once around, and not a word
     event: true
-    alt: Priests with rams’ horns lead the golden ark around Jericho’s high walls.
+    alt: Seven priests with rams’ horns lead the golden ark in a great ring around Jericho’s walls.
     picture: |
       desert noon wide
-      walled-jericho 50 back
-      jordan-ark-bearers 28 focus
-      priest 62 blowing
-      priest 76 blowing
-      priest 90 blowing
+      jericho-march focus
   - from: 15
     title: The wall falls flat
     event: true
@@ -41,11 +37,11 @@ scenes:
     picture: |
       desert noon wide
       falling-jericho 50 back y:72 focus
-      priest 10 blowing y:98
-      priest 26 blowing y:98
-      joshua 50 armored praising y:99
-      priest 74 left blowing y:98
-      soldier 90 left praising y:98
+      priest 11 blowing y:99 size:1.3
+      priest 30 blowing y:96
+      joshua 52 armored praising y:99 size:1.1
+      soldier 70 left praising y:96
+      priest 89 left blowing y:99 size:1.1
   - from: 22
     title: A promise kept to Rahab
     event: true

@@ -20,12 +20,13 @@ scenes:
     alt: Frightened soldiers of Israel drop their shields and run from the little town of Ai.
     picture: |
       hills afternoon cloudy
-      city 78 far
-      soldier 20 left running afraid focus
-      soldier 50 left running afraid
-      shield 74 rotate:60
-      helmet 88
-      crowd 78 back soldiers few left running angry
+      city 80 far size:0.8
+      soldier 18 left running afraid focus
+      soldier 44 left running afraid
+      shield 66 rotate:60 y:98
+      helmet 84 y:98
+      canaanite-soldier 68 middle left running angry size:0.8
+      canaanite-soldier 88 middle left running angry holding:spear size:0.8
   - from: 6
     title: Joshua on his face
     event: true

@@ -18,22 +18,23 @@ scenes:
   - from: 1
     title: Dressing up in rags
     event: true
-    alt: Sly Gibeonites load a donkey with old sacks, worn-out sandals and a patched wineskin.
+    alt: Sly Gibeonites in patched clothes load a donkey with old sacks, sandals, a wineskin and moldy bread.
     picture: |
       street morning
       donkey 50 loaded size:0.85
-      poor-man 17 carrying sly focus
-      poor-man 88 left thinking sly
-      waterskin 72 y:98 size:1.3
+      first-gibeonite 19 carrying sly focus
+      second-gibeonite 87 left thinking sly
+      waterskin 72 y:98 size:1.1
       sandals 34 y:99
+      moldy-loaf 52 y:99 size:0.7
   - from: 6
     title: Just look at our bread
     event: true
     alt: A ragged traveler holds out a big, moldy loaf while Joshua rubs his chin.
     picture: |
       camp noon close
-      poor-man 22 offering sly
-      moldy-loaf 48 y:63 size:1.1 focus
+      first-gibeonite 22 offering sly
+      moldy-loaf 46 y:62 size:1.1 focus
       joshua 80 left thinking worried
       fly 48 flying y:36 count:3 size:0.5
       sandals 50
@@ -43,11 +44,11 @@ scenes:
     alt: Outside Gibeon one man chops wood and another carries water, as Joshua looks on.
     picture: |
       hills afternoon
-      city 60 far
-      poor-man 20 striking holding:axe focus
-      firewood 42 size:1.3
-      poor-man 64 balancing
-      joshua 89 left thinking stern
+      city 50 far size:0.8
+      first-gibeonite 14 tired holding:axe focus
+      firewood 38 size:1.4
+      second-gibeonite 64 balancing
+      joshua 88 left thinking stern
 
 echoes: |
   5 dry and moldy

@@ -31,13 +31,14 @@ scenes:
   - from: 7
     title: Hailstones from the sky
     event: true
-    alt: Amorite soldiers run downhill with their shields over their heads as huge hailstones fall.
+    alt: Amorite soldiers drop a shield and run as huge hailstones fall.
     picture: |
-      road hail
+      road storm
       great-hailstones
-      soldier 24 balancing afraid holding:shield focus
-      soldier 54 running afraid
-      soldier 82 balancing afraid holding:shield
+      canaanite-soldier 20 running afraid focus
+      canaanite-soldier 52 shielding
+      canaanite-soldier 82 running afraid
+      shield 38 y:99 size:0.8
   - from: 12
     title: Sun, stand still!
     event: true

@@ -10,23 +10,23 @@ scenes:
   - from: 1
     title: As many as the sand
     event: true
-    alt: King Jabin gathers horses, chariots and a huge army beside the waters of Merom.
+    alt: King Jabin leads a line of horses and chariots beside the waters of Merom.
     picture: |
       river morning
-      crowd 56 back soldiers many left
-      chariot 30 size:0.9
-      jabin on:chariot pointing angry focus
-      horse 74 size:0.9
+      iron-chariot-team 18 back size:0.7
+      iron-chariot-team 50 back size:0.7 color:white
+      iron-chariot-team 82 back size:0.7 color:black
+      iron-chariot-team 50 jabin size:0.78 y:98 focus
   - from: 6
     title: The chariots burn
     event: true
     alt: Joshua watches as the empty chariots of Hazor go up in flames.
     picture: |
       valley dusk
-      chariot 64 color:gray focus
-      fire 56 size:2.2 y:86
-      chariot 84 back
-      fire 82 back size:2
+      iron-chariot 62 size:1.15 focus
+      fire 58 size:2.2 y:86
+      iron-chariot 88 back
+      fire 86 back size:2
       smoke 60 middle size:1.4 y:55
       joshua 15 armored stern holding:spear
   - from: 16

@@ -25,15 +25,14 @@ scenes:
       eleazar 89 vestments left offering holding:scroll size:1.25
   - from: 7
     title: Manasseh reaches the sea
-    alt: Manasseh’s banner flies on the seashore, where a boy waves to a fishing boat.
+    alt: Manasseh’s banner and a boundary stone stand on the seashore, where a boy waves to a boat.
     picture: |
       seashore afternoon
-      boat 68 water size:0.85
-      man on:boat left waving size:0.7
-      banner 15 grain
-      boy 40 waving size:1.2 focus
-      net 66
-      fish 84 y:94
+      boat 72 water size:0.7
+      banner 16 grain size:1.1
+      boy 42 waving size:1.3 focus
+      boundary-stone 66 y:96
+      sheaf 86 y:96
   - from: 14
     title: Go up to the forest
     event: true

@@ -42,14 +42,14 @@ scenes:
       boundary-stone 86
   - from: 21
     title: Benjamin’s towns
-    alt: From a hilltop by the wolf banner, a girl points out Benjamin’s towns, from Jericho’s palms to Jerusalem’s walls.
+    alt: A girl by Benjamin’s wolf banner points up at twenty-six little towns on the hills.
     picture: |
-      summit sunset
-      city 76 back size:0.55
-      village 44 far size:0.7
-      palm 44 back size:0.7
-      girl 30 pointing joyful size:1.35 focus
-      banner 12 wolf size:0.85
+      desert morning
+      town-hills twenty-six
+      banner 12 wolf size:0.68 y:99
+      girl 34 pointing-up joyful size:1.1 y:97 focus
+      palm 88 size:0.5 y:99
+      sheep 64 size:0.8
 
 echoes: |
   1 the Tent of Meeting

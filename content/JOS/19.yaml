@@ -58,11 +58,10 @@ scenes:
     alt: Old Joshua happily builds his own house in the hills, and a child brings him bricks.
     picture: |
       hills morning
-      house 30 middle size:0.75
-      ladder 10 middle size:0.8
-      joshua 44 old striking happy holding:hammer focus
-      boy 78 left offering happy holding:bricks size:1.2
-      bricks 62
+      house 26 size:0.85
+      joshua 62 old left striking happy holding:hammer focus
+      boy 87 left offering happy holding:bricks size:1.15
+      bricks 44 y:99
 
 echoes: |
   9 in the middle

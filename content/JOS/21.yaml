@@ -20,13 +20,14 @@ scenes:
       goat 60 size:0.85
   - from: 9
     title: Thirteen towns for the priests
-    alt: A priest and his little son arrive at the gate of Hebron with a lamb.
+    alt: A priest shows his little son thirteen towns on the green hills, with their sheep beside them.
     picture: |
-      city-gate morning
-      priest 20 walking happy holding:bundle focus
-      boy 44 walking joyful color:white
-      lamb 62 walking
-      caleb 86 old left waving
+      desert dawn
+      town-hills thirteen
+      priest 20 pointing-up happy size:0.78 y:98 focus
+      boy 44 walking joyful color:white size:0.9 y:97
+      lamb 62 walking y:96
+      sheep 84 grazing size:0.8
   - from: 20
     title: Levites in every tribe
     alt: A Levite teaches children from a scroll while cows graze around the towns behind him.
@@ -41,14 +42,13 @@ scenes:
       boy 82 left sitting amazed
   - from: 34
     title: Forty-eight towns in all
-    alt: A Levite of Merari’s family drives an ox wagon toward his new town, and a neighbor waves.
+    alt: A Levite with an ox wagon cheers below hills covered with forty-eight little towns.
     picture: |
-      road morning
-      village 74 back size:0.8
-      cart 26 covered size:0.9 focus
-      ox 64 walking size:0.75
-      levite 44 middle walking happy holding:goad
-      woman 90 left waving
+      desert noon
+      town-hills forty-eight
+      cart 22 covered size:0.75 y:97 focus
+      ox 54 walking size:0.62 y:97
+      levite 82 left praising size:0.68 y:97
   - from: 43
     title: Every promise kept
     alt: A family rests under its own fig tree at sunset, with milk, honey and grapes.

@@ -29,10 +29,10 @@ scenes:
     alt: Men pile up an enormous stone altar beside the Jordan.
     picture: |
       river morning
-      witness-altar 54 size:1.05 focus
-      ladder 24 rotate:12 size:0.9
+      witness-altar 52 size:0.9 focus
       man 11 carrying holding:stone size:0.8
-      man 90 left balancing holding:stone size:0.8
+      man-of-gad 90 left balancing holding:stone size:0.8
+      stone 24 y:99 count:3
   - from: 13
     title: What have you done?
     event: true
@@ -42,18 +42,18 @@ scenes:
       witness-altar 60 back size:1.7
       elder 10 stern
       phinehas 32 pointing angry focus
-      man 84 left shrugging amazed
+      man-of-gad 84 left shrugging amazed
   - from: 21
     title: It is for our children
     event: true
-    alt: A father of Reuben kneels with his children by the great altar and explains, thinking of God’s tent.
+    alt: A father of Gad kneels with his children by the great altar and explains, thinking of God’s tent.
     picture: |
       hills afternoon
-      witness-altar 18 middle size:0.75
-      man 40 kneeling happy focus
-      girl 64 left happy
-      boy 82 left looking-up
-      dream 68 size:0.9
+      witness-altar 22 middle size:0.95
+      man-of-gad 46 kneeling happy focus
+      girl 69 left happy
+      boy 86 left looking-up
+      dream 70 size:0.9
       tabernacle in:dream
   - from: 30
     title: Brothers again
@@ -61,9 +61,9 @@ scenes:
     alt: Phinehas hugs a man of Gad beside the river, their sword and shield laid on the ground.
     picture: |
       river sunset
-      witness-altar 82 back
-      phinehas 41 embracing joyful focus
-      man 58 left embracing joyful
+      witness-altar 82 back size:1.2
+      phinehas 39 embracing joyful focus
+      man-of-gad 58 left embracing joyful
       shield 16
       sword 76 rotate:85
       dove 24 y:24

@@ -28,14 +28,13 @@ scenes:
       idol 88 middle left
   - from: 12
     title: The good land and the thorns
-    alt: Joshua shows a boy a basket of good fruit on one side, and thorns and a net on the other.
+    alt: Old Joshua shows a basket of good fruit on one side, and thorns and a trap on the other.
     picture: |
-      field cloudy
+      pasture cloudy
       basket 13 fruit size:1.6
-      joshua 42 old shrugging focus
-      boy 62 left thinking
-      thornbush 83 size:0.85
-      net 84 y:99
+      joshua 35 old shrugging focus
+      thornbush 58 back size:1.3
+      cage-trap 74 size:0.95 y:97
 
 echoes: |
   6 be very courageous

@@ -9,4 +9,8 @@ export const JOSHUA_LOOKS: LookTable = {
   'king-of-ai': createMan('olive', 'crimson', 'gold', 'crown', 'sash', 'squareBeard'),
   'adoni-zedek': createMan('indigo', 'saffron', 'gold', 'crown', 'mantle', 'longBeard', 'blackHair'),
   achsah: createWoman('orange', 'sky', 'white', 'dotted', 'necklace'),
+  'first-gibeonite': createMan('olive', 'umber', 'sand', 'tunic', 'patched', 'curly', 'chestnutHair'),
+  'second-gibeonite': createMan('gray', 'camel', 'rust', 'tunic', 'patched', 'cap', 'shortBeard', 'lightSkin'),
+  'canaanite-soldier': createMan('wine', 'charcoal', 'gray', 'armor', 'fez', 'squareBeard'),
+  'man-of-gad': createMan('blue', 'camel', 'sand', 'scarf', 'banded', 'brownSkin'),
 };

@@ -1,3 +1,4 @@
+import { mixColors } from '../../color';
 import { drawSparkle, drawStripes, drawWriting } from '../../materials/ornaments';
 import {
   DARK_WOOD,
@@ -22,10 +23,21 @@ import {
   drawSphere,
 } from '../../materials/surfaces';
 import { type Billow, drawBillows } from '../../nature/skyShapes';
-import { CANVAS_SIZE, type PartTable } from '../../part';
-import { applyTransform, createGradient, drawCircle, drawEllipse, drawPath, drawRepeated, drawStroke } from '../../svg';
+import { CANVAS_SIZE, type PartContext, type PartTable } from '../../part';
+import {
+  applyTransform,
+  createGradient,
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawRepeated,
+  drawStroke,
+  mapColors,
+} from '../../svg';
+import { drawKitPart } from '../kitParts';
 
 const FOOTPRINT_COUNT = 30;
+const STATUE_SCALES: Readonly<Record<string, number>> = { eagle: 0.7, calf: 0.7, fish: 1.25 };
 const WAVE_FOAM: readonly Billow[] = [
   [-150, -410, 22],
   [-110, -452, 30],
@@ -118,7 +130,44 @@ const drawSaltCrust = (): string =>
   drawSparkle(-70, -92, 16) +
   drawSparkle(96, -70, 12);
 
+function drawAnimalStatue({ options }: PartContext): string {
+  const animal = drawKitPart(`${options.animal} perched`, { y: -108, scale: STATUE_SCALES[options.animal] });
+  return (
+    drawBlock(-56, -100, 112, 100, STONE) +
+    drawBlock(-72, -116, 144, 22, STONE) +
+    drawBlock(-72, -20, 144, 20, STONE) +
+    mapColors(animal, (color) => mixColors(color, GOLD, 0.68))
+  );
+}
+
+function drawCageTrap(): string {
+  const cage =
+    drawRepeated(7, (index) => drawRod(`M${-35 * (index + 1)} 0V-170`, PALE_WOOD, 8)) +
+    drawRod('M0-85H-280', PALE_WOOD, 8) +
+    drawRod('M0 0V-170H-280V0Z', WOOD, 15);
+  return (
+    drawKitPart('jewels', { x: -40, scale: 1.2 }) +
+    drawRod('M-140 0L-122-150', DARK_WOOD, 11) +
+    applyTransform({ x: 110, y: -6, rotation: 32 }, cage)
+  );
+}
+
+const drawShoulderRide = (): string =>
+  drawKitPart('benjamin child praising', { x: -34, y: -262, scale: 0.95 }) +
+  drawKitPart('man-of-gad walking happy', {}) +
+  drawStroke('M-52-262L-38-208M46-258L46-212', '#e2ae7f', 22) +
+  drawStroke('M-42-200h16M42-204h16', DARK_WOOD, 14);
+
 export const PROP_PARTS: PartTable = {
+  'animal-statue': {
+    width: 170,
+    height: 270,
+    isLuminous: true,
+    options: { animal: Object.keys(STATUE_SCALES) },
+    draw: drawAnimalStatue,
+  },
+  'cage-trap': { width: 360, height: 310, isOpenwork: true, draw: drawCageTrap },
+  'shoulder-ride': { width: 200, height: 520, draw: drawShoulderRide },
   'acacia-ark': { width: 268, height: 230, draw: drawAcaciaArk },
   'plastered-stone': { width: 220, height: 424, draw: drawPlasteredStone },
   'salt-crust': { width: 440, height: 108, draw: drawSaltCrust },

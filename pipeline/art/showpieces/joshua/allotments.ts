@@ -1,6 +1,6 @@
-import { drawMasonry } from '../../materials/ornaments';
+import { tintColor } from '../../color';
 import { BLUE, DARK_WOOD, LEAF, LINEN, SCARLET, STONE, WATER, WHITE, YELLOW } from '../../materials/palette';
-import { drawBlock, drawSolid } from '../../materials/surfaces';
+import { drawBlock, drawOval, drawPanel, drawSolid } from '../../materials/surfaces';
 import { drawPool } from '../../nature/landforms';
 import { drawBush } from '../../nature/plants';
 import { drawBillows, drawSparkle } from '../../nature/skyShapes';
@@ -29,6 +29,9 @@ const SURVEYED_PORTIONS = [
 
 // prettier-ignore
 const REFUGE_CITY_POSITIONS: readonly Point[] = [[0, -395], [-25, -250], [-40, -100], [150, -380], [150, -255], [160, -120]];
+
+/** Bottom to top. */
+const ALTAR_COURSE_STONE_COUNTS = [6, 5, 6, 5, 4, 5];
 
 const drawCitySymbol = ([x, y]: Point): string =>
   applyTransform(
@@ -77,10 +80,17 @@ const drawCascade = (x: number, topY: number, baseY: number): string =>
   );
 
 const drawCliff = (): string =>
-  drawSolid(
-    'M-250 0L-215-230L-165-290L-150-440H140L175-300L220-240L250 0Z',
+  drawPanel(
+    'M-250 0L-232-110L-204-136L-215-230L-172-284L-180-372L-150-440H140L168-392L160-316L216-244L206-150L236-112L250 0Z',
     '#c08f62',
-    drawStroke('M-215-230l110 14M175-300l-90 24M-150-370l80 8M120-130l110-14M-230-90l100 12', '#8c6244', 7),
+    drawPath('M50-440L84-340L56-262L120-170L96-84L130 0H260V-440Z', '#6b4029', 0.28) +
+      drawPath('M-190-440H-84L-112-350L-92-270L-150-180L-132-90L-176 0H-260Z', '#f3d6a8', 0.3) +
+      drawPath('M-170-440H170V-408L90-420L20-404L-60-420L-170-402Z', '#e6c08e') +
+      drawStroke(
+        'M-172-284l96 16 60-12M160-316l-70 22M-204-136l110 18 70-14M206-150l-96 20M-20-380l-14 60M10-210l20 70-18 62',
+        '#8c6244',
+        5,
+      ),
   );
 
 const drawTieredSprings = ({ getRandom }: PartContext): string =>
@@ -128,25 +138,30 @@ const drawSaltMounds = (): string =>
     )
     .join('');
 
-const drawWitnessAltar = (): string =>
-  drawPath('M-170-440v-60l60 60M170-440v-60l-60 60', STONE) +
-  [
-    [170, 445],
-    [215, 170],
-    [260, 85],
-  ]
-    .map(
-      ([halfWidth, height]) =>
-        drawBlock(
-          -halfWidth,
-          -height,
-          2 * halfWidth,
-          height,
-          STONE,
-          drawMasonry(-halfWidth, -height, 2 * halfWidth, height, STONE, 43),
-        ) + drawRect(-halfWidth - 8, -height, 2 * halfWidth + 16, 16, '#d2c9bf', 5),
-    )
-    .join('');
+function drawWitnessAltar({ getRandom }: PartContext): string {
+  const courses = ALTAR_COURSE_STONE_COUNTS.map((stoneCount, course) => {
+    const y = -course * 62 - 33;
+    const width = 520 - course * 18;
+    const stoneWidth = width / stoneCount;
+    return (
+      drawRect(16 - width / 2, y - 30, width - 32, 62, '#6f6660', 12) +
+      drawRepeated(stoneCount, (index) =>
+        drawOval(
+          (index + 0.5) * stoneWidth - width / 2,
+          y,
+          stoneWidth / 2 + 3,
+          34,
+          tintColor(STONE, getRandom() * 0.4),
+        ),
+      )
+    );
+  });
+  const horns = drawSolid(
+    'M-226-380Q-244-430-228-470Q-200-424-156-380ZM226-380Q244-430 228-470Q200-424 156-380Z',
+    STONE,
+  );
+  return courses.join('') + horns + drawBlock(-232, -404, 464, 44, STONE);
+}
 
 export const ALLOTMENT_PARTS: PartTable = {
   'allotment-map': { width: 490, height: 485, options: { markings: ['portions', 'refuges'] }, draw: drawCanaanMap },
@@ -155,5 +170,5 @@ export const ALLOTMENT_PARTS: PartTable = {
   'mount-tabor': { width: 1600, height: 760, draw: drawMountTabor },
   'snowy-hermon': { width: 1900, height: 860, draw: drawMountHermon },
   'salt-mounds': { width: 340, height: 165, draw: drawSaltMounds },
-  'witness-altar': { width: 540, height: 500, seat: [0, -445], draw: drawWitnessAltar },
+  'witness-altar': { width: 540, height: 470, seat: [0, -404], draw: drawWitnessAltar },
 };

@@ -24,7 +24,7 @@ const WAVE_FOAM: readonly Billow[] = [
   [215, -400, 11], [232, -330, 9], [190, -20, 30], [240, -26, 36], [290, -14, 26],
 ];
 
-function drawArkBearers(): string {
+export function drawArkBearers(): string {
   const drawBearers = (positions: number[], y: number): string =>
     positions.map((x) => drawKitPart('priest walking', { x, y })).join('');
   return (

@@ -54,7 +54,7 @@ const drawUpperCity = (): string =>
     );
   });
 
-const drawStandingJericho = (): string =>
+export const drawStandingJericho = (): string =>
   drawUpperCity() +
   drawBattlement(940, 270, MUD_BRICK) +
   [-440, -160, 160].map((x) => applyTransform({ x }, drawWallTower(370))).join('') +
