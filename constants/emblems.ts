@@ -31,7 +31,6 @@ export const EMBLEM_ICON_NAMES = {
   scroll: 'scroll-unfurled',
   sprout: 'sprout',
   sun: 'sun',
-  tablet: 'stone-tablet',
   tree: 'fruit-tree',
   dice: 'perspective-dice-six-faces-three',
 } as const;

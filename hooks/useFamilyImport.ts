@@ -3,14 +3,14 @@ import { useServices } from '../providers/ServicesContext';
 import { ImportError } from '../services/serviceError';
 import type { ImportErrorReason, PendingImport } from '../types/backup';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' | 'reading' }
   | { status: 'confirming'; pendingImport: PendingImport }
   | { status: 'importing'; fraction: number }
   | { status: 'imported'; familyName: string }
   | { status: 'failed'; reason: ImportErrorReason | 'storage'; detail: string };
 
-interface FamilyImport {
+export interface FamilyImport {
   state: ImportState;
   /** Opens the picker, and imports the file unless that would replace a family. */
   startImport(): Promise<void>;

@@ -58,7 +58,7 @@ const KIND_DESIGNS: Record<AchievementKind, BadgeDesign> = {
 /** A book that is not listed keeps the design of the kind. */
 const BOOK_DESIGNS: Partial<Record<string, { color: MemberColorId; finished: EmblemId; places: EmblemId }>> = {
   GEN: { color: 'cedar', finished: 'tree', places: 'camel' },
-  EXO: { color: 'pomegranate', finished: 'tablet', places: 'pyramid' },
+  EXO: { color: 'pomegranate', finished: 'flame', places: 'pyramid' },
   LEV: { color: 'violet', finished: 'lamb', places: 'dove' },
   NUM: { color: 'fig', finished: 'donkey', places: 'grapes' },
   DEU: { color: 'lapis', finished: 'eagle', places: 'bee' },

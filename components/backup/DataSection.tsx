@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useFamilyImport } from '../../hooks/useFamilyImport';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import type { Family } from '../../types/records';
 import { RowGroup } from '../ui/Card';
@@ -8,7 +10,25 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { EraseDialog } from './EraseDialog';
 import { ExportRow } from './ExportRow';
-import { ImportRow } from './ImportRow';
+import { ImportStatus } from './ImportStatus';
+
+function ImportRow(): ReactElement {
+  const { t } = useTranslation('backup');
+  const familyImport = useFamilyImport();
+  return (
+    <View>
+      <Row
+        icon="download-outline"
+        title={t('import.action')}
+        subtitle={t('import.hint')}
+        trailing={null}
+        disabled={familyImport.state.status === 'importing'}
+        onPress={familyImport.startImport}
+      />
+      <ImportStatus familyImport={familyImport} />
+    </View>
+  );
+}
 
 export function DataSection({ families }: { families: readonly Family[] }): ReactElement {
   const { t } = useTranslation('backup');
@@ -23,7 +43,7 @@ export function DataSection({ families }: { families: readonly Family[] }): Reac
           title={t('export.action')}
           subtitle={t('export.hint', { name: family.name })}
         />
-        <ImportRow subtitle={t('import.hint')} />
+        <ImportRow />
         <Row
           icon="trash-outline"
           title={t('erase.action')}

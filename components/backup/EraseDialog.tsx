@@ -15,6 +15,18 @@ export function EraseDialog({ families, onClose }: { families: readonly Family[]
   const { backup } = useServices();
   const { family } = useActiveFamily();
   const [typedName, setTypedName] = useState('');
+  const [isErasing, setIsErasing] = useState(false);
+
+  async function eraseAllData(): Promise<void> {
+    setIsErasing(true);
+    try {
+      await backup.eraseAllData();
+      onClose();
+    } finally {
+      setIsErasing(false);
+    }
+  }
+
   return (
     <Dialog
       isOpen
@@ -26,9 +38,10 @@ export function EraseDialog({ families, onClose }: { families: readonly Family[]
           label: t('erase.confirm'),
           variant: 'danger',
           disabled: !isNameConfirmed(typedName, family.name),
-          onPress: () => backup.eraseAllData().then(onClose),
+          isBusy: isErasing,
+          onPress: eraseAllData,
         },
-        { label: t('common:cancel'), variant: 'secondary', onPress: onClose },
+        { label: t('common:cancel'), variant: 'secondary', disabled: isErasing, onPress: onClose },
       ]}
     >
       <RowGroup>

@@ -19,11 +19,19 @@ interface FamilySetupScreenProps {
   header?: ReactNode;
   /** Not needed for the first family: the root layout then leaves this screen by itself. */
   onCreated?: () => void;
-  /** Further actions, shown under the form. */
-  children?: ReactNode;
+  /** Shown beside the form's title. */
+  titleAction?: ReactNode;
+  /** Shown under the form's title. */
+  notice?: ReactNode;
 }
 
-export function FamilySetupScreen({ form, header, onCreated, children }: FamilySetupScreenProps): ReactElement {
+export function FamilySetupScreen({
+  form,
+  header,
+  onCreated,
+  titleAction,
+  notice,
+}: FamilySetupScreenProps): ReactElement {
   const { t } = useTranslation('family');
   const { isTwoPane, isShort, gutter, width, height } = useLayout();
   const hasSidePane = isTwoPane && width > height;
@@ -45,9 +53,13 @@ export function FamilySetupScreen({ form, header, onCreated, children }: FamilyS
   const familyFields = (
     <>
       <View style={styles.section}>
-        <AppText variant="title" role="heading" aria-level={2}>
-          {t('setup.title')}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+            {t('setup.title')}
+          </AppText>
+          {titleAction}
+        </View>
+        {notice}
         <TextField
           ref={familyNameRef}
           label={t('familyName.label')}
@@ -105,7 +117,6 @@ export function FamilySetupScreen({ form, header, onCreated, children }: FamilyS
               end={draftCard}
               style={styles.fields}
             />
-            {children}
             <AppText variant="caption" align="center">
               {t('setup.privacy')}
             </AppText>
@@ -135,6 +146,8 @@ const styles = StyleSheet.create({
   formPane: { flex: 5, gap: spacing.md },
   form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   fields: { rowGap: spacing.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
   section: { gap: spacing.sm },
   draft: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useMemberScores } from '../../hooks/useLeaderboard';
 import { rankMembers } from '../../rules/leaderboard';
-import type { LeaderboardPeriod } from '../../types/achievements';
+import type { LeaderboardPeriod, MemberScore } from '../../types/achievements';
 import { AchievementSections } from '../achievements/AchievementSections';
 import { NextAchievement } from '../achievements/NextAchievement';
 import { ChoicePill } from '../ui/Pill';
@@ -19,12 +19,9 @@ import { StreakSummary } from './StreakSummary';
 
 const PERIODS: LeaderboardPeriod[] = ['week', 'allTime'];
 
-function Ranking(): ReactElement {
+function Ranking({ scores }: { scores: MemberScore[] }): ReactElement {
   const { t } = useTranslation('leaderboard');
   const [period, setPeriod] = useState<LeaderboardPeriod>('week');
-  const { data: scores, hasError, reload } = useMemberScores();
-  if (hasError) return <ErrorMessage onRetry={reload} />;
-  if (!scores) return <Skeleton height={300} count={2} radius={radii.lg} />;
   const standings = rankMembers(scores, period);
   return (
     <>
@@ -47,24 +44,34 @@ function Ranking(): ReactElement {
 
 export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
+  const { data: scores, hasError, reload } = useMemberScores();
+  // The calendar and the badges are most of the screen's views, so the ranking paints first.
+  const areDetailsShown = useDeferredValue(scores !== undefined);
+  const placeholder = hasError ? (
+    <ErrorMessage onRetry={reload} />
+  ) : (
+    <Skeleton height={300} count={2} radius={radii.lg} />
+  );
   return (
     <Screen header={<TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />}>
       <TwoPane
         startFraction={0.56}
-        start={<Ranking />}
+        start={scores ? <Ranking scores={scores} /> : placeholder}
         end={
-          <>
-            <StreakSummary />
-            <NextAchievement />
-          </>
+          areDetailsShown && (
+            <>
+              <StreakSummary />
+              <NextAchievement />
+            </>
+          )
         }
       />
-      <AchievementSections memberId={null} />
+      {areDetailsShown && <AchievementSections memberId={null} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', gap: spacing.sm },
-  period: { flex: 1, paddingHorizontal: spacing.xs },
+  period: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -16,13 +17,18 @@ export interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
   trailing?: ReactNode;
 }
 
+/** The icon is decorative, so it gives its width to large text. */
+function RowIcon({ icon }: { icon: IconName }): ReactElement | null {
+  return useLayout().isLargeText ? null : <IconBadge icon={icon} />;
+}
+
 export function Row({
   title,
   subtitle,
   titleColor,
   icon,
   onPress,
-  leading = icon && <IconBadge icon={icon} />,
+  leading = icon && <RowIcon icon={icon} />,
   trailing = onPress && <Icon name="chevron-forward" size={18} color={colors.secondaryText} />,
   style,
   ...touchableProps

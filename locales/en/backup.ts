@@ -11,7 +11,6 @@ export const backup = {
   import: {
     action: 'Import',
     hint: 'Bring in a family from an exported file',
-    setupHint: 'Used Tentlight before? Open your exported file.',
     reading: 'Opening the file…',
     progress: 'Importing…',
     done: '{{name}} was imported.',
@@ -33,8 +32,8 @@ export const backup = {
   replace: {
     title: 'Replace {{name}}?',
     message: 'This family is already here. Importing replaces it with the version in the file.',
-    device: 'On this device',
-    file: 'In the file',
+    device: 'This device',
+    file: 'The file',
     members: '{{count}} members',
     members_one: '1 member',
     chapters: '{{count}} chapters read',

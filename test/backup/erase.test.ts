@@ -15,6 +15,19 @@ function listNamesInStorage({ rootDirectory }, names) {
   return names.filter((name) => bytes.includes(name));
 }
 
+function failVacuum(adapters) {
+  const { database } = adapters;
+  adapters.database = {
+    async openConnection() {
+      const connection = await database.openConnection();
+      return {
+        ...connection,
+        execute: (sql) => (sql === 'VACUUM' ? Promise.reject(new Error('ENOSPC')) : connection.execute(sql)),
+      };
+    },
+  };
+}
+
 describe('eraseAllData', () => {
   it('leaves no row of any group', async () => {
     const services = await createTestServices();
@@ -24,8 +37,11 @@ describe('eraseAllData', () => {
     expect(Object.values(await dumpFamilyTables(services)).flat()).toEqual([]);
   });
 
-  it('leaves no name in the bytes of any file', async () => {
-    const services = await createTestServices();
+  it.each([
+    ['succeeds', undefined],
+    ['fails', failVacuum],
+  ])('leaves no name in the bytes of any file when VACUUM %s', async (_, configureAdapters) => {
+    const services = await createTestServices({ configureAdapters });
     const { familyId } = await createFamilyWithHistory(services);
     // Enough members to split pages, which leaves stale copies of rows in them.
     const pupils = Array.from({ length: 100 }, (_, index) => buildMemberInput(`Kirollos ${index}`));
