@@ -84,8 +84,14 @@ export function MapCanvas({
           <View collapsable={false} style={styles.canvas}>
             <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
               <Animated.View style={[styles.art, zoomStyle]}>
-                {selectTileLevels(renderWindow.scale).map((level) => (
-                  <TileLayer key={level.gridSize} level={level} bounds={renderWindow.bounds} />
+                {selectTileLevels(renderWindow.scale).map((level, index) => (
+                  // The overview stays whole, so that a fast pan never outruns the art.
+
+                  <TileLayer
+                    key={level.gridSize}
+                    level={level}
+                    bounds={index === 0 ? level.bounds : renderWindow.bounds}
+                  />
                 ))}
                 <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
               </Animated.View>

@@ -79,7 +79,7 @@ export const MapMarker = memo(function MapMarker({
   }
 
   return (
-    <Animated.View style={[styles.marker, COMPOSITED_LAYER_STYLE, unlock && styles.foundMarker, positionStyle]}>
+    <Animated.View style={[styles.marker, COMPOSITED_LAYER_STYLE, !hasDrawing && styles.aboveDrawings, positionStyle]}>
       <Pressable
         role="button"
         aria-label={getAccessibleName()}
@@ -142,7 +142,7 @@ export const MapMarker = memo(function MapMarker({
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute', left: -CENTER, top: -CENTER },
-  foundMarker: { zIndex: 1 },
+  aboveDrawings: { zIndex: 1 },
   target: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   drawing: {

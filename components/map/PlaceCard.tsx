@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { PlacePicture } from './PlacePicture';
 
 export function FoundPlaceCard({ place, members }: { place: MapPlace; members: Member[] }): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const { isTwoPane, isShort } = useLayout();
   const getBookTitle = useBookTitleLookup();
   const firstMention = parseVerseRef(place.firstRef);
@@ -24,12 +24,15 @@ export function FoundPlaceCard({ place, members }: { place: MapPlace; members: M
     const member = members.find(({ id }) => id === place.unlock?.memberId);
     const name = member?.name ?? place.unlock?.guestName;
     if (!name) return t('card.foundTogether', { feature });
-    return t(member?.archived ? 'card.foundByFormer' : 'card.foundBy', { feature, name });
+    return t('card.foundBy', { feature, name: member?.archived ? t('common:formerMember', { name }) : name });
   }
 
   return (
     <ScrollView>
-      <PlacePicture place={place} style={isTwoPane && !isShort ? styles.tallPicture : styles.picture} />
+      <PlacePicture
+        place={place}
+        style={[styles.picture, isTwoPane && styles.tallPicture, isShort && styles.shortPicture]}
+      />
       <View style={styles.text}>
         <AppText variant="overline">{describeFind()}</AppText>
         <AppText variant="title" role="heading" aria-level={2}>
@@ -100,6 +103,7 @@ export function LockedPlaceCard({
 const styles = StyleSheet.create({
   picture: { height: 120 },
   tallPicture: { height: 200 },
+  shortPicture: { height: 72 },
   text: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.xs },
   uncertainty: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
   uncertaintyText: { flex: 1 },

@@ -52,7 +52,7 @@ gilgal:
   name: Gilgal
   feature: camp
   rank: 2
-  location: [31.885, 35.49]
+  location: [31.885, 35.505]
   uncertain: true
   note: Israel’s first camp in Canaan. Joshua set up twelve stones here, so that children would ask why.
   mentions:
@@ -188,7 +188,7 @@ bochim:
   name: Bochim
   feature: landmark
   rank: 3
-  location: [31.955, 35.245]
+  location: [31.965, 35.275]
   uncertain: true
   note: Its name means “weepers.” The people cried here when an angel reminded them of their promise.
   mentions:

@@ -29,7 +29,6 @@ export const map = {
   },
   card: {
     foundBy: '{{feature}} · found by {{name}}',
-    foundByFormer: '{{feature}} · found by {{name}} (former)',
     foundTogether: '{{feature}} · found together',
     otherNames: 'Also called {{names}}',
     uncertain: 'No one is sure exactly where this was. The pin is a best guess.',

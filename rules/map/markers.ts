@@ -94,7 +94,7 @@ function sortByPriority(places: readonly MapPlace[], featuredPlaceId?: string): 
   return [...places].sort((first, second) => getSortKey(first) - getSortKey(second));
 }
 
-/** No two labels, pins or drawings of the result overlap at any scale from this zoom step to the next. */
+/** No two labels or pins of the result overlap at any scale from this zoom step to the next. */
 export function layoutMarkers(
   places: readonly MapPlace[],
   { stepIndex, labelScale, featuredPlaceId }: MarkerOptions,
@@ -106,13 +106,14 @@ export function layoutMarkers(
   const occupiedBoxes: AnchoredBox[] = places
     .filter((place) => !canCluster(place))
     .map(({ position }) => ({ position, box: PIN_BOX }));
+  const illustratedBoxes: AnchoredBox[] = [];
   const markers: Marker[] = [];
 
   for (const place of sortByPriority(places, featuredPlaceId)) {
     const { position, unlock, artId, name } = place;
-    const isFree = (box: Bounds): boolean => {
+    const isFree = (box: Bounds, obstacles = occupiedBoxes): boolean => {
       const candidate = { position, box };
-      return !occupiedBoxes.some((occupied) => canCollide(occupied, candidate, scale, nextScale));
+      return !obstacles.some((obstacle) => canCollide(obstacle, candidate, scale, nextScale));
     };
     const pinBox = canCluster(place) ? CLUSTER_BOX : PIN_BOX;
     const label = unlock && listLabelOptions(name, pinBox, labelScale).find(({ box }) => isFree(box));
@@ -127,9 +128,13 @@ export function layoutMarkers(
       occupiedBoxes.push({ position, box: pinBox });
     }
 
-    const hasDrawing = Boolean(unlock && artId) && label?.side !== 'above' && isFree(DRAWING_BOX);
+    // At the closest zoom a drawing may lie beneath plain pins and labels, or a crowded place would never show it.
+    const ownBoxes = [DRAWING_BOX, pinBox, label?.box ?? pinBox];
+    const hasRoom = canCluster(place) ? isFree(DRAWING_BOX) : ownBoxes.every((box) => isFree(box, illustratedBoxes));
+    const hasDrawing = Boolean(unlock && artId) && label?.side !== 'above' && hasRoom;
     if (label) occupiedBoxes.push({ position, box: label.box });
-    if (hasDrawing) occupiedBoxes.push({ position, box: DRAWING_BOX });
+    if (hasDrawing) illustratedBoxes.push(...ownBoxes.map((box) => ({ position, box })));
+    if (hasDrawing && canCluster(place)) occupiedBoxes.push({ position, box: DRAWING_BOX });
     markers.push({ place, clusteredCount: 0, label, hasDrawing });
   }
   return markers;

@@ -58,6 +58,10 @@ describe('markers', () => {
     expect(layoutAtScale(allIds, 8)).toHaveLength(allIds.length);
   });
 
+  test('a chief place among close neighbors shows its drawing at the closest zoom', () => {
+    expect(layoutAtScale(allIds, 8).find((marker) => marker.place.id === 'bethel').hasDrawing).toBe(true);
+  });
+
   test('a locked place shows neither its name nor its drawing', () => {
     expect(layoutAtScale([], 8).filter((marker) => marker.label || marker.hasDrawing)).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../browser/support/app';
+import { getButton, test } from '../browser/support/app';
 import { defineShots, type Shot } from './defineShots';
 
 const selectFilter = (page: Page, title: string) => page.getByRole('radio', { name: title }).click();
@@ -15,12 +15,23 @@ const STATES = [
   ['full', 'fullMap'],
 ] as const;
 
+const ZOOM_SHOTS = STATES.flatMap(([state, sample]): Shot[] => [
+  { name: `${state}-far`, sample, path: '/map', prepare: (page) => selectFilter(page, 'All places') },
+  { name: `${state}-opening`, sample, path: '/map' },
+  { name: `${state}-close`, sample, path: '/map?placeId=bethel', prepare: showClosestZoom },
+]);
+
+// One launch per size: after a resize, the tiles of the newly exposed area can arrive later than the capture.
+for (const size of ['phone', 'tabletLandscape'] as const) {
+  test.describe(size, () =>
+    defineShots(
+      'map',
+      ZOOM_SHOTS.map((shot) => ({ ...shot, sizes: [size] })),
+    ),
+  );
+}
+
 defineShots('map', [
-  ...STATES.flatMap(([state, sample]): Shot[] => [
-    { name: `${state}-far`, sample, path: '/map', prepare: (page) => selectFilter(page, 'All places') },
-    { name: `${state}-opening`, sample, path: '/map' },
-    { name: `${state}-close`, sample, path: '/map?placeId=bethel', prepare: showClosestZoom },
-  ]),
   { name: 'card', sample: 'genesisMap', path: '/map?placeId=bethel' },
   { name: 'card-large-text', sample: 'genesisMap', path: '/map?placeId=beer-lahai-roi', textScale: 2 },
   { name: 'locked', sample: 'new', path: '/map?placeId=nineveh' },
