@@ -48,7 +48,7 @@ export const JUDGES_LOOKS: LookTable = {
   micah: createMan('lilac', 'brown', 'sand', 'cap', 'striped'),
   'micahs-mother': createWoman('wine', 'gray', 'gold', 'old', 'necklace'),
   'midianite-raider': createMan('rust', 'cream', 'crimson', 'scarf', 'striped', 'shortBeard'),
-  'man-of-ephraim': createMan('olive', 'wine', 'cream', 'cap', 'mantle', 'chestnutHair'),
+  'man-of-ephraim': createMan('saffron', 'wine', 'cream', 'cap', 'mantle', 'chestnutHair'),
   'king-of-ammon': createMan('teal', 'orange', 'gold', 'crown', 'mantle', 'squareBeard'),
   'young-attendant': createMan('sand', 'rust', 'rust', 'youth', 'tunic', 'headband'),
   'levite-of-micah': createMan('cream', 'blue', 'sky', 'youth', 'cap', 'curly', 'satchel'),
