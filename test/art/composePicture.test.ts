@@ -65,9 +65,14 @@ describe('composePicture', () => {
   });
 
   it('aims the focus at the upper body of the marked part', () => {
-    const [x, y] = composePicture('field\nruth 30\nboaz 70 focus', 'a').focus;
+    const [x, y] = composePicture('field\nsheaf 30\nboaz 70 focus', 'a').focus;
     expect(x).toBe(0.7);
     expect(y).toBeCloseTo(0.52, 1);
+  });
+
+  it('shifts the focus a limited distance towards another face', () => {
+    const [x] = composePicture('field\nruth 30\nboaz 70 focus', 'a').focus;
+    expect(x).toBe(0.59);
   });
 
   it.each([
