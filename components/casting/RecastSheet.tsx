@@ -6,9 +6,9 @@ import { createRecastDraft, createRecastSetup } from '../../rules/casting/draft'
 import type { CastingHistory } from '../../types/casting';
 import type { Role } from '../../types/pack';
 import type { CastSetup, Reading } from '../../types/reading';
+import { DiscardChangesDialog } from '../family/DiscardChangesDialog';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { Skeleton } from '../ui/Skeleton';
 import { ErrorMessage } from '../ui/StatusMessage';
 import { Attendance } from './Attendance';
 import { CastActions } from './CastActions';
@@ -33,6 +33,7 @@ function RecastForm({
   const { t } = useTranslation('casting');
   const editor = useCastEditor(reading.text, history, createRecastDraft(reading));
   const [editedRole, setEditedRole] = useState<Role | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function submitRecast(setup: CastSetup): Promise<void> {
     if (editor.isDirty) await onRecast(createRecastSetup(reading, setup));
@@ -40,7 +41,13 @@ function RecastForm({
   }
 
   return (
-    <>
+    <Sheet
+      isOpen
+      title={t('recast.title')}
+      subtitle={t('recast.hint')}
+      canSwipeToClose={!editor.isDirty}
+      onClose={editor.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
       <Section title={t('attendance.title')}>
         <Attendance editor={editor} />
       </Section>
@@ -49,7 +56,12 @@ function RecastForm({
       <RoleList editor={editor} onSelect={setEditedRole} />
       <CastActions editor={editor} submitLabel={t('recast.confirm')} onSubmit={submitRecast} />
       {editedRole && <ReaderPickerSheet role={editedRole} editor={editor} onClose={() => setEditedRole(null)} />}
-    </>
+      <DiscardChangesDialog
+        isOpen={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </Sheet>
   );
 }
 
@@ -66,10 +78,10 @@ export function RecastSheet(props: RecastSheetProps): ReactElement {
     topics: [],
     load: ({ reading }) => reading.getCastingHistory(familyId),
   });
-  const fallback = hasError ? <ErrorMessage onRetry={reload} /> : <Skeleton height={120} count={5} />;
+  if (history) return <RecastForm {...props} history={history} />;
   return (
-    <Sheet isOpen title={t('recast.title')} subtitle={t('recast.hint')} onClose={props.onClose}>
-      {history ? <RecastForm {...props} history={history} /> : fallback}
+    <Sheet isOpen={hasError} title={t('recast.title')} onClose={props.onClose}>
+      <ErrorMessage onRetry={reload} />
     </Sheet>
   );
 }

@@ -33,7 +33,7 @@ export function CollectionHero({ entries, onSelect }: CollectionHeroProps): Reac
   const content = (
     <>
       <View style={[styles.niches, isTwoPane && styles.half]}>
-        <RoomBackdrop />
+        <RoomBackdrop framing="banner" />
         {NICHES.map(({ entryIndex, width }) => (
           <TreasureNiche key={entryIndex} entry={entries[entryIndex]} width={width} isOnNight />
         ))}

@@ -52,7 +52,7 @@ export function Showcase({
   return (
     <View testID="treasure-showcase" style={[styles.showcase, isHorizontal && styles.row, style]}>
       <View style={isHorizontal || isLargeText ? styles.pane : styles.tallPane} onLayout={handleLayout}>
-        <RoomBackdrop />
+        <RoomBackdrop framing="pane" />
         {carouselSize && (
           // The key restarts the carousel at `selectedIndex` when its list or its width changes.
           <View key={`${entries[0].id}-${entries.length}-${carouselSize.width}`} style={StyleSheet.absoluteFill}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/theme';
@@ -21,7 +21,7 @@ const selectBook = (bookId: string | undefined): void => router.setParams({ book
 export type TreasureParams = { treasureId?: string; bookId?: string };
 
 /** The grid, with the carousel beside it on a tablet and over it on a phone. */
-export function TreasureBrowser({
+export const TreasureBrowser = memo(function TreasureBrowser({
   entries,
   treasureId,
   bookId,
@@ -83,7 +83,7 @@ export function TreasureBrowser({
       {grid}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panes: { flex: 1, rowGap: spacing.lg, columnGap: spacing.xl },

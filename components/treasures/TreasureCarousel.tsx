@@ -28,7 +28,7 @@ export function TreasureCarousel({
   onSelect,
 }: TreasureSelectionProps & { size: Size }): ReactElement {
   const carouselRef = useRef<CarouselRef>(null);
-  const nicheWidth = Math.round(Math.min(size.width * 0.6, (size.height * 0.86) / NICHE_ASPECT_RATIO));
+  const nicheWidth = Math.round(Math.min(size.width * 0.66, (size.height * 0.86) / NICHE_ASPECT_RATIO));
   const itemSpacing = (nicheWidth * (1 + NEIGHBOR_SCALE)) / 2 + spacing.sm;
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, illuminationColors, radii, spacing } from '../../constants/theme';
 import { useServices } from '../../providers/ServicesContext';
@@ -14,15 +14,10 @@ const PALETTES = {
     wall: colors.lapis,
     frame: colors.gold,
     ledge: illuminationColors.darkGold,
-    halo: applyAlpha(colors.nightText, 0.1),
+    haloOpacity: 0.1,
   },
-  hidden: { wall: colors.track, frame: colors.hairline, ledge: colors.hairline, halo: applyAlpha(colors.card, 0.35) },
-  hiddenOnNight: {
-    wall: colors.secondaryText,
-    frame: colors.nightSecondaryText,
-    ledge: colors.secondaryText,
-    halo: applyAlpha(colors.nightText, 0.25),
-  },
+  hidden: { wall: colors.track, frame: colors.hairline, ledge: colors.hairline, haloOpacity: 0.35 },
+  hiddenOnNight: { wall: colors.gold, frame: illuminationColors.darkGold, ledge: colors.goldText, haloOpacity: 0.5 },
 };
 
 interface TreasureNicheProps {
@@ -32,7 +27,11 @@ interface TreasureNicheProps {
 }
 
 /** A treasure, or its silhouette, in an arched alcove. Decorative: the caller names it. */
-export function TreasureNiche({ entry, width, isOnNight }: TreasureNicheProps): ReactElement {
+export const TreasureNiche = memo(function TreasureNiche({
+  entry,
+  width,
+  isOnNight,
+}: TreasureNicheProps): ReactElement {
   const { collection } = useServices();
   const palette = PALETTES[entry.unlock ? 'found' : isOnNight ? 'hiddenOnNight' : 'hidden'];
   const frameWidth = Math.max(2, Math.round(width / 60));
@@ -51,8 +50,8 @@ export function TreasureNiche({ entry, width, isOnNight }: TreasureNicheProps): 
           style={[
             styles.halo,
             {
-              backgroundColor: palette.halo,
-              boxShadow: `0 0 0 ${width * 0.1}px ${applyAlpha(colors.nightText, 0.05)}`,
+              backgroundColor: applyAlpha(colors.nightText, palette.haloOpacity),
+              boxShadow: `0 0 0 ${width * 0.1}px ${applyAlpha(colors.nightText, palette.haloOpacity / 2)}`,
             },
           ]}
         />
@@ -80,7 +79,7 @@ export function TreasureNiche({ entry, width, isOnNight }: TreasureNicheProps): 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   arch: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderBottomWidth: 0, overflow: 'hidden' },

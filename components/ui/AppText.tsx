@@ -44,6 +44,7 @@ export function AppText({
       maxFontSizeMultiplier={Math.max(1, maxScale / scale)}
       {...textProps}
       style={[
+        styles.text,
         variantStyles[variant],
         { color, textAlign: align },
         style,
@@ -54,3 +55,5 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(textVariants);
+// Yoga's default. A browser's is the longest word, which would overflow a row instead of wrapping.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

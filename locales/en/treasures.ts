@@ -17,7 +17,7 @@ export const treasures = {
   next: 'Next treasure',
   empty: {
     title: 'Your treasure room is waiting',
-    message: 'Treasures are hidden all through the stories. Read one’s name aloud and it’s yours to keep.',
+    message: 'Treasures are hidden all through the stories. Read a treasure’s name aloud, and it’s yours to keep.',
     action: 'Choose a chapter',
   },
   found: {

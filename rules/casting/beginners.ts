@@ -7,8 +7,13 @@ const MAX_EASY_DIFFICULTY = 14;
 const MAX_EASY_PART_DIFFICULTY = 18;
 const MAX_FALLBACK_DIFFICULTY = 24;
 
+/** "Hadoram, Uzal, Diklah," is short but not easy. */
+function isNameList({ words = [], wordCount }: MeasuredLine): boolean {
+  return words.length > 1 && words.length >= wordCount / 2;
+}
+
 function isEasyLine(line: MeasuredLine): boolean {
-  return line.difficulty <= MAX_EASY_DIFFICULTY;
+  return line.difficulty <= MAX_EASY_DIFFICULTY && !isNameList(line);
 }
 
 /** A part that is easy on average may have a slightly harder line, so that a beginner gets to play a character. */
@@ -31,6 +36,6 @@ export function listEasySentences(lines: MeasuredLine[], scriptLines: ScriptLine
 export function listFallbackLines(lines: MeasuredLine[]): MeasuredLine[] {
   return sortBy(
     lines.filter((line) => line.difficulty <= MAX_FALLBACK_DIFFICULTY),
-    (line) => [line.difficulty],
+    (line) => [Number(isNameList(line)), line.difficulty],
   );
 }

@@ -1,6 +1,7 @@
 import { format, subDays } from 'date-fns';
 import { readBuiltPack, readPackIndex } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
+import { removeMember } from './support/settings';
 
 const treasureCount = readPackIndex().flatMap(({ bookId }) => readBuiltPack(bookId).treasures).length;
 // The `paused` sample finished Ruth 1 yesterday, and found these two in this order.
@@ -55,4 +56,34 @@ test('the book filter lists one book, whose hidden treasures reveal only the boo
   await hiddenTiles.first().click();
   await expect(getShowcase(page)).toContainText('hidden somewhere in Ruth');
   await expect(page.getByText(hiddenRuthTreasures[0].name)).toHaveCount(0);
+});
+
+test('a treasure named on a crowd’s line is found together', async ({ page }) => {
+  const readings = [{ bookId: 'GEN', chapter: 11, daysAgo: 0 }];
+  await launchApp(page, { sample: 'new', readings, path: '/treasures?treasureId=babel-bricks' });
+  await expect(getShowcase(page)).toContainText('Found together');
+});
+
+test('a removed finder is credited as former', async ({ page }) => {
+  await launchApp(page, { sample: 'paused', path: BREAD_PATH });
+  const credit = await page.getByText(/^Found by /).textContent();
+  const finderName = credit.replace('Found by ', '');
+  await launchApp(page, { path: '/settings' });
+  await removeMember(page, finderName);
+  await expect(getButton(page, `Bring back ${finderName}`)).toBeVisible();
+  await launchApp(page, { path: BREAD_PATH });
+  await expect(getShowcase(page)).toContainText(`${credit} (former)`);
+});
+
+test('a found treasure keeps its picture after its book is deleted', async ({ page }) => {
+  await launchApp(page, { sample: 'paused', path: '/settings' });
+  await getButton(page, 'Books').click();
+  await getButton(page, 'Delete Ruth').click();
+  await getButton(page, 'Delete book').click();
+  await expect(getButton(page, 'Get Ruth')).toBeVisible();
+
+  await launchApp(page, { path: BREAD_PATH });
+  await expect(getShowcaseTitle(page)).toHaveText(bread.name);
+  const picture = getShowcase(page).getByTestId(`treasure-picture-${bread.id}`).locator('img');
+  await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });

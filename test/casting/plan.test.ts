@@ -165,3 +165,10 @@ it('does not let a beginner announce their own character', () => {
   const input = createInput(script, createReaders({ mom: 'adult', sam: 'beginner' }));
   expect(listLineIndexes(buildReadingPlan(input, { narrator: ['mom', 'sam'], isaac: ['sam'] }), 'sam')).toEqual([0, 4]);
 });
+
+it('gives a beginner a longer plain line rather than a list of hard names', () => {
+  const nameList = ['narrator', 'Hadoram, Uzal, Diklah.', { words: ['Hadoram', 'Uzal', 'Diklah'] }];
+  const script = createScript([nameList, ['narrator', 16], ['narrator', 30], ['narrator', 30]]);
+  const plan = buildAutoPlan(createInput(script, createReaders({ mom: 'adult', sam: 'beginner' })));
+  expect(listLineIndexes(plan, 'sam')).toEqual([1]);
+});
