@@ -8,6 +8,7 @@ import type { Size } from '../../types/stage';
 import { NICHE_ASPECT_RATIO, TreasureNiche } from './TreasureNiche';
 
 const ANIMATION = { type: 'timing', duration: durations.arrival } as const;
+const SNAP_MOMENTUM = 0.2;
 const NEIGHBOR_SCALE = 0.5;
 
 /** Leaves vertical drags to the enclosing scroll view. */
@@ -59,6 +60,10 @@ export function TreasureCarousel({
       keyExtractor={({ id }) => id}
       defaultIndex={selectedIndex}
       loop={false}
+      overscrollEnabled={false}
+      // The default, `page`, snaps back when a drag comes to rest before it is released.
+      snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM}
       renderWindowSize={5}
       animation={ANIMATION}
       itemAnimation={getItemStyle}

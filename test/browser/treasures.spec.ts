@@ -40,6 +40,8 @@ test('the carousel moves by swipe and by button', async ({ page }) => {
   await page.getByTestId('treasure-carousel').hover({ position: { x: 40, y: 250 } });
   await page.mouse.down();
   await page.mouse.move(340, 250, { steps: 8 });
+  // A drag that comes to rest has no velocity on release.
+  await page.waitForTimeout(300);
   await page.mouse.up();
   await expect(getShowcaseTitle(page)).toHaveText(barley.name);
   await getButton(page, 'Next treasure').click();
