@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 const TICK_INTERVAL_MS = 1000;
 
-/** While mounted, reports the elapsed time each second and on unmount, and calls `onBackground` when the app leaves the foreground. */
+/** Calls `onElapse` each second and on unmount, and `onBackground` when the app leaves the foreground. */
 export function useRoundTimer(onElapse: (elapsedMs: number) => void, onBackground: () => void): void {
   const handleElapse = useEffectEvent(onElapse);
   const handleBackground = useEffectEvent(onBackground);

@@ -35,6 +35,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const library = createLibraryService(context, bookStore, installQueue);
   const loadBookCollections = createBookCollectionLoader(context, bookStore, library);
   const loadBookTargets = createBookTargetsLoader(library, loadBookCollections);
+  const collection = createCollectionService(context, bookStore, loadBookCollections);
   const content = createContentService(context, bookStore, loadInstalledChapter);
 
   return {
@@ -45,12 +46,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     members: createMemberService(context),
     library,
     content,
-    collection: createCollectionService(context, bookStore, loadBookCollections),
+    collection,
     progress: createProgressService(context, library, loadInstalledChapter),
     reading: createReadingService(context, loadInstalledChapter, loadBookTargets),
     leaderboard: createLeaderboardService(context, loadBookTargets),
     backup: createBackupService(context, settings),
-    games: createGameService(context, content),
+    games: createGameService(context, content, collection),
     playHaptic(effect) {
       if (settings.getSettings().hapticsEnabled) adapters.haptics.playEffect(effect);
     },

@@ -25,7 +25,7 @@ export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): R
   const { width, isTablet, isShort, isLargeText, pieceScale } = useGameLayout();
   const scores = computeScores(game);
   const hasRoomForNames = !isShort && width / teams.length >= MIN_NAMED_TEAM_WIDTH * (isLargeText ? 1.5 : 1);
-  const isCrowded = !isTablet && teams.length > 3;
+  const isCrowded = !isTablet && !isShort && teams.length > 3;
   const avatarSize = isCrowded ? 24 : 30 * pieceScale;
   return (
     <View style={[styles.scoreboard, isCrowded && styles.crowdedScoreboard]}>

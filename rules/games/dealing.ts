@@ -7,11 +7,11 @@ import { shuffleItems, type Random } from './random';
 
 export interface DealContext {
   header: Pick<Game, 'id' | 'startedAt' | 'teams'>;
-  /** The level of each team's strongest reader. */
+  /** The level of each team's weakest reader. */
   teamLevels: ReadingLevel[];
   /** When each item was last asked, in epoch milliseconds, by item key. */
   askedTimes: ReadonlyMap<string, number>;
-  /** The puzzle words of every installed chapter, finished or not. */
+  /** The puzzle words of every installed chapter, finished or not, and the words of every place name. */
   listedWords: readonly string[];
   random: Random;
 }

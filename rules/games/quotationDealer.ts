@@ -124,9 +124,11 @@ export const quotationDealer: Dealer = {
 
   dealGame(chapters, context) {
     const { header, teamLevels, random } = context;
-    const rounds = shuffleItems(chooseCandidates(chapters, context), random).map((candidate, index) =>
-      createRound(candidate, chapters, CHOICE_COUNTS[teamLevels[index % teamLevels.length]], random),
-    );
+    const rounds = shuffleItems(chooseCandidates(chapters, context), random).map((candidate, index) => {
+      const teamIndex = index % teamLevels.length;
+      const isGroup = header.teams[teamIndex].length > 1;
+      return createRound(candidate, chapters, CHOICE_COUNTS[isGroup ? 'adult' : teamLevels[teamIndex]], random);
+    });
     return { ...header, gameType: 'whoSaid', rounds, roundIndex: 0 };
   },
 };

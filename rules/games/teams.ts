@@ -8,8 +8,8 @@ type Player = Pick<Member, 'id' | 'level'>;
 export const LEVEL_STRENGTHS: Record<ReadingLevel, number> = { nonReader: 1, beginner: 2, confident: 3, adult: 4 };
 
 /** `players` must not be empty. */
-export function findHighestLevel(players: readonly Player[]): ReadingLevel {
-  return findMinBy(players, ({ level }) => [-LEVEL_STRENGTHS[level]]).level;
+export function findLowestLevel(players: readonly Player[]): ReadingLevel {
+  return findMinBy(players, ({ level }) => [LEVEL_STRENGTHS[level]]).level;
 }
 
 /** Member ids by team. Team sizes differ by at most one, and the next strongest reader joins the weakest team. */

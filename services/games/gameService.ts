@@ -1,12 +1,12 @@
 import { computeTeamLimits, DEALERS } from '../../rules/games/catalog';
 import { createChapterKey, type DealContext } from '../../rules/games/dealing';
 import { createSeededRandom } from '../../rules/games/random';
-import { areTeamsValid, findHighestLevel } from '../../rules/games/teams';
+import { areTeamsValid, findLowestLevel } from '../../rules/games/teams';
 import { countChaptersUntilGames } from '../../rules/games/unlock';
 import { POINTS_PER_QUIZ_WIN } from '../../rules/points';
 import type { ChapterIndexEntry, Game, GameAvailability, GameService, StartGameInput } from '../../types/games';
 import type { ChapterRef } from '../../types/records';
-import type { ContentService } from '../../types/services';
+import type { CollectionService, ContentService } from '../../types/services';
 import { awardPoints, selectActiveMembers } from '../family/memberStore';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
@@ -26,7 +26,11 @@ function hasRequiredPictures(game: Game, index: readonly ChapterIndexEntry[]): b
   return game.rounds.every(({ cards }) => cards.every(({ scene }) => sceneIds.has(scene.id)));
 }
 
-export function createGameService(context: ServiceContext, content: ContentService): GameService {
+export function createGameService(
+  context: ServiceContext,
+  content: ContentService,
+  collection: CollectionService,
+): GameService {
   const { adapters, database } = context;
   const loadChapterIndex = createChapterIndexLoader(context);
 
@@ -46,6 +50,11 @@ export function createGameService(context: ServiceContext, content: ContentServi
     };
   }
 
+  async function loadListedWords(): Promise<string[]> {
+    const [index, { places }] = await Promise.all([loadChapterIndex(), collection.loadCatalog()]);
+    return [...index.flatMap(({ words }) => words), ...places.flatMap(({ name }) => name.split(' '))];
+  }
+
   async function createDealContext({ familyId, gameType, teams }: StartGameInput): Promise<DealContext> {
     const members = await selectActiveMembers(database, familyId);
     const memberIds = members.map((member) => member.id);
@@ -55,9 +64,9 @@ export function createGameService(context: ServiceContext, content: ContentServi
     const id = adapters.crypto.createId();
     return {
       header: { id, startedAt: adapters.clock.getNow().toISOString(), teams },
-      teamLevels: teams.map((team) => findHighestLevel(members.filter((member) => team.includes(member.id)))),
+      teamLevels: teams.map((team) => findLowestLevel(members.filter((member) => team.includes(member.id)))),
       askedTimes: await selectAskedTimes(database, familyId, gameType),
-      listedWords: (await loadChapterIndex()).flatMap(({ words }) => words),
+      listedWords: await loadListedWords(),
       random: createSeededRandom(id),
     };
   }

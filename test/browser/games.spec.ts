@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test } from './support/app';
 import {
   buildGameLaunch,
@@ -13,6 +14,16 @@ import {
   typeRemainingWords,
 } from './support/games';
 
+/** The all-time points of Mom, Dad, Mira and Sam. */
+async function readLeaderboardPoints(page: Page) {
+  await launchApp(page, { sample: 'tannous', path: '/leaderboard' });
+  await page.getByLabel('All time').click();
+  const standings = ['Mom', 'Dad', 'Mira', 'Sam'].map((name) =>
+    page.getByLabel(`${name}, rank`).first().getAttribute('aria-label'),
+  );
+  return (await Promise.all(standings)).map((label) => Number(label.match(/(\d+) points/)[1]));
+}
+
 test('under three chapters, the hub explains and leads to the Library', async ({ page }) => {
   await launchApp(page, { sample: 'new', path: '/games' });
   await expect(page.getByText('Read more chapters to unlock questions')).toBeVisible();
@@ -23,7 +34,8 @@ test('under three chapters, the hub explains and leads to the Library', async ({
 });
 
 test('acceptance check 10 and field case "Wrong mark": a 300 answer wins the game and 25 points', async ({ page }) => {
-  await launchApp(page, { sample: 'tannous', path: '/games' });
+  const pointsBefore = await readLeaderboardPoints(page);
+  await launchApp(page, { path: '/games' });
   await pressButtons(page, 'Bible Jeopardy, Play');
   for (const name of ['Mom joins the Lions', 'Sam joins the Lions', 'Mira joins the Doves', 'Dad sits out']) {
     await page.getByRole('radio', { name }).click();
@@ -50,6 +62,8 @@ test('acceptance check 10 and field case "Wrong mark": a 300 answer wins the gam
   await expectNoSeriousAxeViolations(page);
   await openTab(page, 'Home');
   await expect(page.getByRole('link', { name: 'Games' })).toContainText('4 ready');
+  const pointsAfter = await readLeaderboardPoints(page);
+  expect(pointsAfter.map((points, index) => points - pointsBefore[index])).toEqual([25, 0, 0, 25]);
 });
 
 test('the quiz resumes at its open question after a relaunch, and plays to its end', async ({ page }) => {
@@ -66,6 +80,27 @@ test('the quiz resumes at its open question after a relaunch, and plays to its e
   await pressButtons(page, 'Right', 'Next question');
   await playToEnd(page, () => pressButtons(page, / for \d00$/, 'Nobody knows'));
   await expect(page.getByRole('heading', { name: 'The Doves win!' })).toBeVisible();
+});
+
+test('a double tap on Wrong marks one team', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  await pressButtons(page, 'Start', / for 100$/);
+  await getButton(page, 'Wrong').dblclick();
+  await expect(page.getByText('Not quite! Doves, your try')).toBeVisible();
+});
+
+test('a player who is removed during a game is "(former)" in its result', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('whoSaid'));
+  await pressButtons(page, 'Start');
+  await expect(page.getByTestId('quotation')).toBeVisible();
+  await launchApp(page, { path: '/settings' });
+  await pressButtons(page, 'Edit Sam', 'Remove member', 'Remove');
+  await expect(getButton(page, 'Edit Sam')).toHaveCount(0);
+
+  await launchApp(page, { path: '/play/whoSaid' });
+  await endGameEarly(page);
+  await pressButtons(page, 'Done');
+  await expect(page.getByTestId('game-result')).toContainText('Sam (former)');
 });
 
 test('the TV shows the board, question and scores, and the answer only once it is resolved', async ({ page }) => {

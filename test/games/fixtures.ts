@@ -27,7 +27,7 @@ export function listChapters(bookId: string, firstChapter: number, lastChapter: 
   }));
 }
 
-function readBuiltArchive(bookId: string) {
+export function readBuiltArchive(bookId: string) {
   const pack = readBuiltPack(bookId);
   return describeArchive(
     pack,

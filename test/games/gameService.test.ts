@@ -5,7 +5,7 @@ import { chooseSpeaker } from '../../rules/games/quotation';
 import { readBuiltPack } from '../support/builtPacks';
 import { listMemberPoints } from '../support/readingActions';
 import { interceptWrites } from '../support/writeFaults';
-import { createGameFixture, listChapters, playClue } from './fixtures';
+import { createGameFixture, listChapters, playClue, readBuiltArchive } from './fixtures';
 
 const NO_GAMES = { jeopardy: 0, word: 0, whoSaid: 0, storyOrder: 0 };
 
@@ -55,6 +55,19 @@ describe('starting', () => {
       askedKeys.reduce((game, key) => closeClue(markAnswer(selectClue(game, key), 'pass')), first),
     );
     expect(listClues(await startGame('jeopardy')).filter(({ key }) => askedKeys.includes(key))).toEqual([]);
+  });
+
+  it('accepts a place of a book that is not installed as an anagram', async () => {
+    const { memberIds, startGame } = await createGameFixture(listChapters('GEN', 2, 4), {
+      catalogArchives: [readBuiltArchive('JOS')],
+    });
+    const { rounds } = await startGame('word', [memberIds]);
+    expect(rounds[0].puzzles.find(({ key }) => key === 'ABEL').answers).toContain('EBAL');
+  });
+
+  it('deals three pictures to a group with a child who cannot read', async () => {
+    const { memberIds, startGame } = await createGameFixture();
+    expect((await startGame('storyOrder', [memberIds])).rounds.map(({ cards }) => cards.length)).toEqual([3, 3, 3]);
   });
 
   it('refuses no teams, an empty team, a repeated member and an unknown one', async () => {

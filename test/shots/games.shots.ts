@@ -16,6 +16,7 @@ import { defineShots, type Shot } from './defineShots';
 type Step = string | RegExp | ((page: Page) => Promise<Page | void>);
 
 const CLUE = / for 300$/;
+const CONNECT_TV = ['Start', openGameTv, 'Back'];
 
 function buildShot(name: string, gameType: GameType, steps: Step[], overrides?: Partial<Shot>): Shot {
   async function prepare(page: Page) {
@@ -66,6 +67,9 @@ defineShots('games', [
   buildShot('audience-question', 'jeopardy', ['Start', openGameTv, CLUE, 'Show choices'], TV),
   buildShot('audience-answer', 'jeopardy', ['Start', openGameTv, CLUE, 'Right'], TV),
   buildShot('audience-victory', 'jeopardy', ['Start', openGameTv, CLUE, 'Right', endGameEarly], TV),
+  buildShot('audience-word', 'jeopardy', [...CONNECT_TV, 'Word game, Play', 'Start', 'Go!'], TV),
+  buildShot('audience-quotation', 'jeopardy', [...CONNECT_TV, 'Who said it?, Play', 'Start'], TV),
+  buildShot('audience-story', 'jeopardy', [...CONNECT_TV, 'Story order, Play', 'Start'], TV),
   buildShot('word-ready', 'word', ['Start']),
   buildShot('word-puzzle', 'word', ['Start', 'Go!', 'Skip', 'Hint']),
   buildShot('word-puzzle-large-text', 'word', ['Start', 'Go!'], LARGE_TEXT),

@@ -8,6 +8,9 @@ import type { GameType } from '../../../types/records';
 import { Ark, Cloud, EmblemShape, Lettering, Placed, QuestionMedallion, RainbowBand, Speaker, Trophy } from './parts';
 import { drawSparkles, drawStar } from './shapes';
 
+/** The shape that shows a drawing's scenery without cutting any of it. */
+export const GAME_ART_ASPECT_RATIO = 2.3;
+
 const SPARKLES_PATH = drawSparkles(480, 130, 34, 4);
 
 function Sky({ color, hasStars }: { color: string; hasStars?: boolean }): ReactElement {

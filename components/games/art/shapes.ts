@@ -19,7 +19,7 @@ export function drawStar(
   return `M${vertices.join('L')}Z`;
 }
 
-/** Point `index` of the R2 low-discrepancy sequence, which covers the unit square evenly with no visible grid. */
+/** Point `index` of the R2 low-discrepancy sequence, which covers the unit square evenly. */
 export function getScatterPoint(index: number): [number, number] {
   return [(0.5 + index * 0.754_878) % 1, (0.5 + index * 0.569_84) % 1];
 }
@@ -27,7 +27,9 @@ export function getScatterPoint(index: number): [number, number] {
 /** SVG path data for `count` four-pointed sparkles scattered over a rectangle at the origin. */
 export function drawSparkles(width: number, height: number, count: number, maxRadius: number): string {
   return Array.from({ length: count }, (_, index) => {
-    const [x, y] = getScatterPoint(index);
+    const [x] = getScatterPoint(index);
+    // A quadratic index breaks up the sequence's diagonal rows.
+    const [, y] = getScatterPoint(index ** 2);
     return drawStar(x * width, y * height, maxRadius * (0.4 + (index % 4) * 0.2), { pointCount: 4, innerRatio: 0.32 });
   }).join('');
 }

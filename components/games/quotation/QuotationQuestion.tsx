@@ -26,8 +26,8 @@ export function QuotationQuestion({
   const { t } = useTranslation('games');
   const { pieceScale, gutter, height, isLargeText, isTwoPane } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
-  // A short screen shows only the bubble's tail.
-  const drawingHeight = height >= MIN_HEIGHT_FOR_MEDALLION ? 128 : 18;
+  // Without spare height, the drawing is only the bubble's tail.
+  const drawingHeight = height >= MIN_HEIGHT_FOR_MEDALLION && !isLargeText ? 128 : 18;
   return (
     <View style={styles.question}>
       <Entrance effect="zoom" style={[styles.bubble, { padding: gutter * 1.25 }]}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, getMemberColor, radii, sizes, spacing } from '../../../constants/theme';
+import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useActiveFamily } from '../../../providers/FamilyContext';
 import type { Member } from '../../../types/records';
 import { AppText } from '../../ui/AppText';
@@ -23,6 +24,7 @@ function PlayerCheckbox({
   isChecked: boolean;
   onToggle: () => void;
 }): ReactElement {
+  const { isTablet } = useGameLayout();
   const color = isChecked ? getMemberColor(member.color) : colors.outline;
   return (
     <Touchable
@@ -32,7 +34,7 @@ function PlayerCheckbox({
       allowRepeat
       feedback="highlight"
       onPress={onToggle}
-      style={[styles.player, isChecked && { borderColor: color }]}
+      style={[styles.player, isTablet && styles.halfWidth, isChecked && { borderColor: color }]}
     >
       <Avatar member={member} />
       <AppText variant="strong" style={styles.name}>
@@ -124,5 +126,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },
+  halfWidth: { minWidth: '48.5%', flexGrow: 0 },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 40 },
 });

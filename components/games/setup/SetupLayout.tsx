@@ -6,7 +6,7 @@ import { useGameLayout } from '../../../hooks/useGameLayout';
 import { POINTS_PER_QUIZ_WIN } from '../../../rules/points';
 import type { GameType } from '../../../types/records';
 import { AppText } from '../../ui/AppText';
-import { GameArt } from '../art/GameArt';
+import { GAME_ART_ASPECT_RATIO, GameArt } from '../art/GameArt';
 import { GameButton } from '../GameButton';
 import { GameFrame } from '../GameFrame';
 
@@ -51,7 +51,12 @@ const styles = StyleSheet.create({
   panes: { marginVertical: 'auto' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1 },
-  art: { aspectRatio: 2.3, borderRadius: radii.lg, borderWidth: 2, borderColor: applyAlpha(colors.gold, 0.7) },
+  art: {
+    aspectRatio: GAME_ART_ASPECT_RATIO,
+    borderRadius: radii.lg,
+    borderWidth: 2,
+    borderColor: applyAlpha(colors.gold, 0.7),
+  },
   largeInstructions: { fontSize: 20 },
   panel: { gap: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.page },
 });

@@ -11,7 +11,7 @@ import { listFoundWords } from '../../../rules/games/word';
 import type { Game, WordGame } from '../../../types/games';
 import { AvatarStack } from '../../ui/Avatar';
 import { Entrance } from '../../ui/motion';
-import { GameArt } from '../art/GameArt';
+import { GAME_ART_ASPECT_RATIO, GameArt } from '../art/GameArt';
 import { Ark, Cloud, EmblemShape, Lettering, Placed, RainbowBand, Trophy } from '../art/parts';
 import { drawSparkles, drawStar } from '../art/shapes';
 
@@ -171,8 +171,9 @@ export function VictoryArt({ game, result, scale }: { game: Game; result: Result
     avatars: result.teams.filter(({ isWinner }) => isWinner).flatMap(({ avatars }) => avatars),
   };
   const size = { width: VICTORY_CANVAS.width * scale, height: VICTORY_CANVAS.height * scale };
-  if (pictureProps.avatars.length === 0)
-    return <GameArt gameType={game.gameType} style={[size, { borderRadius: radii.lg }]} />;
+  if (pictureProps.avatars.length === 0) {
+    return <GameArt gameType={game.gameType} style={[styles.noWinner, { width: size.width }]} />;
+  }
   return (
     <View aria-hidden style={size}>
       {game.gameType === 'jeopardy' && <TrophyPicture {...pictureProps} />}
@@ -183,4 +184,7 @@ export function VictoryArt({ game, result, scale }: { game: Game; result: Result
   );
 }
 
-const styles = StyleSheet.create({ winners: { position: 'absolute', left: 0, right: 0, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  noWinner: { aspectRatio: GAME_ART_ASPECT_RATIO, borderRadius: radii.lg },
+  winners: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
+});

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { useAudienceView } from '../../../hooks/useAudienceView';
 import type { ResultLabel } from '../../../hooks/useGameLabels';
@@ -53,6 +53,7 @@ export function VictoryScreen({
   );
   const hasAward = game.gameType === 'jeopardy' && winners.length > 0;
   const award = hasAward ? t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) }) : null;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(result.headline), [result.headline]);
   useAudienceView(<VictoryTv game={game} teams={teams} result={result} award={award} />);
 
   return (

@@ -63,7 +63,7 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
       <Entrance key={`${puzzle.key} ${isWrong}`} effect="zoom">
         <Prompt text={getFeedback()} color={colors.gold} />
       </Entrance>
-      <View style={[styles.tablet, { gap, paddingVertical: gap }]}>
+      <View style={[styles.clueCard, { gap, paddingVertical: gap }]}>
         <AppText
           variant="title"
           color={gameColors.clayText}
@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
-  tablet: {
+  clueCard: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: 900,
