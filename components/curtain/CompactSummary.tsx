@@ -22,8 +22,7 @@ export function useCompactSummary(): CurtainSummary | null {
 }
 
 export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactElement {
-  const { t } = useTranslation('curtain');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['curtain', 'common']);
   const { readers, finds, streak, achievements } = summary;
   const { isTwoPane, isShort } = useLayout();
   return (
@@ -40,7 +39,7 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
             {achievements.length > 0 && ` · ${t('achievementCount', { count: achievements.length })}`}
           </AppText>
         </View>
-        <IconButton icon="home" variant="night" label={translateCommon('screens.home')} onPress={returnHome} />
+        <IconButton icon="home" variant="night" label={t('common:screens.home')} onPress={returnHome} />
       </View>
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.readers}>
         {readers.map((result) => (

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -13,13 +13,20 @@ import { TapArea } from './LineGestures';
 import { NearbyLine } from './NearbyLine';
 import { SceneBreak } from './SceneBreak';
 
-const PAST_LINE_COUNT = 3;
+const PAST_LINE_COUNT = 2;
 const COMING_LINE_COUNT = 5;
 const TABLET_PAGE_SIZE = 500;
 /** The fractions of the page's height that past lines, and the chapter's opening, take above the current line. */
 const PAST_LINES_FRACTION = 0.24;
 const OPENING_FRACTION = 0.4;
-const FADE_COLORS = [colors.scriptPage, applyAlpha(colors.scriptPage, 0)] as const;
+const FADE_COLORS = {
+  top: [colors.scriptPage, applyAlpha(colors.scriptPage, 0)],
+  bottom: [applyAlpha(colors.scriptPage, 0), colors.scriptPage],
+} as const;
+
+const EdgeFade = memo(function EdgeFade({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
+  return <LinearGradient colors={FADE_COLORS[edge]} style={[styles.fade, { [edge]: 0 }]} />;
+});
 
 function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean }): ReactElement {
   const script = useLiveReading((state) => state.script);
@@ -58,7 +65,7 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
             <View aria-hidden style={styles.pastLines}>
               {hasPastLines && lines.slice(Math.max(0, position - PAST_LINE_COUNT), position).map(renderNearbyLine)}
             </View>
-            <LinearGradient colors={FADE_COLORS} style={styles.topFade} />
+            <EdgeFade edge="top" />
           </View>
         )}
         <LineAnnouncer line={lines[position]} style={styles.current}>
@@ -69,7 +76,7 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
           <View aria-hidden style={styles.comingLines}>
             {lines.slice(position + 1, position + 1 + COMING_LINE_COUNT).map(renderNearbyLine)}
           </View>
-          <LinearGradient colors={FADE_COLORS} start={[0, 1]} end={[0, 0]} style={styles.bottomFade} />
+          <EdgeFade edge="bottom" />
         </View>
       </TapArea>
     </ScrollView>
@@ -94,6 +101,5 @@ const styles = StyleSheet.create({
   pastLines: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   comingLines: { position: 'absolute', left: 0, right: 0, top: 0 },
   current: { paddingVertical: spacing.xs },
-  topFade: { position: 'absolute', left: 0, right: 0, top: 0, height: spacing.xxl },
-  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.xxl },
+  fade: { position: 'absolute', left: 0, right: 0, height: spacing.xxl },
 });

@@ -32,8 +32,8 @@ function UpNextStrip({ isTablet }: { isTablet: boolean }): ReactElement {
           {formatSpeaker(t, nextLine)}
         </AppText>
       </View>
-      {laterLines.map((line) => (
-        <SpeakerAvatar key={line.lineIndex} readers={line.readers} size={28} />
+      {laterLines.map((line, offset) => (
+        <SpeakerAvatar key={offset} readers={line.readers} size={28} />
       ))}
     </View>
   );

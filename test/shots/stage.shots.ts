@@ -1,5 +1,5 @@
 import { expect, getButton } from '../browser/support/app';
-import { buildStageLaunch, closeCurtain, openTvWindow } from '../browser/support/stage';
+import { advanceToLastLine, buildStageLaunch, closeCurtain, openTvWindow } from '../browser/support/stage';
 import { readChapterLines } from '../support/builtPacks';
 import { defineShots } from './defineShots';
 
@@ -58,7 +58,7 @@ defineShots('stage', [
 ]);
 
 defineShots('curtain', [
-  { name: 'compact', ...lastLine, prepare: clickButtons('Next') },
+  { name: 'compact', ...lastLine, prepare: advanceToLastLine },
   { name: 'closed', ...lastLine, prepare: finishChapter },
   { name: 'large-text', ...lastLine, sample: 'longNames', textScale: 2, prepare: finishChapter },
   { name: 'class', ...lastLine, sample: 'class', prepare: finishChapter },
@@ -69,7 +69,11 @@ defineShots('tv', [
   { name: 'split-opening', ...opening, prepare: clickButtons('TV mode') },
   { name: 'split', ...dialogue, prepare: clickButtons('TV mode', 'Next') },
   { name: 'split-grown-up', ...sensitive, prepare: clickButtons('TV mode', 'Next') },
-  { name: 'split-last-line', ...lastLine, prepare: clickButtons('TV mode', 'Next') },
+  {
+    name: 'split-last-line',
+    ...lastLine,
+    prepare: (page) => advanceToLastLine(page).then(() => clickButtons('TV mode')(page)),
+  },
   { name: 'help', ...opening, prepare: clickButtons('Reading menu', 'Show it on a TV') },
   { name: 'prompt-book', ...dialogue, prepare: (page) => openTvWindow(page).then(() => clickButtons('Next')(page)) },
   { name: 'title', ...opening, sizes, prepare: openTvWindow },
