@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { illuminationColors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useAchievements } from '../../hooks/useLeaderboard';
 import { findNearestAchievement } from '../../rules/achievements';
 import { AppText } from '../ui/AppText';
@@ -13,13 +14,14 @@ import { Badge } from './Badge';
 
 export function NextAchievement(): ReactElement | null {
   const { t } = useTranslation('achievements');
+  const { isLargeText } = useLayout();
   const { data = [] } = useAchievements();
   const achievement = findNearestAchievement(data);
   if (!achievement) return null;
   const title = formatAchievementTitle(t, achievement);
   return (
     <Section title={t('nextTitle')}>
-      <Card style={styles.card}>
+      <Card style={!isLargeText && styles.row}>
         <Badge achievement={achievement} size={96} />
         <View style={styles.text}>
           <AppText variant="heading">{title}</AppText>
@@ -37,6 +39,6 @@ export function NextAchievement(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

@@ -53,7 +53,7 @@ function Step({ step: { rank, points, members }, index }: { step: PodiumStep; in
           {rank}
         </AppText>
         <AppText variant="caption" color={textColor} align="center" fixedScale={1}>
-          {t('stepPoints', { count: points })}
+          {t('shortPoints', { count: points })}
         </AppText>
       </LinearGradient>
     </Entrance>

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import type { LeaderboardPeriod, Standing } from '../../types/achievements';
 import type { Member } from '../../types/records';
 import { AchievementSections } from '../achievements/AchievementSections';
@@ -25,24 +26,22 @@ function StandingRow({
 }: StandingRowProps): ReactElement {
   const { t } = useTranslation(['leaderboard', 'common']);
   const name = member.archived ? t('common:formerMember', { name: member.name }) : member.name;
+  const { isLargeText } = useLayout();
+  const activity = period === 'week' ? t('weekDays', { count: weekDayCount }) : t('lines', { count: member.lineCount });
   return (
     <Row
       title={name}
-      subtitle={period === 'week' ? t('weekDays', { count: weekDayCount }) : t('lines', { count: member.lineCount })}
+      subtitle={isLargeText ? `${t('shortPoints', { count: points })}\n${activity}` : activity}
       aria-label={rank === null ? t('unranked', { name }) : t('standing', { name, rank, count: points })}
       leading={
-        <>
+        <View style={!isLargeText && styles.leading}>
           <AppText variant="heading" color={colors.secondaryText} align="center" maxScale={1.3} style={styles.rank}>
             {rank ?? '–'}
           </AppText>
           <Avatar member={member} />
-        </>
+        </View>
       }
-      trailing={
-        <AppText variant="heading" maxScale={1.3}>
-          {t('points', { count: points })}
-        </AppText>
-      }
+      trailing={!isLargeText && <AppText variant="heading">{t('points', { count: points })}</AppText>}
       onPress={onPress}
       style={styles.row}
     />
@@ -81,5 +80,6 @@ export function StandingList({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rank: { minWidth: spacing.lg + spacing.xs },
 });

@@ -1,6 +1,6 @@
 export const achievements = {
   title: 'Achievements',
-  nextTitle: 'Next to earn',
+  nextTitle: 'Working toward',
   booksTitle: 'Book achievements',
   personalHint: 'Tap a name for their badges',
   unlockedCount: '{{count}} of {{total}}',
