@@ -68,7 +68,7 @@ export const settings = {
     privacy: {
       device: {
         title: 'Everything stays on this device',
-        text: 'No account, no ads and no analytics. Tentlight collects nothing about you or your children.',
+        text: 'No account, no ads and no analytics. Tentlight collects nothing about you or your children. If you back up your iPad or iPhone, that backup includes its records.',
       },
       network: {
         title: 'Online only when you ask',
