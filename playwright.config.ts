@@ -7,13 +7,20 @@ const port = process.env.TENTLIGHT_PORT ?? '8091';
 const runningServerUrl = process.env.TENTLIGHT_URL;
 const baseURL = runningServerUrl ?? `http://localhost:${port}`;
 
-function findChromium(): string {
+/** Returns CHROMIUM_PATH, or else the path of the first of `commands` that is on PATH. */
+function findChromium(...commands: string[]): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? directories.map((directory) => path.join(directory, 'chromium')).find(existsSync);
+  const candidatePaths = commands.flatMap((command) => directories.map((directory) => path.join(directory, command)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath) throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
   return executablePath;
 }
+
+// Full Chromium starts its own interface for every test, and emulates a GPU where there is none.
+const testLaunchOptions = {
+  executablePath: findChromium('chromium-headless-shell', 'chromium'),
+  args: ['--disable-gpu', '--disable-software-rasterizer'],
+};
 
 export default defineConfig({
   outputDir: 'build/test-results',
@@ -28,11 +35,17 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium('chromium', 'chromium-headless-shell') },
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
+    {
+      name: 'browser',
+      testDir: 'test/browser',
+      testMatch: '*.spec.ts',
+      fullyParallel: true,
+      use: { launchOptions: testLaunchOptions },
+    },
     { name: 'shots', testDir: 'test/shots', testMatch: '*.shots.ts' },
   ],
   webServer: runningServerUrl
