@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { buildStageScript, hasSameReaders } from '../rules/stage/stageScript';
+import { hasErrorCode } from '../services/serviceError';
 import type { CastSetup, CurtainSummary, Find, LineResult, Reading } from '../types/reading';
 import type { Services } from '../types/services';
 import type { StageLine, StageScript } from '../types/stage';
@@ -60,10 +61,21 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
       }));
     }
 
+    function replaceReading(reading: Reading & LineResult): void {
+      set(deriveScriptState(reading));
+      applyResult(reading);
+    }
+
     /** `moveToLine` counts every earlier line too, so one successful write recovers all failed ones. */
     async function writePosition(): Promise<void> {
-      const { script, position } = get();
-      applyResult(await services.reading.moveToLine(sessionId, script.lines[position].lineIndex));
+      const { reading, script, position } = get();
+      const { lineIndex } = script.lines[position];
+      try {
+        applyResult(await services.reading.moveToLine(sessionId, lineIndex, reading.scriptRevision));
+      } catch (error) {
+        if (!hasErrorCode(error, 'scriptChanged')) throw error;
+        replaceReading(await services.reading.resumeReading(sessionId));
+      }
       if (hasFailedWrite) dismissWriteFailure();
       hasFailedWrite = false;
     }
@@ -105,9 +117,7 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
       },
       async recastReading(setup) {
         await flushWrites();
-        const recast = await services.reading.recastReading(sessionId, setup);
-        set(deriveScriptState(recast));
-        applyResult(recast);
+        replaceReading(await services.reading.recastReading(sessionId, setup));
       },
       dismissToast: () => set({ toastFinds: [] }),
       async stopAtSceneEnd() {

@@ -1,6 +1,6 @@
-import type { ReadingPlan } from '../types/casting';
+import type { ChapterScript, ReadingPlan } from '../types/casting';
 import type { ScriptLine } from '../types/pack';
-import { findNextLineIndex, listCoveredLineIndexes, listPerformedLineIndexes } from './casting';
+import { findNarratorId, findNextLineIndex, listCoveredLineIndexes, listPerformedLineIndexes } from './casting';
 
 export interface ItemCredit {
   itemId: string;
@@ -26,6 +26,19 @@ export function listItemCredits(
     return listCoveredLineIndexes(plan, lineIndex)
       .flatMap((index) => lines[index].unlockIds)
       .map((itemId) => ({ itemId, readerId }));
+  });
+}
+
+/** The readers of the Narrator's lines among `lineIndexes`. An echo does not count. */
+export function listNarratorReaderIds(
+  script: ChapterScript,
+  plan: ReadingPlan,
+  lineIndexes: readonly number[],
+): string[] {
+  const narratorId = findNarratorId(script);
+  return lineIndexes.flatMap((lineIndex) => {
+    const plannedLine = plan.lines[lineIndex];
+    return plannedLine.kind === 'spoken' && script.lines[lineIndex].roleId === narratorId ? plannedLine.readerIds : [];
   });
 }
 

@@ -8,17 +8,24 @@ export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 /** Time zones span 26 hours, so travel can put the last-read date up to two calendar days ahead. */
 const MAX_TRAVEL_DAYS = 2;
 
-function countDaysSince(lastReadDate: LocalDate, today: LocalDate): number {
-  return differenceInCalendarDays(parseISO(today), parseISO(lastReadDate));
+function countDaysSince(date: LocalDate, today: LocalDate): number {
+  return differenceInCalendarDays(parseISO(today), parseISO(date));
 }
 
-/** True when a meeting day lies strictly between `lastReadDate` and `today`. */
-function hasMissedMeetingDay(lastReadDate: LocalDate, meetingDays: readonly number[], today: LocalDate): boolean {
-  const lastWeekday = getDay(parseISO(lastReadDate));
-  const elapsedDays = countDaysSince(lastReadDate, today);
+/** True when a meeting day passed unread after `lastReadDate`, and on or after `scheduleChangeDate`. */
+function hasMissedMeetingDay(
+  { meetingDays, scheduleChangeDate }: StreakState,
+  lastReadDate: LocalDate,
+  today: LocalDate,
+): boolean {
+  const unreadDayCount =
+    scheduleChangeDate && scheduleChangeDate > lastReadDate && scheduleChangeDate <= today
+      ? countDaysSince(scheduleChangeDate, today)
+      : countDaysSince(lastReadDate, today) - 1;
+  const currentWeekday = getDay(parseISO(today));
   return meetingDays.some((weekday) => {
-    const daysUntilMeeting = (weekday - lastWeekday + 7) % 7 || 7;
-    return daysUntilMeeting < elapsedDays;
+    const daysSinceMeeting = (currentWeekday - weekday + 7) % 7 || 7;
+    return daysSinceMeeting <= unreadDayCount;
   });
 }
 
@@ -38,8 +45,17 @@ export function findNextMeetingWeekday({ meetingDays }: StreakState, date: Local
 }
 
 /** The streak to show on `today`: zero once a meeting day has been missed. */
-export function getVisibleStreak({ streakCurrent, lastReadDate, meetingDays }: StreakState, today: LocalDate): number {
-  return lastReadDate === null || hasMissedMeetingDay(lastReadDate, meetingDays, today) ? 0 : streakCurrent;
+export function getVisibleStreak(state: StreakState, today: LocalDate): number {
+  return state.lastReadDate === null || hasMissedMeetingDay(state, state.lastReadDate, today) ? 0 : state.streakCurrent;
+}
+
+/** The new days apply to a running streak from `today` on, and to a lapsed one in retrospect, which can restore it. */
+export function applyMeetingDays(state: StreakState, meetingDays: number[], today: LocalDate): StreakState {
+  return {
+    ...state,
+    meetingDays,
+    scheduleChangeDate: getVisibleStreak(state, today) > 0 ? today : state.scheduleChangeDate,
+  };
 }
 
 /** The state after a reading that counts for `today`. */

@@ -15,6 +15,8 @@ export type ServiceErrorCode =
   | 'bookNotInstalled'
   | 'openSessionExists'
   | 'sessionAbandoned'
+  /** A pack upgrade renumbered the lines of the open reading. */
+  | 'scriptChanged'
   | 'gameUnavailable'
   | 'castIncomplete';
 

@@ -82,6 +82,8 @@ export type PlannedLine =
 export interface ReadingPlan {
   /** Everyone present. */
   readerIds: string[];
+  /** By reader id, the level that the plan was built for. */
+  readerLevels: Record<string, ReadingLevel>;
   /** By role id, the first reader of its assignment. Only that reader counts as having held the role. */
   principalReaderIds: Record<string, string>;
   /** One entry per script line, at the same index. */

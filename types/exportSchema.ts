@@ -26,6 +26,7 @@ const LocalDate = Type.String({ pattern: `^${DATE}$` });
 const Timestamp = Type.String({ pattern: `^${DATE}T([01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(\\.\\d{1,9})?Z$` });
 
 const ItemType = defineEnum('place', 'treasure');
+const ReadingLevel = defineEnum('nonReader', 'beginner', 'confident', 'adult');
 const GameType = defineEnum('jeopardy', 'word', 'whoSaid', 'storyOrder');
 const chapterFields = { bookId: PackSchema.properties.bookId, chapter: ChapterSchema.properties.chapter };
 const readerFields = {
@@ -33,7 +34,7 @@ const readerFields = {
   name: Text,
   color: ContentId,
   avatar: ContentId,
-  level: defineEnum('nonReader', 'beginner', 'confident', 'adult'),
+  level: ReadingLevel,
 };
 const unlockFields = {
   itemId: ContentId,
@@ -53,6 +54,7 @@ const Family = Type.Object({
   streakLongest: Count,
   lastReadDate: allowNull(LocalDate),
   meetingDays: Type.Array(Type.Integer({ minimum: 0, maximum: 6 }), { minItems: 1, maxItems: 7, uniqueItems: true }),
+  scheduleChangeDate: allowNull(LocalDate),
   sceneCountsForDay: Type.Boolean(),
   shareLongParts: Type.Boolean(),
   speakCues: Type.Boolean(),
@@ -123,6 +125,7 @@ const SessionPlan = Type.Object({
     guestReads: Type.Record(RecordId, Type.Object({ guest: Type.Object(readerFields), lineCount: Count }), {
       additionalProperties: false,
     }),
+    narratorIds: RecordIds,
     streakBefore: Type.Optional(Type.Object({ date: LocalDate, streak: Count })),
   }),
   summary: allowNull(CurtainSummary),
@@ -142,6 +145,7 @@ const SessionPlan = Type.Object({
   script: Type.Object({ packSha256: Text, revision: Count, lineVerses: Type.Array(Count, { maxItems: 5000 }) }),
   plan: Type.Object({
     readerIds: LineReaderIds,
+    readerLevels: Type.Record(RecordId, ReadingLevel, { additionalProperties: false }),
     principalReaderIds: Type.Record(ContentId, RecordId, { additionalProperties: false }),
     lines: Type.Array(PlannedLine),
   }),

@@ -45,6 +45,8 @@ export interface Reading {
   text: ChapterText;
   setup: SessionSetup;
   plan: ReadingPlan;
+  /** The number of pack upgrades that the session has passed through; each one renumbers the lines. */
+  scriptRevision: number;
   /** Every member of the family and every guest of the session, present or not. */
   participants: Participant[];
   /** Set once the session is completed. */

@@ -11,6 +11,8 @@ export interface StreakState {
   lastReadDate: LocalDate | null;
   /** The weekdays on which the family meets; 0 is Sunday. All seven by default. */
   meetingDays: number[];
+  /** The last date on which `meetingDays` changed during a streak. No day before it counts as missed. */
+  scheduleChangeDate: LocalDate | null;
 }
 
 export interface Family extends StreakState, CastingPreferences {
@@ -77,21 +79,6 @@ export interface SessionSetup {
   memberIds: string[];
   guests: Guest[];
   options: CastingOptions;
-}
-
-export interface LineRead {
-  sessionId: string;
-  /** The number of pack upgrades that the session had passed through; each one renumbers the lines. */
-  scriptRevision: number;
-  lineIndex: number;
-  memberId: string;
-}
-
-/** The points that one member earned on one date. */
-export interface PointEntry {
-  memberId: string;
-  date: LocalDate;
-  points: number;
 }
 
 export type ItemType = 'place' | 'treasure';

@@ -133,8 +133,11 @@ export interface ReadingService {
   startReading(input: StartReadingInput, options?: OpenSessionOptions): Promise<Reading & LineResult>;
   /** Sets a paused or abandoned session to performing. A completed one opens at its Curtain. */
   resumeReading(sessionId: string, options?: OpenSessionOptions): Promise<Reading & LineResult>;
-  /** Makes `lineIndex` current and counts every line up to it that has not counted yet. Idempotent. */
-  moveToLine(sessionId: string, lineIndex: number): Promise<LineResult>;
+  /**
+   * Makes `lineIndex` current and counts every line up to it that has not counted yet. Idempotent. Rejects with
+   * `scriptChanged` when `scriptRevision` is given and is not the session's.
+   */
+  moveToLine(sessionId: string, lineIndex: number, scriptRevision?: number): Promise<LineResult>;
   moveToNextLine(sessionId: string): Promise<LineResult>;
   moveToPreviousLine(sessionId: string): Promise<LineResult>;
   /** Does nothing unless the session is performing. */

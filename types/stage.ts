@@ -40,6 +40,6 @@ export interface StageScript {
   lines: StageLine[];
   /** Only the scenes that have a performed line. */
   scenes: ChapterScene[];
-  /** Everyone present, with the roles that they read alone or on joint lines, characters before the Narrator. */
+  /** Everyone present, with their roles outside crowd lines and sensitive passages, characters before the Narrator. */
   cast: { reader: Participant; roleNames: string[] }[];
 }

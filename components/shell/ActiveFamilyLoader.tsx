@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSubscribedQuery } from '../../hooks/useServiceQuery';
-import { FamilyContext, loadActiveFamily, type ActiveFamily } from '../../providers/FamilyContext';
+import { FamilyContext, loadActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
 import { FailureScreen } from './FailureScreen';
 
@@ -13,9 +13,6 @@ export function ActiveFamilyLoader({ children }: { children: (hasFamily: boolean
     topics: ['family', 'progress'],
     load: loadActiveFamily,
   });
-  // Screens that are closing after the last family was erased still render with it.
-  const [lastActiveFamily, setLastActiveFamily] = useState<ActiveFamily | null>(null);
-  if (data && data !== lastActiveFamily) setLastActiveFamily(data);
 
   const isLoaded = data !== undefined;
   const [hasLoadedOnce, setHasLoadedOnce] = useState(false);
@@ -27,5 +24,5 @@ export function ActiveFamilyLoader({ children }: { children: (hasFamily: boolean
   }, [hasLoadedOnce, library]);
 
   if (hasError) return <FailureScreen reason="databaseUnavailable" onRetry={reload} />;
-  return isLoaded ? <FamilyContext value={lastActiveFamily}>{children(data !== null)}</FamilyContext> : null;
+  return isLoaded ? <FamilyContext value={data}>{children(data !== null)}</FamilyContext> : null;
 }

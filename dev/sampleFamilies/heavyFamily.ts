@@ -91,6 +91,7 @@ export function buildHeavyFamily(catalog: readonly CatalogBook[], now: Date): Fa
       streakLongest: DAY_COUNT,
       lastReadDate: dates[DAY_COUNT - 1],
       meetingDays: [...ALL_WEEKDAYS],
+      scheduleChangeDate: null,
       sceneCountsForDay: false,
       shareLongParts: true,
       speakCues: true,
@@ -101,14 +102,12 @@ export function buildHeavyFamily(catalog: readonly CatalogBook[], now: Date): Fa
     lineReads,
     pointEntries,
     daysRead: dates.map((date) => ({ date })),
-    chapterProgress: sessions
-      .slice(-chapters.length)
-      .map(({ bookId, chapter, completedAt }) => ({
-        bookId,
-        chapter,
-        completedCount: Math.floor(DAY_COUNT / chapters.length),
-        lastCompletedAt: completedAt,
-      })),
+    chapterProgress: sessions.slice(-chapters.length).map(({ bookId, chapter, completedAt }) => ({
+      bookId,
+      chapter,
+      completedCount: Math.floor(DAY_COUNT / chapters.length),
+      lastCompletedAt: completedAt,
+    })),
     unlocks: buildUnlocks(catalog, sessions[0]),
     achievements: familyAchievementIds.map((id) => ({ id, memberId: null, unlockedAt: createdAt, sessionId: null })),
     gameResults: [],

@@ -10,11 +10,10 @@ interface BuildStamp {
 }
 
 const STAMP_PATH = path.join(BUILD_DIRECTORY, 'packs-stamp.json');
-const INPUT_DIRECTORIES = ['content', 'pipeline'];
+const INPUT_DIRECTORIES = ['content', 'pipeline', 'types'];
 const INPUT_FILES = [
   'package-lock.json',
   'constants/emblems.ts',
-  'types/packSchema.ts',
   'rules/map/geometry.ts',
   'rules/map/tiles.ts',
   'rules/readingTime.ts',

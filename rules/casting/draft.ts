@@ -3,7 +3,7 @@ import type { CastSetup, Reading } from '../../types/reading';
 import type { Member, Participant, SessionSetup } from '../../types/records';
 import { autoAssignCast } from './autoAssign';
 import { listUnassignedRoleIds } from './plan';
-import { listIds } from './readers';
+import { filterCastReaders, listIds } from './readers';
 
 /** What stays constant while the host edits a draft. */
 export interface DraftContext {
@@ -31,15 +31,6 @@ export function createDraftInput({ script, members, history }: DraftContext, set
   return { script, readers, options: setup.options, history };
 }
 
-function removeAbsentReaders(cast: Cast, presentIds: string[]): Cast {
-  return Object.fromEntries(
-    Object.entries(cast).map(([roleId, assignment]) => [
-      roleId,
-      assignment === 'everyone' ? assignment : assignment.filter((id) => presentIds.includes(id)),
-    ]),
-  );
-}
-
 /** Applies `changes`. An auto-assigned cast is recomputed; a manual one only loses its absent readers. */
 export function updateDraftSetup(context: DraftContext, draft: CastDraft, changes: Partial<SessionSetup>): CastDraft {
   const setup = { ...draft.setup, ...changes };
@@ -47,7 +38,7 @@ export function updateDraftSetup(context: DraftContext, draft: CastDraft, change
   const cast =
     draft.pinnedCast && input.readers.length > 0
       ? autoAssignCast(input, draft.pinnedCast)
-      : removeAbsentReaders(setup.cast, listIds(input.readers));
+      : filterCastReaders(setup.cast, listIds(input.readers));
   // The stored plan depends on the order of `memberIds`, so it must be the order that the preview used.
   const memberIds = listIds(input.readers.filter(({ isGuest }) => !isGuest));
   return { ...draft, setup: { ...setup, memberIds, cast } };

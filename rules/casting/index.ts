@@ -1,5 +1,6 @@
 export { listAssignedReaders } from './allocateLines';
 export { autoAssignCast } from './autoAssign';
+export { findNarratorId } from './dialogue';
 export { updateCastingHistory } from './history';
 export {
   findFirstLineIndex,
@@ -13,7 +14,7 @@ export {
 } from './navigation';
 export { buildReadingPlan, listUnassignedRoleIds } from './plan';
 export { estimateShareFractions, getChapterRoleName, listUpcomingNotes, summarizeEchoes } from './preview';
-export { listIds, listPrimaryReaders } from './readers';
+export { filterCastReaders, listIds, listPrimaryReaders } from './readers';
 export { recastFromLine } from './recast';
 export {
   DEFAULT_CASTING_OPTIONS,

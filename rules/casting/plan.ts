@@ -46,6 +46,7 @@ export function buildReadingPlan(input: CastingInput, cast: Cast): ReadingPlan {
 
   return {
     readerIds: listIds(readers),
+    readerLevels: Object.fromEntries(readers.map(({ id, level }) => [id, level])),
     principalReaderIds: getPrincipalReaderIds(input, cast),
     lines: script.lines.map(
       ({ index }) => plannedLines.get(index) ?? { kind: index < options.startLineIndex ? 'beforeStart' : 'cue' },

@@ -1,4 +1,4 @@
-import type { Reader, ReadingLevel } from '../../types/casting';
+import type { Cast, Reader, ReadingLevel } from '../../types/casting';
 import { findMinBy } from './collections';
 
 const LEVELS_BY_FLUENCY: ReadingLevel[] = ['adult', 'confident', 'beginner', 'nonReader'];
@@ -19,4 +19,14 @@ export function findMostFluentReader(readers: Reader[]): Reader {
 export function listPrimaryReaders<T extends Reader>(readers: T[]): T[] {
   const { level } = findMostFluentReader(readers);
   return filterByLevel(readers, level, 'confident');
+}
+
+/** Returns `cast` with only the readers in `readerIds`. */
+export function filterCastReaders(cast: Cast, readerIds: string[]): Cast {
+  return Object.fromEntries(
+    Object.entries(cast).map(([roleId, assignment]) => [
+      roleId,
+      assignment === 'everyone' ? assignment : assignment.filter((id) => readerIds.includes(id)),
+    ]),
+  );
 }

@@ -83,7 +83,9 @@ export function buildStageScript(reading: CastReading): StageScript {
   });
   const narratorId = findNarratorId(text);
   const cast = selectParticipants(participants, plan.readerIds).map((reader) => {
-    const ownLines = lines.filter((line) => line.kind !== 'everyone' && line.readers.includes(reader));
+    const ownLines = lines.filter(
+      (line) => line.kind !== 'everyone' && !line.isSensitive && line.readers.includes(reader),
+    );
     const characterLines = ownLines.filter((line) => text.lines[line.lineIndex].roleId !== narratorId);
     return { reader, roleNames: [...new Set([...characterLines, ...ownLines].flatMap((line) => line.roleNames))] };
   });

@@ -30,13 +30,6 @@ export async function selectAchievementStatuses(
   });
 }
 
-function listNarratorIds({ stored, text }: SessionContext): string[] {
-  const narratorRoleId = text.roles.find(({ kind }) => kind === 'narrator')?.id;
-  return stored.plan.lines.flatMap((line, index) =>
-    line.kind === 'spoken' && text.lines[index].roleId === narratorRoleId ? line.readerIds : [],
-  );
-}
-
 /** Unlocks what is due to the family and to `memberIds`. An absent member's achievements wait for their next session. */
 export async function recordAchievements(
   context: SessionContext,
@@ -47,7 +40,7 @@ export async function recordAchievements(
   const statuses = await selectAchievementStatuses(transaction, familyId, {
     books: await loadBookTargets(transaction),
     today: clock.getLocalDate(),
-    narratorIds: listNarratorIds(context),
+    narratorIds: stored.tally.narratorIds,
   });
   const dueStatuses = statuses
     .filter(isAchievementDue)

@@ -47,6 +47,7 @@ export const EXPORT_TABLES: readonly ExportTable[] = [
       'streakLongest',
       'lastReadDate',
       'meetingDays',
+      'scheduleChangeDate',
       'sceneCountsForDay',
       'shareLongParts',
       'speakCues',

@@ -11,6 +11,7 @@ CREATE TABLE families (
   streakLongest INTEGER NOT NULL DEFAULT 0,
   lastReadDate TEXT,
   meetingDays TEXT NOT NULL DEFAULT '[0,1,2,3,4,5,6]',
+  scheduleChangeDate TEXT,
   sceneCountsForDay INTEGER NOT NULL DEFAULT 0,
   shareLongParts INTEGER NOT NULL DEFAULT 1,
   speakCues INTEGER NOT NULL DEFAULT 1

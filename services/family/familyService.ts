@@ -1,5 +1,5 @@
 import { normalizeName, validateFamilyName } from '../../rules/names';
-import { ALL_WEEKDAYS } from '../../rules/streak';
+import { ALL_WEEKDAYS, applyMeetingDays } from '../../rules/streak';
 import type { FamilyService, SettingsService } from '../../types/services';
 import type { SqlReader, Transaction } from '../database/database';
 import type { ServiceContext } from '../serviceContext';
@@ -69,17 +69,21 @@ export function createFamilyService(
         const family = await selectFamily(transaction, familyId);
         const {
           name = family.name,
-          meetingDays = family.meetingDays,
           sceneCountsForDay = family.sceneCountsForDay,
           shareLongParts = family.shareLongParts,
           speakCues = family.speakCues,
         } = changes;
+        const { meetingDays, scheduleChangeDate } = changes.meetingDays
+          ? applyMeetingDays(family, normalizeMeetingDays(changes.meetingDays), adapters.clock.getLocalDate())
+          : family;
         if (name !== family.name) await assertValidFamilyName(transaction, familyId, name);
         await transaction.run(
-          'UPDATE families SET name = ?, meetingDays = ?, sceneCountsForDay = ?, shareLongParts = ?, speakCues = ? WHERE id = ?',
+          `UPDATE families SET name = ?, meetingDays = ?, scheduleChangeDate = ?, sceneCountsForDay = ?,
+             shareLongParts = ?, speakCues = ? WHERE id = ?`,
           [
             normalizeName(name),
-            JSON.stringify(normalizeMeetingDays(meetingDays)),
+            JSON.stringify(meetingDays),
+            scheduleChangeDate,
             Number(sceneCountsForDay),
             Number(shareLongParts),
             Number(speakCues),

@@ -1,5 +1,5 @@
 import { getLineReaderIds } from '../../rules/casting';
-import { listItemCredits } from '../../rules/lineCounting';
+import { listItemCredits, listNarratorReaderIds } from '../../rules/lineCounting';
 import { POINTS_PER_LINE } from '../../rules/points';
 import { applyDayRead, getVisibleStreak } from '../../rules/streak';
 import type { ClockAdapter } from '../../types/adapters';
@@ -21,10 +21,11 @@ export interface SessionContext {
 }
 
 export async function recordLineReads(
-  { transaction, clock, stored }: SessionContext,
+  { transaction, clock, stored, text }: SessionContext,
   lineIndexes: readonly number[],
 ): Promise<void> {
   const { session, setup, plan, script, tally } = stored;
+  tally.narratorIds = [...new Set([...tally.narratorIds, ...listNarratorReaderIds(text, plan, lineIndexes)])];
   const memberReads: [lineIndex: number, memberId: string][] = [];
   for (const lineIndex of lineIndexes) {
     for (const readerId of new Set(getLineReaderIds(plan, lineIndex))) {

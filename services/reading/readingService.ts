@@ -20,7 +20,7 @@ import { recordCasting, selectCastingHistory } from './castingHistoryStore';
 import { moveToLine } from './lineMovement';
 import type { SessionContext } from './lineRecording';
 import { loadCastingInput, normalizeSetup, selectParticipants } from './participants';
-import { migrateSessionScript, recastArchivedReaders, recastSession } from './replanning';
+import { migrateSessionScript, recastChangedReaders, recastSession } from './replanning';
 import {
   insertSession,
   saveSessionPosition,
@@ -52,6 +52,7 @@ async function openCurrentLine(context: SessionContext): Promise<Reading & LineR
     text,
     setup,
     plan,
+    scriptRevision: stored.script.revision,
     participants: await selectParticipants(transaction, session.familyId, setup.guests),
   };
 }
@@ -122,7 +123,7 @@ export function createReadingService(
           setup: normalizeSetup(input),
           plan,
           script: { packSha256, revision: 0, lineVerses: listLineVerses(text.lines) },
-          tally: { furthestLine: -1, guestReads: {} },
+          tally: { furthestLine: -1, guestReads: {}, narratorIds: [] },
           summary: null,
         };
         await insertSession(transaction, stored);
@@ -138,11 +139,19 @@ export function createReadingService(
           await abandonOpenSession(context.transaction, session.familyId, options);
           session.state = 'paused';
         }
-        if (session.state !== 'completed') await recastArchivedReaders(context);
+        if (session.state !== 'completed') await recastChangedReaders(context);
         return openCurrentLine(context);
       }),
 
-    moveToLine: (sessionId, lineIndex) => updateSession(sessionId, (context) => moveToLine(context, lineIndex)),
+    moveToLine: (sessionId, lineIndex, scriptRevision) =>
+      updateSession(sessionId, (context) => {
+        const { revision } = context.stored.script;
+        if (scriptRevision !== undefined && scriptRevision !== revision) {
+          throw new ServiceError('scriptChanged', `scriptRevision is ${scriptRevision}, expected ${revision}`);
+        }
+        return moveToLine(context, lineIndex);
+      }),
+
     moveToNextLine: (sessionId) => moveByOneLine(sessionId, findNextLineIndex),
     moveToPreviousLine: (sessionId) => moveByOneLine(sessionId, findPreviousLineIndex),
 

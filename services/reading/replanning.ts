@@ -1,6 +1,8 @@
 import {
   autoAssignCast,
   buildReadingPlan,
+  filterCastReaders,
+  listIds,
   listUnassignedRoleIds,
   needsPassageDecision,
   recastFromLine,
@@ -53,8 +55,15 @@ async function removeArchivedReaders({ transaction, stored: { session, setup } }
   return true;
 }
 
-export async function recastArchivedReaders(context: SessionContext): Promise<void> {
-  if (await removeArchivedReaders(context)) await recastSession(context, context.stored.session.assignments);
+/** Recasts when a reader was archived, or given another reading level, after the plan was built. */
+export async function recastChangedReaders(context: SessionContext): Promise<void> {
+  const { session, plan } = context.stored;
+  const hasLostReader = await removeArchivedReaders(context);
+  const { readers } = await loadSafeCastingInput(context);
+  const unchangedReaders = readers.filter(({ id, level }) => level === plan.readerLevels[id]);
+  if (!hasLostReader && unchangedReaders.length === readers.length) return;
+  session.assignments = filterCastReaders(session.assignments, listIds(unchangedReaders));
+  await recastSession(context, session.assignments);
 }
 
 /** Moves a session onto the installed version of its chapter, at the same verse and with the same cast. */

@@ -10,6 +10,8 @@ export interface SessionTally {
   furthestLine: number;
   /** By guest id, including guests who have left. Guests have no rows in `line_reads`. */
   guestReads: Record<string, { guest: Guest; lineCount: number }>;
+  /** Those who read a Narrator line. The plan cannot tell, because a recast rewrites its earlier lines. */
+  narratorIds: string[];
   /** The streak before this session first counted for `date`. */
   streakBefore?: { date: LocalDate; streak: number };
 }

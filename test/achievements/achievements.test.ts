@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 import { getAchievementId } from '../../rules/achievements';
 import { exportText, importText } from '../backup/backupActions';
+import { createReadingFixture } from '../reading/readingFixture';
 import { createTestServices } from '../support/createTestServices';
 import { buildPackArchive, buildTestPack } from '../support/packBuilder';
-import { createTestFamily, readChapter, startTestReading } from '../support/readingActions';
+import { createTestFamily, finishReading, readChapter, startTestReading } from '../support/readingActions';
 
 const tobitArchive = buildPackArchive(buildTestPack({ bookId: 'TOB', canonOrder: 9 }));
 
@@ -33,6 +34,13 @@ it('celebrates the first chapter, its places, first lines and the first Narrator
     { kind: 'firstLine', book: null, memberIds: [mira, sam] },
     { kind: 'firstNarrator', book: null, memberIds: [mira] },
   ]);
+});
+
+it('credits a Narrator who left before the end', async () => {
+  const { services, reading, sessionId, miraId, samId, cast, started } = await createReadingFixture();
+  await reading.recastReading(sessionId, { ...started.setup, memberIds: [samId], cast });
+  const { achievements } = await finishReading(services, sessionId);
+  expect(achievements).toContainEqual({ kind: 'firstNarrator', book: null, memberIds: [miraId, samId] });
 });
 
 it('celebrates each streak once, on the day that reaches it', async () => {

@@ -148,12 +148,44 @@ describe('recasting', () => {
     expect(listPlannedReaderIds(plan)).toEqual([samId]);
   });
 
+  it('leaves no sensitive line for Back after the host skips a passage half-way', async () => {
+    const { reading, sessionId, cast, started } = await createReadingFixture({ chapter: 2 });
+    await reading.moveToLine(sessionId, 7);
+    const options = { ...started.setup.options, passagePolicy: { mode: 'skip' } };
+    const { plan } = await reading.recastReading(sessionId, { ...started.setup, options, cast });
+    expect(plan.lines.filter((line) => line.isSensitive)).toEqual([]);
+  });
+
   it('skips sensitive passages when the only adult was archived during a pause', async () => {
     const { services, reading, sessionId, miraId, samId } = await createReadingFixture({ chapter: 2 });
     await services.members.removeMember(miraId);
     const { plan } = await reading.resumeReading(sessionId);
     expect(listPlannedReaderIds(plan)).toEqual([samId]);
     expect(plan.lines.slice(6, 8).map((line) => line.kind)).toEqual(['summary', 'skipped']);
+  });
+});
+
+describe('a reading level that changed during a pause', () => {
+  it('takes the sensitive passages from a member who is no longer an adult', async () => {
+    const { services, reading, sessionId, miraId } = await createReadingFixture({ chapter: 2 });
+    await services.members.updateMember(miraId, { level: 'confident' });
+    const { plan } = await reading.resumeReading(sessionId);
+    expect(plan.lines.slice(6, 8).map((line) => line.kind)).toEqual(['summary', 'skipped']);
+  });
+
+  it('takes away the sensitive passages that Back leads to', async () => {
+    const { services, reading, sessionId, miraId } = await createReadingFixture({ chapter: 2 });
+    await reading.moveToLine(sessionId, 8);
+    await services.members.updateMember(miraId, { level: 'confident' });
+    const { plan } = await reading.resumeReading(sessionId);
+    expect(plan.lines.slice(6, 8).map((line) => line.kind)).toEqual(['summary', 'skipped']);
+  });
+
+  it('leaves a non-reader no line to read alone', async () => {
+    const { services, reading, sessionId, samId } = await createReadingFixture();
+    await services.members.updateMember(samId, { level: 'nonReader' });
+    const { plan } = await reading.resumeReading(sessionId);
+    expect(plan.lines.filter((line) => line.readerIds?.includes(samId))).toEqual([]);
   });
 });
 

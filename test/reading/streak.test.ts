@@ -86,3 +86,18 @@ it('keeps the longest streak when the meeting days change', async () => {
   await readChapter(services, family);
   expect(await services.families.getActiveFamily()).toMatchObject({ streakCurrent: 1, streakLongest: 2 });
 });
+
+it.each([
+  ['continues on the first of the new meeting days', '2026-03-11', 2],
+  ['restarts after a new meeting day is missed', '2026-03-12', 1],
+])('after a move from Sundays to Wednesdays on a Thursday, the streak %s', async (_, date, expectedStreak) => {
+  const services = await createTestServices();
+  const family = await createTestFamily(services);
+  await services.families.updateFamily(family.familyId, { meetingDays: [0] });
+  services.adapters.clock.setTime('2026-03-01T10:00:00Z');
+  await readChapter(services, family);
+  services.adapters.clock.setTime('2026-03-05T10:00:00Z');
+  await services.families.updateFamily(family.familyId, { meetingDays: [3] });
+  services.adapters.clock.setTime(`${date}T10:00:00Z`);
+  expect((await readChapter(services, family)).streak.after).toBe(expectedStreak);
+});

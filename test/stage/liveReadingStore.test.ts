@@ -2,12 +2,13 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { createLiveReadingStore } from '../../providers/liveReadingStore';
 import { dismissWriteFailure, useWriteFailureStore } from '../../providers/writeFailureStore';
 import { createReadingFixture } from '../reading/readingFixture';
+import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { listMemberPoints } from '../support/readingActions';
 import { interceptWrites } from '../support/writeFaults';
 
 const getFailure = () => useWriteFailureStore.getState().failure;
 
-async function createStoreFixture() {
+async function createStoreFixture(servicesOptions = {}) {
   const disk = { isFull: false };
   const playEffect = vi.fn();
   function configureAdapters(adapters) {
@@ -16,7 +17,7 @@ async function createStoreFixture() {
       if (disk.isFull) throw new Error('SQLITE_FULL');
     });
   }
-  const fixture = await createReadingFixture({}, { configureAdapters });
+  const fixture = await createReadingFixture({}, { configureAdapters, ...servicesOptions });
   const store = createLiveReadingStore(fixture.services, fixture.started);
   const { actions } = store.getState();
   const moveForwardBy = (lineCount) => Array.from({ length: lineCount }, actions.moveForward);
@@ -80,4 +81,21 @@ it('keeps the curtain open until the completion is saved', async () => {
   const { store, moveForwardBy } = await createStoreFixture();
   moveForwardBy(12);
   expect(store.getState()).toMatchObject({ position: 9, isCurtainClosed: false });
+});
+
+it.each([
+  ['more', [0, 0, 0, 1, 2, 3, 4, 5, 6, 7, 8, 9]],
+  ['fewer', [0, 1, 2, 3, 4, 5, 9]],
+])('reaches the Curtain after an upgrade to %s lines finishes during the reading', async (_, sourceIndexes) => {
+  const pack = buildTestPack({ version: 2, chapterCount: 1 });
+  const lines = sourceIndexes.map((sourceIndex, index) => ({ ...pack.lines[sourceIndex], index }));
+  const { services, store, actions, moveForwardBy } = await createStoreFixture({
+    hostedArchives: [buildPackArchive({ ...pack, lines })],
+  });
+  await services.library.checkForUpdates();
+  await services.library.installBook('RUT');
+  actions.moveForward();
+  await expect.poll(() => store.getState().script.lines).toHaveLength(lines.length);
+  moveForwardBy(lines.length);
+  await expect.poll(() => store.getState().summary).not.toBeNull();
 });

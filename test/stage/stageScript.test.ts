@@ -33,6 +33,13 @@ it('conceals the text of sensitive lines only', async () => {
   expect(texts).toEqual(['Bring out the lamp!', '', '', 'Now there is peace.']);
 });
 
+it('leaves a role that speaks only in a sensitive passage out of the cast list', async () => {
+  const { started } = await createReadingFixture({ chapter: 2 });
+  const lines = started.text.lines.map((line) => (line.index === 6 ? { ...line, label: 'The attacker' } : line));
+  const { cast } = buildStageScript({ ...started, text: { ...started.text, lines } });
+  expect(cast[0].roleNames).toEqual(['Narrator']);
+});
+
 it.each([
   ['alreadyCounted', { lastReadDate: '2026-03-04' }],
   ['sceneCounts', { lastReadDate: '2026-03-04', sceneCountsForDay: true }],
