@@ -1,4 +1,7 @@
-import { addDays, lightFormat, parseISO, startOfWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import type { LocalDate } from '../types/records';
 
 /** The seven dates of the week that holds `date`, from Sunday. */

@@ -3,36 +3,11 @@ import { expect, it } from 'vitest';
 import { parseExport } from '../../services/backup/parseExport';
 import { ImportError } from '../../services/serviceError';
 import { createTestServices } from '../support/createTestServices';
+import { createEditedJsonArbitrary } from '../support/editedJson';
 import { finishReading } from '../support/readingActions';
 import { exportText, readFixtureExport } from './backupActions';
 
 const fixtureText = readFixtureExport();
-
-/** Every nested value of `value`, as its parent and key. */
-function listSlots(value) {
-  if (typeof value !== 'object' || value === null) return [];
-  return Object.keys(value).flatMap((key) => [{ parent: value, key }, ...listSlots(value[key])]);
-}
-
-const fixtureSlots = listSlots(JSON.parse(fixtureText));
-
-/** Replaces one value with an arbitrary one, or with one of its type from elsewhere in the file, which often validates. */
-const editedTextArbitrary = fc.noBias(fc.nat(fixtureSlots.length - 1)).chain((slotIndex) => {
-  const values = fixtureSlots.map(({ parent, key }) => parent[key]);
-  const similarValues = values.filter((value) => typeof value === typeof values[slotIndex]);
-  return fc
-    .oneof(
-      { weight: 4, arbitrary: fc.constantFrom(...similarValues) },
-      fc.jsonValue(),
-      fc.constantFrom(undefined, [], {}, -1, 1e6),
-    )
-    .map((value) => {
-      const data = JSON.parse(fixtureText);
-      const { parent, key } = listSlots(data)[slotIndex];
-      parent[key] = value;
-      return JSON.stringify(data);
-    });
-});
 
 /** Returns null for a refusal, and throws any other error. */
 function parseOrRefuse(text) {
@@ -59,7 +34,7 @@ it('accepts or refuses a file with any span of text overwritten', () => {
 it('can use and export again every edited file that it accepts', async () => {
   const services = await createTestServices();
   let acceptedCount = 0;
-  const property = fc.asyncProperty(editedTextArbitrary, async (text) => {
+  const property = fc.asyncProperty(createEditedJsonArbitrary(fixtureText), async (text) => {
     const data = parseOrRefuse(text);
     if (!data) return;
     acceptedCount++;

@@ -8,6 +8,15 @@ test('one tap starts the next unread chapter', async ({ page }) => {
   await expect(page).toHaveURL(/\/perform\?sessionId=/);
 });
 
+test('a chapter with passages for grown-ups opens Role Assignment instead of starting', async ({ page }) => {
+  await launchApp(page, { sample: 'new', readings: [{ bookId: 'GEN', chapter: 18, daysAgo: 0 }] });
+  await expect(page.getByText('A note for grown-ups')).toBeVisible();
+  await expect(getButton(page, 'Start reading')).toHaveCount(0);
+  await getButton(page, 'Choose parts').click();
+  await expect(page).toHaveURL('/cast/GEN/19');
+  await expect(page.getByRole('switch', { name: 'Skip these passages' })).toBeVisible();
+});
+
 test('Continue reopens a paused reading', async ({ page }) => {
   await launchApp(page, { sample: 'paused' });
   await expect(page.getByText(/^Ruth 2 · \d+ min left$/)).toBeVisible();

@@ -18,10 +18,13 @@ async function openSparseMap(page: Page) {
   await launchApp(page, { sample: 'fullMap', path: '/map' });
   await selectFilter(page, 'Leviticus');
   await expect(getCanvas(page).getByRole('button')).toHaveCount(3);
-  await getButton(page, 'Zoom out').click();
-  await page.waitForTimeout(200);
   const getSpan = async () =>
     (await getCenter(getPin(page, 'Mount Sinai'))).y - (await getCenter(getPin(page, 'Canaan'))).y;
+  // The camera moves a frame after each press. It first frames the pins, which then span most of the window.
+  await expect.poll(getSpan).toBeGreaterThan(page.viewportSize().height / 2);
+  const framedSpan = await getSpan();
+  await getButton(page, 'Zoom out').click();
+  await expect.poll(getSpan).toBeCloseTo(framedSpan / 2, 0);
   const initialSpan = await getSpan();
   return async () => (await getSpan()) / initialSpan;
 }

@@ -1,5 +1,6 @@
 import { readBuiltPack, readChapterLines } from '../support/builtPacks';
-import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
+import { autoAssignRoles, startReading } from './support/casting';
 import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentLine } from './support/stage';
 
 const genesisLines = readChapterLines('GEN', 1);
@@ -49,7 +50,9 @@ test('the current line holds a steady position', async ({ page }) => {
   expect(offsets.size).toBe(1);
 });
 
-test('the last line completes the chapter, with 10 points and 1 per line for each reader', async ({ page }) => {
+test('acceptance 3: the last line completes the chapter, with 10 points and 1 per line for each reader', async ({
+  page,
+}) => {
   await launchApp(page, buildStageLaunch('GEN', 1));
   await advanceToLastLine(page);
   await expect(getCurrentLine(page)).toHaveText(genesisLines.at(-1).text);
@@ -63,7 +66,7 @@ test('the last line completes the chapter, with 10 points and 1 per line for eac
   await expect(page.getByText(/^1 of \d+ chapters$/)).toBeVisible();
 });
 
-test('a chapter on the day after the last one extends the streak', async ({ page }) => {
+test('acceptance 4: a chapter on the day after the last one extends the streak', async ({ page }) => {
   await launchApp(page, { sample: 'tannous' });
   await getButton(page, 'Start reading').click();
   await advanceToLastLine(page);
@@ -73,7 +76,7 @@ test('a chapter on the day after the last one extends the streak', async ({ page
   await expect(page.getByTestId('streak')).toHaveText('4');
 });
 
-test('a chapter after missed days restarts the streak and keeps the longest', async ({ page }) => {
+test('acceptance 5: a chapter after missed days restarts the streak and keeps the longest', async ({ page }) => {
   const readings = [5, 4, 3].map((daysAgo, index) => ({ bookId: 'GEN', chapter: index + 4, daysAgo }));
   await launchApp(page, { sample: 'new', readings });
   await expect(page.getByTestId('streak')).toHaveText('0');
@@ -85,7 +88,7 @@ test('a chapter after missed days restarts the streak and keeps the longest', as
   await expect(page.getByRole('img', { name: 'Longest streak: 3' })).toBeVisible();
 });
 
-test('Continue reopens the same line with the same readers after a relaunch', async ({ page }) => {
+test('acceptance 7: Continue reopens the same line with the same readers after a relaunch', async ({ page }) => {
   await launchApp(page, buildStageLaunch('RUT', 1, 13));
   await getButton(page, 'Next').click();
   const expectedCard = await page.getByTestId('current-card').textContent();
@@ -118,11 +121,38 @@ test('one toast gathers the finds of a line, clear of the line', async ({ page }
   expect(toastBox.y + toastBox.height).toBeLessThan((await page.getByTestId('current-card').boundingBox()).y);
 });
 
-test('rereading a chapter finds nothing', async ({ page }) => {
-  const launch = buildStageLaunch('RUT', 1);
-  await launchApp(page, { ...launch, readings: [{ bookId: 'RUT', chapter: 1, daysAgo: 1 }, ...launch.readings] });
-  await advanceToLastLine(page);
-  await expect(page.getByText(/unlocked|new find/)).toHaveCount(0, { timeout: 1000 });
+test('acceptance 6: a line unlocks a place with a toast and a named pin, and only once', async ({ page }) => {
+  const lineIndex = ruthLines.findIndex((line) => line.unlockIds.includes('bethlehem'));
+  const toast = page.getByTestId('unlock-toast');
+  const showRuthPlaces = (foundCount) => page.getByRole('radio', { name: `Ruth, ${foundCount} of 2 found` }).click();
+
+  await test.step('the place is locked', async () => {
+    await launchApp(page, { ...buildStageLaunch('RUT', 1, lineIndex - 1), path: '/map' });
+    await showRuthPlaces(0);
+    await expect(getButton(page, 'Undiscovered place')).toHaveCount(2);
+  });
+  await test.step('reading the line shows a toast', async () => {
+    await openTab(page, 'Home');
+    await getButton(page, 'Continue').click();
+    await getButton(page, 'Next').click();
+    await expect(toast).toContainText('New place unlocked: Bethlehem');
+    await advanceToLastLine(page);
+    await getButton(page, 'Home').click();
+  });
+  await test.step('the pin shows the name', async () => {
+    await openTab(page, 'Map');
+    await showRuthPlaces(2);
+    await expect(page.getByTestId('map-label')).toHaveText(['Moab', 'Bethlehem']);
+  });
+  await test.step('rereading adds no unlock', async () => {
+    await launchApp(page, { path: '/cast/RUT/1' });
+    await autoAssignRoles(page);
+    await startReading(page);
+    await advanceToLastLine(page);
+    expect(await page.getByText(/unlocked|new find/).count()).toBe(0);
+    await getButton(page, 'Home').click();
+    await expect(page.getByText('2 places found')).toBeVisible();
+  });
 });
 
 test('a find on the Curtain leads to its place on the map', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { shouldSkipBook } from '../support/builtPacks';
 import {
   AFTER_DOUBLE_TAP_INTERVAL,
   expect,
@@ -19,8 +19,7 @@ test('acceptance 1: setup leads to Home with streak 0 and a Library of 9 books',
   await getButton(page, 'Create family').click();
   await expect(page.getByTestId('streak')).toHaveText('0');
 
-  const hasTobit = readFileSync('build/packs/index.json', 'utf8').includes('"TOB"');
-  test.skip(!hasTobit && !process.env.CI, 'The source text of Tobit is not installed');
+  test.skip(shouldSkipBook('TOB'));
   await openTab(page, 'Library');
   await expect(page.getByTestId(/^book-/)).toHaveCount(9);
 });

@@ -1,4 +1,5 @@
-import { format, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
 import { readBuiltPack, readPackIndex } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
 import { removeMember } from './support/settings';
@@ -41,7 +42,7 @@ test('the carousel moves by swipe and by button', async ({ page }) => {
   await page.mouse.down();
   await page.mouse.move(340, 250, { steps: 8 });
   // A drag that comes to rest has no velocity on release.
-  await page.waitForTimeout(300);
+  await page.mouse.move(340, 250, { steps: 20 });
   await page.mouse.up();
   await expect(getShowcaseTitle(page)).toHaveText(barley.name);
   await getButton(page, 'Next treasure').click();

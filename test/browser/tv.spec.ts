@@ -20,7 +20,7 @@ async function expectScriptLeftOfPicture(page) {
 
 test.use({ viewport: VIEWPORTS.tabletLandscape });
 
-test('the split layout changes its picture at a scene boundary, forward and back', async ({ page }) => {
+test('acceptance 9: the split layout changes its picture at a scene boundary, forward and back', async ({ page }) => {
   await launchApp(page, buildStageLaunch('GEN', 1, secondSceneIndex - 1));
   await getButton(page, 'TV mode').click();
   await expectScriptLeftOfPicture(page);

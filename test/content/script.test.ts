@@ -3,7 +3,8 @@ import { getBook } from '../../pipeline/content/books';
 import { verifyLines } from '../../pipeline/script/verifyLines';
 import { loadBookVerses } from '../../pipeline/source/loadBookVerses';
 import { countWords } from '../../rules/readingTime';
-import { getLinesOfVerse, isTobitSkipped, lines, listDuplicates, packs } from './builtContent';
+import { shouldSkipBook } from '../support/builtPacks';
+import { getLinesOfVerse, lines, listDuplicates, packs } from './builtContent';
 
 const listSpeakers = (verseRef) => [...new Set(getLinesOfVerse(verseRef).map((line) => line.roleId))];
 const getVerseText = (verseRef) =>
@@ -83,7 +84,7 @@ describe('the divine name', () => {
   });
 });
 
-describe.skipIf(isTobitSkipped)('Tobit', () => {
+describe.skipIf(shouldSkipBook('TOB'))('Tobit', () => {
   it('completes the 250 chapters', () => {
     expect(packs.flatMap((pack) => pack.chapters)).toHaveLength(250);
   });

@@ -6,6 +6,7 @@ import { hasVerseOverlap, parseVerseRef } from '../../rules/verseRef';
 import type { QuizGame, QuotationGame, StoryGame, WordGame } from '../../types/games';
 import type { ChapterRef } from '../../types/records';
 import { readBuiltPack, readPackIndex } from '../support/builtPacks';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 import { createGameFixture, listChapters, setFinishedChapters } from './fixtures';
 
 const packs = Object.fromEntries(readPackIndex().map(({ bookId }) => [bookId, readBuiltPack(bookId)]));
@@ -96,8 +97,7 @@ it('deals complete, valid games with no repeat and nothing unread or sensitive, 
         checkGame(game, finished);
         expect(await games.listGamesInProgress(familyId)).toContainEqual(game);
       }
-      // The Node adapters never yield to the event loop, which the test runner's worker needs.
-      await new Promise(setImmediate);
+      await yieldToTestRunner();
     }),
     { seed: 8, numRuns: 150 },
   );

@@ -1,15 +1,14 @@
 import { once } from 'node:events';
-import fs from 'node:fs';
-import path from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { fetchToFile } from '../../dev/standIns/fetchToFile';
+import { PACKS_DIRECTORY } from '../../pipeline/paths';
 import { createPackHost } from '../../server/packHost';
 import { createHttpPackService } from '../../services/packs/httpPackService';
+import { readPackIndex } from '../support/builtPacks';
 import { createTestServices } from '../support/createTestServices';
 import { buildMemberInput, createTestFamily, listMemberPoints, readChapter } from '../support/readingActions';
 import { readPicture } from '../support/storageInspection';
-
-const PACKS_DIRECTORY = path.resolve(import.meta.dirname, '../../build/packs');
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 
 it('plays every chapter of every built pack and finds every place and treasure', { timeout: 600_000 }, async () => {
   const server = createPackHost(PACKS_DIRECTORY).listen(0, '127.0.0.1');
@@ -26,7 +25,7 @@ it('plays every chapter of every built pack and finds every place and treasure',
   await services.library.installAllBooks();
   const books = services.library.listBooks();
   expect(books.flatMap((book) => book.errorDetail ?? [])).toEqual([]);
-  const index = JSON.parse(fs.readFileSync(path.join(PACKS_DIRECTORY, 'index.json'), 'utf8'));
+  const index = readPackIndex();
   expect(index).not.toEqual([]);
   expect(books).toMatchObject(index.map(({ bookId }) => ({ bookId, status: 'installed' })));
 
@@ -42,8 +41,7 @@ it('plays every chapter of every built pack and finds every place and treasure',
     for (let chapter = 1; chapter <= chapterCount; chapter++) {
       const { readers } = await readChapter(services, family, { bookId, chapter, options });
       for (const { points } of readers) curtainPoints += points;
-      // The Node adapters never yield to the event loop, which the test runner's worker needs.
-      await new Promise(setImmediate);
+      await yieldToTestRunner();
     }
   }
 

@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_INDEX_BYTES } from '../../services/packs/limits';
+import { createEditedJsonArbitrary } from '../support/editedJson';
 import { buildPackArchive, describeArchive } from '../support/packBuilder';
+import { createTestFamily, readChapter } from '../support/readingActions';
 import { buildTobitPack, createLibraryFixture, getBook, tobitArchive } from './libraryFixture';
 
 const replaceFiles = (fileOverrides) => buildPackArchive(buildTobitPack(), fileOverrides);
@@ -123,6 +125,25 @@ describe('pack contents', () => {
     });
     await fc.assert(property, { seed: 3, numRuns: 100 });
   });
+
+  it('plays or clearly refuses a pack.json with any one value changed', async () => {
+    const { services, library, host } = await createLibraryFixture();
+    const family = await createTestFamily(services);
+    let acceptedCount = 0;
+    const property = fc.asyncProperty(createEditedJsonArbitrary(JSON.stringify(tobitArchive.pack)), async (json) => {
+      host.archives = [replaceFiles({ 'pack.json': json })];
+      const errorCode = await library.installBook('TOB');
+      expect([null, 'corrupt', 'newerFormat']).toContain(errorCode);
+      if (errorCode !== null) return;
+      acceptedCount++;
+      for (const { chapter } of tobitArchive.pack.chapters) {
+        await readChapter(services, family, { bookId: 'TOB', chapter });
+      }
+      await library.deleteBook('TOB');
+    });
+    await fc.assert(property, { seed: 3, numRuns: 100 });
+    expect(acceptedCount).toBeGreaterThan(10);
+  });
 });
 
 describe('index', () => {
@@ -140,6 +161,15 @@ describe('index', () => {
     host.responses['index.json'] = { kind: 'body', text: JSON.stringify(index) };
     expect(await library.checkForUpdates()).toBe('corrupt');
     expect(library.listBooks()).toBe(booksBefore);
+  });
+
+  it('accepts or clearly refuses an index with any one value changed', async () => {
+    const { library, host } = await createLibraryFixture();
+    const property = fc.asyncProperty(createEditedJsonArbitrary(JSON.stringify([entry])), async (text) => {
+      host.responses['index.json'] = { kind: 'body', text };
+      expect([null, 'corrupt']).toContain(await library.checkForUpdates());
+    });
+    await fc.assert(property, { seed: 3, numRuns: 100 });
   });
 
   it('refuses random JSON entries', async () => {

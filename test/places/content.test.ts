@@ -11,11 +11,11 @@ import { compileJourneys } from '../../pipeline/places/journeys';
 import { findMentionProblems, listLinePlaceIds } from '../../pipeline/places/mentions';
 import { readPlaceEntries } from '../../pipeline/places/placeEntries';
 import { loadBookVerses } from '../../pipeline/source/loadBookVerses';
-import { MissingSourceError } from '../../pipeline/source/swordSource';
 import { getVerseText } from '../../pipeline/source/verse';
 import { getDistance } from '../../rules/map/geometry';
 import { getDeepestLevel, toMapPosition } from '../../rules/map/tiles';
 import { parseVerseRef } from '../../rules/verseRef';
+import { shouldSkipBook } from '../support/builtPacks';
 
 const books = listBooks();
 const entries = readPlaceEntries();
@@ -29,18 +29,9 @@ function listVersePlaceIds(verseRef) {
   return listLinePlaceIds({ verseRef, text: getVerseText(verse) }, entries);
 }
 
-function isSourceMissing(book) {
-  try {
-    loadBookVerses(book);
-    return false;
-  } catch (error) {
-    return error instanceof MissingSourceError;
-  }
-}
-
 describe('mentions', () => {
   test.for(books)('every occurrence of a spelling in $title is a mention or an exclusion', (book, { skip }) => {
-    skip(isSourceMissing(book) && !process.env.CI);
+    skip(shouldSkipBook(book.bookId));
     expect(findMentionProblems(entries, book.bookId, loadBookVerses(book))).toEqual([]);
   });
 
@@ -48,7 +39,7 @@ describe('mentions', () => {
     'every mention in $title survives the split of its verse into lines',
     { timeout: 60_000 },
     (book, { skip }) => {
-      skip(isSourceMissing(book) && !process.env.CI);
+      skip(shouldSkipBook(book.bookId));
       const chapters = listAuthoredChapters(book);
       const rolesById = loadRoles(books);
       const lines = chapters.flatMap((chapter) => compileBookChapter(book, chapter, rolesById).lines);

@@ -5,6 +5,7 @@ import { ServiceError } from '../../services/serviceError';
 import { createTestServices } from '../support/createTestServices';
 import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { buildMemberInput, createTestFamily, startTestReading } from '../support/readingActions';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 
 const LEVELS = ['nonReader', 'beginner', 'confident', 'adult'] as const;
 
@@ -102,6 +103,7 @@ it('keeps its invariants over 3,000 random actions', { timeout: 120_000 }, async
       if (!(error instanceof ServiceError) || error.code === 'invalidInput') throw error;
     });
     if (stepIndex % 100 === 99) expect(await services.connection.query(SELECT_VIOLATIONS)).toEqual([]);
+    await yieldToTestRunner();
   }
   const completedSessions = await services.connection.query(`SELECT id FROM sessions WHERE state = 'completed'`);
   expect(completedSessions.length).toBeGreaterThan(40);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { afterEach, describe, expect, it } from 'vitest';
 import { exportText, importText, readFixtureExport } from '../backup/backupActions';
 import { createTestServices } from '../support/createTestServices';
@@ -6,6 +5,7 @@ import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { createTestFamily, startTestReading } from '../support/readingActions';
 import { dumpTables, listStoredFiles } from '../support/storageInspection';
 import { copyStorage, interceptWrites } from '../support/writeFaults';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 
 const content = {
   bundledArchives: [buildPackArchive(buildTestPack({ chapterCount: 1 }))],
@@ -57,8 +57,7 @@ async function prepareOperation(operation) {
   return { runOnCopy, stateBefore, stateAfter, writeCount };
 }
 
-// The adapters are synchronous, and Vitest's worker times out unless the event loop turns.
-afterEach(() => setImmediate());
+afterEach(yieldToTestRunner);
 
 describe.each([
   ['advancing', (services, _, sessionId) => services.reading.moveToNextLine(sessionId)],
@@ -83,11 +82,14 @@ describe.each([
       expect([stateBefore, stateAfter]).toContain(await readStateAfterLaunch(directory));
   });
 
-  it('reports the true outcome when any one write fails', async () => {
+  it.each([
+    ['any one write fails', 1],
+    ['the disk fills at any write', Infinity],
+  ])('reports the true outcome when %s', async (_, failureCount) => {
     const { runOnCopy, stateBefore, stateAfter, writeCount } = await prepareOperation(operation);
     for (let failingIndex = 0; failingIndex < writeCount; failingIndex++) {
       const { state, hasSucceeded } = await runOnCopy((writeIndex) => {
-        if (writeIndex === failingIndex) throw new Error('ENOSPC');
+        if (writeIndex >= failingIndex && writeIndex < failingIndex + failureCount) throw new Error('ENOSPC');
       });
       expect(state, `write ${failingIndex}`).toBe(hasSucceeded ? stateAfter : stateBefore);
     }

@@ -9,6 +9,11 @@ export function readPackIndex(): PackIndexEntry[] {
   return JSON.parse(readFileSync(path.join(PACKS_DIRECTORY, 'index.json'), 'utf8'));
 }
 
+/** Without Tobit's source its checks are skipped, except under CI, where they run and fail. */
+export function shouldSkipBook(bookId: string): boolean {
+  return bookId === 'TOB' && !process.env.CI && !readPackIndex().some((entry) => entry.bookId === bookId);
+}
+
 export function readBuiltPack(bookId: string): Pack {
   const { version } = readPackIndex().find((entry) => entry.bookId === bookId);
   const archive = readFileSync(path.join(PACKS_DIRECTORY, `${bookId}-${version}.zip`));

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { createTemporaryDirectory } from './createTestServices';
 import type { TestAdapters } from './testAdapters';
 
-/** Calls `onWrite` before every SQL write, file write and deletion. If it throws, that write fails. */
+/** Calls `onWrite` before every SQL write, settings write, file write and deletion. If it throws, that write fails. */
 export function interceptWrites(adapters: TestAdapters, onWrite: () => void): void {
   function intercept<Parameters extends unknown[], Result>(write: (...parameters: Parameters) => Promise<Result>) {
     return async (...parameters: Parameters): Promise<Result> => {
@@ -11,7 +11,8 @@ export function interceptWrites(adapters: TestAdapters, onWrite: () => void): vo
     };
   }
 
-  const { files, database } = adapters;
+  const { files, database, settingsStore } = adapters;
+  settingsStore.setItem = intercept(settingsStore.setItem);
   files.writeFiles = intercept(files.writeFiles);
   files.createDirectory = intercept(files.createDirectory);
   files.deleteDirectory = intercept(files.deleteDirectory);

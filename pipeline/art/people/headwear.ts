@@ -1,15 +1,6 @@
 // Headwear, in head coordinates.
 import { shadeColor, tintColor } from '../color';
-import {
-  applyClip,
-  applyTransform,
-  drawCircle,
-  drawEllipse,
-  drawPath,
-  drawRect,
-  drawRepeated,
-  drawStroke,
-} from '../svg';
+import { applyClip, applyTransform, drawCircle, drawPath, drawRect, drawRepeated, drawStroke } from '../svg';
 import { drawCutout } from './cutout';
 import { drawPartedFringe, type HeadLayers } from './hair';
 import { DYES, type Headwear, type Look } from './look';

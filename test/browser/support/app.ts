@@ -56,7 +56,9 @@ export async function openTab(page: Page, name: string) {
 }
 
 export async function expectNoSeriousAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page for each scan, to support cross-origin frames. The app has no frames.
+  const scanner = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await scanner.analyze();
   const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(seriousViolations.map(({ id, nodes }) => ({ id, html: nodes.map(({ html }) => html) }))).toEqual([]);
 }
