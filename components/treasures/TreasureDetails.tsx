@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { openLibraryBook, openLibraryChapter } from '../../hooks/navigation';
 import { useBookTitleLookup } from '../../hooks/useMapData';
 import type { TreasureEntry } from '../../rules/treasureCollection';
@@ -15,6 +16,7 @@ import { IconBadge } from '../ui/IconBadge';
 
 function FindCredit({ unlock, finder }: { unlock: Unlock; finder: Member | undefined }): ReactElement {
   const { t } = useTranslation('treasures');
+  const { formatDate } = useDateFormat();
 
   function describeFinder(): string {
     if (finder) return t(finder.archived ? 'found.byFormer' : 'found.by', { name: finder.name });
@@ -33,7 +35,7 @@ function FindCredit({ unlock, finder }: { unlock: Unlock; finder: Member | undef
           {describeFinder()}
         </AppText>
         <AppText variant="caption" color={colors.nightSecondaryText}>
-          {t('found.date', { date: new Date(unlock.unlockedAt) })}
+          {formatDate(unlock.unlockedAt)}
         </AppText>
       </View>
     </View>

@@ -37,7 +37,7 @@ export const games = {
     noResults: 'No games yet',
     noResultsMessage: 'Play one, and the winners will be listed here.',
     moreResults: 'Show earlier games',
-    resultHeading: '{{title}} · {{date, datetime(dateStyle: medium)}}',
+    resultHeading: '{{title}} · {{date}}',
     teamWithMembers: '{{team}}: {{names}}',
   },
   unavailable: {

@@ -25,7 +25,6 @@ export const treasures = {
     byFormer: 'Found by {{name}} (former)',
     byGuest: 'Found by {{name}} (guest)',
     together: 'Found together',
-    date: '{{date, datetime(year: numeric; month: long; day: numeric)}}',
     verse: '{{book}} {{chapter}}:{{verse}}',
     verseHint: 'Opens the chapter in the Library',
   },

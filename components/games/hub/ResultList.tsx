@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useGameLabels } from '../../../hooks/useGameLabels';
 import { useGameResults } from '../../../hooks/useGameQueries';
 import { useActiveFamily } from '../../../providers/FamilyContext';
@@ -20,6 +21,7 @@ const PAGE_SIZE = 5;
 /** The results from `offset` on. Each page loads only when the host asks for it. */
 function ResultPages({ members, offset }: { members: Member[]; offset: number }): ReactElement {
   const { t } = useTranslation('games');
+  const { formatDate } = useDateFormat();
   const { labelResult } = useGameLabels(members);
   // One extra result shows whether there is another page.
   const { data: results, hasError, reload } = useGameResults(PAGE_SIZE + 1, offset);
@@ -41,7 +43,7 @@ function ResultPages({ members, offset }: { members: Member[]; offset: number })
           <Card key={result.id} testID="game-result" style={styles.result}>
             <View>
               <AppText variant="caption">
-                {t('hub.resultHeading', { title: t(`titles.${result.gameType}`), date: new Date(result.startedAt) })}
+                {t('hub.resultHeading', { title: t(`titles.${result.gameType}`), date: formatDate(result.startedAt) })}
               </AppText>
               <AppText variant="heading">{headline}</AppText>
             </View>
