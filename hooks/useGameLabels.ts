@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QUIZ_TEAMS } from '../constants/gameTheme';
 import type { TeamGameResult } from '../types/games';
 import type { GameType, Member } from '../types/records';
+import { useMemberLabel } from './useMemberLabel';
 import { useNameList } from './useNameList';
 
 export interface TeamLabel {
@@ -27,12 +28,13 @@ interface GameLabelers {
 /** `familyMembers` must include the archived ones. */
 export function useGameLabels(familyMembers: readonly Member[]): GameLabelers {
   const { t } = useTranslation('games');
+  const formatMemberLabel = useMemberLabel();
   const { formatNames } = useNameList();
 
   function labelTeam(gameType: GameType, memberIds: readonly string[], teamIndex: number): TeamLabel {
     const members = familyMembers
       .filter(({ id }) => memberIds.includes(id))
-      .map((member) => (member.archived ? { ...member, name: t('formerMember', { name: member.name }) } : member));
+      .map((member) => ({ ...member, name: formatMemberLabel(member) }));
     if (gameType !== 'jeopardy') return { name: formatNames(members), members, avatars: members };
     const emblem = QUIZ_TEAMS[teamIndex % QUIZ_TEAMS.length];
     return { name: t(`teamNames.${emblem.avatar}`), members, avatars: [emblem] };

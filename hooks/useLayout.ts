@@ -9,6 +9,7 @@ export interface Layout {
   isTwoPane: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  isTablet: boolean;
   /** The app's text size combined with the system's. */
   textScale: number;
   /** Text is large enough that side-by-side content should stack. */
@@ -21,11 +22,13 @@ export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = Math.min(2, useTextScale() * fontScale);
   const isTwoPane = width >= sizes.twoPaneMinWidth;
+  const isShort = height < 500;
   return {
     width,
     height,
     isTwoPane,
-    isShort: height < 500,
+    isShort,
+    isTablet: isTwoPane && !isShort,
     textScale,
     isLargeText: textScale >= 1.35,
     gutter: isTwoPane ? spacing.xl : spacing.lg,

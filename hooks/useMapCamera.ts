@@ -19,7 +19,8 @@ import {
 } from '../rules/map/camera';
 import { containsBounds, expandBounds, getCenter } from '../rules/map/geometry';
 import { getZoomStepIndex } from '../rules/map/markers';
-import type { Bounds, Camera, Position, Size } from '../types/map';
+import type { Bounds, Camera, Position } from '../types/map';
+import type { Size } from '../types/size';
 
 /** What React renders. It changes only when the camera leaves `bounds` or the zoom step of `scale`. */
 export interface RenderWindow {

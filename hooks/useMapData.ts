@@ -3,7 +3,6 @@ import { createMapJourneys, type MapJourney } from '../rules/map/journeys';
 import { createMapPlaces, type MapPlace } from '../rules/map/places';
 import type { Member } from '../types/records';
 import { useServiceQuery, type QueryResult } from './useServiceQuery';
-import { useBooks } from './useServiceSnapshot';
 
 export interface MapData {
   places: MapPlace[];
@@ -34,9 +33,4 @@ export function useMapData(): QueryResult<MapData> {
       };
     },
   });
-}
-
-export function useBookTitleLookup(): (bookId: string) => string {
-  const books = useBooks();
-  return (bookId) => books.find((book) => book.bookId === bookId)?.title ?? bookId;
 }

@@ -32,20 +32,20 @@ const OPENING_TARGET: CameraTarget = {
 const LATEST_FIND_SCALE = 0.8;
 const MAX_FRAMING_SCALE = 3.7;
 
-const targetPosition = (position: Position, scale: number): CameraTarget => ({
+const createPositionTarget = (position: Position, scale: number): CameraTarget => ({
   bounds: getEnclosingBounds([position]),
   minScale: scale,
   maxScale: scale,
 });
 
-const targetPlaces = (places: MapPlace[]): CameraTarget => ({
+const createPlacesTarget = (places: MapPlace[]): CameraTarget => ({
   bounds: getEnclosingBounds(places.map((place) => place.position)),
   minScale: 0,
   maxScale: MAX_FRAMING_SCALE,
 });
 
-const targetLinkedPlace = ({ position }: MapPlace): CameraTarget =>
-  targetPosition(position, Math.min(getDeepestLevel(position).maxScale * 0.7, MAX_FRAMING_SCALE));
+const createLinkedPlaceTarget = ({ position }: MapPlace): CameraTarget =>
+  createPositionTarget(position, Math.min(getDeepestLevel(position).maxScale * 0.7, MAX_FRAMING_SCALE));
 
 const selectPlace = (place: MapPlace | undefined): void => router.setParams({ placeId: place?.id });
 
@@ -71,13 +71,17 @@ export function useMapSelection(
     setHandledIds({ placeId, latestPlaceId });
     setPressedPlaceId(undefined);
     if (shownPlace)
-      setTarget(linkedPlace ? targetLinkedPlace(linkedPlace) : targetPosition(shownPlace.position, LATEST_FIND_SCALE));
+      setTarget(
+        linkedPlace
+          ? createLinkedPlaceTarget(linkedPlace)
+          : createPositionTarget(shownPlace.position, LATEST_FIND_SCALE),
+      );
     if (shownPlace && !visiblePlaces.includes(shownPlace)) setFilter({ bookId: null });
   }
 
   const pressMarker = useCallback(({ place: pressedPlace, clusteredCount }: Marker, currentScale: number): void => {
     const isCluster = clusteredCount > 0;
-    setTarget(targetPosition(pressedPlace.position, isCluster ? currentScale * ZOOM_FACTOR : currentScale));
+    setTarget(createPositionTarget(pressedPlace.position, isCluster ? currentScale * ZOOM_FACTOR : currentScale));
     if (isCluster && !pressedPlace.unlock) return;
     setPressedPlaceId(pressedPlace.id);
     selectPlace(pressedPlace);
@@ -94,12 +98,12 @@ export function useMapSelection(
     pressMarker,
     selectBook: (bookId) => {
       setFilter({ bookId });
-      setTarget(targetPlaces(filterByBook(places, bookId)));
+      setTarget(createPlacesTarget(filterByBook(places, bookId)));
       selectPlace(undefined);
     },
     selectJourney: ({ id, bookIds, stops }) => {
       setFilter({ bookId: bookIds[0], journeyId: id });
-      setTarget(targetPlaces(stops));
+      setTarget(createPlacesTarget(stops));
       selectPlace(undefined);
     },
   };

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../types/stage';
+import type { Size } from '../types/size';
 
 /** Returns a view's size, null until its first layout, and the `onLayout` handler that measures it. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -22,17 +22,17 @@ export function useTileInput(
   const [input, setInput] = useState<{ inputKey: string; indexes: number[] } | null>(null);
   const hintedIndexes = matchTiles(scramble, answers[0].slice(0, hintCount));
   const placedIndexes = input?.inputKey === inputKey ? input.indexes : hintedIndexes;
-  const spellTiles = (indexes: readonly number[]): string => indexes.map((index) => scramble[index]).join('');
+  const joinTileLetters = (indexes: readonly number[]): string => indexes.map((index) => scramble[index]).join('');
 
   function placeTiles(indexes: readonly number[]): void {
     const nextIndexes = [...hintedIndexes, ...indexes.filter((index) => !hintedIndexes.includes(index))];
     setInput({ inputKey, indexes: nextIndexes });
-    if (nextIndexes.length === scramble.length) onComplete(spellTiles(nextIndexes));
+    if (nextIndexes.length === scramble.length) onComplete(joinTileLetters(nextIndexes));
   }
 
   return {
     placedIndexes,
-    text: spellTiles(placedIndexes),
+    text: joinTileLetters(placedIndexes),
     toggleTile: (tileIndex) =>
       placeTiles(
         placedIndexes.includes(tileIndex)

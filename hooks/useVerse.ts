@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { extractVerseText, findVerseScene } from '../rules/games/verse';
-import { parseVerseRef } from '../rules/verseRef';
+import { getVerseLabel, parseVerseRef } from '../rules/verseRef';
 import type { Scene } from '../types/pack';
+import { useBookTitle } from './useBookTitle';
 import { useSubscribedQuery } from './useServiceQuery';
-import { useBooks } from './useServiceSnapshot';
 
 interface Verse {
   bookId: string;
   reference: string;
   text: string;
   scene: Scene | null;
-}
-
-export function useBookTitle(bookId: string): string {
-  return useBooks().find((book) => book.bookId === bookId)?.title ?? bookId;
 }
 
 /** Null while it loads. A verse whose book was deleted has no text or scene. */
@@ -29,7 +25,7 @@ export function useVerse(verseRef: string): Verse | null {
   if (!chapterText && !hasError) return null;
   return {
     bookId,
-    reference: t('verseRef', { book, verse: verseRef.split(' ')[1] }),
+    reference: t('verseRef', { book, verse: getVerseLabel(verseRef) }),
     text: chapterText ? extractVerseText(chapterText, verseRef) : '',
     scene: chapterText ? findVerseScene(chapterText, verseRef) : null,
   };

@@ -1,10 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { LocalDate } from '../types/records';
+import { formatLocalDate } from './localDate';
 import { ALL_WEEKDAYS } from './streak';
 
 export interface CalendarMonth {
@@ -17,7 +17,7 @@ export interface CalendarMonth {
 /** The month that lies `monthOffset` months after that of `today`. */
 export function buildCalendarMonth(today: LocalDate, monthOffset: number): CalendarMonth {
   const start = addMonths(startOfMonth(parseISO(today)), monthOffset);
-  const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map((day) => lightFormat(day, 'yyyy-MM-dd'));
+  const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map(formatLocalDate);
   const leadingCellCount = start.getDay();
   const weeks = Array.from({ length: Math.ceil((leadingCellCount + dates.length) / 7) }, (_, weekIndex) =>
     ALL_WEEKDAYS.map((weekday) => dates[weekIndex * 7 + weekday - leadingCellCount] ?? null),

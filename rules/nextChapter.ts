@@ -1,12 +1,9 @@
 import type { BookPack } from '../types/library';
 import type { ChapterProgress, ChapterRef } from '../types/records';
+import { createChapterKey } from './verseRef';
 
 type Book = Pick<BookPack, 'bookId' | 'chapterCount' | 'status'>;
 type CompletedChapter = Pick<ChapterProgress, 'bookId' | 'chapter' | 'lastCompletedAt'>;
-
-function toChapterKey({ bookId, chapter }: ChapterRef): string {
-  return `${bookId} ${chapter}`;
-}
 
 /**
  * Searches in canon order from the chapter completed last, wrapping around. It prefers an unread chapter on the
@@ -20,12 +17,12 @@ export function findNextChapter(
     Array.from({ length: chapterCount }, (_, index) => ({ bookId, chapter: index + 1 })),
   );
   const completionTimes = new Map(
-    completedChapters.map((progress) => [toChapterKey(progress), progress.lastCompletedAt]),
+    completedChapters.map((progress) => [createChapterKey(progress), progress.lastCompletedAt]),
   );
   let startIndex = 0;
   let latestTime = '';
   chapters.forEach((chapter, index) => {
-    const completionTime = completionTimes.get(toChapterKey(chapter));
+    const completionTime = completionTimes.get(createChapterKey(chapter));
     if (completionTime === undefined || completionTime < latestTime) return;
     latestTime = completionTime;
     startIndex = index + 1;
@@ -36,6 +33,6 @@ export function findNextChapter(
     books.filter(({ status }) => status === 'installed' || status === 'downloading').map((book) => book.bookId),
   );
   const isLocal = (chapter: ChapterRef): boolean => localBookIds.has(chapter.bookId);
-  const unreadChapters = candidates.filter((chapter) => !completionTimes.has(toChapterKey(chapter)));
+  const unreadChapters = candidates.filter((chapter) => !completionTimes.has(createChapterKey(chapter)));
   return unreadChapters.find(isLocal) ?? unreadChapters[0] ?? candidates.find(isLocal) ?? candidates[0] ?? null;
 }

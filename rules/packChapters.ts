@@ -1,6 +1,6 @@
 import type { ChapterGameContent, ChapterScene, ChapterSummary, ChapterText, UnlockableItem } from '../types/library';
 import type { Pack, Scene, ScriptLine } from '../types/pack';
-import { getChapterScript } from './casting';
+import { getChapterScript, listLineRoleIds } from './casting';
 import { computeReadAloudMinutes } from './readingTime';
 import { hasVerseOverlap, parseVerseRef } from './verseRef';
 
@@ -46,7 +46,7 @@ export function summarizeChapter({ bookId, chapter, title, lines, scenes, notes 
     title,
     minutes: computeReadAloudMinutes(lines),
     lineCount: lines.length,
-    partCount: new Set(lines.flatMap((line) => [line.roleId, ...(line.withRoleIds ?? [])])).size,
+    partCount: new Set(lines.flatMap(listLineRoleIds)).size,
     firstScene: scenes[0] ?? null,
     hasSensitivePassages: notes.length > 0,
   };

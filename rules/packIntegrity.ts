@@ -1,11 +1,8 @@
 import type { Pack } from '../types/pack';
+import { collectIds } from './collections';
 import { parseVerseRef } from './verseRef';
 
 type Defects = Generator<string, void>;
-
-function collectIds(items: readonly { id: string }[]): Set<string> {
-  return new Set(items.map((item) => item.id));
-}
 
 function* checkUniqueIds(pack: Pack): Defects {
   const { roles, scenes, questions, quotations = [], journeys = [] } = pack;

@@ -1,3 +1,5 @@
+import type { ChapterRef } from '../types/records';
+
 /** A verse, or a range of verses within one chapter. */
 export interface VerseRange {
   bookId: string;
@@ -23,4 +25,13 @@ export function hasVerseOverlap(first: VerseRange, second: VerseRange): boolean 
     first.firstVerse <= second.lastVerse &&
     second.firstVerse <= first.lastVerse
   );
+}
+
+/** `verseRef` without its book id: `3:1` or `10:15-18`. */
+export function getVerseLabel(verseRef: string): string {
+  return verseRef.split(' ')[1];
+}
+
+export function createChapterKey({ bookId, chapter }: ChapterRef): string {
+  return `${bookId} ${chapter}`;
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../rules/numbers';
 import type { Settings } from '../types/records';
 import type { SettingsStoreAdapter } from '../types/adapters';
 import type { ChangeEvents, SettingsService } from '../types/services';
@@ -14,7 +15,7 @@ function sanitizeSettings({ textScale, hapticsEnabled, activeFamilyId }: Partial
   return {
     textScale:
       typeof textScale === 'number' && !Number.isNaN(textScale)
-        ? Math.min(MAX_TEXT_SCALE, Math.max(MIN_TEXT_SCALE, textScale))
+        ? clampValue(textScale, MIN_TEXT_SCALE, MAX_TEXT_SCALE)
         : DEFAULT_SETTINGS.textScale,
     hapticsEnabled: typeof hapticsEnabled === 'boolean' ? hapticsEnabled : DEFAULT_SETTINGS.hapticsEnabled,
     activeFamilyId: typeof activeFamilyId === 'string' ? activeFamilyId : DEFAULT_SETTINGS.activeFamilyId,

@@ -28,7 +28,7 @@ export const QuizClueSchema = Type.Object({
   verseRef: VerseRef,
 });
 
-export const QuizGameSchema = Type.Object({
+const QuizGameSchema = Type.Object({
   ...gameFields,
   gameType: Type.Literal('jeopardy'),
   columns: Type.Array(
@@ -55,7 +55,7 @@ export const WordPuzzleSchema = Type.Object({
   hint: Text,
 });
 
-export const WordGameSchema = Type.Object({
+const WordGameSchema = Type.Object({
   ...gameFields,
   gameType: Type.Literal('word'),
   /** One per team. */
@@ -73,7 +73,7 @@ export const WordGameSchema = Type.Object({
   roundIndex: Index,
 });
 
-export const QuotationGameSchema = Type.Object({
+const QuotationGameSchema = Type.Object({
   ...gameFields,
   gameType: Type.Literal('whoSaid'),
   rounds: Type.Array(
@@ -90,7 +90,7 @@ export const QuotationGameSchema = Type.Object({
   roundIndex: Index,
 });
 
-export const StoryGameSchema = Type.Object({
+const StoryGameSchema = Type.Object({
   ...gameFields,
   gameType: Type.Literal('storyOrder'),
   rounds: Type.Array(

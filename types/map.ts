@@ -18,11 +18,6 @@ export interface Position {
   y: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 export interface Bounds {
   left: number;
   top: number;

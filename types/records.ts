@@ -57,7 +57,7 @@ export interface Participant extends MemberInput {
   archived: boolean;
 }
 
-/** The spec's `setup` state is never stored: a session is created when Start is pressed. */
+/** There is no state for Role Assignment: a session is created when Start is pressed. */
 export type SessionState = 'performing' | 'paused' | 'completed' | 'abandoned';
 
 export interface Session {

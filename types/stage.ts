@@ -2,11 +2,6 @@ import type { ChapterScene, ChapterText } from './library';
 import type { GlossaryEntry } from './pack';
 import type { Participant } from './records';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 export interface Pronunciation {
   word: string;
   say: string;

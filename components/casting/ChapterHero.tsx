@@ -16,8 +16,7 @@ const PICTURE_HEIGHTS = { singlePane: 0.22, twoPane: 0.34 };
 /** `scene` is the one that the reading starts at. */
 export function ChapterHero({ text, scene }: { text: ChapterText; scene: ChapterScene | null }): ReactElement {
   const { t } = useTranslation(['casting', 'common']);
-  const { isTwoPane, isShort, width, height } = useLayout();
-  const isTablet = isTwoPane && !isShort;
+  const { isTablet, isTwoPane, width, height } = useLayout();
   const reference = t('common:chapterRef', { book: text.bookTitle, chapter: text.chapter });
 
   return (

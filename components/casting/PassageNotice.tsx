@@ -5,6 +5,7 @@ import { colors, spacing } from '../../constants/theme';
 import type { CastEditor } from '../../hooks/useCastEditor';
 import { useNameList } from '../../hooks/useNameList';
 import { listAssignedReaders, listIds, listPassageReaders, listUpcomingNotes } from '../../rules/casting';
+import { sumBy } from '../../rules/collections';
 import { parseVerseRef } from '../../rules/verseRef';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
@@ -23,7 +24,7 @@ export function PassageNotice({ editor: { input, updateOptions } }: { editor: Ca
     const ranges = notes.map(({ verseRef }) => parseVerseRef(verseRef));
     const kinds = [...new Set(notes.map(({ kind }) => kind))];
     return t('passages.verses', {
-      count: ranges.reduce((sum, { firstVerse, lastVerse }) => sum + lastVerse - firstVerse + 1, 0),
+      count: sumBy(ranges, ({ firstVerse, lastVerse }) => lastVerse - firstVerse + 1),
       verses: formatList(
         ranges.map(({ firstVerse, lastVerse }) =>
           firstVerse === lastVerse ? `${firstVerse}` : `${firstVerse}–${lastVerse}`,

@@ -24,7 +24,7 @@ export function useCompactSummary(): CurtainSummary | null {
 export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactElement {
   const { t } = useTranslation(['curtain', 'common']);
   const { readers, finds, streak, achievements } = summary;
-  const { isTwoPane, isShort } = useLayout();
+  const { isTablet } = useLayout();
   return (
     <Entrance testID="curtain" style={styles.container}>
       <LinearGradient colors={VELVET_COLORS} style={StyleSheet.absoluteFill} />
@@ -44,7 +44,7 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.readers}>
         {readers.map((result) => (
           <View key={result.participant.id} accessible testID="reader-result" style={styles.reader}>
-            {isTwoPane && !isShort && <Avatar member={result.participant} size={32} />}
+            {isTablet && <Avatar member={result.participant} size={32} />}
             <View>
               <AppText variant="label" color={colors.nightText} maxScale={MAX_SCALE}>
                 {result.participant.name}

@@ -5,6 +5,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { returnHome } from '../../hooks/navigation';
 import { useLayout } from '../../hooks/useLayout';
+import { clampValue } from '../../rules/numbers';
 import type { CurtainSummary } from '../../types/reading';
 import { PreviousLineButton } from '../stage/StageButtons';
 import { Button } from '../ui/Button';
@@ -26,10 +27,10 @@ function CurtainActions(): ReactElement {
 
 /** The full summary on the device, in front of the closed curtain. */
 export function CurtainCall({ summary }: { summary: CurtainSummary }): ReactElement {
-  const { width, height, isTwoPane, isShort, textScale, gutter } = useLayout();
+  const { isTablet, width, height, isTwoPane, isShort, textScale, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
-  const headlineScale = isTwoPane && !isShort ? 1.6 : Math.min(Math.max(1, textScale), 1.3);
+  const headlineScale = isTablet ? 1.6 : clampValue(textScale, 1, 1.3);
   const headline = <CurtainHeadline streak={summary.streak} scale={headlineScale} />;
 
   if (!isTwoPane && !isLandscape) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import type { CurtainSummary, ReaderResult } from '../../types/reading';
 import { AppText } from '../ui/AppText';
@@ -15,14 +16,14 @@ import { formatReaderResult } from './summaryLabels';
 
 function ReaderTile({ result }: { result: ReaderResult }): ReactElement {
   const { t } = useTranslation('curtain');
-  const { t: translateCommon } = useTranslation();
-  const { isTwoPane, isShort } = useLayout();
+  const formatMemberLabel = useMemberLabel();
+  const { isTablet } = useLayout();
   const { participant } = result;
   return (
     <View accessible testID="reader-result" style={styles.reader}>
-      <Avatar member={participant} size={isTwoPane && !isShort ? 60 : 48} />
+      <Avatar member={participant} size={isTablet ? 60 : 48} />
       <AppText variant="strong" align="center" style={styles.readerText}>
-        {participant.archived ? translateCommon('formerMember', { name: participant.name }) : participant.name}
+        {formatMemberLabel(participant)}
       </AppText>
       <AppText variant="caption" align="center" style={styles.result}>
         {formatReaderResult(t, result)}

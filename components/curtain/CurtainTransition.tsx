@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import type { CurtainSummary } from '../../types/reading';
-import type { Size } from '../../types/stage';
+import type { Size } from '../../types/size';
 import { Valance, VelvetPanel } from './Velvet';
 
 const CLOSE_TIMING = { duration: 1000, easing: Easing.inOut(Easing.cubic) };

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors, illuminationColors } from '../../constants/theme';
-import type { Size } from '../../types/stage';
+import type { Size } from '../../types/size';
 
 const { velvet, velvetHighlight, velvetShadow, darkGold } = illuminationColors;
 

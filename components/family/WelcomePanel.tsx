@@ -10,15 +10,14 @@ import { FocusedImage } from '../ui/SceneImage';
 
 export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElement {
   const { t } = useTranslation(['family', 'common']);
-  const { isTwoPane, isShort } = useLayout();
-  const isTall = isTwoPane && !isShort;
+  const { isTablet, isTwoPane } = useLayout();
   return (
     <View
       style={[
         styles.panel,
         isTwoPane ? styles.pane : styles.banner,
-        isTall && styles.tabletPanel,
-        isTall && isSidePane && styles.tallPane,
+        isTablet && styles.tabletPanel,
+        isTablet && isSidePane && styles.tallPane,
       ]}
     >
       <FocusedImage source={tentPicture} focus={[0.5, isTwoPane ? 0.76 : 0.95]} style={StyleSheet.absoluteFill} />
@@ -33,7 +32,7 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
           align="center"
           role="heading"
           maxScale={1.15}
-          style={isTall && styles.tallTitle}
+          style={isTablet && styles.tallTitle}
         >
           {t('common:appName')}
         </AppText>
@@ -41,8 +40,8 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
       <AppText
         color={colors.nightText}
         align="center"
-        maxScale={isTall ? 1.5 : 1.15}
-        style={!isTall && styles.shortTagline}
+        maxScale={isTablet ? 1.5 : 1.15}
+        style={!isTablet && styles.shortTagline}
       >
         {t('setup.tagline')}
       </AppText>

@@ -11,6 +11,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMemberScores } from '../../hooks/useLeaderboard';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
+import { sumBy } from '../../rules/collections';
 import { rankMembers } from '../../rules/leaderboard';
 import type { Standing } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
@@ -62,7 +63,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   const { isTwoPane, width, isLargeText } = useLayout();
   const { members } = useActiveFamily();
   const chapterTotal = useServiceSnapshot('books', ({ library }) =>
-    library.listBooks().reduce((sum, book) => sum + book.chapterCount, 0),
+    sumBy(library.listBooks(), (book) => book.chapterCount),
   );
   const { data: games } = useGameAvailability();
   const { data: scores } = useMemberScores();

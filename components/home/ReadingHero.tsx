@@ -18,7 +18,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 
 export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
-  const { isTwoPane, isShort, isLargeText } = useLayout();
+  const { isTablet, isShort, isLargeText } = useLayout();
   const services = useServices();
   const { family } = useActiveFamily();
   const { bookId, bookTitle, chapter, session, text, castSetup, scene } = reading;
@@ -26,7 +26,6 @@ export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement
     library.listBooks().some((book) => book.bookId === bookId && book.progress !== null),
   );
   const reference = t('common:chapterRef', { book: bookTitle, chapter });
-  const isTablet = isTwoPane && !isShort;
 
   async function startReading(setup: CastSetup): Promise<void> {
     const started = await services.reading.startReading({ familyId: family.id, bookId, chapter, ...setup });

@@ -15,7 +15,7 @@ import { navigateBack, TitleBar } from '../ui/TitleBar';
 import { TwoPane } from '../ui/TwoPane';
 import { Podium } from './Podium';
 import { StandingList } from './StandingList';
-import { StreakSummary } from './StreakSummary';
+import { StreakOverview } from './StreakOverview';
 
 const PERIODS: LeaderboardPeriod[] = ['week', 'allTime'];
 
@@ -60,7 +60,7 @@ export function LeaderboardScreen(): ReactElement {
         end={
           areDetailsShown && (
             <>
-              <StreakSummary />
+              <StreakOverview />
               <NextAchievement />
             </>
           )

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, illuminationColors, radii, spacing } from '../../constants/theme';
 import { returnHome } from '../../hooks/navigation';
+import { sumBy } from '../../rules/collections';
 import { listEarlyReaders, listPodiumSteps, type PodiumStep } from '../../rules/leaderboard';
 import type { LeaderboardPeriod, Standing } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
@@ -73,7 +74,7 @@ function Steps({ steps }: { steps: PodiumStep[] }): ReactElement {
 
 export function Podium({ standings, period }: { standings: Standing[]; period: LeaderboardPeriod }): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const totalPoints = standings.reduce((sum, { points }) => sum + points, 0);
+  const totalPoints = sumBy(standings, ({ points }) => points);
   const earlyReaders = listEarlyReaders(standings);
   return (
     <View style={styles.stage}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import type { LeaderboardPeriod, Standing } from '../../types/achievements';
 import type { Member } from '../../types/records';
 import { AchievementSections } from '../achievements/AchievementSections';
@@ -24,8 +25,9 @@ function StandingRow({
   period,
   onPress,
 }: StandingRowProps): ReactElement {
-  const { t } = useTranslation(['leaderboard', 'common']);
-  const name = member.archived ? t('common:formerMember', { name: member.name }) : member.name;
+  const { t } = useTranslation('leaderboard');
+  const formatMemberLabel = useMemberLabel();
+  const name = formatMemberLabel(member);
   const { isLargeText } = useLayout();
   const activity = period === 'week' ? t('weekDays', { count: weekDayCount }) : t('lines', { count: member.lineCount });
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { useBookTitleLookup } from '../../hooks/useMapData';
+import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import type { MapJourney } from '../../rules/map/journeys';
 import { countFoundPlaces } from '../../rules/map/places';
 import { AppText } from '../ui/AppText';

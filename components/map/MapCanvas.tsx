@@ -13,7 +13,9 @@ import type { MapJourney } from '../../rules/map/journeys';
 import { DRAWING_SIZE, getZoomStepIndex, layoutMarkers, type Marker } from '../../rules/map/markers';
 import type { MapPlace } from '../../rules/map/places';
 import { selectTileLevels } from '../../rules/map/tiles';
-import type { Bounds, Size } from '../../types/map';
+import { clampValue } from '../../rules/numbers';
+import type { Bounds } from '../../types/map';
+import type { Size } from '../../types/size';
 import { IconButton } from '../ui/IconButton';
 import { JourneyLayer } from './JourneyLayer';
 import { MapMarker } from './MapMarker';
@@ -53,7 +55,7 @@ export function MapCanvas({
   useMapDesktopInput(canvasRef, mapCamera);
   const { camera, renderWindow, gesture, hasDragged, zoomBy } = mapCamera;
 
-  const labelScale = Math.max(1, Math.min(useLayout().textScale, MAX_LABEL_SCALE));
+  const labelScale = clampValue(useLayout().textScale, 1, MAX_LABEL_SCALE);
   const stepIndex = getZoomStepIndex(renderWindow.scale);
   const featuredPlaceId = selectedPlaceId ?? latestPlaceId;
   const markers = useMemo(

@@ -8,7 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import type { MapData } from '../../hooks/useMapData';
 import { useMapSelection } from '../../hooks/useMapSelection';
 import type { MapJourney } from '../../rules/map/journeys';
-import type { Size } from '../../types/map';
+import type { Size } from '../../types/size';
 import { Button } from '../ui/Button';
 import { BookFilter } from './BookFilter';
 import { JourneyList } from './JourneyList';

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useMapData } from '../../hooks/useMapData';
-import type { Size } from '../../types/map';
+import type { Size } from '../../types/size';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { ErrorMessage } from '../ui/StatusMessage';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { openLibraryBook, openLibraryChapter } from '../../hooks/navigation';
+import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import { useLayout } from '../../hooks/useLayout';
-import { useBookTitleLookup } from '../../hooks/useMapData';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { getPlaceFeature, type MapPlace } from '../../rules/map/places';
 import { parseVerseRef } from '../../rules/verseRef';
 import type { Member } from '../../types/records';
@@ -14,7 +15,8 @@ import { Icon } from '../ui/Icon';
 import { PlacePicture } from './PlacePicture';
 
 export function FoundPlaceCard({ place, members }: { place: MapPlace; members: Member[] }): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation('map');
+  const formatMemberLabel = useMemberLabel();
   const { isTwoPane, isShort } = useLayout();
   const getBookTitle = useBookTitleLookup();
   const firstMention = parseVerseRef(place.firstRef);
@@ -22,9 +24,9 @@ export function FoundPlaceCard({ place, members }: { place: MapPlace; members: M
   function describeFind(): string {
     const feature = t(`features.${getPlaceFeature(place)}`);
     const member = members.find(({ id }) => id === place.unlock?.memberId);
-    const name = member?.name ?? place.unlock?.guestName;
+    const name = member ? formatMemberLabel(member) : place.unlock?.guestName;
     if (!name) return t('card.foundTogether', { feature });
-    return t('card.foundBy', { feature, name: member?.archived ? t('common:formerMember', { name }) : name });
+    return t('card.foundBy', { feature, name });
   }
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { openLibraryBook } from '../../hooks/navigation';
-import { useBookTitleLookup } from '../../hooks/useMapData';
+import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import { useBooks } from '../../hooks/useServiceSnapshot';
 import { filterByBook, getPlaceFeature, type MapPlace } from '../../rules/map/places';
 import { parseVerseRef } from '../../rules/verseRef';

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooks, useSettings } from '../../hooks/useServiceSnapshot';
 import { useServices } from '../../providers/ServicesContext';
+import { sumBy } from '../../rules/collections';
 import { RowGroup } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
@@ -18,7 +19,7 @@ export function DeviceSection(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'textSize' | 'books' | 'about' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const installedBooks = books.filter(({ status }) => status === 'installed');
-  const installedBytes = installedBooks.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const installedBytes = sumBy(installedBooks, ({ sizeBytes }) => sizeBytes);
   const installedSize = t('common:megabytes', { size: installedBytes / 1e6 });
 
   async function changeHaptics(isEnabled: boolean): Promise<void> {

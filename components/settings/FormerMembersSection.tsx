@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
@@ -16,7 +17,8 @@ import { Section } from '../ui/Section';
 import { ErrorMessage } from '../ui/StatusMessage';
 
 export function FormerMembersSection(): ReactElement | null {
-  const { t } = useTranslation(['settings', 'family', 'common']);
+  const { t } = useTranslation(['settings', 'family']);
+  const formatMemberLabel = useMemberLabel();
   const { members } = useServices();
   const familyId = useActiveFamily().family.id;
   const [restoreError, setRestoreError] = useState<string | null>(null);
@@ -53,7 +55,7 @@ export function FormerMembersSection(): ReactElement | null {
           <Row
             key={member.id}
             leading={<Avatar member={member} />}
-            title={t('common:formerMember', { name: member.name })}
+            title={formatMemberLabel(member)}
             subtitle={t('family.restore')}
             trailing={<Icon name="arrow-undo-outline" color={colors.accent} />}
             aria-label={t('family.restoreMember', { name: member.name })}

@@ -44,7 +44,7 @@ function getPictureStyle({ width, height, isLargeText }: Layout, isCompact: bool
 export function DeviceLayout({ isPromptBook }: { isPromptBook: boolean }): ReactElement {
   const layout = useLayout();
   const summary = useCompactSummary();
-  const isTablet = layout.isTwoPane && !layout.isShort;
+  const { isTablet } = layout;
   const isLandscape = layout.width > layout.height;
   const isPhoneLandscape = layout.isShort && isLandscape;
 

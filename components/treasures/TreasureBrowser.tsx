@@ -26,7 +26,7 @@ export const TreasureBrowser = memo(function TreasureBrowser({
   treasureId,
   bookId,
 }: TreasureParams & { entries: TreasureEntry[] }): ReactElement {
-  const { isTwoPane, isShort, width, height, gutter } = useLayout();
+  const { isTablet, width, height, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const requestedEntry = entries.find(({ id }) => id === treasureId);
   // The filter is ignored when it would hide the requested treasure, or every treasure.
@@ -39,7 +39,6 @@ export const TreasureBrowser = memo(function TreasureBrowser({
     visibleEntries.findIndex(({ id }) => id === treasureId),
   );
   const showcaseProps = { entries: visibleEntries, selectedIndex, onSelect: selectTreasure };
-  const isTablet = isTwoPane && !isShort;
   const isSideBySide = isTablet && width > height;
   const contentWidth = Math.min(width - insets.left - insets.right, sizes.wideContentWidth) - 2 * gutter;
   const showcaseWidth = isSideBySide ? Math.round(contentWidth * SHOWCASE_WIDTH_FRACTION) : contentWidth;

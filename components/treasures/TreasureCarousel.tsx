@@ -4,7 +4,7 @@ import { interpolate } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { durations, spacing } from '../../constants/theme';
 import type { TreasureEntry } from '../../rules/treasureCollection';
-import type { Size } from '../../types/stage';
+import type { Size } from '../../types/size';
 import { NICHE_ASPECT_RATIO, TreasureNiche } from './TreasureNiche';
 
 const ANIMATION = { type: 'timing', duration: durations.arrival } as const;

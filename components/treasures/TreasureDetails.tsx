@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { useDateFormat } from '../../hooks/useDateFormat';
 import { openLibraryBook, openLibraryChapter } from '../../hooks/navigation';
-import { useBookTitleLookup } from '../../hooks/useMapData';
+import { useBookTitleLookup } from '../../hooks/useBookTitle';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import type { TreasureEntry } from '../../rules/treasureCollection';
 import { parseVerseRef } from '../../rules/verseRef';
 import type { Member, Unlock } from '../../types/records';
@@ -17,9 +18,10 @@ import { IconBadge } from '../ui/IconBadge';
 function FindCredit({ unlock, finder }: { unlock: Unlock; finder: Member | undefined }): ReactElement {
   const { t } = useTranslation('treasures');
   const { formatDate } = useDateFormat();
+  const formatMemberLabel = useMemberLabel();
 
   function describeFinder(): string {
-    if (finder) return t(finder.archived ? 'found.byFormer' : 'found.by', { name: finder.name });
+    if (finder) return t('found.by', { name: formatMemberLabel(finder) });
     return unlock.guestName ? t('found.byGuest', { name: unlock.guestName }) : t('found.together');
   }
 

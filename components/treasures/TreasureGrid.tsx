@@ -2,8 +2,8 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, spacing } from '../../constants/theme';
+import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import { useLayout } from '../../hooks/useLayout';
-import { useBookTitleLookup } from '../../hooks/useMapData';
 import { buildTreasureRows, type TreasureEntry, type TreasureRow } from '../../rules/treasureCollection';
 import { AppText } from '../ui/AppText';
 import { SectionHeading } from '../ui/Section';
@@ -65,9 +65,9 @@ interface TreasureGridProps {
 
 export function TreasureGrid({ entries, width, selectedId, header, onSelect }: TreasureGridProps): ReactElement {
   const { t } = useTranslation('treasures');
-  const { isTwoPane, isShort, textScale } = useLayout();
+  const { isTablet, textScale } = useLayout();
   const getBookTitle = useBookTitleLookup();
-  const minTileWidth = MIN_TILE_WIDTHS[isTwoPane && !isShort ? 'tablet' : 'phone'] * Math.sqrt(Math.max(1, textScale));
+  const minTileWidth = MIN_TILE_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.sqrt(Math.max(1, textScale));
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / minTileWidth));
   const rows = useMemo(() => buildTreasureRows(entries, columnCount), [columnCount, entries]);
 

@@ -48,11 +48,10 @@ function RevealableStage(): ReactElement {
 /** TV mode without an external display: the stage on the device, with its controls beside or below it. */
 export function SplitLayout(): ReactElement {
   const { t } = useTranslation(['stage', 'tv']);
-  const { width, isShort, isTwoPane } = useLayout();
+  const { isTablet, width, isShort } = useLayout();
   const { moveForward } = useLiveActions();
   const summary = useCompactSummary();
   const openOverlay = useOpenOverlay();
-  const isTablet = isTwoPane && !isShort;
   return (
     <SafeAreaView style={[styles.screen, isShort && styles.row]}>
       <View style={styles.stageArea}>

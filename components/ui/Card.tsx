@@ -12,7 +12,7 @@ export function TouchableCard({ style, ...touchableProps }: TouchableProps): Rea
   return <Touchable {...touchableProps} style={[styles.card, style]} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 

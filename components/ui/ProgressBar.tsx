@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../constants/theme';
+import { clampValue } from '../../rules/numbers';
 
 interface ProgressBarProps {
   /** In [0, 1]. */
@@ -19,7 +20,7 @@ export function ProgressBar({
   trackColor = colors.hairline,
   style,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clampValue(progress, 0, 1) * 100);
   return (
     <View
       accessible

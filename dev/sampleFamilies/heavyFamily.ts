@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
+import { formatLocalDate } from '../../rules/localDate';
 import { computeChapterPoints } from '../../rules/points';
 import { ALL_WEEKDAYS } from '../../rules/streak';
 import { EXPORT_HEADER } from '../../services/backup/exportTables';
@@ -41,7 +41,7 @@ export function buildHeavyFamily(catalog: readonly CatalogBook[], now: Date): Fa
     listIndexes(chapterCount).map((index) => ({ bookId, chapter: index + 1 })),
   );
   const days = listIndexes(DAY_COUNT).map((index) => subDays(now, DAY_COUNT - index));
-  const dates = days.map((day) => lightFormat(day, 'yyyy-MM-dd'));
+  const dates = days.map(formatLocalDate);
   const createdAt = days[0].toISOString();
   const members = createMembers(listIndexes(MEMBER_COUNT).map((index) => `Reader ${index + 1}`)).map(
     (member, index) => ({ ...member, id: formatId('b', index), createdAt, archived: false, castingHistory: {} }),

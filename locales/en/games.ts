@@ -26,7 +26,6 @@ export const games = {
     stars_one: '1 star',
   },
   teamNames: { lion: 'Lions', dove: 'Doves', camel: 'Camels', whale: 'Whales' },
-  formerMember: '{{name}} (former)',
   verseRef: '{{book}} {{verse}}',
   hub: {
     overline: 'From the stories you’ve read',

@@ -22,7 +22,6 @@ export const treasures = {
   },
   found: {
     by: 'Found by {{name}}',
-    byFormer: 'Found by {{name}} (former)',
     byGuest: 'Found by {{name}} (guest)',
     together: 'Found together',
     verse: '{{book}} {{chapter}}:{{verse}}',

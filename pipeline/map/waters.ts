@@ -4,6 +4,7 @@ import type { FeatureCollection, MultiPolygon } from 'geojson';
 import { feature } from 'topojson-client';
 import { expandBounds, getEnclosingBounds } from '../../rules/map/geometry';
 import { MAP_BOUNDS } from '../../rules/map/tiles';
+import { clampValue } from '../../rules/numbers';
 import type { Bounds, Position } from '../../types/map';
 import { createSeededRandom } from '../random';
 import { createContainmentTest, cropPath, roughenPath, simplifyPath } from './paths';
@@ -70,16 +71,13 @@ const COAST_MARGIN = 60;
 const COAST_POINT_SPACING = 5;
 const MIN_RING_POINT_COUNT = 9;
 
-const clampToRange = (value: number, [min, max]: readonly [number, number]): number =>
-  Math.min(Math.max(value, min), max);
-
 function readCoastRings(): Position[][] {
   const atlas = JSON.parse(readFileSync(require.resolve('world-atlas/land-10m.json'), 'utf8'));
   const land = feature(atlas, atlas.objects.land) as unknown as FeatureCollection<MultiPolygon>;
   const isInRange = ([longitude, latitude]: number[]): boolean =>
-    clampToRange(latitude, COAST_LATITUDES) === latitude && clampToRange(longitude, COAST_LONGITUDES) === longitude;
+    clampValue(latitude, ...COAST_LATITUDES) === latitude && clampValue(longitude, ...COAST_LONGITUDES) === longitude;
   const projectClamped = ([longitude, latitude]: number[]): Position =>
-    projectLocation([clampToRange(latitude, COAST_LATITUDES), clampToRange(longitude, COAST_LONGITUDES)]);
+    projectLocation([clampValue(latitude, ...COAST_LATITUDES), clampValue(longitude, ...COAST_LONGITUDES)]);
   return land.features
     .flatMap(({ geometry }) => geometry.coordinates.flat())
     .filter((ring) => ring.some(isInRange))

@@ -16,6 +16,7 @@ const INPUT_FILES = [
   'constants/emblems.ts',
   'rules/map/geometry.ts',
   'rules/map/tiles.ts',
+  'rules/numbers.ts',
   'rules/readingTime.ts',
   'rules/verseRef.ts',
 ];
@@ -25,10 +26,13 @@ function listFiles(directory: string): string[] {
   return paths.filter((filePath) => statSync(filePath).isFile()).sort();
 }
 
-export function computeInputHash(): string {
+export function listInputPaths(): string[] {
   const resolvePath = (name: string): string => path.join(PROJECT_DIRECTORY, name);
-  const inputPaths = [...INPUT_DIRECTORIES.map(resolvePath).flatMap(listFiles), ...INPUT_FILES.map(resolvePath)];
-  return computeSha256(...inputPaths.flatMap((filePath) => [filePath, readFileSync(filePath)]));
+  return [...INPUT_DIRECTORIES.map(resolvePath).flatMap(listFiles), ...INPUT_FILES.map(resolvePath)];
+}
+
+export function computeInputHash(): string {
+  return computeSha256(...listInputPaths().flatMap((filePath) => [filePath, readFileSync(filePath)]));
 }
 
 export function isBuildUpToDate(inputHash: string): boolean {

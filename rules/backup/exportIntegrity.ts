@@ -1,6 +1,7 @@
 // The checks that the export's schema cannot express. Each function returns its first problem, or null.
 import type { FamilyExport } from '../../types/backup';
 import { getLineReaderIds, listPerformedLineIndexes } from '../casting';
+import { collectIds } from '../collections';
 import { validateFamilyName, validateMemberName } from '../names';
 
 type Check = [isValid: boolean, problem: string];
@@ -18,10 +19,6 @@ function areUnique(keys: readonly string[]): boolean {
 function areValidDistinctNames(readers: readonly { name: string }[]): boolean {
   const names = readers.map(({ name }) => name);
   return names.every((name, index) => validateMemberName(name, names.slice(0, index)) === null);
-}
-
-function collectIds(records: readonly { id: string }[]): Set<string> {
-  return new Set(records.map(({ id }) => id));
 }
 
 function findFamilyProblem({ family, members }: FamilyExport, maxActiveMembers: number): string | null {

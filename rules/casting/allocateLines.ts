@@ -1,7 +1,7 @@
 import type { Cast, CastingInput, ChapterScript, Reader, RoleAssignment } from '../../types/casting';
+import { Counter, findMinBy, sortBy, sumBy } from '../collections';
 import { Allocation } from './allocation';
 import { listEasySentences, listFallbackLines } from './beginners';
-import { Counter, findMinBy, sortBy, sumBy } from './collections';
 import { listReplies } from './dialogue';
 import { filterByLevel, findMostFluentReader, listIds, listPrimaryReaders } from './readers';
 import { rebalanceGroups, REPAIR_TOLERANCE, type RebalanceContext } from './rebalance';
@@ -63,7 +63,7 @@ function allocateBeginnerLines(context: AllocationContext, soloLines: MeasuredLi
     );
   }
 
-  function offerLine(line: MeasuredLine, isEligible: (readerId: string) => boolean): void {
+  function assignToEligibleBeginner(line: MeasuredLine, isEligible: (readerId: string) => boolean): void {
     const beginnerIds = listIds(listAssignedReaders(beginners, cast[line.roleId])).filter(
       (id) => !candidateIdsByRoleId[line.roleId].includes(id) && isEligible(id),
     );
@@ -77,9 +77,10 @@ function allocateBeginnerLines(context: AllocationContext, soloLines: MeasuredLi
 
   const evenShare = sumWords(soloLines) / filterByLevel(readers, 'beginner', 'confident', 'adult').length;
   for (const line of listEasySentences(soloLines, script.lines)) {
-    offerLine(line, (id) => allocation.getWordCount(id) <= evenShare && !readsAdjacentRole(id, line));
+    assignToEligibleBeginner(line, (id) => allocation.getWordCount(id) <= evenShare && !readsAdjacentRole(id, line));
   }
-  for (const line of listFallbackLines(soloLines)) offerLine(line, (id) => allocation.getWordCount(id) === 0);
+  for (const line of listFallbackLines(soloLines))
+    assignToEligibleBeginner(line, (id) => allocation.getWordCount(id) === 0);
 }
 
 /** Assigns `turns` in reading order, so that each reader's turns are spread over the chapter. */

@@ -1,4 +1,4 @@
-import { Counter } from './collections';
+import { Counter } from '../collections';
 import type { MeasuredLine } from './script';
 
 /** The readers of each line while a plan is being built, with each reader's running word count. */

@@ -1,5 +1,5 @@
 import type { ScriptLine } from '../../types/pack';
-import { sortBy, sumBy } from './collections';
+import { sortBy, sumBy } from '../collections';
 import type { MeasuredLine } from './script';
 import { groupIntoSentences } from './turns';
 

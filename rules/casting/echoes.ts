@@ -1,8 +1,8 @@
 import type { Cast, CastingInput } from '../../types/casting';
+import { findMinBy } from '../collections';
 import { countWords } from '../readingTime';
 import { listAssignedReaders } from './allocateLines';
 import type { Allocation } from './allocation';
-import { findMinBy } from './collections';
 import { filterByLevel, listIds, listPrimaryReaders } from './readers';
 import type { MeasuredLine } from './script';
 import { isSentenceEnd } from './turns';

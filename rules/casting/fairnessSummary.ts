@@ -1,6 +1,6 @@
 import type { ChapterScript, Fairness, Reader } from '../../types/casting';
+import { sortBy } from '../collections';
 import { autoAssignCast } from './autoAssign';
-import { sortBy } from './collections';
 import { buildReadingPlan } from './plan';
 import { DEFAULT_CASTING_OPTIONS } from './script';
 import { measureFairness } from './shares';

@@ -1,5 +1,5 @@
 import type { CastingHistory, ChapterScript, Reader, ReaderHistory, ReadingPlan, RolePart } from '../../types/casting';
-import { sortBy } from './collections';
+import { sortBy } from '../collections';
 import { DEFAULT_CASTING_OPTIONS, listReadingLines, measureParts } from './script';
 
 const ROTATION_FIELDS = ['lastNarratorAt', 'lastGodAt', 'lastLeadAt'] as const;

@@ -20,6 +20,7 @@ export {
   DEFAULT_CASTING_OPTIONS,
   findLineNote,
   getChapterScript,
+  listLineRoleIds,
   listPassageReaders,
   listRoleParts,
   needsPassageDecision,

@@ -1,6 +1,6 @@
 import type { Cast, CastingInput, PlannedLine, Reader } from '../../types/casting';
+import { Counter, findMinBy } from '../collections';
 import { listAssignedReaders } from './allocateLines';
-import { Counter, findMinBy } from './collections';
 import { findNarratorId } from './dialogue';
 import { findMostFluentReader, listIds, listPrimaryReaders } from './readers';
 import { findLineNote, listPassageReaders, sumWords, type MeasuredLine } from './script';

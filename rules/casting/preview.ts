@@ -1,8 +1,8 @@
 // What Role Assignment shows about a cast before the reading starts.
 import type { Cast, CastingInput, ChapterScript, ReadingPlan, RolePart } from '../../types/casting';
 import type { PassageNote, Role } from '../../types/pack';
+import { sumBy } from '../collections';
 import { listAssignedReaders } from './allocateLines';
-import { sumBy } from './collections';
 import { listReadingLines, sumWords } from './script';
 
 /** The name that `role` has when it first speaks in the chapter: "Abram" before Genesis 17. */

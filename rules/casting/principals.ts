@@ -1,6 +1,6 @@
 import type { CastingInput, Reader, RolePart } from '../../types/casting';
+import { Counter, findMinBy, sortBy } from '../collections';
 import { isEasyPart } from './beginners';
-import { Counter, findMinBy, sortBy } from './collections';
 import { listReplies } from './dialogue';
 import { getRotationFields, getRotationKey } from './history';
 import { filterByRole, type MeasuredLine } from './script';

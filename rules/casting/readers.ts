@@ -1,5 +1,5 @@
 import type { Cast, Reader, ReadingLevel } from '../../types/casting';
-import { findMinBy } from './collections';
+import { findMinBy } from '../collections';
 
 const LEVELS_BY_FLUENCY: ReadingLevel[] = ['adult', 'confident', 'beginner', 'nonReader'];
 

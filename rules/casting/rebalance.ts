@@ -1,5 +1,5 @@
+import { findMinBy, sumBy } from '../collections';
 import type { Allocation } from './allocation';
-import { findMinBy, sumBy } from './collections';
 import { sumWords } from './script';
 import type { LineGroup } from './turns';
 

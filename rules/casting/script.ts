@@ -1,8 +1,8 @@
 import type { CastingInput, CastingOptions, ChapterScript, Reader, RolePart } from '../../types/casting';
 import type { Pack, PassageNote, ScriptLine } from '../../types/pack';
+import { sortBy, sumBy } from '../collections';
 import { countWords } from '../readingTime';
 import { hasVerseOverlap, parseVerseRef } from '../verseRef';
-import { sortBy, sumBy } from './collections';
 import { filterByLevel } from './readers';
 
 export const DEFAULT_CASTING_OPTIONS: CastingOptions = {
@@ -37,7 +37,7 @@ export function getChapterScript(pack: Pick<Pack, 'lines' | 'roles' | 'notes'>, 
   };
 }
 
-function listLineRoleIds(line: ScriptLine): string[] {
+export function listLineRoleIds(line: ScriptLine): string[] {
   return [line.roleId, ...(line.withRoleIds ?? [])];
 }
 

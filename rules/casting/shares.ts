@@ -1,7 +1,7 @@
 import type { ChapterScript, Fairness, PlannedLine, ReaderShare, ReadingPlan } from '../../types/casting';
 import type { ScriptLine } from '../../types/pack';
+import { sumBy } from '../collections';
 import { countWords } from '../readingTime';
-import { sumBy } from './collections';
 import { sumWords } from './script';
 
 /** Everyone who earns the line's point: its readers, then those who echo it. Empty when it is not performed. */

@@ -1,8 +1,8 @@
 import type { RolePart } from '../../types/casting';
+import { Counter, findMinBy, sortBy, sumBy } from '../collections';
 import { allocateLines } from './allocateLines';
 import type { Allocation } from './allocation';
 import { listEasySentences, listFallbackLines } from './beginners';
-import { Counter, findMinBy, sortBy, sumBy } from './collections';
 import { findNarratorId } from './dialogue';
 import { isLongPart, type CastingScope, type DraftCast } from './principals';
 import { listIds } from './readers';

@@ -1,5 +1,5 @@
-import type { Size } from '../../types/stage';
-import { findMinBy } from '../casting/collections';
+import type { Size } from '../../types/size';
+import { findMinBy } from '../collections';
 
 // Outside this range, a crop loses too much of a scene.
 const MIN_ASPECT_RATIO = 1;

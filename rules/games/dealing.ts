@@ -2,7 +2,9 @@ import type { ReadingLevel } from '../../types/casting';
 import type { ChapterIndexEntry, Game } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import type { ChapterRef } from '../../types/records';
-import { sortBy, sumBy } from '../casting/collections';
+import { groupBy, sortBy, sumBy } from '../collections';
+import { clampValue } from '../numbers';
+import { createChapterKey } from '../verseRef';
 import { shuffleItems, type Random } from './random';
 
 export interface DealContext {
@@ -30,29 +32,8 @@ export const MAX_TURN_TAKERS = 6;
 
 type StoryChapter = ChapterRef & { story: string | null };
 
-export function createChapterKey({ bookId, chapter }: ChapterRef): string {
-  return `${bookId} ${chapter}`;
-}
-
 export function createItemKey(chapter: ChapterRef, itemId: string): string {
   return `${createChapterKey(chapter)}/${itemId}`;
-}
-
-/** Keeps the order of first occurrence. */
-function groupBy<Item>(items: Iterable<Item>, getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-/** Keeps the first item with each key. */
-export function removeDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  return [...groupBy(items, getKey).values()].map(([first]) => first);
 }
 
 /** A chapter with no story is a story of its own. */
@@ -84,7 +65,7 @@ export function rankStories(
   return sortBy(shuffleItems(stories, random), (story) => {
     const askedItems = story.flatMap((entry) => askedByChapter.get(createChapterKey(entry)) ?? []);
     const unaskedCount = sumBy(story, countItems) - askedItems.length;
-    const repeatCount = Math.min(neededCount, Math.max(0, neededCount - unaskedCount));
+    const repeatCount = clampValue(neededCount - unaskedCount, 0, neededCount);
     return [repeatCount, Math.max(0, ...askedItems.map(([, askedTime]) => askedTime))];
   });
 }

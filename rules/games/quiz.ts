@@ -1,5 +1,5 @@
 import type { QuizClue, QuizColumn, QuizGame, QuizMark } from '../../types/games';
-import { sumBy } from '../casting/collections';
+import { sumBy } from '../collections';
 
 export interface ClueStatus {
   /** Answered, passed, or missed by every team. */

@@ -1,6 +1,6 @@
 import type { ChapterIndexEntry, QuizClue } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
-import { findMinBy, sumBy } from '../casting/collections';
+import { findMinBy, sumBy } from '../collections';
 import {
   createItemKey,
   getStoryTitle,

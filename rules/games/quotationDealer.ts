@@ -2,7 +2,7 @@ import type { ReadingLevel } from '../../types/casting';
 import type { ChapterIndexEntry, QuotationRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import type { Quotation, Role } from '../../types/pack';
-import { sortBy } from '../casting/collections';
+import { removeDuplicates, sortBy } from '../collections';
 import {
   computeRoundCount,
   createItemKey,
@@ -10,7 +10,6 @@ import {
   MAX_TURN_TAKERS,
   rankItems,
   rankStories,
-  removeDuplicates,
   type DealContext,
   type Dealer,
 } from './dealing';

@@ -1,5 +1,6 @@
+import { sumBy } from '../collections';
+
 // The word game, Who said it? and Story order are sequences of rounds that the teams play in rotation.
-import { sumBy } from '../casting/collections';
 
 export interface RoundGame<Round = unknown> {
   teams: string[][];

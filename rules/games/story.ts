@@ -1,5 +1,5 @@
 import type { StoryCard, StoryGame, StoryRound } from '../../types/games';
-import { sortBy } from '../casting/collections';
+import { sortBy } from '../collections';
 import { getCurrentRound, updateCurrentRound } from './rounds';
 
 export const MAX_STARS = 3;

@@ -1,7 +1,7 @@
 import type { ReadingLevel } from '../../types/casting';
 import type { ChapterIndexEntry, StoryCard, StoryRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
-import { findMinBy, sortBy, sumBy } from '../casting/collections';
+import { findMinBy, sortBy, sumBy } from '../collections';
 import {
   computeRoundCount,
   createItemKey,

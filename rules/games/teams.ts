@@ -1,6 +1,6 @@
 import type { ReadingLevel } from '../../types/casting';
 import type { Member } from '../../types/records';
-import { findMinBy, sortBy, sumBy } from '../casting/collections';
+import { findMinBy, sortBy, sumBy } from '../collections';
 import { shuffleItems, type Random } from './random';
 
 type Player = Pick<Member, 'id' | 'level'>;

@@ -1,5 +1,6 @@
 import type { ChapterText } from '../../types/library';
 import type { Scene, ScriptLine } from '../../types/pack';
+import { findNarratorId } from '../casting';
 import { findLineNote } from '../casting/script';
 import { hasVerseOverlap, parseVerseRef } from '../verseRef';
 
@@ -11,7 +12,7 @@ function listVerseLines({ lines, notes }: ChapterText, verseRef: string): Script
 
 /** The script's wording of `verseRef`, with speech in quotation marks. */
 export function extractVerseText(chapter: ChapterText, verseRef: string): string {
-  const narratorId = chapter.roles.find(({ kind }) => kind === 'narrator')?.id;
+  const narratorId = findNarratorId(chapter);
   return listVerseLines(chapter, verseRef)
     .map(({ roleId, text }, index, lines) => {
       if (roleId === narratorId) return text;

@@ -1,5 +1,5 @@
 import type { WordGame, WordPuzzle, WordRound } from '../../types/games';
-import { sumBy } from '../casting/collections';
+import { sumBy } from '../collections';
 import { getCurrentRound, updateCurrentRound } from './rounds';
 
 export const ROUND_DURATION_MS = 60_000;

@@ -1,6 +1,6 @@
 import type { ChapterIndexEntry, WordPuzzle } from '../../types/games';
-import { findMinBy, sortBy } from '../casting/collections';
-import { MAX_TURN_TAKERS, rankItems, removeDuplicates, type DealContext, type Dealer } from './dealing';
+import { findMinBy, removeDuplicates, sortBy } from '../collections';
+import { MAX_TURN_TAKERS, rankItems, type DealContext, type Dealer } from './dealing';
 import { shuffleItems, type Random } from './random';
 import { LEVEL_STRENGTHS } from './teams';
 import { ROUND_DURATION_MS } from './word';

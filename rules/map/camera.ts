@@ -1,5 +1,6 @@
 // `area` is always the part of the viewport that no control covers, in points. Gestures call the worklets on the UI thread.
 import type { Bounds, Camera, Position } from '../../types/map';
+import { clampValue } from '../numbers';
 import { getCenter } from './geometry';
 import { getDeepestLevel, MAP_HEIGHT, MAP_WIDTH } from './tiles';
 
@@ -14,12 +15,7 @@ export interface CameraTarget {
 const FRAME_PADDING_X = 48;
 const FRAME_PADDING_Y = 100;
 
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.max(min, Math.min(value, max));
-}
-
-export function getMinScale(area: Bounds): number {
+function getMinScale(area: Bounds): number {
   'worklet';
   return Math.min((area.right - area.left) / MAP_WIDTH, (area.bottom - area.top) / MAP_HEIGHT);
 }
@@ -30,7 +26,7 @@ export function toMapUnits(viewportPosition: Position, { x, y, scale }: Camera):
 }
 
 /** The map zooms only as far as the tiles at the center of `area` stay sharp. */
-export function getMaxScale(camera: Camera, area: Bounds): number {
+function getMaxScale(camera: Camera, area: Bounds): number {
   'worklet';
   return getDeepestLevel(toMapUnits(getCenter(area), camera)).maxScale;
 }

@@ -1,5 +1,6 @@
 // Decides, for one zoom step, which places get a pin, which gather into a neighbor's, and where each label goes.
 import type { Bounds, Position } from '../../types/map';
+import { sumBy } from '../collections';
 import { getDistance } from './geometry';
 import type { MapPlace } from './places';
 import { getDeepestLevel } from './tiles';
@@ -59,7 +60,7 @@ function estimateGlyphWidth(glyph: string): number {
 }
 
 function listLabelOptions(name: string, pinBox: Bounds, labelScale: number): NonNullable<Marker['label']>[] {
-  const ems = [...name].reduce((sum, glyph) => sum + estimateGlyphWidth(glyph), 0);
+  const ems = sumBy([...name], estimateGlyphWidth);
   const width = ems * LABEL_FONT_SIZE * labelScale + 2 * LABEL_PADDING;
   const height = Math.ceil(LABEL_LINE_HEIGHT * labelScale);
   const createBox = (left: number, top: number): Bounds => ({ left, top, right: left + width, bottom: top + height });

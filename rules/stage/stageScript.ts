@@ -5,10 +5,11 @@ import type { Participant } from '../../types/records';
 import type { StageLine, StageScript } from '../../types/stage';
 import { findLineNote, listPerformedLineIndexes } from '../casting';
 import { findNarratorId } from '../casting/dialogue';
+import { getVerseLabel } from '../verseRef';
 
 type CastReading = Pick<Reading, 'text' | 'plan' | 'participants'>;
 
-function selectParticipants(participants: readonly Participant[], ids: readonly string[]): Participant[] {
+function findParticipants(participants: readonly Participant[], ids: readonly string[]): Participant[] {
   return ids.flatMap((id) => participants.find((participant) => participant.id === id) ?? []);
 }
 
@@ -36,8 +37,8 @@ function buildStageLine(reading: CastReading, lineIndex: number, sceneIndex: num
     lineIndex,
     sceneIndex,
     isSensitive,
-    readers: selectParticipants(participants, [...new Set(readerIds)]),
-    verse: line.verseRef.split(' ')[1],
+    readers: findParticipants(participants, [...new Set(readerIds)]),
+    verse: getVerseLabel(line.verseRef),
   };
 
   if (plannedLine.kind === 'summary') {
@@ -46,7 +47,7 @@ function buildStageLine(reading: CastReading, lineIndex: number, sceneIndex: num
       ...commonFields,
       kind: 'summary',
       text: plannedLine.summary,
-      verse: verseRef.split(' ')[1],
+      verse: getVerseLabel(verseRef),
       roleNames: text.roles.filter(({ kind }) => kind === 'narrator').map(({ name }) => name),
       direction: null,
       cue: null,
@@ -65,7 +66,7 @@ function buildStageLine(reading: CastReading, lineIndex: number, sceneIndex: num
     roleNames: listRoleNames(text, line),
     direction: line.direction ?? null,
     cue: joinPrecedingCues(reading, lineIndex, isSensitive),
-    echo: echo ? { text: echo, readers: selectParticipants(participants, echoReaderIds) } : null,
+    echo: echo ? { text: echo, readers: findParticipants(participants, echoReaderIds) } : null,
     pronunciations: entries.flatMap(({ word, say }) => (say ? { word, say } : [])),
     definitions: entries.filter(({ meaning }) => meaning),
   };
@@ -82,7 +83,7 @@ export function buildStageScript(reading: CastReading): StageScript {
     return buildStageLine(reading, index, sceneIndex);
   });
   const narratorId = findNarratorId(text);
-  const cast = selectParticipants(participants, plan.readerIds).map((reader) => {
+  const cast = findParticipants(participants, plan.readerIds).map((reader) => {
     const ownLines = lines.filter(
       (line) => line.kind !== 'everyone' && !line.isSensitive && line.readers.includes(reader),
     );

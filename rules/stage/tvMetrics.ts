@@ -1,5 +1,5 @@
 import { sizes } from '../../constants/theme';
-import type { Size } from '../../types/stage';
+import type { Size } from '../../types/size';
 
 /** Televisions may crop the outer 5% of each edge. */
 const SAFE_MARGIN_FRACTION = 0.05;

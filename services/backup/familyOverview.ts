@@ -1,3 +1,4 @@
+import { sumBy } from '../../rules/collections';
 import type { FamilyExport, FamilyOverview } from '../../types/backup';
 import type { SqlReader } from '../database/database';
 
@@ -7,7 +8,7 @@ export function summarizeExport({ family, members, chapterProgress, pointEntries
     lastReadDate: family.lastReadDate,
     memberCount: members.filter(({ archived }) => !archived).length,
     chapterCount: chapterProgress.length,
-    points: pointEntries.reduce((sum, [, , points]) => sum + points, 0),
+    points: sumBy(pointEntries, ([, , points]) => points),
   };
 }
 

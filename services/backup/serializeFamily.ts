@@ -1,3 +1,4 @@
+import { sumBy } from '../../rules/collections';
 import type { ProgressListener } from '../../types/backup';
 import type { SqlReader } from '../database/database';
 import {
@@ -54,7 +55,7 @@ export async function serializeFamily(
   onProgress?: ProgressListener,
 ): Promise<string> {
   const ownerBatches = await selectOwnerBatches(reader, familyId);
-  const queryCount = EXPORT_TABLES.reduce((sum, { ownerColumn }) => sum + ownerBatches[ownerColumn].length, 0);
+  const queryCount = sumBy(EXPORT_TABLES, ({ ownerColumn }) => ownerBatches[ownerColumn].length);
   let finishedCount = 0;
 
   const properties = Object.entries({ ...EXPORT_HEADER, exportedAt }).map(

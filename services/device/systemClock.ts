@@ -1,8 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatLocalDate } from '../../rules/localDate';
 import type { ClockAdapter } from '../../types/adapters';
 
 export const systemClock: ClockAdapter = {
   getNow: () => new Date(),
-  getLocalDate: () => lightFormat(new Date(), 'yyyy-MM-dd'),
+  getLocalDate: () => formatLocalDate(new Date()),
   getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 };

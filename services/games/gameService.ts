@@ -1,9 +1,10 @@
 import { computeTeamLimits, DEALERS } from '../../rules/games/catalog';
-import { createChapterKey, type DealContext } from '../../rules/games/dealing';
+import { type DealContext } from '../../rules/games/dealing';
 import { createSeededRandom } from '../../rules/games/random';
 import { areTeamsValid, findLowestLevel } from '../../rules/games/teams';
 import { countChaptersUntilGames } from '../../rules/games/unlock';
 import { POINTS_PER_QUIZ_WIN } from '../../rules/points';
+import { createChapterKey } from '../../rules/verseRef';
 import type { ChapterIndexEntry, Game, GameAvailability, GameService, StartGameInput } from '../../types/games';
 import type { ChapterRef } from '../../types/records';
 import type { CollectionService, ContentService } from '../../types/services';

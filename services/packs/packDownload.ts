@@ -56,7 +56,7 @@ export async function runDownload({ network, files }: Adapters, request: Downloa
   });
 }
 
-export function parsePackIndex(text: string): PackIndexEntry[] {
+function parsePackIndex(text: string): PackIndexEntry[] {
   let index: unknown;
   try {
     index = JSON.parse(text);

@@ -1,4 +1,5 @@
 import { validatePack } from '../../build/app/validators';
+import { sumBy } from '../../rules/collections';
 import { getArtPath, listCollectionArtNames, listRequiredArtNames } from '../../rules/packArt';
 import { findPackDefect } from '../../rules/packIntegrity';
 import type { Adapters, ArchiveEntry, FileAdapter } from '../../types/adapters';
@@ -27,7 +28,7 @@ async function assertChecksum({ files, crypto }: Adapters, archivePath: string, 
 }
 
 function sumUncompressedBytes(entries: readonly ArchiveEntry[]): number {
-  return entries.reduce((sum, entry) => sum + entry.uncompressedBytes, 0);
+  return sumBy(entries, (entry) => entry.uncompressedBytes);
 }
 
 function assertSafeEntries(entries: readonly ArchiveEntry[]): void {

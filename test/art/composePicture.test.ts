@@ -10,10 +10,10 @@ import { SETTINGS } from '../../pipeline/art/settings';
 
 const INVALID_VALUE_PATTERN = /NaN|undefined|Infinity/;
 
-const rasterize = (source) => sharp(Buffer.from(composePicture(source, 'seed').svg)).resize(100);
+const rasterizePicture = (source) => sharp(Buffer.from(composePicture(source, 'seed').svg)).resize(100);
 
 const readPixel = async (source, left, top) => [
-  ...(await rasterize(source).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
+  ...(await rasterizePicture(source).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
 ];
 
 describe('composePicture', () => {
@@ -33,7 +33,7 @@ describe('composePicture', () => {
   });
 
   it.each([...SETTINGS.keys()])('covers the whole canvas in the %s setting', async (setting) => {
-    const alpha = await rasterize(`${setting} wide`).extractChannel('alpha').raw().toBuffer();
+    const alpha = await rasterizePicture(`${setting} wide`).extractChannel('alpha').raw().toBuffer();
     expect(Math.min(...alpha)).toBe(255);
   });
 

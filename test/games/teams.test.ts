@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { sumBy } from '../../rules/casting/collections';
+import { sumBy } from '../../rules/collections';
 import { createSeededRandom } from '../../rules/games/random';
 import { balanceTeams, LEVEL_STRENGTHS } from '../../rules/games/teams';
 

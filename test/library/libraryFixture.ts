@@ -5,7 +5,7 @@ import { listStoredFiles } from '../support/storageInspection';
 
 export const buildTobitPack = (overrides = {}) => buildTestPack({ bookId: 'TOB', canonOrder: 17, ...overrides });
 export const tobitArchive = buildPackArchive(buildTobitPack());
-export const exodusArchive = buildPackArchive(buildTestPack({ bookId: 'EXO', canonOrder: 2 }));
+const exodusArchive = buildPackArchive(buildTestPack({ bookId: 'EXO', canonOrder: 2 }));
 
 export function getBook(services, bookId) {
   return services.library.listBooks().find((book) => book.bookId === bookId);

@@ -130,8 +130,8 @@ test('a journey has only the legs whose two stops are found', () => {
     waypoints: [{ stopIndex: 1, x: 0.5, y: 0.5 }],
   };
   const places = createPlaces(['ur', 'haran', 'bethel']);
-  const getPosition = (id) => places.find((place) => place.id === id).position;
+  const getPlacePosition = (id) => places.find((place) => place.id === id).position;
   expect(createMapJourneys([journey], places)[0].foundLegs).toEqual([
-    [getPosition('ur'), { x: 1200, y: 900 }, getPosition('haran')],
+    [getPlacePosition('ur'), { x: 1200, y: 900 }, getPlacePosition('haran')],
   ]);
 });

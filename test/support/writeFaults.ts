@@ -4,7 +4,7 @@ import type { TestAdapters } from './testAdapters';
 
 /** Calls `onWrite` before every SQL write, settings write, file write and deletion. If it throws, that write fails. */
 export function interceptWrites(adapters: TestAdapters, onWrite: () => void): void {
-  function intercept<Parameters extends unknown[], Result>(write: (...parameters: Parameters) => Promise<Result>) {
+  function wrapWrite<Parameters extends unknown[], Result>(write: (...parameters: Parameters) => Promise<Result>) {
     return async (...parameters: Parameters): Promise<Result> => {
       if (parameters[0] !== 'ROLLBACK') onWrite();
       return write(...parameters);
@@ -12,14 +12,14 @@ export function interceptWrites(adapters: TestAdapters, onWrite: () => void): vo
   }
 
   const { files, database, settingsStore } = adapters;
-  settingsStore.setItem = intercept(settingsStore.setItem);
-  files.writeFiles = intercept(files.writeFiles);
-  files.createDirectory = intercept(files.createDirectory);
-  files.deleteDirectory = intercept(files.deleteDirectory);
+  settingsStore.setItem = wrapWrite(settingsStore.setItem);
+  files.writeFiles = wrapWrite(files.writeFiles);
+  files.createDirectory = wrapWrite(files.createDirectory);
+  files.deleteDirectory = wrapWrite(files.deleteDirectory);
   adapters.database = {
     async openConnection() {
       const connection = await database.openConnection();
-      return { ...connection, execute: intercept(connection.execute), run: intercept(connection.run) };
+      return { ...connection, execute: wrapWrite(connection.execute), run: wrapWrite(connection.run) };
     },
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gameColors } from '../../../constants/gameTheme';
 import { colors } from '../../../constants/theme';
-import { useBookTitle } from '../../../hooks/useVerse';
+import { useBookTitle } from '../../../hooks/useBookTitle';
 import { findOpenClue, getClueStatus, type OpenClue } from '../../../rules/games/quiz';
 import type { QuizColumn, QuizGame } from '../../../types/games';
 import { useTvMetrics } from '../../tv/TvSurface';

@@ -6,7 +6,7 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { gameColors } from '../../../constants/gameTheme';
 import { colors, illuminationColors, memberColors, radii } from '../../../constants/theme';
 import type { ResultLabel, TeamLabel } from '../../../hooks/useGameLabels';
-import { sortBy } from '../../../rules/casting/collections';
+import { sortBy } from '../../../rules/collections';
 import { listFoundWords } from '../../../rules/games/word';
 import type { Game, WordGame } from '../../../types/games';
 import { AvatarStack } from '../../ui/Avatar';

@@ -102,11 +102,11 @@ function drawNeck({ color, neckWidth, neckBend, maneColor, neckSpotColor }: Spec
     neckSpotColor &&
     drawRepeated(6, (index) => {
       const ratio = 0.3 + index * 0.115;
-      const interpolate = (start: number, bend: number, end: number): number =>
+      const evaluateBezier = (start: number, bend: number, end: number): number =>
         (1 - ratio) ** 2 * start + 2 * ratio * (1 - ratio) * bend + ratio ** 2 * end;
       return drawCircle(
-        interpolate(58, bendX, x - 6) + (index % 2 ? 6 : -6),
-        interpolate(-4, bendY, y),
+        evaluateBezier(58, bendX, x - 6) + (index % 2 ? 6 : -6),
+        evaluateBezier(-4, bendY, y),
         11,
         neckSpotColor,
       );

@@ -1,3 +1,4 @@
+import { clampValue } from '../../../rules/numbers';
 import { CANVAS_SIZE } from '../part';
 import type { Point } from '../svg';
 import { getBounds } from './bounds';
@@ -23,8 +24,8 @@ export function getFocusPoint(subject: Placement | undefined, placements: Placem
   const getCoordinate = (axis: 0 | 1): number => {
     const values = points.map((point) => point[axis]);
     const middle = (Math.min(...values) + Math.max(...values)) / 2;
-    const pixels = Math.min(values[0] + MAX_FOCUS_SHIFT, Math.max(values[0] - MAX_FOCUS_SHIFT, middle));
-    return Number(Math.min(1, Math.max(0, pixels / CANVAS_SIZE)).toFixed(2));
+    const pixels = clampValue(middle, values[0] - MAX_FOCUS_SHIFT, values[0] + MAX_FOCUS_SHIFT);
+    return Number(clampValue(pixels / CANVAS_SIZE, 0, 1).toFixed(2));
   };
   return [getCoordinate(0), getCoordinate(1)];
 }

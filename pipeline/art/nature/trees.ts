@@ -124,7 +124,7 @@ export function drawTree(speciesName: TreeSpecies, getRandom: () => number, styl
 }
 
 /** A palm frond 220 long that arches to the right. */
-export const drawFrond = (color: string): string =>
+const drawFrond = (color: string): string =>
   drawPath('M0 0Q110-96 224 26L190 4L186 30L160-8L150 22L126-16L112 16L92-18L76 14L60-12L42 12L32-6Z', color) +
   drawStroke('M6-4Q110-66 206 10', tintColor(color, 0.2), 4);
 

@@ -12,7 +12,7 @@ import type { Ridge } from './terrain';
 export const GRASS_COLOR = '#74a850';
 export const SAND_COLOR = '#e0ac66';
 
-export const mirrorCanvas = (markup: string): string => applyTransform({ x: CANVAS_SIZE, isFlipped: true }, markup);
+const mirrorCanvas = (markup: string): string => applyTransform({ x: CANVAS_SIZE, isFlipped: true }, markup);
 
 export const mirrorRandomly = ({ getRandom }: SettingContext, markup: string): string =>
   getRandom() < 0.5 ? markup : mirrorCanvas(markup);

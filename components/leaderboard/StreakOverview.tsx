@@ -23,7 +23,7 @@ function StreakFigure({ badge, count, label }: { badge: ReactElement; count: num
   );
 }
 
-export function StreakSummary(): ReactElement {
+export function StreakOverview(): ReactElement {
   const { t } = useTranslation('leaderboard');
   const { family } = useActiveFamily();
   const today = useToday();

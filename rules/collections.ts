@@ -37,3 +37,24 @@ export class Counter {
     this.totals.set(id, this.get(id) + amount);
   }
 }
+
+/** Keeps the order of first occurrence. */
+export function groupBy<T>(items: Iterable<T>, getKey: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Keeps the first item with each key. */
+export function removeDuplicates<T>(items: readonly T[], getKey: (item: T) => string): T[] {
+  return [...groupBy(items, getKey).values()].map(([first]) => first);
+}
+
+export function collectIds(items: readonly { id: string }[]): Set<string> {
+  return new Set(items.map((item) => item.id));
+}
