@@ -102,8 +102,8 @@ test('acceptance 7: Continue reopens the same line with the same readers after a
 });
 
 test('reloading the Performance screen resumes at the same line', async ({ page }) => {
-  await launchApp(page, { sample: 'new' });
-  await getButton(page, 'Start reading').click();
+  await launchApp(page, { ...buildStageLaunch('GEN', 1, genesisLines.length - 3), path: '/' });
+  await getButton(page, 'Continue').click();
   await advanceToLastLine(page);
   await page.reload();
   await expect(getCurrentLine(page)).toHaveText(genesisLines.at(-1).text);

@@ -1,11 +1,10 @@
-import { afterEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { exportText, importText, readFixtureExport } from '../backup/backupActions';
 import { createTestServices } from '../support/createTestServices';
 import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { createTestFamily, startTestReading } from '../support/readingActions';
 import { dumpTables, listStoredFiles } from '../support/storageInspection';
 import { copyStorage, interceptWrites } from '../support/writeFaults';
-import { yieldToTestRunner } from '../support/yieldToTestRunner';
 
 const content = {
   bundledArchives: [buildPackArchive(buildTestPack({ chapterCount: 1 }))],
@@ -56,8 +55,6 @@ async function prepareOperation(operation) {
   expect(stateAfter).not.toBe(stateBefore);
   return { runOnCopy, stateBefore, stateAfter, writeCount };
 }
-
-afterEach(yieldToTestRunner);
 
 describe.each([
   ['advancing', (services, _, sessionId) => services.reading.moveToNextLine(sessionId)],

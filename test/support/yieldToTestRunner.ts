@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** The Node adapters never yield to the event loop, and Vitest's worker times out if it is blocked for a minute. */
+/** Vitest's worker times out if the event loop is blocked for a minute. Synchronous tests and the Node adapters block it. */
 export function yieldToTestRunner(): Promise<void> {
   return setImmediate();
 }

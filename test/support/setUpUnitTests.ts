@@ -1,0 +1,4 @@
+import { afterEach } from 'vitest';
+import { yieldToTestRunner } from './yieldToTestRunner';
+
+afterEach(yieldToTestRunner);
