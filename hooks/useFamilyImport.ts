@@ -33,8 +33,8 @@ export function useFamilyImport(): FamilyImport {
     const onProgress = (fraction: number): void => setState({ status: 'importing', fraction });
     onProgress(0);
     try {
-      await backup.importFamily(data, { replaceExisting: deviceOverview !== null, onProgress });
-      setState({ status: 'imported', familyName: data.family.name });
+      const familyName = await backup.importFamily(data, { replaceExisting: deviceOverview !== null, onProgress });
+      setState({ status: 'imported', familyName });
     } catch (error) {
       reportFailure(error);
     }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
+import { filterByBook } from '../rules/collectionCatalog';
 import type { CameraTarget } from '../rules/map/camera';
 import { getEnclosingBounds } from '../rules/map/geometry';
 import type { MapJourney } from '../rules/map/journeys';
 import type { Marker } from '../rules/map/markers';
-import { filterByBook, type MapPlace } from '../rules/map/places';
+import { type MapPlace } from '../rules/map/places';
 import { getDeepestLevel } from '../rules/map/tiles';
 import type { Position } from '../types/map';
 import { ZOOM_FACTOR } from './useMapCamera';

@@ -23,3 +23,11 @@ export function buildCollectionCatalog(books: readonly BookCollection[]): Collec
     journeys: mergeItems(books, (book) => book.journeys),
   };
 }
+
+/** A null `bookId` selects every item. */
+export function filterByBook<Item extends { bookIds: string[] }>(
+  items: readonly Item[],
+  bookId: string | null,
+): Item[] {
+  return items.filter((item) => bookId === null || item.bookIds.includes(bookId));
+}

@@ -30,11 +30,6 @@ export function createTreasureEntries(
   return [...foundEntries, ...hiddenTreasures.values()];
 }
 
-/** A null `bookId` keeps every entry. */
-export function filterTreasuresByBook(entries: TreasureEntry[], bookId: string | null): TreasureEntry[] {
-  return bookId === null ? entries : entries.filter(({ bookIds }) => bookIds.includes(bookId));
-}
-
 export function countTreasures(entries: TreasureEntry[]): { found: number; total: number } {
   return { found: entries.filter(({ unlock }) => unlock).length, total: entries.length };
 }

@@ -47,8 +47,8 @@ export interface BackupService {
   exportFamily(familyId: string, onProgress?: ProgressListener): Promise<string | null>;
   /** Lets the host pick a file, and checks it. Resolves to null when they cancel; rejects with `ImportError`. */
   pickImportFile(): Promise<PendingImport | null>;
-  /** Stores `data` in one transaction, and makes its family the active one. */
-  importFamily(data: FamilyExport, options?: ImportOptions): Promise<void>;
+  /** Stores `data` in one transaction, and makes its family the active one. Resolves to its stored, unique name. */
+  importFamily(data: FamilyExport, options?: ImportOptions): Promise<string>;
   /** Deletes every family and resets the settings. Books stay installed. */
   eraseAllData(): Promise<void>;
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useBooks } from '../../hooks/useServiceSnapshot';
+import { filterByBook } from '../../rules/collectionCatalog';
 import type { MapJourney } from '../../rules/map/journeys';
-import { countFoundPlaces, filterByBook, type MapPlace } from '../../rules/map/places';
+import { countFoundPlaces, type MapPlace } from '../../rules/map/places';
 import { ChoicePill } from '../ui/Pill';
 
 interface BookFilterProps {

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { filterTreasuresByBook, type TreasureEntry } from '../../rules/treasureCollection';
+import { filterByBook } from '../../rules/collectionCatalog';
+import { type TreasureEntry } from '../../rules/treasureCollection';
 import { CollectionHero } from './CollectionHero';
 import { Showcase } from './Showcase';
 import { ShowcaseModal } from './ShowcaseModal';
@@ -33,7 +34,7 @@ export const TreasureBrowser = memo(function TreasureBrowser({
   const filterableBookIds = requestedEntry?.bookIds ?? entries.flatMap(({ bookIds }) => bookIds);
   const filterBookId = filterableBookIds.find((id) => id === bookId) ?? null;
 
-  const visibleEntries = useMemo(() => filterTreasuresByBook(entries, filterBookId), [entries, filterBookId]);
+  const visibleEntries = useMemo(() => filterByBook(entries, filterBookId), [entries, filterBookId]);
   const selectedIndex = Math.max(
     0,
     visibleEntries.findIndex(({ id }) => id === treasureId),

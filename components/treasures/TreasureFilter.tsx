@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useBooks } from '../../hooks/useServiceSnapshot';
-import { countTreasures, filterTreasuresByBook, type TreasureEntry } from '../../rules/treasureCollection';
+import { filterByBook } from '../../rules/collectionCatalog';
+import { countTreasures, type TreasureEntry } from '../../rules/treasureCollection';
 import { ChoicePill } from '../ui/Pill';
 
 interface TreasureFilterProps {
@@ -19,7 +20,7 @@ export function TreasureFilter({ entries, bookId, onSelect }: TreasureFilterProp
     .map((book) => ({
       id: book.bookId,
       title: book.title,
-      ...countTreasures(filterTreasuresByBook(entries, book.bookId)),
+      ...countTreasures(filterByBook(entries, book.bookId)),
     }))
     .filter(({ total }) => total > 0);
   return (

@@ -20,9 +20,3 @@ export const getPlaceFeature = ({ feature, kind }: Place): PlaceFeature =>
   PLACE_FEATURES.find((knownFeature) => knownFeature === feature) ?? (kind === 'city' ? 'town' : 'land');
 
 export const countFoundPlaces = (places: readonly MapPlace[]): number => places.filter((place) => place.unlock).length;
-
-/** A null `bookId` selects every item. */
-export const filterByBook = <Item extends { bookIds: string[] }>(
-  items: readonly Item[],
-  bookId: string | null,
-): Item[] => items.filter((item) => bookId === null || item.bookIds.includes(bookId));

@@ -58,7 +58,7 @@ export function createBackupService(
 
     async importFamily(data, { replaceExisting, onProgress } = {}) {
       const familyId = data.family.id;
-      await database.runTransaction(async (transaction) => {
+      const storedName = await database.runTransaction(async (transaction) => {
         await assertNoIdConflict(transaction, data);
         const families = await selectFamilies(transaction);
         if (families.some(({ id }) => id === familyId)) {
@@ -69,10 +69,12 @@ export function createBackupService(
         const otherNames = families.filter(({ id }) => id !== familyId).map(({ name }) => name);
         const family = { ...data.family, name: buildUniqueFamilyName(data.family.name, otherNames) };
         await insertFamily(transaction, { ...data, family }, onProgress);
+        return family.name;
       });
       // The family is committed, so a failure to store the preference must not be reported as a failed import.
       await settings.updateSettings({ activeFamilyId: familyId }).catch(() => undefined);
       events.emit(...FAMILY_TOPICS);
+      return storedName;
     },
 
     async eraseAllData() {

@@ -23,7 +23,7 @@ export function pickFile(services, content) {
 
 export async function importText(services, text, options?) {
   const { data } = await pickFile(services, text);
-  await services.backup.importFamily(data, options);
+  return services.backup.importFamily(data, options);
 }
 
 export async function dumpFamilyTables({ connection }) {

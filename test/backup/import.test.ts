@@ -124,7 +124,7 @@ describe('importFamily', () => {
   it('numbers a different family that has the name of one there', async () => {
     const services = await createTestServices();
     await createTestFamily(services, undefined, 'tannous');
-    await importText(services, fixtureText);
+    expect(await importText(services, fixtureText)).toBe('Tannous (2)');
     expect(await listFamilyNames(services)).toEqual(['tannous', 'Tannous (2)']);
   });
 

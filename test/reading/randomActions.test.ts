@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { getLineReaderIds, listPerformedLineIndexes } from '../../rules/casting';
+import { parseExport } from '../../services/backup/parseExport';
 import { ServiceError } from '../../services/serviceError';
+import { exportText } from '../backup/backupActions';
 import { createTestServices } from '../support/createTestServices';
 import { buildPackArchive, buildTestPack } from '../support/packBuilder';
 import { buildMemberInput, createTestFamily, startTestReading } from '../support/readingActions';
@@ -20,12 +22,14 @@ const SELECT_VIOLATIONS = `
   UNION SELECT 'progress differs from sessions'
     WHERE (SELECT total(completedCount) FROM chapter_progress) != (SELECT count(*) FROM sessions WHERE state = 'completed')`;
 
-function expectPresentReaders({ plan, setup }) {
+function expectValidReaders({ plan, setup, participants, summary }) {
+  const adultIds = participants.filter(({ level }) => level === 'adult').map(({ id }) => id);
   const presentIds = [...setup.memberIds, ...setup.guests.map((guest) => guest.id)];
   for (const lineIndex of listPerformedLineIndexes(plan)) {
     const readerIds = getLineReaderIds(plan, lineIndex);
     expect(readerIds).not.toEqual([]);
     expect(presentIds).toEqual(expect.arrayContaining(readerIds));
+    if (plan.lines[lineIndex].isSensitive && !summary) expect(adultIds).toEqual(expect.arrayContaining(readerIds));
   }
 }
 
@@ -50,7 +54,8 @@ it('keeps its invariants over 3,000 random actions', { timeout: 120_000 }, async
       .filter((_, index) => (seed >> (index % 8)) & 1 || index === seed % members.length)
       .map(({ id }) => id);
   }
-  const pickGuests = (seed) => (seed % 3 === 0 ? [{ id: `guest-${seed % 2}`, ...buildMemberInput('Guest') }] : []);
+  const pickGuests = (seed) =>
+    seed % 3 === 0 ? [{ id: String(seed % 2).repeat(16), ...buildMemberInput('Guest') }] : [];
   const moveForward = () => services.reading.moveToNextLine(sessionId);
   const actions = [
     ...Array(14).fill(moveForward),
@@ -73,22 +78,23 @@ it('keeps its invariants over 3,000 random actions', { timeout: 120_000 }, async
         },
       );
       sessionId = reading.session.id;
-      expectPresentReaders(reading);
+      expectValidReaders(reading);
     },
     async (seed) => {
       const sessions = await services.reading.listResumableSessions(familyId);
       sessionId = sessions[seed % sessions.length]?.id ?? sessionId;
-      expectPresentReaders(await services.reading.resumeReading(sessionId, { abandonOpenSession: true }));
+      expectValidReaders(await services.reading.resumeReading(sessionId, { abandonOpenSession: true }));
     },
     async (seed) => {
       const { setup, session } = await services.reading.resumeReading(sessionId);
       const changes = { memberIds: await pickMemberIds(seed), guests: pickGuests(seed), cast: session.assignments };
-      expectPresentReaders(await services.reading.recastReading(sessionId, { ...setup, ...changes }));
+      expectValidReaders(await services.reading.recastReading(sessionId, { ...setup, ...changes }));
     },
     async (seed) =>
       seed % 5 < 2
         ? services.members.addMember(familyId, buildMemberInput(`Member ${seed % 12}`, LEVELS[seed % 4]))
         : services.members.removeMember((await pickMemberIds(seed))[0]),
+    async (seed) => services.members.updateMember((await pickMemberIds(seed))[0], { level: LEVELS[(seed >> 3) % 4] }),
     async (seed) => {
       services = await services.relaunch(seed % 4 === 0 ? { bundledArchives: [buildVersion(++version)] } : {});
     },
@@ -102,7 +108,9 @@ it('keeps its invariants over 3,000 random actions', { timeout: 120_000 }, async
     await runAction(seed).catch((error) => {
       if (!(error instanceof ServiceError) || error.code === 'invalidInput') throw error;
     });
-    if (stepIndex % 100 === 99) expect(await services.connection.query(SELECT_VIOLATIONS)).toEqual([]);
+    if (stepIndex % 100 !== 99) continue;
+    expect(await services.connection.query(SELECT_VIOLATIONS)).toEqual([]);
+    expect(parseExport(await exportText(services, familyId)).family.id).toBe(familyId);
     await yieldToTestRunner();
   }
   const completedSessions = await services.connection.query(`SELECT id FROM sessions WHERE state = 'completed'`);
