@@ -20,7 +20,7 @@ interface GameButtonProps extends Omit<ButtonProps, 'variant' | 'color' | 'size'
   isCompact?: boolean;
 }
 
-/** A button for a game's dark ground. */
+/** A button for a game's dark background. */
 export function GameButton({ tone = 'gold', isCompact, icon, ...buttonProps }: GameButtonProps): ReactElement {
   const { isShort, isLargeText } = useGameLayout();
   const { color, backgroundColor } = TONES[tone];

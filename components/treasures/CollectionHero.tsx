@@ -23,7 +23,7 @@ interface CollectionHeroProps {
   onSelect: (treasureId: string) => void;
 }
 
-/** A phone's way into the carousel, and its empty state. */
+/** The carousel's entry point on a phone, and its empty state. */
 export function CollectionHero({ entries, onSelect }: CollectionHeroProps): ReactElement {
   const { t } = useTranslation('treasures');
   const { isTwoPane } = useLayout();

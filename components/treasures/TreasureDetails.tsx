@@ -87,7 +87,7 @@ export function TreasureDetails({ entry, onNavigate }: TreasureDetailsProps): Re
   );
 }
 
-/** The empty state's message and action, for a dark ground. */
+/** The empty state's message and action, for a dark background. */
 export function Invitation(): ReactElement {
   const { t } = useTranslation('treasures');
   return (

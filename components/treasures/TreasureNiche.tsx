@@ -8,7 +8,7 @@ import type { TreasureEntry } from '../../rules/treasureCollection';
 /** Height over width. */
 export const NICHE_ASPECT_RATIO = 1.16;
 
-// Silhouettes are drawn in ink, so a hidden treasure needs a pale wall on either ground.
+// Silhouettes are drawn in ink, so a hidden treasure needs a pale wall on either background.
 const PALETTES = {
   found: {
     wall: colors.lapis,

@@ -10,7 +10,7 @@ interface DialogProps {
   isOpen: boolean;
   title: string;
   message?: string;
-  /** Stacked in order: put the main action first and the way out last. */
+  /** Stacked in order: put the main action first and the cancel action last. */
   actions: ButtonProps[];
   /** Called on Android's back button and Escape. */
   onClose: () => void;

@@ -13,7 +13,7 @@ interface TwoPaneProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Side by side on a tablet or in landscape; stacked on an upright phone. */
+/** Side by side on a tablet or in landscape; stacked on a phone in portrait. */
 export function TwoPane({ start, end, startFraction = 0.5, isStacked, style }: TwoPaneProps): ReactElement {
   const { isTwoPane, gutter } = useLayout();
   const isRow = isTwoPane && !isStacked;

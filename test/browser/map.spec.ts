@@ -32,7 +32,7 @@ async function openSparseMap(page: Page) {
 test('the buttons, the wheel, the keyboard, a double tap and a pinch each zoom', async ({ page }) => {
   const getZoom = await openSparseMap(page);
   const session = await page.context().newCDPSession(page);
-  const touch = (type, spread?) =>
+  const dispatchTouchEvent = (type, spread?) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: spread ? [-1, 1].map((side, id) => ({ id, x: 590 + side * spread, y: 560 })) : [],
@@ -43,9 +43,9 @@ test('the buttons, the wheel, the keyboard, a double tap and a pinch each zoom',
     keyboard: () => getCanvas(page).press('+'),
     doubleTap: () => page.mouse.dblclick(590, 560),
     pinch: async () => {
-      await touch('touchStart', 100);
-      for (let spread = 110; spread <= 220; spread += 10) await touch('touchMove', spread);
-      await touch('touchEnd');
+      await dispatchTouchEvent('touchStart', 100);
+      for (let spread = 110; spread <= 220; spread += 10) await dispatchTouchEvent('touchMove', spread);
+      await dispatchTouchEvent('touchEnd');
     },
   };
   for (const [name, zoomIn] of Object.entries(zoomActions)) {

@@ -16,25 +16,25 @@ async function pressStart(page) {
 }
 
 defineShots('casting', [
-  { name: 'partial', ...RUTH, prepare: (page) => assignRole(page, 'Ruth', 'Mira') },
-  { name: 'assigned', ...RUTH, prepare: autoAssignRoles },
-  { name: 'large-text', ...RUTH, sample: 'longNames', textScale: 2, prepare: autoAssignRoles },
-  { name: 'picker', ...RUTH, prepare: openNarratorPicker },
-  { name: 'class', ...RUTH, sample: 'class', prepare: autoAssignRoles },
-  { name: 'class-picker', ...RUTH, sample: 'class', prepare: openNarratorPicker },
+  { name: 'partial', ...RUTH, preparePage: (page) => assignRole(page, 'Ruth', 'Mira') },
+  { name: 'assigned', ...RUTH, preparePage: autoAssignRoles },
+  { name: 'large-text', ...RUTH, sample: 'longNames', textScale: 2, preparePage: autoAssignRoles },
+  { name: 'picker', ...RUTH, preparePage: openNarratorPicker },
+  { name: 'class', ...RUTH, sample: 'class', preparePage: autoAssignRoles },
+  { name: 'class-picker', ...RUTH, sample: 'class', preparePage: openNarratorPicker },
   {
     name: 'attendance',
     ...RUTH,
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await getButton(page, 'Who’s here?').click();
       await page.getByRole('checkbox', { name: 'Dad' }).click();
       await addGuest(page, 'Teta', 'Grown-up');
     },
   },
-  { name: 'scenes', ...RUTH, prepare: (page) => getButton(page, 'Scenes').click() },
-  { name: 'passages', sample: 'new', path: '/cast/GEN/19', prepare: autoAssignRoles },
-  { name: 'passage-question', sample: 'siblings', path: '/cast/GEN/19', prepare: pressStart },
-  { name: 'restart', ...RUTH, sample: 'paused', prepare: pressStart },
+  { name: 'scenes', ...RUTH, preparePage: (page) => getButton(page, 'Scenes').click() },
+  { name: 'passages', sample: 'new', path: '/cast/GEN/19', preparePage: autoAssignRoles },
+  { name: 'passage-question', sample: 'siblings', path: '/cast/GEN/19', preparePage: pressStart },
+  { name: 'restart', ...RUTH, sample: 'paused', preparePage: pressStart },
   { name: 'not-installed', sample: 'new', path: '/cast/EXO/3' },
-  { name: 'recast', ...buildStageLaunch('RUT', 2, 20), prepare: openRecastSheet },
+  { name: 'recast', ...buildStageLaunch('RUT', 2, 20), preparePage: openRecastSheet },
 ]);

@@ -8,7 +8,7 @@ export interface Shot extends LaunchOptions {
   /** Defaults to every size but `tv`. */
   sizes?: SizeName[];
   /** Drives the app to the state to capture. It may return another page, such as the TV window, to capture that. */
-  prepare?: (page: Page) => Promise<Page | void>;
+  preparePage?: (page: Page) => Promise<Page | void>;
 }
 
 const DEVICE_SIZES: SizeName[] = ['phone', 'smallPhone', 'phoneLandscape', 'tabletPortrait', 'tabletLandscape'];
@@ -31,7 +31,7 @@ async function captureShot(page: Page, size: SizeName, outputPath: string) {
 
 /** Writes `build/shots/{feature}-{name}-{size}.png` for each shot and size. */
 export function defineShots(feature: string, shots: Shot[]) {
-  for (const { name, sizes = DEVICE_SIZES, prepare, ...launchOptions } of shots) {
+  for (const { name, sizes = DEVICE_SIZES, preparePage, ...launchOptions } of shots) {
     const selectedSizes = sizes.filter((size) => !sizeFilter || sizeFilter.includes(size));
     if (selectedSizes.length === 0) continue;
 
@@ -39,7 +39,7 @@ export function defineShots(feature: string, shots: Shot[]) {
       await page.setViewportSize(VIEWPORTS[selectedSizes[0]]);
       await launchApp(page, launchOptions);
       await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-      const targetPage = (await prepare?.(page)) ?? page;
+      const targetPage = (await preparePage?.(page)) ?? page;
       for (const size of selectedSizes)
         await captureShot(targetPage, size, `build/shots/${feature}-${name}-${size}.png`);
     });

@@ -19,14 +19,14 @@ const CLUE = / for 300$/;
 const CONNECT_TV = ['Start', openGameTv, 'Back'];
 
 function buildShot(name: string, gameType: GameType, steps: Step[], overrides?: Partial<Shot>): Shot {
-  async function prepare(page: Page) {
+  async function preparePage(page: Page) {
     let capturedPage = page;
     for (const step of steps) {
       capturedPage = (await (typeof step === 'function' ? step(page) : pressButtons(page, step))) ?? capturedPage;
     }
     return capturedPage;
   }
-  return { ...buildGameLaunch(gameType, 'GEN', [3, 4, 8, 12, 27, 37]), name, prepare, ...overrides };
+  return { ...buildGameLaunch(gameType, 'GEN', [3, 4, 8, 12, 27, 37]), name, preparePage, ...overrides };
 }
 
 async function placeOneCardAndMissOne(page: Page) {

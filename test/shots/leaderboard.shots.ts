@@ -17,7 +17,7 @@ defineShots('leaderboard', [
     textScale: 0.8,
   },
   { name: 'large-text', path, sample: 'longNames', textScale: 2 },
-  { name: 'large-text-readers', path, sample: 'longNames', textScale: 2, prepare: scrollToHeading('Readers') },
-  { name: 'achievements', path, sample: 'tannous', prepare: scrollToHeading('Achievements') },
-  { name: 'member-badges', path, sample: 'tannous', prepare: (page) => getButton(page, /^Mira,/).click() },
+  { name: 'large-text-readers', path, sample: 'longNames', textScale: 2, preparePage: scrollToHeading('Readers') },
+  { name: 'achievements', path, sample: 'tannous', preparePage: scrollToHeading('Achievements') },
+  { name: 'member-badges', path, sample: 'tannous', preparePage: (page) => getButton(page, /^Mira,/).click() },
 ]);

@@ -10,7 +10,7 @@ defineShots('library', [
     name: 'offline',
     sample: 'new',
     path: '/library?bookId=EXO',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await page.route('**/packs/*', (route) => route.abort());
       await getButton(page, 'Get Exodus').click();
       await page.getByText('Offline – try later').waitFor();
@@ -20,7 +20,7 @@ defineShots('library', [
     name: 'downloading',
     sample: 'new',
     path: '/library',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       // The request stays pending.
       await page.route('**/packs/EXO-*.zip', () => {});
       await getButton(page, 'Get all').click();

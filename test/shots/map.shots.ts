@@ -16,9 +16,9 @@ const STATES = [
 ] as const;
 
 const ZOOM_SHOTS = STATES.flatMap(([state, sample]): Shot[] => [
-  { name: `${state}-far`, sample, path: '/map', prepare: (page) => selectFilter(page, 'All places') },
+  { name: `${state}-far`, sample, path: '/map', preparePage: (page) => selectFilter(page, 'All places') },
   { name: `${state}-opening`, sample, path: '/map' },
-  { name: `${state}-close`, sample, path: '/map?placeId=bethel', prepare: showClosestZoom },
+  { name: `${state}-close`, sample, path: '/map?placeId=bethel', preparePage: showClosestZoom },
 ]);
 
 // One launch per size: after a resize, the tiles of the newly exposed area can arrive later than the capture.
@@ -35,13 +35,13 @@ defineShots('map', [
   { name: 'card', sample: 'genesisMap', path: '/map?placeId=bethel' },
   { name: 'card-large-text', sample: 'genesisMap', path: '/map?placeId=beer-lahai-roi', textScale: 2 },
   { name: 'locked', sample: 'new', path: '/map?placeId=nineveh' },
-  { name: 'list', sample: 'tannous', path: '/map', prepare: (page) => getButton(page, 'List').click() },
-  { name: 'journeys', sample: 'genesisMap', path: '/map', prepare: (page) => getButton(page, 'Journeys').click() },
+  { name: 'list', sample: 'tannous', path: '/map', preparePage: (page) => getButton(page, 'List').click() },
+  { name: 'journeys', sample: 'genesisMap', path: '/map', preparePage: (page) => getButton(page, 'Journeys').click() },
   {
     name: 'journey',
     sample: 'genesisMap',
     path: '/map',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await getButton(page, 'Journeys').click();
       await getButton(page, 'Abraham’s journey').click();
     },

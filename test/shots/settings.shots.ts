@@ -24,22 +24,22 @@ defineShots('settings', [
   {
     name: 'meeting-days',
     ...tannous,
-    async prepare(page) {
+    async preparePage(page) {
       await removeMember(page, 'Dad');
       await page.getByRole('radio', { name: 'On meeting days' }).click();
       await page.getByRole('checkbox', { name: 'Wednesday' }).click();
     },
   },
-  { name: 'remove-member', ...tannous, prepare: pressButtons('Edit Sam', 'Remove member') },
-  { name: 'text-size', ...tannous, prepare: pressButtons('Text size', 'Larger text', 'Larger text') },
-  { name: 'text-size-largest', ...largeText, prepare: pressButtons('Text size') },
-  { name: 'books', ...tannous, prepare: pressButtons('Books') },
-  { name: 'about', ...tannous, prepare: pressButtons('About') },
-  { name: 'new-group', ...tannous, prepare: pressButtons('Add a group') },
+  { name: 'remove-member', ...tannous, preparePage: pressButtons('Edit Sam', 'Remove member') },
+  { name: 'text-size', ...tannous, preparePage: pressButtons('Text size', 'Larger text', 'Larger text') },
+  { name: 'text-size-largest', ...largeText, preparePage: pressButtons('Text size') },
+  { name: 'books', ...tannous, preparePage: pressButtons('Books') },
+  { name: 'about', ...tannous, preparePage: pressButtons('About') },
+  { name: 'new-group', ...tannous, preparePage: pressButtons('Add a group') },
   {
     name: 'groups',
     ...tannous,
-    async prepare(page) {
+    async preparePage(page) {
       await getButton(page, 'Add a group').click();
       await fillSetupForm(page, 'St. Mark Sunday School', ['Cyril']);
       await pressButtons('Create family', 'Settings')(page);
@@ -48,8 +48,8 @@ defineShots('settings', [
       await getButton(page, 'Erase all data').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'replace', ...tannous, prepare: openReplaceDialog },
-  { name: 'erase', ...tannous, prepare: pressButtons('Erase all data') },
-  { name: 'erase-large-text', ...largeText, prepare: pressButtons('Erase all data') },
-  { name: 'first-launch-import', prepare: (page) => importFile(page, '') },
+  { name: 'replace', ...tannous, preparePage: openReplaceDialog },
+  { name: 'erase', ...tannous, preparePage: pressButtons('Erase all data') },
+  { name: 'erase-large-text', ...largeText, preparePage: pressButtons('Erase all data') },
+  { name: 'first-launch-import', preparePage: (page) => importFile(page, '') },
 ]);

@@ -4,11 +4,11 @@ import { defineShots } from './defineShots';
 
 defineShots('setup', [
   { name: 'empty' },
-  { name: 'filled', prepare: (page) => fillSetupForm(page, 'Tannous', ['Mom', 'Dad', 'Mira', 'Sam']) },
-  { name: 'errors-large-text', textScale: 2, prepare: (page) => getButton(page, 'Create family').click() },
+  { name: 'filled', preparePage: (page) => fillSetupForm(page, 'Tannous', ['Mom', 'Dad', 'Mira', 'Sam']) },
+  { name: 'errors-large-text', textScale: 2, preparePage: (page) => getButton(page, 'Create family').click() },
   {
     name: 'member-editor',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await fillSetupForm(page, 'Tannous', ['Mira']);
       await getButton(page, 'Edit Mira').click();
     },
@@ -16,7 +16,7 @@ defineShots('setup', [
   {
     name: 'discard-dialog',
     sizes: ['phone', 'tabletLandscape'],
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await fillSetupForm(page, 'Tannous', ['Mira']);
       await getButton(page, 'Edit Mira').click();
       await page.getByRole('dialog').getByRole('radio', { name: 'Lamb' }).click();

@@ -6,7 +6,7 @@ defineShots('shell', [
   {
     name: 'second-tab',
     sizes: ['phone', 'tabletLandscape'],
-    prepare: async (page) => {
+    preparePage: async (page) => {
       const secondPage = await page.context().newPage();
       await launchApp(secondPage);
       return secondPage;

@@ -28,9 +28,9 @@ const advanceUntilText = (text) => async (page) => {
   await expect(page.getByTestId('current-card')).toBeVisible();
   while (!(await page.getByTestId('current-card').getByText(text).isVisible())) await getButton(page, 'Next').click();
 };
-const captureTvAfter = (prepare) => async (page) => {
+const captureTvAfter = (preparePage) => async (page) => {
   const tvPage = await openTvWindow(page);
-  await prepare(page);
+  await preparePage(page);
   return tvPage;
 };
 
@@ -42,44 +42,48 @@ async function finishChapter(page) {
 defineShots('stage', [
   { name: 'opening', ...opening },
   { name: 'resumed', path: '/perform', sample: 'paused' },
-  { name: 'dialogue', ...dialogue, prepare: clickButtons('Next') },
-  { name: 'large-text', ...nameList, prepare: clickButtons('Next') },
-  { name: 'echo', ...toddler, prepare: advanceUntilText('say it after') },
-  { name: 'grown-up', ...sensitive, prepare: clickButtons('Next') },
+  { name: 'dialogue', ...dialogue, preparePage: clickButtons('Next') },
+  { name: 'large-text', ...nameList, preparePage: clickButtons('Next') },
+  { name: 'echo', ...toddler, preparePage: advanceUntilText('say it after') },
+  { name: 'grown-up', ...sensitive, preparePage: clickButtons('Next') },
   {
     name: 'summary',
     ...buildStageLaunch('GEN', 19, 0, { passagePolicy: { mode: 'skip' } }),
-    prepare: advanceUntilText('not scripture'),
+    preparePage: advanceUntilText('not scripture'),
   },
-  { name: 'scene-end', ...buildStageLaunch('RUT', 1, sceneEndIndex - 1), prepare: clickButtons('Next') },
-  { name: 'stop', ...buildStageLaunch('RUT', 1, sceneEndIndex), prepare: clickButtons('Stop here') },
-  { name: 'menu', ...dialogue, prepare: clickButtons('Reading menu') },
+  { name: 'scene-end', ...buildStageLaunch('RUT', 1, sceneEndIndex - 1), preparePage: clickButtons('Next') },
+  { name: 'stop', ...buildStageLaunch('RUT', 1, sceneEndIndex), preparePage: clickButtons('Stop here') },
+  { name: 'menu', ...dialogue, preparePage: clickButtons('Reading menu') },
   { name: 'no-reading', path: '/perform', sample: 'new' },
 ]);
 
 defineShots('curtain', [
-  { name: 'compact', ...lastLine, prepare: advanceToLastLine },
-  { name: 'closed', ...lastLine, prepare: finishChapter },
-  { name: 'large-text', ...lastLine, sample: 'longNames', textScale: 2, prepare: finishChapter },
-  { name: 'class', ...lastLine, sample: 'class', prepare: finishChapter },
+  { name: 'compact', ...lastLine, preparePage: advanceToLastLine },
+  { name: 'closed', ...lastLine, preparePage: finishChapter },
+  { name: 'large-text', ...lastLine, sample: 'longNames', textScale: 2, preparePage: finishChapter },
+  { name: 'class', ...lastLine, sample: 'class', preparePage: finishChapter },
 ]);
 
 const sizes = ['tv', 'tabletLandscape'];
 defineShots('tv', [
-  { name: 'split-opening', ...opening, prepare: clickButtons('TV mode') },
-  { name: 'split', ...dialogue, prepare: clickButtons('TV mode', 'Next') },
-  { name: 'split-grown-up', ...sensitive, prepare: clickButtons('TV mode', 'Next') },
+  { name: 'split-opening', ...opening, preparePage: clickButtons('TV mode') },
+  { name: 'split', ...dialogue, preparePage: clickButtons('TV mode', 'Next') },
+  { name: 'split-grown-up', ...sensitive, preparePage: clickButtons('TV mode', 'Next') },
   {
     name: 'split-last-line',
     ...lastLine,
-    prepare: (page) => advanceToLastLine(page).then(() => clickButtons('TV mode')(page)),
+    preparePage: (page) => advanceToLastLine(page).then(() => clickButtons('TV mode')(page)),
   },
-  { name: 'help', ...opening, prepare: clickButtons('Reading menu', 'Show it on a TV') },
-  { name: 'prompt-book', ...dialogue, prepare: (page) => openTvWindow(page).then(() => clickButtons('Next')(page)) },
-  { name: 'title', ...opening, sizes, prepare: openTvWindow },
-  { name: 'line', ...dialogue, sizes, prepare: captureTvAfter(clickButtons('Next')) },
-  { name: 'name-list', ...nameList, sizes, prepare: captureTvAfter(clickButtons('Next')) },
-  { name: 'echo', ...toddler, sizes, prepare: captureTvAfter(advanceUntilText('say it after')) },
-  { name: 'curtain', ...lastLine, sizes, prepare: captureTvAfter(finishChapter) },
-  { name: 'idle', ...opening, sizes, prepare: captureTvAfter(clickButtons('Save and exit')) },
+  { name: 'help', ...opening, preparePage: clickButtons('Reading menu', 'Show it on a TV') },
+  {
+    name: 'prompt-book',
+    ...dialogue,
+    preparePage: (page) => openTvWindow(page).then(() => clickButtons('Next')(page)),
+  },
+  { name: 'title', ...opening, sizes, preparePage: openTvWindow },
+  { name: 'line', ...dialogue, sizes, preparePage: captureTvAfter(clickButtons('Next')) },
+  { name: 'name-list', ...nameList, sizes, preparePage: captureTvAfter(clickButtons('Next')) },
+  { name: 'echo', ...toddler, sizes, preparePage: captureTvAfter(advanceUntilText('say it after')) },
+  { name: 'curtain', ...lastLine, sizes, preparePage: captureTvAfter(finishChapter) },
+  { name: 'idle', ...opening, sizes, preparePage: captureTvAfter(clickButtons('Save and exit')) },
 ]);

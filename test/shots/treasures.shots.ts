@@ -11,7 +11,7 @@ defineShots('treasures', [
     name: 'hidden',
     sample: 'paused',
     path: '/treasures?bookId=EXO',
-    prepare: (page) => getButton(page, 'Hidden treasure in Exodus').nth(1).click(),
+    preparePage: (page) => getButton(page, 'Hidden treasure in Exodus').nth(1).click(),
   },
   { name: 'grid-large-text', sample: 'longNames', path: '/treasures', textScale: 2 },
   { name: 'found-large-text', sample: 'tannous', path: DETAIL_PATH, textScale: 2 },
