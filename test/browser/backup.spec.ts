@@ -2,6 +2,7 @@ import { zipSync } from 'fflate';
 import { expect, getButton, launchApp, openTab, test } from './support/app';
 import { eraseAllData, exportFamily, importFile, removeMember } from './support/settings';
 import { fillSetupForm } from './support/setupForm';
+import { failNextStatement } from './support/sqlFaults';
 import { getCurrentLine } from './support/stage';
 
 const pausedFamily = { path: '/settings', sample: 'paused' } as const;
@@ -73,6 +74,18 @@ test('the same family is replaced only after both versions are shown', async ({ 
   await expect(page.getByTestId('family-overview')).toContainText(['3 members', '4 members']);
   await getButton(page, 'Replace').click();
   await expect(getButton(page, 'Edit Sam')).toBeVisible();
+});
+
+test('an import that fails midway shows an error and no success, and changes nothing', async ({ page }) => {
+  await launchApp(page, pausedFamily);
+  const text = await exportFamily(page);
+  await importFile(page, text);
+  await failNextStatement(page, 'INSERT INTO sessions');
+  await getButton(page, 'Replace').click();
+  await expect(page.getByRole('alert')).toContainText('The family couldn’t be saved');
+  await expect(page.getByText('was imported')).toHaveCount(0);
+  await page.reload();
+  expect(omitExportTime(await exportFamily(page))).toEqual(omitExportTime(text));
 });
 
 test('a wrong file is refused with the file that is needed, and nothing changes', async ({ page }) => {

@@ -10,6 +10,7 @@ import {
   VIEWPORTS,
 } from './support/app';
 import { fillSetupForm } from './support/setupForm';
+import { failNextStatement } from './support/sqlFaults';
 
 test.beforeEach(({ page }) => launchApp(page));
 
@@ -63,15 +64,7 @@ test('a double tap on Add member adds one member and shows no error', async ({ p
 
 test('a failed write is reported, and the same form can be submitted again', async ({ page }) => {
   await fillSetupForm(page, 'Tannous', ['Mira']);
-  // SQLite runs in a worker. The first statement that carries the family name fails.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      if (!JSON.stringify(message).includes('Tannous')) return postMessage.call(this, message);
-      Worker.prototype.postMessage = postMessage;
-      throw new Error('SQLITE_FULL');
-    };
-  });
+  await failNextStatement(page, 'Tannous');
   await getButton(page, 'Create family').click();
   await expect(page.getByRole('alert')).toContainText('That couldn’t be saved');
   await getButton(page, 'Dismiss').click();

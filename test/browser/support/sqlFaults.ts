@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+/** Fails the next statement whose SQL or parameters contain `text`, on its way to SQLite's worker. */
+export async function failNextStatement(page: Page, text: string) {
+  await page.evaluate((searchedText) => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (!JSON.stringify(message).includes(searchedText)) return postMessage.call(this, message);
+      Worker.prototype.postMessage = postMessage;
+      throw new Error('SQLITE_FULL');
+    };
+  }, text);
+}
