@@ -29,7 +29,7 @@ async function openReading(services: Services, familyId: string, requestedId?: s
   const sessionId = requestedId ?? (await services.reading.getOpenSession(familyId))?.id;
   if (!sessionId) return { refusalCode: 'notFound' };
   try {
-    const reading = await services.reading.resumeReading(sessionId);
+    const reading = await services.reading.resumeReading(sessionId, { familyId });
     const isFirstLine = reading.session.currentLine === findFirstLineIndex(reading.plan);
     const finds = isFirstLine ? await loadFirstLineFinds(services, reading) : reading.finds;
     return { store: createLiveReadingStore(services, { ...reading, finds }) };

@@ -17,6 +17,11 @@ export interface OpenSessionOptions {
   abandonOpenSession?: boolean;
 }
 
+export interface ResumeOptions extends OpenSessionOptions {
+  /** When given, a session of any other family rejects with `notFound`. */
+  familyId?: string;
+}
+
 /** An unlock with the name to announce. */
 export type Find = Unlock & UnlockableItem;
 

@@ -14,7 +14,15 @@ import type {
   PictureSource,
   PictureVariant,
 } from './library';
-import type { CastSetup, LineResult, NextReading, OpenSessionOptions, Reading, StartReadingInput } from './reading';
+import type {
+  CastSetup,
+  LineResult,
+  NextReading,
+  OpenSessionOptions,
+  Reading,
+  ResumeOptions,
+  StartReadingInput,
+} from './reading';
 import type {
   ChapterProgress,
   ChapterRef,
@@ -132,7 +140,7 @@ export interface ReadingService {
   /** `finds` are those of the first line. */
   startReading(input: StartReadingInput, options?: OpenSessionOptions): Promise<Reading & LineResult>;
   /** Sets a paused or abandoned session to performing. A completed one opens at its Curtain. */
-  resumeReading(sessionId: string, options?: OpenSessionOptions): Promise<Reading & LineResult>;
+  resumeReading(sessionId: string, options?: ResumeOptions): Promise<Reading & LineResult>;
   /**
    * Makes `lineIndex` current and counts every line up to it that has not counted yet. Idempotent. Rejects with
    * `scriptChanged` when `scriptRevision` is given and is not the session's.

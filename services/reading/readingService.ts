@@ -135,6 +135,9 @@ export function createReadingService(
     resumeReading: (sessionId, options) =>
       updateSession(sessionId, async (context) => {
         const { session } = context.stored;
+        if (options?.familyId !== undefined && options.familyId !== session.familyId) {
+          throw new ServiceError('notFound', `Session ${sessionId} does not belong to family ${options.familyId}`);
+        }
         if (session.state === 'abandoned') {
           await abandonOpenSession(context.transaction, session.familyId, options);
           session.state = 'paused';

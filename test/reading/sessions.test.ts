@@ -88,6 +88,11 @@ describe('resuming', () => {
     expect((await reading.resumeReading(sessionId)).session.state).toBe('performing');
   });
 
+  it('refuses to resume a session for another family', async () => {
+    const { reading, sessionId } = await createReadingFixture();
+    await expect(reading.resumeReading(sessionId, { familyId: 'other' })).rejects.toMatchObject({ code: 'notFound' });
+  });
+
   it('resumes an abandoned session at its line, after the same question', async () => {
     const { services, reading, family, familyId, sessionId } = await createReadingFixture();
     await reading.moveToLine(sessionId, 4);
