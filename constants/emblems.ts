@@ -32,7 +32,6 @@ export const EMBLEM_ICON_NAMES = {
   sprout: 'sprout',
   sun: 'sun',
   tree: 'fruit-tree',
-  dice: 'perspective-dice-six-faces-three',
 } as const;
 
 export type AvatarId = keyof typeof AVATAR_ICON_NAMES;

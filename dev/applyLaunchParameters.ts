@@ -5,7 +5,7 @@ import { SAMPLE_FAMILIES } from './sampleFamilies/samples';
 import { seedSampleFamily } from './sampleFamilies/seedSampleFamily';
 
 /** Reads a query parameter and removes it from the address, so that a reload does not apply it again. */
-function takeParameter(name: string): string | null {
+export function takeParameter(name: string): string | null {
   const url = new URL(window.location.href);
   const value = url.searchParams.get(name);
   url.searchParams.delete(name);

@@ -2,11 +2,18 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { bundledContent } from '../build/app/bundledContent';
 import { TentlightApp } from '../TentlightApp';
-import { applyLaunchParameters } from './applyLaunchParameters';
+import { applyLaunchParameters, takeParameter } from './applyLaunchParameters';
 import { getPackHostPort } from './ports';
 import { createBrowserAdapters } from './standIns/browserAdapters';
+import { injectReadFault } from './standIns/faultyDatabase';
 
 const { hostname, port } = window.location;
 const adapters = createBrowserAdapters(bundledContent, `http://${hostname}:${getPackHostPort(Number(port))}`);
+// The fault applies to the app only, so that a sample family can still be stored.
+const readFault = takeParameter('readFault');
+const database = readFault === null ? adapters.database : injectReadFault(adapters.database, JSON.parse(readFault));
+const appAdapters = { ...adapters, database };
 
-void applyLaunchParameters(adapters).finally(() => registerRootComponent(() => <TentlightApp adapters={adapters} />));
+void applyLaunchParameters(adapters).finally(() =>
+  registerRootComponent(() => <TentlightApp adapters={appAdapters} />),
+);

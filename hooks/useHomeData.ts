@@ -18,7 +18,11 @@ export interface HomeTotals {
   placesFound: number;
   treasuresFound: number;
   treasureTotal: number;
+  /** The picture of the newest treasure found, or of `FIRST_FEATURED_TREASURE_ID` until there is one. */
+  featuredImageId: string | undefined;
 }
+
+const FIRST_FEATURED_TREASURE_ID = 'ark-of-the-covenant';
 
 async function loadHomeReading(services: Services, family: Family): Promise<HomeReading | null> {
   const familyId = family.id;
@@ -42,11 +46,14 @@ async function loadHomeTotals({ collection, progress }: Services, familyId: stri
     collection.loadCatalog(),
   ]);
   const placesFound = unlocks.filter(({ itemType }) => itemType === 'place').length;
+  const featuredId =
+    unlocks.filter(({ itemType }) => itemType === 'treasure').at(-1)?.itemId ?? FIRST_FEATURED_TREASURE_ID;
   return {
     chaptersRead: chapters.length,
     placesFound,
     treasuresFound: unlocks.length - placesFound,
     treasureTotal: catalog.treasures.length,
+    featuredImageId: catalog.treasures.find(({ id }) => id === featuredId)?.imageId,
   };
 }
 

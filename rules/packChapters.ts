@@ -17,7 +17,13 @@ function listChapterScenes(lines: readonly ScriptLine[], scenes: readonly Scene[
 
 function listUnlockableItems({ places, treasures }: Pack): UnlockableItem[] {
   return [
-    ...places.map(({ id, name, artId = null }) => ({ itemId: id, itemType: 'place' as const, name, artId })),
+    ...places.map(({ id, name, x, y, artId = null }) => ({
+      itemId: id,
+      itemType: 'place' as const,
+      name,
+      artId,
+      position: { x, y },
+    })),
     ...treasures.map(({ id, name, imageId }) => ({ itemId: id, itemType: 'treasure' as const, name, artId: imageId })),
   ];
 }

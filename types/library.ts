@@ -74,6 +74,8 @@ export interface UnlockableItem {
   name: string;
   /** The treasure's picture or the place's map drawing, for `collection.getPicture`. */
   artId: string | null;
+  /** A place's 0-1 position on the map. */
+  position?: { x: number; y: number };
 }
 
 /** One chapter, with only the roles, notes, words and items that its lines use. */

@@ -70,6 +70,8 @@ export interface LineResult {
 export interface NextReading {
   /** The open session, or null when `summary` is the next unread chapter. */
   session: Session | null;
+  /** The members who take part in `session`. */
+  memberIds: string[];
   bookId: string;
   bookTitle: string;
   chapter: number;

@@ -9,12 +9,12 @@ type CastingLayoutProps = Record<'hero' | 'cast' | 'options' | 'actions', ReactN
 
 /** A rotation remounts every slot, so a sheet that must stay open belongs outside this layout. */
 export function CastingLayout({ hero, cast, options, actions }: CastingLayoutProps): ReactElement {
-  const { isTwoPane, isShort, width, height } = useLayout();
+  const { isTwoPane, isShort, isLargeText, width, height } = useLayout();
   if (!isTwoPane || height > width) {
     return (
       <Screen footer={actions}>
         {hero}
-        <TwoPane startFraction={0.58} start={cast} end={options} />
+        <TwoPane isStacked={isLargeText} startFraction={0.58} start={cast} end={options} />
       </Screen>
     );
   }
@@ -23,15 +23,13 @@ export function CastingLayout({ hero, cast, options, actions }: CastingLayoutPro
       <TwoPane
         style={[styles.fill, { paddingBottom: isShort ? spacing.sm : spacing.xl }]}
         startFraction={isShort ? 0.42 : 0.5}
-        start={
-          <ScrollView contentContainerStyle={styles.pane}>
-            {hero}
-            {options}
-          </ScrollView>
-        }
+        start={<ScrollView contentContainerStyle={styles.pane}>{hero}</ScrollView>}
         end={
           <View style={styles.castPane}>
-            <ScrollView contentContainerStyle={[styles.pane, styles.castContent]}>{cast}</ScrollView>
+            <ScrollView contentContainerStyle={[styles.pane, styles.castContent]}>
+              {cast}
+              {options}
+            </ScrollView>
             {actions}
           </View>
         }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { colors, fonts, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { computeReadAloudMinutes } from '../../rules/readingTime';
 import type { ChapterScene, ChapterText } from '../../types/library';
@@ -11,7 +11,7 @@ import { PictureCard } from '../ui/PictureCard';
 import { navigateBack } from '../ui/TitleBar';
 
 /** Fractions of the window's height. */
-const PICTURE_HEIGHTS = { singlePane: 0.22, twoPane: 0.34 };
+const PICTURE_HEIGHTS = { singlePane: 0.25, twoPane: 0.36 };
 
 /** `scene` is the one that the reading starts at. */
 export function ChapterHero({ text, scene }: { text: ChapterText; scene: ChapterScene | null }): ReactElement {
@@ -34,9 +34,18 @@ export function ChapterHero({ text, scene }: { text: ChapterText; scene: Chapter
         <AppText variant={isTablet ? 'body' : 'caption'} color={colors.nightText} maxScale={1.6}>
           {t('duration', { reference, count: computeReadAloudMinutes(text.lines.slice(scene?.firstLineIndex)) })}
         </AppText>
+        {isTablet && (
+          <AppText variant="scripture" color={colors.goldTint} maxScale={1.4} style={styles.intro}>
+            {text.intro}
+          </AppText>
+        )}
       </View>
     </PictureCard>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, tabletCaption: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  tabletCaption: { paddingHorizontal: spacing.sm },
+  intro: { marginVertical: spacing.sm, fontFamily: fonts.scriptureItalic },
+});

@@ -25,14 +25,15 @@ function listRoleNames(text: ChapterText, cast: Cast, memberId: string): string[
 interface CastPreviewProps {
   text: ChapterText;
   cast: Cast;
-  /** False for a reading that has started, which may have left members out. */
+  memberIds: string[];
+  /** False for a reading that has started. */
   canChange: boolean;
 }
 
-export function CastPreview({ text, cast, canChange }: CastPreviewProps): ReactElement | null {
+export function CastPreview({ text, cast, memberIds, canChange }: CastPreviewProps): ReactElement | null {
   const { t } = useTranslation('home');
   const { isTwoPane, isShort, isLargeText } = useLayout();
-  const members = useActiveFamily().members.filter(({ id }) => canChange || listRoleNames(text, cast, id).length > 0);
+  const members = useActiveFamily().members.filter(({ id }) => memberIds.includes(id));
   const changeButton = canChange && (
     <Button variant="text" icon="shuffle" label={t('cast.change')} onPress={() => openCasting(text)} />
   );

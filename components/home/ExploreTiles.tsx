@@ -3,8 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import libraryPicture from '../../build/app/identity/library-tile.webp';
-import mapPicture from '../../build/app/identity/map-tile.webp';
-import { colors, memberColors, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useGameAvailability } from '../../hooks/useGameQueries';
 import type { HomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,12 +13,12 @@ import { useActiveFamily } from '../../providers/FamilyContext';
 import { sumBy } from '../../rules/collections';
 import { rankMembers } from '../../rules/leaderboard';
 import type { Standing } from '../../types/achievements';
+import { GameArt } from '../games/art/GameArt';
 import { AppText } from '../ui/AppText';
-import { AvatarStack } from '../ui/Avatar';
 import { TouchableCard } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
 import { FocusedImage } from '../ui/SceneImage';
 import { SectionHeading } from '../ui/Section';
+import { MapTileArt, PodiumTileArt, TreasureTileArt } from './TileArt';
 
 interface TileProps {
   screen: 'library' | 'map' | 'treasures' | 'games' | 'leaderboard';
@@ -39,11 +38,13 @@ function Tile({
   const { t } = useTranslation();
   const { isLargeText, textScale } = useLayout();
   const title = t(`screens.${screen}`);
+  // A tile must not have the same accessible name as its tab.
+  const hasTab = screen !== 'leaderboard';
   return (
     <TouchableCard
       role="link"
-      aria-label={title}
-      accessibilityHint={caption}
+      aria-label={hasTab ? `${title}, ${caption ?? t('loading')}` : title}
+      accessibilityHint={hasTab ? undefined : caption}
       onPress={() => router.navigate(`/${screen}`)}
       style={isLargeText ? styles.rowTile : [styles.tile, { flexBasis: minWidth * textScale }]}
     >
@@ -69,7 +70,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   const { data: scores } = useMemberScores();
   const standings = scores && rankMembers(scores, 'week');
   const rankedMembers = standings?.map(({ member }) => member) ?? members;
-  const emblemSize = width > 1000 && !isLargeText ? 88 : 46;
+  const isPodiumLarge = width > 1000 && !isLargeText;
 
   function getGamesCaption(): string | undefined {
     if (!games) return undefined;
@@ -92,20 +93,24 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
         >
           <FocusedImage source={libraryPicture} focus={[0.5, 0.5]} style={StyleSheet.absoluteFill} />
         </Tile>
-        <Tile screen="map" caption={totals && t('tiles.map', { count: totals.placesFound })}>
-          <FocusedImage source={mapPicture} focus={[0.5, 0.5]} style={StyleSheet.absoluteFill} />
+        <Tile
+          screen="map"
+          caption={totals && t('tiles.map', { count: totals.placesFound })}
+          backgroundColor={colors.goldTint}
+        >
+          <MapTileArt />
         </Tile>
       </View>
       <View style={styles.row}>
         <Tile
           screen="treasures"
           caption={totals && t('tiles.treasures', { count: totals.treasuresFound, total: totals.treasureTotal })}
-          backgroundColor={colors.lapis}
+          backgroundColor={colors.night}
         >
-          <Emblem id="amphora" size={emblemSize} color={colors.gold} />
+          <TreasureTileArt imageId={totals?.featuredImageId} />
         </Tile>
-        <Tile screen="games" caption={getGamesCaption()} backgroundColor={memberColors.teal}>
-          <Emblem id="dice" size={emblemSize} color={colors.nightText} />
+        <Tile screen="games" caption={getGamesCaption()} backgroundColor={colors.lapis}>
+          <GameArt gameType="whoSaid" style={StyleSheet.absoluteFill} />
         </Tile>
         <Tile
           screen="leaderboard"
@@ -113,7 +118,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
           backgroundColor={colors.goldTint}
           minWidth={120}
         >
-          <AvatarStack members={rankedMembers.slice(0, 3)} size={Math.min(52, Math.round(emblemSize * 0.8))} />
+          <PodiumTileArt members={rankedMembers} isLarge={isPodiumLarge} />
         </Tile>
       </View>
     </View>
@@ -123,7 +128,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
 const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: spacing.sm },
-  pictureRow: { flexGrow: 1.5 },
+  pictureRow: { flexGrow: 2.4 },
   tile: { flexGrow: 1 },
   rowTile: { width: '100%', flexDirection: 'row' },
   art: { flexGrow: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },

@@ -63,11 +63,15 @@ function HeroSlot({ query }: { query: QueryResult<HomeReading | null> }): ReactE
   );
 }
 
-function ReadingDetails({ reading: { text, castSetup, session } }: { reading: HomeReading }): ReactElement | null {
+function ReadingDetails({
+  reading: { text, castSetup, session, memberIds },
+}: {
+  reading: HomeReading;
+}): ReactElement | null {
   const { t } = useTranslation('home');
   if (!text) return null;
-  if (session) return <CastPreview text={text} cast={session.assignments} canChange={false} />;
-  if (castSetup) return <CastPreview text={text} cast={castSetup.cast} canChange />;
+  if (session) return <CastPreview text={text} cast={session.assignments} memberIds={memberIds} canChange={false} />;
+  if (castSetup) return <CastPreview text={text} cast={castSetup.cast} memberIds={castSetup.memberIds} canChange />;
   return (
     <RowGroup>
       <Row icon="shield-half-outline" title={t('cast.sensitiveTitle')} subtitle={t('cast.sensitiveMessage')} />

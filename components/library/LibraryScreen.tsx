@@ -38,7 +38,14 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
 
   function renderDetail(book: BookPack | undefined): ReactElement {
     if (hasError) return <ErrorMessage onRetry={reload} />;
-    if (!book || !progress) return <Skeleton height={260} radius={radii.lg} />;
+    if (!book || !progress) {
+      return (
+        <>
+          <Skeleton height={260} radius={radii.lg} />
+          <Skeleton height={88} count={3} />
+        </>
+      );
+    }
     return (
       <BookDetail
         key={`${book.bookId}-${chapter}`}

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useMapCamera, ZOOM_FACTOR } from '../../hooks/useMapCamera';
@@ -10,7 +10,7 @@ import { useMapDesktopInput } from '../../hooks/useMapDesktopInput';
 import type { CameraTarget } from '../../rules/map/camera';
 import { containsPosition, expandBounds } from '../../rules/map/geometry';
 import type { MapJourney } from '../../rules/map/journeys';
-import { DRAWING_SIZE, getZoomStepIndex, layoutMarkers, type Marker } from '../../rules/map/markers';
+import { DRAWING_SIZE, getZoomStepIndex, layoutMarkers, ZOOM_STEPS, type Marker } from '../../rules/map/markers';
 import type { MapPlace } from '../../rules/map/places';
 import { selectTileLevels } from '../../rules/map/tiles';
 import { clampValue } from '../../rules/numbers';
@@ -37,6 +37,8 @@ interface MapCanvasProps {
 
 /** Larger labels would cover the map. The list and the card follow the full text size. */
 const MAX_LABEL_SCALE = 1.4;
+/** Labels are transparent once the camera's scale falls to this fraction of the scale that they were laid out for. */
+const LABEL_FADE_FRACTION = 0.92;
 
 export function MapCanvas({
   viewport,
@@ -63,6 +65,11 @@ export function MapCanvas({
     [places, stepIndex, labelScale, featuredPlaceId],
   );
   const markerBounds = expandBounds(renderWindow.bounds, DRAWING_SIZE / renderWindow.scale);
+  // A fast zoom-out outruns the next layout, so the labels fade before they can overlap.
+  const layoutScale = ZOOM_STEPS[stepIndex];
+  const labelOpacity = useDerivedValue(() =>
+    interpolate(camera.get().scale / layoutScale, [LABEL_FADE_FRACTION, 1], [0, 1], 'clamp'),
+  );
 
   const handlePressMarker = useCallback(
     (marker: Marker) => {
@@ -106,6 +113,7 @@ export function MapCanvas({
                   marker={marker}
                   camera={camera}
                   labelScale={labelScale}
+                  labelOpacity={labelOpacity}
                   isSelected={marker.place.id === selectedPlaceId}
                   onPress={handlePressMarker}
                 />

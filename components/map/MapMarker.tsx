@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { applyAlpha, colors, fonts, radii, sizes, spacing } from '../../constants/theme';
 import { useServices } from '../../providers/ServicesContext';
 import {
@@ -25,12 +25,18 @@ interface MapMarkerProps {
   marker: Marker;
   camera: SharedValue<Camera>;
   labelScale: number;
+  labelOpacity: DerivedValue<number>;
   isSelected: boolean;
   onPress: (marker: Marker) => void;
 }
 
 const CENTER = sizes.touchTarget / 2;
 const LABEL_ALIGNMENTS = { below: 'center', above: 'center', right: 'flex-start', left: 'flex-end' } as const;
+
+function FadingView({ opacity, style, ...viewProps }: ViewProps & { opacity: DerivedValue<number> }): ReactElement {
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View {...viewProps} style={[style, opacityStyle]} />;
+}
 
 /** Each zoom step lays out new marker objects, most of which look the same as before. */
 function areMarkerPropsEqual(previous: MapMarkerProps, next: MapMarkerProps): boolean {
@@ -51,6 +57,7 @@ export const MapMarker = memo(function MapMarker({
   marker,
   camera,
   labelScale,
+  labelOpacity,
   isSelected,
   onPress,
 }: MapMarkerProps): ReactElement {
@@ -112,7 +119,8 @@ export const MapMarker = memo(function MapMarker({
           )}
         </View>
         {label && (
-          <View
+          <FadingView
+            opacity={labelOpacity}
             style={[
               styles.labelBox,
               {
@@ -133,7 +141,7 @@ export const MapMarker = memo(function MapMarker({
             >
               {name}
             </AppText>
-          </View>
+          </FadingView>
         )}
       </Pressable>
     </Animated.View>

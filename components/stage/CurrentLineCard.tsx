@@ -3,48 +3,39 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, fonts, radii, sizes, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { fitFontSize } from '../../rules/stage/textFit';
-import type { Size } from '../../types/size';
+import {
+  CARD_RULE_WIDTH,
+  fitCardLine,
+  getDetailFontSize,
+  type CardSpace,
+  type CardText,
+} from '../../rules/stage/cardLayout';
 import type { StageLine } from '../../types/stage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { EchoBubble } from './EchoBubble';
 import { CueText, LineHeading, LineMark } from './LineHeading';
-import { getLineColor } from './lineLabels';
+import { formatNames, formatReaders, getLineColor } from './lineLabels';
 import { useOpenOverlay } from './overlayContext';
 import { ScriptureText } from './ScriptureText';
 
-const WIDE_CARD_WIDTH = 520;
-const FONT_SIZES = { min: 19, narrow: 25, wide: 34 };
-const RULE_WIDTH = 4;
-/** Approximate heights of the card's other rows. An underestimate only makes the page scroll. */
-const ROW_HEIGHTS = { heading: 84, pronunciation: 18, definitions: 56, echo: 84 };
-
-function computeFontSize(line: StageLine, { width, height }: Size, textScale: number): number {
-  const reservedHeight =
-    ROW_HEIGHTS.heading +
-    line.pronunciations.length * ROW_HEIGHTS.pronunciation +
-    (line.definitions.length > 0 ? ROW_HEIGHTS.definitions : 0) +
-    (line.echo ? ROW_HEIGHTS.echo : 0);
-  const minFontSize = FONT_SIZES.min * textScale;
-  const maxFontSize = (width >= WIDE_CARD_WIDTH ? FONT_SIZES.wide : FONT_SIZES.narrow) * textScale;
-  const textBox = { width: width - 2 * spacing.md - RULE_WIDTH, height: height - reservedHeight };
-  return fitFontSize(line.text, { ...textBox, minFontSize, maxFontSize }) ?? minFontSize;
-}
-
-interface CurrentLineCardProps {
-  line: StageLine;
-  /** The space that the card can fill without scrolling. */
-  availableSize: Size;
-}
-
-export function CurrentLineCard({ line, availableSize }: CurrentLineCardProps): ReactElement {
+/** `fitCardLine` measures these same rows, so the two must change together. */
+export function CurrentLineCard({ line, space }: { line: StageLine; space: CardSpace }): ReactElement {
   const { t } = useTranslation('stage');
   const { textScale } = useLayout();
   const openOverlay = useOpenOverlay();
   const color = getLineColor(line);
-  const detailSize = availableSize.width >= WIDE_CARD_WIDTH ? 17 : 14;
+  const detailSize = getDetailFontSize(space.width);
+  const text: CardText = {
+    headingLabels: [formatNames(t, line.roleNames).toUpperCase(), formatReaders(t, line), line.direction ?? ''],
+    cue: line.cue ?? '',
+    line: line.text,
+    pronunciations: line.pronunciations,
+    definedWords: line.definitions.map(({ word }) => word),
+    hasMark: line.kind === 'summary' || line.isSensitive,
+    hasEcho: line.echo !== null,
+  };
 
   return (
     <View
@@ -58,7 +49,7 @@ export function CurrentLineCard({ line, availableSize }: CurrentLineCardProps): 
         testID="current-line"
         text={line.text}
         fontFamily={line.kind === 'summary' ? fonts.body : fonts.scriptureStrong}
-        fontSize={computeFontSize(line, availableSize, textScale)}
+        fontSize={fitCardLine(text, space, textScale).fontSize}
         fixedScale={1}
       />
       {line.pronunciations.length > 0 && (
@@ -97,7 +88,7 @@ export function CurrentLineCard({ line, availableSize }: CurrentLineCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.md, borderLeftWidth: RULE_WIDTH },
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.md, borderLeftWidth: CARD_RULE_WIDTH },
   pronunciations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   item: { maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

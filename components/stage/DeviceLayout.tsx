@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useLayout, type Layout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/useLayout';
 import { CompactSummary, useCompactSummary } from '../curtain/CompactSummary';
 import { Pill } from '../ui/Pill';
 import { IlluminatedFrame } from './IlluminatedFrame';
@@ -19,7 +19,12 @@ const MIN_PICTURE_HEIGHT = 92;
 /** The height that the script and the controls need before the picture may grow. */
 const RESERVED_HEIGHT = 440;
 
-function PicturePane({ isPromptBook, style }: { isPromptBook: boolean; style: ViewStyle }): ReactElement {
+interface PicturePaneProps {
+  isPromptBook: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+function PicturePane({ isPromptBook, style, children }: PropsWithChildren<PicturePaneProps>): ReactElement {
   const { t } = useTranslation('tv');
   return (
     <TapArea style={[styles.picturePane, style]}>
@@ -29,15 +34,60 @@ function PicturePane({ isPromptBook, style }: { isPromptBook: boolean; style: Vi
           <Pill tone="night" icon="tv" label={t('showing')} />
         </View>
       )}
-      <UnlockToast />
+      {children}
     </TapArea>
   );
 }
 
-function getPictureStyle({ width, height, isLargeText }: Layout, isCompact: boolean): ViewStyle {
-  if (width > height) return { width: isCompact || isLargeText ? '32%' : '46%', borderLeftWidth: 2 };
-  const fraction = isCompact || isLargeText ? 0.28 : 0.46;
-  return { height: Math.max(MIN_PICTURE_HEIGHT, (height - RESERVED_HEIGHT) * fraction), borderBottomWidth: 2 };
+interface FramedPageProps {
+  thickness: number;
+  isPromptBook: boolean;
+  hasSmallPicture: boolean;
+}
+
+/** The toast sits on the picture's lower edge: below the faces, and above the line however far the picture shrinks. */
+function PortraitPage({ thickness, isPromptBook, hasSmallPicture }: FramedPageProps): ReactElement {
+  const { height } = useLayout();
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, (height - RESERVED_HEIGHT) * (hasSmallPicture ? 0.28 : 0.5));
+  const [visibleHeight, setVisibleHeight] = useState(pictureHeight);
+  const picture = (
+    <View
+      style={[styles.shrinkingPicture, { height: pictureHeight }]}
+      onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+    >
+      <PicturePane isPromptBook={isPromptBook} style={styles.topPicture} />
+    </View>
+  );
+  return (
+    <>
+      <IlluminatedFrame thickness={thickness} backgroundColor={colors.scriptPage}>
+        <ScriptPage hasPastLines={!isPromptBook} picture={picture} pictureHeight={pictureHeight} />
+      </IlluminatedFrame>
+      <View style={[styles.toastArea, { top: thickness + visibleHeight - MIN_PICTURE_HEIGHT }]}>
+        <UnlockToast />
+      </View>
+    </>
+  );
+}
+
+/** A phone shows its picture in the sidebar instead. */
+function LandscapePage({ thickness, isPromptBook, hasSmallPicture }: FramedPageProps): ReactElement {
+  const { isShort } = useLayout();
+  return (
+    <IlluminatedFrame thickness={thickness} backgroundColor={colors.scriptPage}>
+      <View style={styles.panes}>
+        <ScriptPage hasPastLines={!isPromptBook} />
+        {!isShort && (
+          <PicturePane
+            isPromptBook={isPromptBook}
+            style={[styles.sidePicture, { width: hasSmallPicture ? '32%' : '48%' }]}
+          >
+            <UnlockToast />
+          </PicturePane>
+        )}
+      </View>
+    </IlluminatedFrame>
+  );
 }
 
 /** The reading on the device itself. As the prompt book for a TV, it favors the coming lines and the controls. */
@@ -55,15 +105,14 @@ export function DeviceLayout({ isPromptBook }: { isPromptBook: boolean }): React
       <StageControls isTablet={isTablet} isLarge={isPromptBook} />
     </>
   );
-  const pictureStyle = getPictureStyle(layout, isPromptBook || (summary !== null && !isTablet));
+  const FramedPage = isLandscape ? LandscapePage : PortraitPage;
   const framedPage = (
     <LineGestures>
-      <IlluminatedFrame thickness={isTablet ? 28 : 18} backgroundColor={colors.scriptPage}>
-        <View style={[styles.fill, isLandscape && styles.pictureOnRight]}>
-          {!isPhoneLandscape && <PicturePane isPromptBook={isPromptBook} style={pictureStyle} />}
-          <ScriptPage hasPastLines={!isPromptBook} />
-        </View>
-      </IlluminatedFrame>
+      <FramedPage
+        thickness={isTablet ? 28 : 18}
+        isPromptBook={isPromptBook}
+        hasSmallPicture={isPromptBook || layout.isLargeText || (summary !== null && !isTablet)}
+      />
     </LineGestures>
   );
 
@@ -74,7 +123,9 @@ export function DeviceLayout({ isPromptBook }: { isPromptBook: boolean }): React
         <View style={styles.sidebar}>
           {header}
           <LineGestures>
-            <PicturePane isPromptBook={isPromptBook} style={styles.sidebarPicture} />
+            <PicturePane isPromptBook={isPromptBook} style={styles.sidebarPicture}>
+              <UnlockToast />
+            </PicturePane>
           </LineGestures>
           {footer}
         </View>
@@ -91,13 +142,24 @@ export function DeviceLayout({ isPromptBook }: { isPromptBook: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   screen: { flex: 1, padding: spacing.xs, backgroundColor: colors.page },
   tablet: { paddingHorizontal: spacing.lg },
   phoneLandscape: { flexDirection: 'row' },
   sidebar: { width: '42%', minWidth: 300 },
   sidebarPicture: { flex: 1, marginHorizontal: spacing.sm, borderRadius: radii.md },
-  pictureOnRight: { flexDirection: 'row-reverse' },
+  panes: { flex: 1, flexDirection: 'row' },
+  sidePicture: { borderLeftWidth: 2 },
+  shrinkingPicture: { flexShrink: 1, overflow: 'hidden' },
+  topPicture: { flex: 1, borderBottomWidth: 2 },
+  toastArea: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    height: MIN_PICTURE_HEIGHT,
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs,
+    pointerEvents: 'none',
+  },
   picturePane: { padding: spacing.sm, borderColor: colors.gold, overflow: 'hidden' },
   status: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
 });

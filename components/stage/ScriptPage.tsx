@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -20,6 +20,7 @@ const TABLET_PAGE_SIZE = 500;
 /** The fractions of the page's height that past lines, and the chapter's opening, take above the current line. */
 const PAST_LINES_FRACTION = 0.24;
 const OPENING_FRACTION = 0.4;
+const SCENE_BREAK_HEIGHT = 72;
 const FADE_COLORS = {
   top: [colors.scriptPage, applyAlpha(colors.scriptPage, 0)],
   bottom: [applyAlpha(colors.scriptPage, 0), colors.scriptPage],
@@ -29,7 +30,15 @@ const EdgeFade = memo(function EdgeFade({ edge }: { edge: 'top' | 'bottom' }): R
   return <LinearGradient colors={FADE_COLORS[edge]} style={[styles.fade, { [edge]: 0 }]} />;
 });
 
-function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean }): ReactElement {
+interface ScriptLinesProps {
+  /** The size of the page under a whole picture. */
+  size: Size;
+  /** The height of the page without the picture. */
+  maxHeight: number;
+  hasPastLines: boolean;
+}
+
+function ScriptLines({ size, maxHeight, hasPastLines }: ScriptLinesProps): ReactElement {
   const script = useLiveReading((state) => state.script);
   const position = useLiveReading((state) => state.position);
   const isOpening = useLiveReading(selectIsOpening);
@@ -38,9 +47,12 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
   const { lines, scenes } = script;
   const isWide = Math.min(size.width, size.height) >= TABLET_PAGE_SIZE;
   const padding = isWide ? spacing.xl : spacing.sm;
-  const availableSize = {
+  const hasSceneBreak = isSceneBreak(script, position);
+  const sceneBreakHeight = hasSceneBreak ? SCENE_BREAK_HEIGHT : 0;
+  const cardSpace = {
     width: size.width - 2 * padding,
-    height: size.height * (isOpening ? 1 - OPENING_FRACTION : 1) - 2 * spacing.sm,
+    preferredHeight: size.height * (isOpening ? 1 - OPENING_FRACTION : 1) - sceneBreakHeight - 2 * spacing.sm,
+    maxHeight: maxHeight - sceneBreakHeight,
   };
 
   const renderNearbyLine = (line: StageLine): ReactElement => (
@@ -54,7 +66,14 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
   }, [position, scrollOffset]);
 
   return (
-    <ScrollView ref={scrollView} tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      testID="script-page"
+      style={[styles.lines, { maxHeight }]}
+      contentContainerStyle={styles.grow}
+    >
       <TapArea style={[styles.grow, { paddingHorizontal: padding }]}>
         {isOpening && (
           <View onLayout={handleOpeningLayout}>
@@ -70,9 +89,9 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
           </View>
         )}
         <LineAnnouncer line={lines[position]} style={styles.current}>
-          <CurrentLineCard line={lines[position]} availableSize={availableSize} />
+          <CurrentLineCard line={lines[position]} space={cardSpace} />
         </LineAnnouncer>
-        {isSceneBreak(script, position) && <SceneBreak nextScene={scenes[lines[position + 1].sceneIndex]} />}
+        {hasSceneBreak && <SceneBreak nextScene={scenes[lines[position + 1].sceneIndex]} />}
         <View style={styles.comingSpace}>
           <View aria-hidden style={styles.comingLines}>
             {lines.slice(position + 1, position + 1 + COMING_LINE_COUNT).map(renderNearbyLine)}
@@ -84,17 +103,33 @@ function ScriptLines({ size, hasPastLines }: { size: Size; hasPastLines: boolean
   );
 }
 
-export function ScriptPage({ hasPastLines }: { hasPastLines: boolean }): ReactElement {
+interface ScriptPageProps {
+  hasPastLines: boolean;
+  /** Lies above the lines, and must shrink when the current line needs its space. */
+  picture?: ReactNode;
+  /** The height of `picture` before it shrinks. */
+  pictureHeight?: number;
+}
+
+export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptPageProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   return (
     <View style={styles.page} onLayout={handleLayout}>
-      {size && <ScriptLines size={size} hasPastLines={hasPastLines} />}
+      {picture}
+      {size && (
+        <ScriptLines
+          size={{ ...size, height: size.height - pictureHeight }}
+          maxHeight={size.height}
+          hasPastLines={hasPastLines}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  lines: { flexGrow: 1, flexShrink: 0 },
   grow: { flexGrow: 1 },
   // Spare height goes to the past lines first, up to their `maxHeight`, which keeps the current line steady.
   pastSpace: { flexGrow: 1000, overflow: 'hidden' },

@@ -10,8 +10,15 @@ import { Entrance } from '../ui/motion';
 const TOAST_TIMEOUT_MS = 6000;
 const MAX_OTHER_NAME_COUNT = 2;
 
-/** One toast for every recent find. `fixedScale` sizes it for the TV. Mount it over the picture, never the script. */
-export function UnlockToast({ fixedScale }: { fixedScale?: number }): ReactElement | null {
+interface UnlockToastProps {
+  /** Sizes the toast for the TV. */
+  fixedScale?: number;
+  /** Leaves out the picture, which would squeeze the text into a column. */
+  isNarrow?: boolean;
+}
+
+/** One toast for every recent find. Mount it over the picture, never the script. */
+export function UnlockToast({ fixedScale, isNarrow }: UnlockToastProps): ReactElement | null {
   const { t } = useTranslation('stage');
   const finds = useLiveReading((state) => state.toastFinds);
   const { dismissToast } = useLiveActions();
@@ -32,17 +39,19 @@ export function UnlockToast({ fixedScale }: { fixedScale?: number }): ReactEleme
   const toastStyle = {
     gap: spacing.sm * scale,
     padding: 6 * scale,
-    paddingRight: spacing.lg * scale,
-    borderRadius: 28 * scale,
+    paddingRight: (isNarrow ? 6 : spacing.lg) * scale,
+    borderRadius: (isNarrow ? radii.sm : 28) * scale,
     borderWidth: 1.5 * scale,
   };
   return (
     <Entrance key={find.itemId} effect="zoom" role="alert" testID="unlock-toast" style={[styles.toast, toastStyle]}>
-      <FindPicture
-        find={find}
-        iconSize={22 * scale}
-        style={[styles.picture, { width: 40 * scale, height: 40 * scale }]}
-      />
+      {!isNarrow && (
+        <FindPicture
+          find={find}
+          iconSize={22 * scale}
+          style={[styles.picture, { width: 40 * scale, height: 40 * scale }]}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="label" fixedScale={fixedScale} maxScale={1.15}>
           {t(`toast.${find.itemType}`, { name: find.name })}

@@ -14,6 +14,28 @@ import { SpeakerAvatar } from '../stage/SpeakerAvatar';
 import { useTvMetrics } from './TvSurface';
 import { TvText } from './TvText';
 
+/** "NARRATOR · Mom", in the reader's color. */
+function SpeakerLabel({
+  line,
+  ...textProps
+}: {
+  line: StageLine;
+  fontSize: number;
+  numberOfLines?: number;
+}): ReactElement {
+  const { t } = useTranslation('stage');
+  const role = formatNames(t, line.roleNames).toUpperCase();
+  const color = lightenForNight(getLineColor(line));
+  return (
+    <TvText {...textProps} color={color} style={styles.shrink}>
+      <TvText variant="strong" fontSize={textProps.fontSize} color={color}>
+        {role && `${role} · `}
+      </TvText>
+      {formatReaders(t, line)}
+    </TvText>
+  );
+}
+
 function PreviousLine({ line, text }: { line: StageLine; text: string }): ReactElement {
   const { t } = useTranslation('stage');
   const { scale } = useTvMetrics();
@@ -21,15 +43,13 @@ function PreviousLine({ line, text }: { line: StageLine; text: string }): ReactE
     <View aria-hidden style={{ gap: 6 * scale }}>
       <View style={[styles.row, { gap: TV_SIZES.gap * scale }]}>
         <SpeakerAvatar readers={line.readers} size={TV_SIZES.smallAvatar * scale} />
-        <TvText
-          variant="strong"
-          fontSize={26}
-          color={lightenForNight(getLineColor(line))}
-          numberOfLines={1}
-          style={styles.fill}
-        >
-          {line.kind === 'summary' ? t('summaryLine') : formatSpeaker(t, line)}
-        </TvText>
+        {line.kind === 'summary' ? (
+          <TvText variant="strong" fontSize={26} color={colors.gold} numberOfLines={1} style={styles.shrink}>
+            {t('summaryLine')}
+          </TvText>
+        ) : (
+          <SpeakerLabel line={line} fontSize={26} numberOfLines={1} />
+        )}
       </View>
       <ScriptureText
         text={text}
@@ -57,14 +77,12 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
   const previousLine = lines[position - 1] && concealSensitiveLine(lines[position - 1]);
   const nextLine = lines[position + 1] && concealSensitiveLine(lines[position + 1]);
 
-  const role = formatNames(t, line.roleNames).toUpperCase();
-  const reader = formatReaders(t, line);
   const text: TvScriptText = {
     sceneTitle: scenes[line.sceneIndex]?.title ?? chapter.title,
     reference: t('reference', { book: chapter.bookTitle, verse: line.verse }),
     previousLine: previousLine?.text ?? '',
     cue: line.cue ? t('cue', { text: line.cue }) : '',
-    speaker: `${role} · ${reader}`,
+    speaker: `${formatNames(t, line.roleNames).toUpperCase()} · ${formatReaders(t, line)}`,
     note: line.kind === 'summary' ? t('summaryLine') : (line.direction ?? ''),
     line: line.text,
     pronunciations: line.pronunciations,
@@ -74,7 +92,6 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
 
   const { scale } = metrics;
   const gap = TV_SIZES.gap * scale;
-  const speakerColor = lightenForNight(getLineColor(line));
   const headerStyle = { letterSpacing: TV_SIZES.letterSpacing * scale };
   const paneStyle = {
     gap,
@@ -103,12 +120,12 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
             </TvText>
           </View>
 
-          <View style={styles.grow}>
-            <View style={[styles.previousLine, { height: layout.previousLineHeight }]}>
-              {layout.previousLineHeight > 0 && text.previousLine !== '' && (
+          <View style={styles.lines}>
+            {layout.previousLineHeight > 0 && text.previousLine !== '' && (
+              <View style={[styles.previousLine, { height: layout.previousLineHeight }]}>
                 <PreviousLine line={previousLine} text={layout.previousLine} />
-              )}
-            </View>
+              </View>
+            )}
             <View style={{ gap }}>
               {text.cue !== '' && (
                 <TvText fontSize={labelSizes.detail} color={colors.nightSecondaryText} style={styles.italic}>
@@ -118,12 +135,7 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
               <View style={[styles.row, { gap }]}>
                 <SpeakerAvatar readers={line.readers} size={TV_SIZES.avatar * scale} />
                 <View style={styles.fill}>
-                  <TvText fontSize={labelSizes.speaker} color={speakerColor}>
-                    <TvText variant="strong" fontSize={labelSizes.speaker} color={speakerColor}>
-                      {role && `${role} · `}
-                    </TvText>
-                    {reader}
-                  </TvText>
+                  <SpeakerLabel line={line} fontSize={labelSizes.speaker} />
                   {text.note !== '' && (
                     <TvText fontSize={labelSizes.detail} color={colors.gold} style={styles.italic}>
                       {text.note}
@@ -173,6 +185,8 @@ export function TvScript({ line, placeholder }: TvScriptProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  lines: { flexGrow: 1, justifyContent: 'center' },
   header: { flexDirection: 'row' },
   row: { flexDirection: 'row', alignItems: 'center' },
   previousLine: { justifyContent: 'center' },

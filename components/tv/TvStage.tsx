@@ -18,6 +18,8 @@ import { TvText } from './TvText';
 const OVERLAY_SCALE = 2;
 const MIN_OVERLAY_SCALE = 0.75;
 const ECHO_ENLARGEMENT = 1.2;
+/** A narrower stage is a phone that refused the landscape lock. */
+const NARROW_STAGE_WIDTH = 500;
 
 interface TvStageProps {
   /** The current line, after `concealSensitiveLine` unless a grown-up has revealed it. */
@@ -29,7 +31,7 @@ interface TvStageProps {
 /** The stage that the external display and the split layout both show. */
 export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
   const { t } = useTranslation('tv');
-  const { scale, frameThickness, paddingHorizontal, paddingVertical } = useTvMetrics();
+  const { width, scale, frameThickness, paddingHorizontal, paddingVertical } = useTvMetrics();
   const isOpening = useLiveReading(selectIsOpening);
   const overlayScale = Math.max(MIN_OVERLAY_SCALE, scale * OVERLAY_SCALE);
   const paddingStyle = {
@@ -55,7 +57,7 @@ export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
           <View style={[styles.picture, paddingStyle]}>
             <ScenePicture hasDrift />
             <View style={styles.toastArea}>
-              <UnlockToast fixedScale={overlayScale} />
+              <UnlockToast fixedScale={overlayScale} isNarrow={width < NARROW_STAGE_WIDTH} />
             </View>
             <EchoBubble key={line.lineIndex} line={line} fixedScale={overlayScale * ECHO_ENLARGEMENT} />
           </View>

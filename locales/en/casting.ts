@@ -83,6 +83,8 @@ export const casting = {
     question: 'Read or skip?',
     questionHint: 'This chapter has passages for grown-ups, and nobody here is marked as a grown-up.',
     chooseReader: 'Or choose who reads them',
+    remember: 'Remember as a grown-up',
+    rememberHint: 'We won’t ask again when that member is here.',
   },
   restart: {
     title: 'Start {{reference}} over?',

@@ -84,7 +84,7 @@ function drawReadingFamily(): string {
   );
 }
 
-export function drawPalm(x: number, y: number, scale: number, color = '#111730'): string {
+function drawPalm(x: number, y: number, scale: number, color = '#111730'): string {
   const frond = drawPath('M0 0 Q70 -58 150 14 Q72 -20 0 0Z', color);
   const crown = drawMirrored(drawRepeated(4, (index) => applyTransform({ rotation: 38 - index * 32 }, frond)));
   const trunk = drawPath('M-14 0 Q-12 -170 22 -320 H34 Q10 -170 14 0Z', color);

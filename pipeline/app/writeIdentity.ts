@@ -4,7 +4,7 @@ import { applyClip, createSvgDocument } from '../art/svg';
 import { APP_BUILD_DIRECTORY } from '../paths';
 import { writeFileIfChanged } from '../writeOutput';
 import { CANVAS_SIZE, drawMarkBackground, drawMonochromeMark, drawTentMark, drawWelcomeScene } from './drawTentScene';
-import { drawLibraryTile, drawMapTile } from './drawTilePictures';
+import { drawLibraryTile } from './drawLibraryTile';
 
 const OUTPUT_DIRECTORY = path.join(APP_BUILD_DIRECTORY, 'identity');
 /** Android may mask an adaptive icon to a circle of 61% of its width. */
@@ -24,7 +24,6 @@ export async function writeIdentity(): Promise<void> {
     { fileName: 'favicon.png', body: roundIcon, size: 96 },
     { fileName: 'welcome.webp', body: drawWelcomeScene(), size: 1600 },
     { fileName: 'library-tile.webp', body: drawLibraryTile(), size: 640 },
-    { fileName: 'map-tile.webp', body: drawMapTile(), size: 640 },
   ];
   for (const { fileName, body, size } of images) {
     const svg = Buffer.from(createSvgDocument(CANVAS_SIZE, CANVAS_SIZE, body));

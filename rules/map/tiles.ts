@@ -1,5 +1,6 @@
 // The map's geometry, shared by the pipeline that renders the tiles and the screen that shows them.
-import type { Bounds, Position, Tile, TileLevel } from '../../types/map';
+import type { Bounds, Camera, Position, Tile, TileLevel } from '../../types/map';
+import type { Size } from '../../types/size';
 import { containsPosition, hasOverlap, intersectBounds } from './geometry';
 
 export const MAP_WIDTH = 2400;
@@ -51,4 +52,15 @@ export function selectTileLevels(scale: number): TileLevel[] {
 export function getDeepestLevel(position: Position): TileLevel {
   'worklet';
   return TILE_LEVELS.filter((level) => containsPosition(level.bounds, position)).pop() ?? TILE_LEVELS[0];
+}
+
+/** The camera that shows `center` at `scale`, shifted where `viewport` would otherwise reach past the map's edge. */
+export function frameMapDetail(center: Position, scale: number, viewport: Size): Camera {
+  const computeOffset = (coordinate: number, viewportLength: number, mapLength: number): number =>
+    Math.min(0, Math.max(viewportLength - mapLength * scale, viewportLength / 2 - coordinate * scale));
+  return {
+    x: computeOffset(center.x, viewport.width, MAP_WIDTH),
+    y: computeOffset(center.y, viewport.height, MAP_HEIGHT),
+    scale,
+  };
 }

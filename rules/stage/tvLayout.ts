@@ -62,7 +62,7 @@ export interface TvScriptLayout {
   /** In the stage's own pixels. */
   lineFontSize: number;
   labelSizes: LabelSizes;
-  /** The constant space above the current line that keeps it steady, or zero when the line needs that space. */
+  /** The constant space for the previous line, or zero when the current line needs that space. */
   previousLineHeight: number;
   previousLine: string;
 }

@@ -4,7 +4,7 @@ import type { ChapterProgress, LocalDate } from '../../types/records';
 import type { LibraryService, ProgressService } from '../../types/services';
 import type { ChapterLoader } from '../packs/contentService';
 import type { ServiceContext } from '../serviceContext';
-import { selectOpenSession } from './sessionStore';
+import { selectOpenSession, selectStoredSession } from './sessionStore';
 
 export function createProgressService(
   { database }: ServiceContext,
@@ -35,7 +35,8 @@ export function createProgressService(
 
       const { bookId, chapter } = chapterRef;
       const book = books.find((candidate) => candidate.bookId === bookId);
-      const reading = { session, bookId, chapter, bookTitle: book?.title ?? bookId };
+      const memberIds = session ? (await selectStoredSession(database, session.id)).setup.memberIds : [];
+      const reading = { session, memberIds, bookId, chapter, bookTitle: book?.title ?? bookId };
       if (book?.status !== 'installed' || chapter > book.chapterCount)
         return { ...reading, summary: null, scene: null };
 

@@ -1,4 +1,4 @@
-import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test } from './support/app';
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
 
 test('one tap starts the next unread chapter', async ({ page }) => {
   await launchApp(page, { sample: 'new' });
@@ -31,4 +31,20 @@ test('the streak lapses at midnight while Home is open', async ({ page }) => {
   await page.clock.setFixedTime(new Date(2026, 5, 11, 0, 1));
   await expect(page.getByTestId('streak')).toHaveText('0');
   await expect(page.getByText('Thursday morning')).toBeVisible();
+});
+
+test('the cast of a paused reading includes a child who holds no role', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tabletLandscape);
+  await launchApp(page, {
+    sample: 'withToddler',
+    readings: [{ bookId: 'GEN', chapter: 1, daysAgo: 0, pauseAtLine: 3 }],
+  });
+  await expect(getButton(page, 'Continue')).toBeVisible();
+  await expect(page.getByText('Lulu', { exact: true })).toBeVisible();
+});
+
+test('a tile and its tab have different accessible names', async ({ page }) => {
+  await launchApp(page, { sample: 'new' });
+  await expect(page.getByRole('link', { name: 'Library, 0 of 250 chapters' })).toBeVisible();
+  await expect(page.getByLabel('Library', { exact: true })).toHaveRole('tab');
 });

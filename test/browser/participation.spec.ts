@@ -103,3 +103,14 @@ test('a grown-up can choose to skip the passages', async ({ page }) => {
   await getButton(page, 'Next').click({ clickCount: firstSensitiveLine.index });
   await expect(getCurrentCard(page)).toContainText('Summary · not scripture');
 });
+
+test('a reader who is remembered as a grown-up gets the passages of later chapters', async ({ page }) => {
+  await launchApp(page, { sample: 'siblings', path: '/cast/GEN/19' });
+  await autoAssignRoles(page);
+  await getButton(page, 'Start').click();
+  await page.getByRole('switch', { name: 'Remember as a grown-up', checked: false }).click();
+  await getTopDialog(page).getByRole('button', { name: 'Mira' }).click();
+  await expect(getCurrentLine(page)).toBeVisible();
+  await launchApp(page, { path: '/cast/GEN/38' });
+  await expect(page.getByText('Mira will read those lines')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, test, VIEWPORTS, type LaunchOptions } from '../browser/support/app';
+import { expect, getSkeletons, launchApp, test, VIEWPORTS, type LaunchOptions } from '../browser/support/app';
 
 type SizeName = keyof typeof VIEWPORTS;
 
@@ -38,7 +38,7 @@ export function defineShots(feature: string, shots: Shot[]) {
     test(`${feature}-${name}`, async ({ page }) => {
       await page.setViewportSize(VIEWPORTS[selectedSizes[0]]);
       await launchApp(page, launchOptions);
-      await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+      if (launchOptions.readFault?.outcome !== 'pending') await expect(getSkeletons(page)).toHaveCount(0);
       const targetPage = (await preparePage?.(page)) ?? page;
       for (const size of selectedSizes)
         await captureShot(targetPage, size, `build/shots/${feature}-${name}-${size}.png`);

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test as baseTest, type Page } from '@playwright/test';
 import type { SampleName, SampleReading } from '../../../dev/sampleFamilies/samples';
+import type { ReadFault } from '../../../dev/standIns/faultyDatabase';
 
 export { expect };
 
@@ -35,16 +36,26 @@ export interface LaunchOptions {
   /** Book ids to install from the pack host before the app starts. */
   books?: string[];
   textScale?: number;
+  readFault?: ReadFault;
 }
 
-export async function launchApp(page: Page, { path = '/', sample, readings, books, textScale }: LaunchOptions = {}) {
+export async function launchApp(
+  page: Page,
+  { path = '/', sample, readings, books, textScale, readFault }: LaunchOptions = {},
+) {
   const [pathname, query] = path.split('?');
   const parameters = new URLSearchParams(query);
-  for (const [name, value] of Object.entries({ sample, readings: JSON.stringify(readings), books, textScale })) {
+  const values = { sample, readings: JSON.stringify(readings), books, textScale, readFault: JSON.stringify(readFault) };
+  for (const [name, value] of Object.entries(values)) {
     if (value !== undefined) parameters.set(name, String(value));
   }
   await page.goto(`${pathname}?${parameters}`);
-  await expect(page.locator('#root')).not.toHaveText('', { timeout: 60_000 });
+  if (readFault?.outcome === 'pending') await expect(getSkeletons(page).first()).toBeVisible();
+  else await expect(page.locator('#root')).not.toHaveText('', { timeout: 60_000 });
+}
+
+export function getSkeletons(page: Page) {
+  return page.getByRole('progressbar', { name: 'Loading', exact: true });
 }
 
 export function getButton(page: Page, name: string | RegExp) {

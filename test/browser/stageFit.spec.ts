@@ -1,0 +1,41 @@
+import { readChapterLines } from '../support/builtPacks';
+import { expect, getButton, launchApp, test, VIEWPORTS } from './support/app';
+import { buildStageLaunch, getCurrentLine } from './support/stage';
+
+async function advanceToVerse(page, bookId, chapter, verse) {
+  const line = readChapterLines(bookId, chapter).find(({ verseRef }) => verseRef === `${bookId} ${chapter}:${verse}`);
+  await launchApp(page, buildStageLaunch(bookId, chapter, line.index - 1));
+  await getButton(page, 'Next').click();
+  await expect(getCurrentLine(page)).toHaveText(line.text);
+}
+
+test.describe('on a small phone, a long last line with pronunciations', () => {
+  test.use({ viewport: VIEWPORTS.smallPhone });
+  test.beforeEach(async ({ page }) => {
+    await advanceToVerse(page, 'RUT', 1, 22);
+    await expect(page.getByTestId('curtain')).toBeVisible();
+  });
+
+  test('does not scroll', async ({ page }) => {
+    const measureOverflow = () =>
+      page.getByTestId('script-page').evaluate((node) => node.scrollHeight - node.clientHeight);
+    await expect.poll(measureOverflow).toBe(0);
+  });
+
+  test('is not covered by its toast', async ({ page }) => {
+    await expect(async () => {
+      const toast = await page.getByTestId('unlock-toast').boundingBox();
+      const card = await page.getByTestId('current-card').boundingBox();
+      expect(toast.y + toast.height).toBeLessThanOrEqual(card.y);
+    }).toPass();
+  });
+});
+
+test('a short line on the TV reaches the lower half of the stage', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tabletLandscape);
+  await advanceToVerse(page, 'GEN', 1, 3);
+  await getButton(page, 'TV mode').click();
+  const script = await page.getByTestId('tv-script').boundingBox();
+  const line = await getCurrentLine(page).boundingBox();
+  expect(line.y + line.height).toBeGreaterThan(script.y + 0.6 * script.height);
+});
