@@ -1,5 +1,5 @@
 import type { GameType } from '../types/records';
-import { colors } from './theme';
+import { colors, memberColors } from './theme';
 
 interface GameTheme {
   /** From top to bottom. `colors.nightText` and `colors.gold` are at least 4.5:1 on both. */
@@ -30,6 +30,9 @@ export const gameColors = {
   timber: '#7A4A26',
   rainbow: ['#E8604A', '#F2A54A', '#F4D96B', '#62AE7B', '#4D9BD6', '#8B6BC9'],
 } as const;
+
+/** The colors of the choices in Who said it?, by choice index. The device and the TV share them. */
+export const SPEAKER_CHOICE_COLORS = [memberColors.terracotta, memberColors.teal, memberColors.river, memberColors.fig];
 
 /** A quiz team's emblem and color, by team index. */
 export const QUIZ_TEAMS = [

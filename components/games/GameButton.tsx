@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useGameLayout } from '../../hooks/useGameLayout';
 import { advanceRound, isLastRound } from '../../rules/games/rounds';
@@ -18,15 +19,27 @@ interface GameButtonProps extends Omit<ButtonProps, 'variant' | 'color' | 'size'
   tone?: keyof typeof TONES;
   /** Keeps the width of its label instead of sharing the row. */
   isCompact?: boolean;
+  autoFocus?: boolean;
 }
 
 /** A button for a game's dark background. */
-export function GameButton({ tone = 'gold', isCompact, icon, ...buttonProps }: GameButtonProps): ReactElement {
+export function GameButton({
+  tone = 'gold',
+  isCompact,
+  autoFocus = false,
+  icon,
+  ...buttonProps
+}: GameButtonProps): ReactElement {
   const { isShort, isLargeText } = useGameLayout();
+  const buttonRef = useRef<View>(null);
+  useEffect(() => {
+    if (autoFocus) buttonRef.current?.focus();
+  }, [autoFocus]);
   const { color, backgroundColor } = TONES[tone];
   return (
     <Button
       {...buttonProps}
+      ref={buttonRef}
       variant="secondary"
       size={isCompact || isShort || isLargeText ? 'regular' : 'large'}
       icon={isLargeText ? undefined : icon}
@@ -46,11 +59,17 @@ export function NextRoundButton<State extends Exclude<Game, QuizGame>>({
   updateGame,
   endGame,
   label,
-}: PlayViewProps<State> & { label?: string }): ReactElement {
+  autoFocus = true,
+}: PlayViewProps<State> & { label?: string; autoFocus?: boolean }): ReactElement {
   const { t } = useTranslation('games');
   return isLastRound(game) ? (
-    <GameButton icon="trophy" label={t('play.finish')} onPress={endGame} />
+    <GameButton autoFocus={autoFocus} icon="trophy" label={t('play.finish')} onPress={endGame} />
   ) : (
-    <GameButton icon="arrow-forward" label={label ?? t('play.next')} onPress={() => updateGame(advanceRound)} />
+    <GameButton
+      autoFocus={autoFocus}
+      icon="arrow-forward"
+      label={label ?? t('play.next')}
+      onPress={() => updateGame(advanceRound)}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -24,6 +24,14 @@ function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
   return isActive ? <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} /> : null;
+}
+
+/** Takes the keyboard focus when a phase starts, so that Tab continues at the phase's first control. */
+function FocusAnchor(): ReactElement {
+  const anchorRef = useRef<View>(null);
+  // A layout effect runs before a control's `autoFocus`, which therefore overrides it.
+  useLayoutEffect(() => anchorRef.current?.focus(), []);
+  return <View ref={anchorRef} tabIndex={-1} style={styles.focusAnchor} />;
 }
 
 export interface GameFrameProps {
@@ -74,6 +82,7 @@ export function GameFrame({
         header={header}
         footer={actions && !areActionsInHeader && <View style={[styles.row, styles.footer]}>{actions}</View>}
       >
+        <FocusAnchor />
         {children}
       </Screen>
       <DoubleTapGuard key={phaseKey} />
@@ -83,6 +92,7 @@ export function GameFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  focusAnchor: { position: 'absolute', opacity: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, marginLeft: spacing.xs },
   footer: { alignSelf: 'center', justifyContent: 'center', width: '100%', maxWidth: sizes.narrowContentWidth },

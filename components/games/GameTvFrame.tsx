@@ -7,8 +7,8 @@ import type { Game } from '../../types/games';
 import { IlluminatedFrame } from '../stage/IlluminatedFrame';
 import { useTvMetrics } from '../tv/TvSurface';
 import { TvText } from '../tv/TvText';
-import { AvatarStack } from '../ui/Avatar';
 import { GameBackdrop } from './art/GameBackdrop';
+import { TeamAvatars } from './TeamAvatars';
 
 export interface GameTvProps<State extends Game = Game> {
   game: State;
@@ -28,7 +28,7 @@ function TvScoreboard({ game, teams, activeTeamIndex }: GameTvProps): ReactEleme
         const color = isActive ? colors.ink : colors.nightText;
         return (
           <View key={teamIndex} style={[styles.team, teamStyle, isActive && styles.activeTeam]}>
-            <AvatarStack members={avatars.slice(0, 4)} size={64 * scale} />
+            <TeamAvatars avatars={avatars} size={64 * scale} />
             <TvText variant="strong" fontSize={28} color={color} numberOfLines={1} style={styles.name}>
               {name}
             </TvText>

@@ -2,28 +2,30 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout';
 import type { Game } from '../../types/games';
+import { TvHelpSheet } from '../tv/TvHelpSheet';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { GameButton } from './GameButton';
 import { GameFrame, type GameFrameProps } from './GameFrame';
 
-interface PlayFrameProps extends Omit<GameFrameProps, 'gameType'> {
+interface PlayFrameProps extends Omit<GameFrameProps, 'gameType' | 'headerControls'> {
   game: Game;
   onEnd: () => Promise<void>;
-  /** Called when the confirmation dialog covers the game. */
-  onInterrupt?: () => void;
+  /** Set while a timer runs. Pause then replaces the TV button, and the confirmation dialog pauses too. */
+  onPause?: () => void;
 }
 
 /** The frame of a game in progress, from which the host can end it early. */
-export function PlayFrame({ game, onEnd, onInterrupt, headerControls, ...frameProps }: PlayFrameProps): ReactElement {
-  const { t } = useTranslation('games');
+export function PlayFrame({ game, onEnd, onPause, ...frameProps }: PlayFrameProps): ReactElement {
+  const { t } = useTranslation(['games', 'tv']);
   const { isLargeText } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isTvHelpOpen, setIsTvHelpOpen] = useState(false);
   const closeDialog = (): void => setIsConfirming(false);
   const hasRounds = game.gameType !== 'jeopardy' && game.rounds.length > 1;
 
   function openDialog(): void {
-    onInterrupt?.();
+    onPause?.();
     setIsConfirming(true);
   }
 
@@ -35,7 +37,16 @@ export function PlayFrame({ game, onEnd, onInterrupt, headerControls, ...framePr
         {...frameProps}
         headerControls={
           <>
-            {headerControls}
+            {onPause ? (
+              <IconButton variant="night" icon="pause" label={t('word.pause')} onPress={onPause} />
+            ) : (
+              <IconButton
+                variant="night"
+                icon="tv-outline"
+                label={t('tv:help.title')}
+                onPress={() => setIsTvHelpOpen(true)}
+              />
+            )}
             {isLargeText ? (
               <IconButton variant="night" icon="flag" label={t('play.endGame')} onPress={openDialog} />
             ) : (
@@ -60,6 +71,7 @@ export function PlayFrame({ game, onEnd, onInterrupt, headerControls, ...framePr
           { label: t('play.keepPlaying'), variant: 'secondary', onPress: closeDialog },
         ]}
       />
+      {isTvHelpOpen && <TvHelpSheet intro={t(`tvIntros.${game.gameType}`)} onClose={() => setIsTvHelpOpen(false)} />}
     </>
   );
 }

@@ -7,9 +7,9 @@ import { useGameLayout } from '../../hooks/useGameLayout';
 import { computeScores } from '../../rules/games/catalog';
 import type { Game } from '../../types/games';
 import { AppText } from '../ui/AppText';
-import { AvatarStack } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Entrance } from '../ui/motion';
+import { TeamAvatars } from './TeamAvatars';
 
 /** The screen width that a team needs to show its name beside its avatar and score. */
 const MIN_NAMED_TEAM_WIDTH = 175;
@@ -41,7 +41,7 @@ export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): R
             aria-label={t(isActive ? 'play.activeTeamScore' : 'play.teamScore', { name, score })}
             style={[styles.team, isCrowded && styles.crowdedTeam, isActive && styles.activeTeam]}
           >
-            <AvatarStack members={avatars} size={avatarSize} isOnNight={!isActive} />
+            <TeamAvatars avatars={avatars} size={avatarSize} isOnNight={!isActive} />
             {hasRoomForNames && avatars.length === 1 && (
               <AppText variant={isTablet ? 'strong' : 'label'} color={color} maxScale={1.4} style={styles.name}>
                 {name}

@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
-import { getChoiceLetter } from '../../rules/games/quiz';
 import { useTvMetrics } from '../tv/TvSurface';
 import { TvText } from '../tv/TvText';
 
-export function TvChoices({
-  choices,
-  backgroundColor,
-}: {
-  choices: readonly string[];
+interface TvChoice {
+  text: string;
   backgroundColor: string;
-}): ReactElement {
+  letter?: string;
+}
+
+export function TvChoices({ choices }: { choices: readonly TvChoice[] }): ReactElement {
   const { scale } = useTvMetrics();
   return (
     <View style={[styles.choices, { gap: 20 * scale }]}>
-      {choices.map((choice, index) => (
+      {choices.map(({ text, backgroundColor, letter }, index) => (
         <View key={index} style={[styles.choice, { gap: 24 * scale, padding: 24 * scale, backgroundColor }]}>
-          <TvText variant="display" fontSize={48} color={colors.gold}>
-            {getChoiceLetter(index)}
-          </TvText>
-          <TvText variant="strong" fontSize={42} style={styles.text}>
-            {choice}
+          {letter && (
+            <TvText variant="display" fontSize={48} color={colors.gold}>
+              {letter}
+            </TvText>
+          )}
+          <TvText variant="strong" fontSize={42} align={letter ? 'left' : 'center'} style={styles.text}>
+            {text}
           </TvText>
         </View>
       ))}

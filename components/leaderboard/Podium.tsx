@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, illuminationColors, radii, spacing } from '../../constants/theme';
 import { returnHome } from '../../hooks/navigation';
 import { sumBy } from '../../rules/collections';
+import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { listEarlyReaders, listPodiumSteps, type PodiumStep } from '../../rules/leaderboard';
 import type { LeaderboardPeriod, Standing } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
@@ -18,14 +19,16 @@ const TOP_STEP_HEIGHT = 92;
 /** The same small drop for every step, whatever the gap in points. */
 const STEP_DROP = 9;
 const MAX_STEP_AVATAR_COUNT = 4;
+const MAX_EMPTY_STAGE_AVATAR_COUNT = 6;
 const GOLD_GRADIENT = [colors.goldTint, colors.gold] as const;
 const VELVET_GRADIENT = [illuminationColors.velvetHighlight, illuminationColors.velvet] as const;
 
 function Step({ step: { rank, points, members }, index }: { step: PodiumStep; index: number }): ReactElement {
   const { t } = useTranslation('leaderboard');
+  const formatMemberLabel = useMemberLabel();
   const isFirst = rank === 1;
   const textColor = isFirst ? colors.night : colors.nightText;
-  const names = members.length > 2 ? [t('sharedStep', { count: members.length })] : members.map(({ name }) => name);
+  const names = members.length > 2 ? [t('sharedStep', { count: members.length })] : members.map(formatMemberLabel);
   return (
     <Entrance delayMs={index * 60} style={styles.step}>
       {isFirst && <Icon name="star" size={20} color={colors.gold} />}
@@ -40,7 +43,8 @@ function Step({ step: { rank, points, members }, index }: { step: PodiumStep; in
           variant="label"
           color={colors.nightText}
           maxScale={1.2}
-          numberOfLines={1}
+          align="center"
+          numberOfLines={2}
           style={styles.name}
         >
           {name}
@@ -93,7 +97,12 @@ export function Podium({ standings, period }: { standings: Standing[]; period: L
         <Steps steps={listPodiumSteps(standings)} />
       ) : (
         <View style={styles.empty}>
-          <AvatarStack members={standings.map(({ member }) => member)} size={56} isOnNight />
+          <AvatarStack
+            members={standings.map(({ member }) => member)}
+            size={48}
+            maxCount={MAX_EMPTY_STAGE_AVATAR_COUNT}
+            isOnNight
+          />
           <AppText color={colors.nightText} align="center">
             {t('emptyMessage')}
           </AppText>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { ModalLayer } from './ModalLayer';
@@ -10,7 +11,7 @@ interface DialogProps {
   isOpen: boolean;
   title: string;
   message?: string;
-  /** Stacked in order: put the main action first and the cancel action last. */
+  /** Put the main action first and the cancel action last. */
   actions: ButtonProps[];
   /** Called on Android's back button and Escape. */
   onClose: () => void;
@@ -18,17 +19,22 @@ interface DialogProps {
 }
 
 export function Dialog({ isOpen, title, message, actions, onClose, children }: DialogProps): ReactElement | null {
+  const { isShort, isLargeText } = useLayout();
   if (!isOpen) return null;
+  const maxWidth = isShort || isLargeText ? sizes.narrowContentWidth : sizes.dialogWidth;
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <PaperDialog visible dismissable={false} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <PaperDialog visible dismissable={false} style={[styles.dialog, { maxWidth }]}>
+        <ScrollView
+          contentContainerStyle={[styles.content, isShort && styles.compactContent]}
+          keyboardShouldPersistTaps="handled"
+        >
           <AppText variant="title" role="heading" aria-level={2}>
             {title}
           </AppText>
           {message ? <AppText color={colors.secondaryText}>{message}</AppText> : null}
           {children}
-          <View style={styles.actions}>
+          <View style={[styles.actions, isShort && styles.actionRow]}>
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
@@ -43,7 +49,6 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     width: '90%',
-    maxWidth: sizes.dialogWidth,
     maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
@@ -51,4 +56,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
+  compactContent: { gap: spacing.sm, paddingBottom: spacing.lg },
+  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', marginTop: 0 },
 });

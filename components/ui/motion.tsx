@@ -1,6 +1,13 @@
 // Reanimated's default, `ReduceMotion.System`, makes each of these animations jump to its end under reduced motion.
-import { useEffect, type ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,6 +23,7 @@ const PRESS_SPRING = { duration: durations.feedback, dampingRatio: 0.7 };
 
 export type SpringPressableProps = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 };
 
 export function SpringPressable({ style, ...pressableProps }: SpringPressableProps): ReactElement {

@@ -19,6 +19,13 @@ export const games = {
     whoSaid: 'Listen to the words, then pick who said them. Younger players get fewer names to choose from.',
     storyOrder: 'Tap the pictures in the order they happened. Little ones get three pictures, and readers get more.',
   },
+  tvIntros: {
+    jeopardy:
+      'The TV shows the board, the questions and the scores. Only this device shows an answer before you mark it.',
+    word: 'The TV shows the clue, the letters as you place them, and the time left.',
+    whoSaid: 'The TV shows the words and the names to choose from, then the picture and the verse.',
+    storyOrder: 'The TV shows the pictures as you put them in order.',
+  },
   scores: {
     points: '{{count}} points',
     points_one: '1 point',
@@ -108,8 +115,6 @@ export const games = {
     pass: 'Nobody knows',
     undo: 'Undo',
     toBoard: 'Next question',
-    tvIntro:
-      'The TV shows the board, the questions and the scores. Only this device shows an answer before you mark it.',
   },
   word: {
     readyTitle: 'Get ready!',
@@ -127,9 +132,9 @@ export const games = {
     secondsLeft_one: '1 second left',
     answer: 'Your answer',
     letter: 'Letter {{letter}}',
-    placedLetter: 'Take back {{letter}}',
+    placedLetter: 'Remove {{letter}}',
     deleteLetter: 'Delete a letter',
-    clear: 'Start the word again',
+    clear: 'Clear the letters',
     hint: 'Hint',
     skip: 'Skip',
     wrong: 'Not quite. Try another order!',

@@ -22,6 +22,11 @@ export function balanceTeams(players: readonly Player[], teamCount: number, rand
   return teams.map((team) => team.map(({ id }) => id));
 }
 
+/** One team for each player, weakest reader first, so that a game that ends early has not skipped the youngest. */
+export function createSoloTeams(players: readonly Player[]): string[][] {
+  return sortBy(players, ({ level }) => [LEVEL_STRENGTHS[level]]).map(({ id }) => [id]);
+}
+
 /** A null `teamIndex` takes the member out of the game. */
 export function assignToTeam(teams: readonly string[][], memberId: string, teamIndex: number | null): string[][] {
   return teams.map((team, index) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test } from './support/app';
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
 import {
   buildGameLaunch,
   chooseRightSpeaker,
@@ -144,6 +144,16 @@ test('the word game takes tiles, keys, a hint and a skip, and plays to its end',
   await expect(page.getByTestId('game-result')).toContainText('Mom, Dad, Mira and Sam');
 });
 
+test('the TV shows the letters that a player has placed', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('word'));
+  await pressButtons(page, 'Start');
+  const tvPage = await openGameTv(page);
+  await pressButtons(page, 'Go!');
+  const [firstLetter] = await findCurrentWord(page);
+  await pressButtons(page, `Letter ${firstLetter}`);
+  await expect(tvPage.getByTestId('answer-slots')).toHaveText(firstLetter);
+});
+
 test('the word game’s timer stops in the background, and otherwise runs out', async ({ page }) => {
   await page.clock.install();
   await launchApp(page, buildGameLaunch('word'));
@@ -167,7 +177,7 @@ test('the word game’s timer stops in the background, and otherwise runs out', 
 test('Who said it? reveals each scene and verse, and plays to its end', async ({ page }) => {
   await launchApp(page, buildGameLaunch('whoSaid'));
   await pressButtons(page, 'Start');
-  await expect(page.getByText('Your turn, Mom')).toBeVisible();
+  await expect(page.getByText('Your turn, Sam')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
   await playToEnd(page, async () => {
     await chooseRightSpeaker(page);
@@ -175,6 +185,21 @@ test('Who said it? reveals each scene and verse, and plays to its end', async ({
     await expect(page.getByRole('img', { name: /\w/ })).toBeVisible();
   });
   await expect(page.getByRole('heading', { name: 'Everybody wins!' })).toBeVisible();
+});
+
+test('the TV shows the quotation and the choices of Who said it?', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('whoSaid'));
+  await pressButtons(page, 'Start');
+  const tvPage = await openGameTv(page);
+  for (const text of await page.getByTestId(/^(quotation|speaker-choice)$/).allTextContents()) {
+    await expect(tvPage.getByText(text, { exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('on a phone in landscape, the hub shows all four games without scrolling', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await launchApp(page, { ...buildGameLaunch('jeopardy'), path: '/games' });
+  await expect(getButton(page, 'Story order, Play')).toBeInViewport({ ratio: 1 });
 });
 
 test('Story order plays to its end by tapping, a wrong picture included', async ({ page }) => {

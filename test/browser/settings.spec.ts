@@ -5,6 +5,7 @@ import {
   getButton,
   launchApp,
   test,
+  VIEWPORTS,
 } from './support/app';
 import { removeMember } from './support/settings';
 import { fillSetupForm } from './support/setupForm';
@@ -103,4 +104,11 @@ test('Settings and its overlays pass axe', async ({ page }) => {
     await expectNoSeriousAxeViolations(page);
     await page.keyboard.press('Escape');
   }
+});
+
+test('on a phone in landscape, the Erase dialog shows its buttons without scrolling', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await launchApp(page, newFamily);
+  await getButton(page, 'Erase all data').click();
+  await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { sumBy } from '../../rules/collections';
 import { createSeededRandom } from '../../rules/games/random';
-import { balanceTeams, LEVEL_STRENGTHS } from '../../rules/games/teams';
+import { balanceTeams, createSoloTeams, LEVEL_STRENGTHS } from '../../rules/games/teams';
 
 const computeSpread = (values: number[]) => Math.max(...values) - Math.min(...values);
 const levelLists = fc.array(fc.constantFrom('nonReader', 'beginner', 'confident', 'adult'), {
@@ -22,4 +22,13 @@ it('balances any group into teams that differ by at most one player in size and 
     }),
     { seed: 8 },
   );
+});
+
+it('gives the first turn to the weakest reader', () => {
+  const teams = createSoloTeams([
+    { id: 'mom', level: 'adult' },
+    { id: 'sam', level: 'beginner' },
+    { id: 'lulu', level: 'nonReader' },
+  ]);
+  expect(teams).toEqual([['lulu'], ['sam'], ['mom']]);
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { GameType } from '../../types/records';
+import { expect, getButton, launchApp } from '../browser/support/app';
 import {
   buildGameLaunch,
   chooseRightSpeaker,
@@ -16,7 +17,6 @@ import { defineShots, type Shot } from './defineShots';
 type Step = string | RegExp | ((page: Page) => Promise<Page | void>);
 
 const CLUE = / for 300$/;
-const CONNECT_TV = ['Start', openGameTv, 'Back'];
 
 function buildShot(name: string, gameType: GameType, steps: Step[], overrides?: Partial<Shot>): Shot {
   async function preparePage(page: Page) {
@@ -34,6 +34,16 @@ async function placeOneCardAndMissOne(page: Page) {
   await pressButtons(page, firstName, thirdName);
 }
 
+function deleteGenesisAndOpen(path: string): Step {
+  return async (page) => {
+    await launchApp(page, { path: '/settings' });
+    await pressButtons(page, 'Books', 'Delete Genesis', 'Delete book');
+    await expect(getButton(page, 'Get Genesis')).toBeVisible();
+    await launchApp(page, { path });
+  };
+}
+
+const LAW_ONLY: Partial<Shot> = { books: ['LEV'], readings: buildGameLaunch('whoSaid', 'LEV').readings };
 const LARGE_TEXT: Partial<Shot> = { sample: 'longNames', textScale: 2, sizes: ['smallPhone', 'tabletLandscape'] };
 const TV: Partial<Shot> = { sizes: ['tv'] };
 
@@ -51,6 +61,16 @@ defineShots('games', [
     'Go!',
     'Back',
   ]),
+  buildShot('hub-law-only', 'whoSaid', ['Back'], LAW_ONLY),
+  buildShot('law-only', 'whoSaid', [], LAW_ONLY),
+  buildShot('hub-deleted-book', 'jeopardy', [deleteGenesisAndOpen('/games')]),
+  buildShot('quiz-answer-deleted-book', 'jeopardy', [
+    'Start',
+    CLUE,
+    'Back',
+    deleteGenesisAndOpen('/play/jeopardy'),
+    'Right',
+  ]),
   buildShot('hub-large-text', 'jeopardy', ['Back'], LARGE_TEXT),
   buildShot('teams', 'jeopardy', []),
   buildShot('teams-large-text', 'jeopardy', [], LARGE_TEXT),
@@ -67,10 +87,12 @@ defineShots('games', [
   buildShot('audience-question', 'jeopardy', ['Start', openGameTv, CLUE, 'Show choices'], TV),
   buildShot('audience-answer', 'jeopardy', ['Start', openGameTv, CLUE, 'Right'], TV),
   buildShot('audience-victory', 'jeopardy', ['Start', openGameTv, CLUE, 'Right', endGameEarly], TV),
-  buildShot('audience-word', 'jeopardy', [...CONNECT_TV, 'Word game, Play', 'Start', 'Go!'], TV),
-  buildShot('audience-quotation', 'jeopardy', [...CONNECT_TV, 'Who said it?, Play', 'Start'], TV),
-  buildShot('audience-story', 'jeopardy', [...CONNECT_TV, 'Story order, Play', 'Start'], TV),
-  buildShot('word-ready', 'word', ['Start']),
+  buildShot('audience-word', 'word', ['Start', openGameTv, 'Go!', 'Hint'], TV),
+  buildShot('audience-word-summary', 'word', ['Start', openGameTv, 'Go!', typeRemainingWords], TV),
+  buildShot('audience-quotation', 'whoSaid', ['Start', openGameTv], { ...TV, sample: 'longNames' }),
+  buildShot('audience-story', 'storyOrder', ['Start', openGameTv, placeOneCardAndMissOne], TV),
+  buildShot('audience-story-complete', 'storyOrder', ['Start', openGameTv, orderStoryCards], TV),
+  buildShot('word-ready', 'word', ['Start'], { sample: 'withToddler' }),
   buildShot('word-puzzle', 'word', ['Start', 'Go!', 'Skip', 'Hint']),
   buildShot('word-puzzle-large-text', 'word', ['Start', 'Go!'], LARGE_TEXT),
   buildShot('word-summary', 'word', ['Start', 'Go!', 'Skip', typeRemainingWords]),

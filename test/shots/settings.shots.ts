@@ -1,7 +1,7 @@
 import { expect, getButton } from '../browser/support/app';
 import { exportFamily, importFile, removeMember } from '../browser/support/settings';
 import { fillSetupForm } from '../browser/support/setupForm';
-import { defineShots } from './defineShots';
+import { defineShots, type Shot } from './defineShots';
 
 const tannous = { path: '/settings', sample: 'paused' } as const;
 const largeText = { path: '/settings', sample: 'longNames', textScale: 2 } as const;
@@ -16,6 +16,18 @@ async function openReplaceDialog(page) {
   await importFile(page, await exportFamily(page));
   await expect(getButton(page, 'Replace')).toBeVisible();
 }
+
+const importEditedExport = (editText) => async (page) => {
+  await importFile(page, editText(await exportFamily(page)));
+  await expect(page.getByText('Nothing on this device was changed.')).toBeVisible();
+  await getButton(page, 'Erase all data').scrollIntoViewIfNeeded();
+};
+
+const IMPORT_REFUSALS = {
+  incomplete: (text) => text.slice(0, text.length / 2),
+  'newer-format': (text) => JSON.stringify({ ...JSON.parse(text), format: 2 }),
+  damaged: (text) => JSON.stringify({ ...JSON.parse(text), members: [] }),
+};
 
 defineShots('settings', [
   { name: 'family', ...tannous },
@@ -51,5 +63,11 @@ defineShots('settings', [
   { name: 'replace', ...tannous, preparePage: openReplaceDialog },
   { name: 'erase', ...tannous, preparePage: pressButtons('Erase all data') },
   { name: 'erase-large-text', ...largeText, preparePage: pressButtons('Erase all data') },
+  ...Object.entries(IMPORT_REFUSALS).map(([reason, editText]): Shot => ({
+    name: `import-${reason}`,
+    ...tannous,
+    sizes: ['smallPhone'],
+    preparePage: importEditedExport(editText),
+  })),
   { name: 'first-launch-import', preparePage: (page) => importFile(page, '') },
 ]);

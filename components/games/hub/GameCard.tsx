@@ -44,7 +44,7 @@ export function HeroGameCard({ gameType, status }: GameCardProps): ReactElement 
   const { isTablet, textScale } = useGameLayout();
   return (
     <CardButton gameType={gameType} status={status} style={styles.hero}>
-      <GameArt gameType={gameType} style={{ height: isTablet ? 270 : 164 }} />
+      <GameArt gameType={gameType} style={{ height: isTablet ? 296 : 164 }} />
       <View style={styles.heroCaption}>
         <View style={[styles.heroText, { flexBasis: 160 * textScale }]}>
           <AppText variant="title" color={colors.nightText}>
@@ -67,11 +67,11 @@ export function HeroGameCard({ gameType, status }: GameCardProps): ReactElement 
 
 export function GameCard({ gameType, status, isInRow }: GameCardProps & { isInRow: boolean }): ReactElement {
   const { t } = useTranslation('games');
-  const { isLargeText, isTablet } = useGameLayout();
+  const { isLargeText, isTablet, isShort } = useGameLayout();
   const isArtAbove = isInRow || (isLargeText && !isTablet);
   return (
     <CardButton gameType={gameType} status={status} style={[isInRow && styles.fill, !isArtAbove && styles.row]}>
-      <GameArt gameType={gameType} style={isArtAbove ? styles.topArt : styles.sideArt} />
+      <GameArt gameType={gameType} style={isArtAbove ? { height: isShort ? 104 : 148 } : styles.sideArt} />
       <View style={[styles.text, !isArtAbove && styles.fill]}>
         <AppText variant="heading">{t(`titles.${gameType}`)}</AppText>
         <AppText variant="caption">{t(`summaries.${gameType}`)}</AppText>
@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.gold,
   },
   lockedAction: { backgroundColor: colors.nightSecondaryText },
-  topArt: { height: 148 },
   sideArt: { width: 140, minHeight: 104 },
   text: { alignItems: 'flex-start', justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
 });

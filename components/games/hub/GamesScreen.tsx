@@ -22,10 +22,12 @@ function getGameStatus({ availability, gamesInProgress }: GameOverview, gameType
 }
 
 function Hub({ overview }: { overview: GameOverview }): ReactElement {
-  const { isTablet, isWide, isLargeText } = useGameLayout();
+  const { isTwoPane, isWide, isShort, isLargeText } = useGameLayout();
   const [heroType, ...otherTypes] = GAME_TYPES;
   const isLocked = GAME_TYPES.every((gameType) => getGameStatus(overview, gameType) === 'locked');
-  const areCardsInRow = isTablet && !isLargeText;
+  const areCardsInRow = isTwoPane && !isLargeText;
+  // On a phone in landscape, a hero card would push the other games off the screen.
+  const hasHero = !(isShort && areCardsInRow);
 
   const lockedMessage = isLocked && (
     <Card style={styles.lockedMessage}>
@@ -34,9 +36,9 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
   );
   const cards = (
     <View style={styles.cards}>
-      <HeroGameCard gameType={heroType} status={getGameStatus(overview, heroType)} />
+      {hasHero && <HeroGameCard gameType={heroType} status={getGameStatus(overview, heroType)} />}
       <View style={[styles.cards, areCardsInRow && styles.row]}>
-        {otherTypes.map((gameType) => (
+        {(hasHero ? otherTypes : GAME_TYPES).map((gameType) => (
           <GameCard
             key={gameType}
             gameType={gameType}
@@ -49,7 +51,7 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
   );
   const results = <ResultList members={overview.members} />;
 
-  return isWide ? (
+  return isWide && hasHero ? (
     <TwoPane
       startFraction={0.62}
       start={cards}

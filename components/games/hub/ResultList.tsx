@@ -9,12 +9,12 @@ import { useActiveFamily } from '../../../providers/FamilyContext';
 import type { Member } from '../../../types/records';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card, RowGroup } from '../../ui/Card';
-import { Row } from '../../ui/Row';
+import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { ErrorMessage } from '../../ui/StatusMessage';
 import { Standings } from '../Standings';
+import { EmptyResults } from './EmptyResults';
 
 const PAGE_SIZE = 5;
 
@@ -28,13 +28,7 @@ function ResultPages({ members, offset }: { members: Member[]; offset: number })
   const [isNextPageShown, setIsNextPageShown] = useState(false);
   if (hasError) return <ErrorMessage onRetry={reload} />;
   if (!results) return <Skeleton height={120} />;
-  if (results.length === 0) {
-    return (
-      <RowGroup>
-        <Row icon="trophy-outline" title={t('hub.noResults')} subtitle={t('hub.noResultsMessage')} />
-      </RowGroup>
-    );
-  }
+  if (results.length === 0) return <EmptyResults />;
   return (
     <>
       {results.slice(0, PAGE_SIZE).map((result) => {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { gameColors } from '../../../constants/gameTheme';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useIsDisplayConnected } from '../../../hooks/useAudienceView';
@@ -11,20 +10,21 @@ import { useVerse } from '../../../hooks/useVerse';
 import { getChoiceLetter, type OpenClue } from '../../../rules/games/quiz';
 import { AppText } from '../../ui/AppText';
 import { Entrance } from '../../ui/motion';
-import { drawStar } from '../art/shapes';
 import { GameButton } from '../GameButton';
 import { RevealCard } from '../RevealCard';
-
-const OUTER_BURST_PATH = drawStar(200, 200, 290, { pointCount: 20, innerRatio: 0.62 });
-const INNER_BURST_PATH = drawStar(200, 200, 170, { pointCount: 20, innerRatio: 0.7 });
+import { ClueCard } from './ClueCard';
 
 function ChoiceList({ choices }: { choices: readonly string[] }): ReactElement {
-  const { isTwoPane, pieceScale } = useGameLayout();
+  const { isTwoPane, isTablet, pieceScale } = useGameLayout();
   const fontSize = 16 * pieceScale;
+  const choiceStyle = {
+    width: isTwoPane ? '50%' : '100%',
+    paddingVertical: isTablet ? spacing.sm : spacing.xs,
+  } as const;
   return (
     <Entrance style={styles.choices}>
       {choices.map((choice, index) => (
-        <View key={index} style={[styles.choice, { width: isTwoPane ? '50%' : '100%' }]}>
+        <View key={index} style={[styles.choice, choiceStyle]}>
           <AppText variant="heading" color={colors.gold} style={{ fontSize }}>
             {getChoiceLetter(index)}
           </AppText>
@@ -70,26 +70,22 @@ export function CluePanel({
   }
   return (
     <>
-      <View style={[styles.question, { padding: gutter }]}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice">
-            <Path d={OUTER_BURST_PATH} fill={colors.lapis} opacity={0.35} />
-            <Path d={INNER_BURST_PATH} fill={colors.lapis} opacity={0.35} />
-          </Svg>
+      <ClueCard style={{ gap: spacing.sm, padding: isTablet ? gutter : spacing.md }}>
+        <View style={[styles.heading, !isTablet && styles.inlineHeading]}>
+          <AppText variant="display" color={colors.gold} style={{ fontSize: isTablet ? 64 : 22 }}>
+            {clue.value}
+          </AppText>
+          <AppText
+            variant="overline"
+            color={colors.nightText}
+            align="center"
+            maxScale={1.5}
+            testID="quiz-category"
+            style={{ fontSize: 12 * pieceScale }}
+          >
+            {t('quiz.category', { category: column.title, book })}
+          </AppText>
         </View>
-        <AppText variant="display" color={colors.gold} align="center" style={{ fontSize: 28 * pieceScale ** 2 }}>
-          {clue.value}
-        </AppText>
-        <AppText
-          variant="overline"
-          color={colors.nightText}
-          align="center"
-          maxScale={1.5}
-          testID="quiz-category"
-          style={{ fontSize: 12 * pieceScale }}
-        >
-          {t('quiz.category', { category: column.title, book })}
-        </AppText>
         <AppText
           variant="display"
           color={colors.onAccent}
@@ -113,7 +109,7 @@ export function CluePanel({
             </AppText>
           </Entrance>
         )}
-      </View>
+      </ClueCard>
       <View style={styles.aids}>
         {!areChoicesShown && clue.choices.length > 0 && (
           <GameButton tone="quiet" isCompact label={t('quiz.showChoices')} onPress={onShowChoices} />
@@ -132,16 +128,8 @@ export function CluePanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  question: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.gold,
-    backgroundColor: gameColors.boardCell,
-  },
+  heading: { alignItems: 'center', justifyContent: 'center', columnGap: spacing.sm },
+  inlineHeading: { flexDirection: 'row', flexWrap: 'wrap' },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -154,7 +142,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 3,
     borderColor: gameColors.boardCell,

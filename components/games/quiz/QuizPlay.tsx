@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudienceView } from '../../../hooks/useAudienceView';
 import { useServices } from '../../../providers/ServicesContext';
@@ -13,7 +13,6 @@ import {
   undoLastStep,
 } from '../../../rules/games/quiz';
 import type { QuizGame, QuizMark } from '../../../types/games';
-import { TvHelpSheet } from '../../tv/TvHelpSheet';
 import { IconButton } from '../../ui/IconButton';
 import { GameButton } from '../GameButton';
 import type { PlayViewProps } from '../GameSession';
@@ -27,9 +26,8 @@ import { QuizBoard } from './QuizBoard';
 import { QuizTv } from './QuizTv';
 
 export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<QuizGame>): ReactElement {
-  const { t } = useTranslation(['games', 'tv']);
+  const { t } = useTranslation('games');
   const { playHaptic } = useServices();
-  const [isTvHelpOpen, setIsTvHelpOpen] = useState(false);
   const openClue = findOpenClue(game);
   const remainingCount = countRemainingClues(game);
   const activeTeamIndex = openClue?.isResolved ? openClue.winningTeamIndex : getActiveTeamIndex(game);
@@ -61,9 +59,9 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
   );
   const continueButton =
     remainingCount > 0 ? (
-      <GameButton icon="grid" label={t('quiz.toBoard')} onPress={() => updateGame(closeClue)} />
+      <GameButton autoFocus icon="grid" label={t('quiz.toBoard')} onPress={() => updateGame(closeClue)} />
     ) : (
-      <GameButton icon="trophy" label={t('play.finish')} onPress={endGame} />
+      <GameButton autoFocus icon="trophy" label={t('play.finish')} onPress={endGame} />
     );
 
   return (
@@ -73,14 +71,6 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
         phaseKey={`${game.openClueKey} ${game.marks.length} ${game.areChoicesShown}`}
         subtitle={t('quiz.remaining', { count: remainingCount })}
         onEnd={endGame}
-        headerControls={
-          <IconButton
-            variant="night"
-            icon="tv-outline"
-            label={t('tv:help.title')}
-            onPress={() => setIsTvHelpOpen(true)}
-          />
-        }
         actions={
           openClue ? (
             <>
@@ -125,7 +115,6 @@ export function QuizPlay({ game, teams, updateGame, endGame }: PlayViewProps<Qui
         </PlayLayout>
       </PlayFrame>
       {openClue?.isResolved && activeTeamIndex !== null && <Confetti />}
-      {isTvHelpOpen && <TvHelpSheet intro={t('quiz.tvIntro')} onClose={() => setIsTvHelpOpen(false)} />}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { gameColors } from '../../../constants/gameTheme';
 import { colors } from '../../../constants/theme';
 import { useBookTitle } from '../../../hooks/useBookTitle';
-import { findOpenClue, getClueStatus, type OpenClue } from '../../../rules/games/quiz';
+import { findOpenClue, getChoiceLetter, getClueStatus, type OpenClue } from '../../../rules/games/quiz';
 import type { QuizColumn, QuizGame } from '../../../types/games';
 import { useTvMetrics } from '../../tv/TvSurface';
 import { TvText } from '../../tv/TvText';
@@ -12,6 +11,7 @@ import { Avatar } from '../../ui/Avatar';
 import { GameTvFrame, type GameTvProps } from '../GameTvFrame';
 import { TvRevealCard } from '../RevealCard';
 import { TvChoices } from '../TvChoices';
+import { ClueCard } from './ClueCard';
 import { cellStyles } from './QuizBoard';
 
 type QuizTvProps = GameTvProps<QuizGame>;
@@ -54,18 +54,24 @@ function TvClue({
   areChoicesShown: boolean;
 }): ReactElement {
   const { t } = useTranslation('games');
+  const { scale } = useTvMetrics();
   const book = useBookTitle(column.bookId);
   if (isResolved) return <TvRevealCard question={clue.prompt} answer={clue.answer} verseRef={clue.verseRef} />;
+  const choices = clue.choices.map((text, index) => ({
+    text,
+    letter: getChoiceLetter(index),
+    backgroundColor: colors.night,
+  }));
   return (
-    <>
+    <ClueCard style={{ gap: 24 * scale, paddingHorizontal: 32 * scale }}>
       <TvText variant="overline" fontSize={34} color={colors.gold} align="center">
         {t('quiz.categoryWithValue', { category: column.title, book, value: clue.value })}
       </TvText>
       <TvText variant="display" fontSize={areChoicesShown ? 68 : 88} align="center" testID="quiz-prompt">
         {clue.prompt}
       </TvText>
-      {areChoicesShown && <TvChoices choices={clue.choices} backgroundColor={gameColors.boardCell} />}
-    </>
+      {areChoicesShown && <TvChoices choices={choices} />}
+    </ClueCard>
   );
 }
 

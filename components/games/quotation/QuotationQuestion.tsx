@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { SPEAKER_CHOICE_COLORS } from '../../../constants/gameTheme';
 import { applyAlpha, colors, fonts, memberColors, radii, sizes, spacing } from '../../../constants/theme';
 import { useBookTitle } from '../../../hooks/useBookTitle';
 import { useGameLayout } from '../../../hooks/useGameLayout';
@@ -9,11 +9,9 @@ import { parseVerseRef } from '../../../rules/verseRef';
 import type { QuotationRound } from '../../../types/games';
 import { ScriptureText } from '../../stage/ScriptureText';
 import { AppText } from '../../ui/AppText';
-import { Entrance } from '../../ui/motion';
 import { Touchable } from '../../ui/Touchable';
-import { QuestionMedallion } from '../art/parts';
+import { SpeechBubble } from './SpeechBubble';
 
-const CHOICE_COLORS = [memberColors.terracotta, memberColors.teal, memberColors.river, memberColors.fig];
 const MIN_HEIGHT_FOR_MEDALLION = 720;
 
 export function QuotationQuestion({
@@ -24,13 +22,11 @@ export function QuotationQuestion({
   onChoose: (choiceIndex: number) => void;
 }): ReactElement {
   const { t } = useTranslation('games');
-  const { pieceScale, gutter, height, isLargeText, isTwoPane } = useGameLayout();
+  const { pieceScale, height, isLargeText, isTwoPane } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
-  // Without spare height, the drawing is only the bubble's tail.
-  const drawingHeight = height >= MIN_HEIGHT_FOR_MEDALLION && !isLargeText ? 128 : 18;
   return (
     <View style={styles.question}>
-      <Entrance effect="zoom" style={[styles.bubble, { padding: gutter * 1.25 }]}>
+      <SpeechBubble scale={pieceScale} hasMedallion={height >= MIN_HEIGHT_FOR_MEDALLION && !isLargeText}>
         <AppText variant="overline" align="center" color={memberColors.violet}>
           {t('quotation.source', { book })}
         </AppText>
@@ -42,17 +38,7 @@ export function QuotationQuestion({
           align="center"
           testID="quotation"
         />
-      </Entrance>
-      <Svg
-        width={140 * pieceScale}
-        height={drawingHeight * pieceScale}
-        viewBox={`0 0 140 ${drawingHeight}`}
-        style={styles.speaker}
-        aria-hidden
-      >
-        <Path d="M28 0H62Q56 8 60 17Q40 14 28 0Z" fill={colors.scriptPage} />
-        <QuestionMedallion x={70} y={68} />
-      </Svg>
+      </SpeechBubble>
       <View style={styles.choices}>
         {round.choices.map((choice, index) => (
           <Touchable
@@ -65,7 +51,7 @@ export function QuotationQuestion({
               {
                 width: isLargeText && !isTwoPane ? '100%' : '45%',
                 minHeight: (sizes.touchTarget + spacing.md) * pieceScale,
-                backgroundColor: CHOICE_COLORS[index % CHOICE_COLORS.length],
+                backgroundColor: SPEAKER_CHOICE_COLORS[index],
               },
             ]}
           >
@@ -87,8 +73,6 @@ export function QuotationQuestion({
 
 const styles = StyleSheet.create({
   question: { alignSelf: 'center', width: '100%', maxWidth: 900 },
-  bubble: { gap: spacing.sm, borderRadius: radii.lg + spacing.sm, backgroundColor: colors.scriptPage },
-  speaker: { alignSelf: 'center', marginTop: -1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   choice: {
     flexGrow: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, getMemberColor, radii, sizes, spacing } from '../../../constants/theme';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useActiveFamily } from '../../../providers/FamilyContext';
+import { createSoloTeams } from '../../../rules/games/teams';
 import type { Member } from '../../../types/records';
 import { AppText } from '../../ui/AppText';
 import { Avatar } from '../../ui/Avatar';
@@ -54,7 +55,8 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
   // A child who cannot read cannot take a turn at unscrambling alone.
   const [prefersTurns, setPrefersTurns] = useState(previousTeams ? previousTeams.length > 1 : gameType !== 'word');
 
-  const playerIds = memberIds.filter((id) => selectedIds.includes(id));
+  const players = members.filter(({ id }) => selectedIds.includes(id));
+  const playerIds = players.map(({ id }) => id);
   const isEveryoneSelected = playerIds.length === members.length;
   const canTakeTurns = playerIds.length <= teamLimit;
   const isTakingTurns = prefersTurns && canTakeTurns;
@@ -67,7 +69,7 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
     <SetupLayout
       gameType={gameType}
       canStart={playerIds.length > 0}
-      onStart={() => onStart(isTakingTurns ? playerIds.map((id) => [id]) : [playerIds])}
+      onStart={() => onStart(isTakingTurns ? createSoloTeams(players) : [playerIds])}
     >
       <Section
         title={t('setup.players')}

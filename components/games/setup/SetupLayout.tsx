@@ -27,7 +27,8 @@ interface SetupLayoutProps {
 
 export function SetupLayout({ gameType, canStart, onStart, children }: SetupLayoutProps): ReactElement {
   const { t } = useTranslation('games');
-  const { isWide, isTablet, gutter } = useGameLayout();
+  const { isWide, isTablet, isTwoPane, isLargeText, gutter } = useGameLayout();
+  const hasRoomForArt = isTwoPane || !isLargeText;
   return (
     <GameFrame
       gameType={gameType}
@@ -36,8 +37,8 @@ export function SetupLayout({ gameType, canStart, onStart, children }: SetupLayo
     >
       <View style={[styles.panes, { gap: gutter }, isWide && styles.row]}>
         <View style={[{ gap: gutter }, isWide && styles.fill]}>
-          <GameArt gameType={gameType} style={styles.art} />
-          <AppText color={colors.nightText} align="center" style={isTablet && styles.largeInstructions}>
+          {hasRoomForArt && <GameArt gameType={gameType} style={styles.art} />}
+          <AppText color={colors.nightText} align="center" maxScale={1.4} style={isTablet && styles.largeInstructions}>
             {t(`instructions.${gameType}`, { points: POINTS_PER_QUIZ_WIN })}
           </AppText>
         </View>

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.scrim,
   },
-  placedOverlay: { backgroundColor: applyAlpha(colors.gold, 0.45) },
+  placedOverlay: { backgroundColor: applyAlpha(colors.gold, 0.25) },
   badge: {
     position: 'absolute',
     top: 0,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
-import { fitCardSize } from '../../../rules/games/cardGrid';
+import { fitCardGrid } from '../../../rules/games/cardGrid';
 import { isStoryComplete, sortCards } from '../../../rules/games/story';
 import type { StoryCard, StoryRound } from '../../../types/games';
 
@@ -17,31 +17,30 @@ export function SceneGrid({
   renderCard: (card: StoryCard) => ReactElement;
 }): ReactElement {
   const [area, handleLayout] = useMeasuredSize();
-  const cardSize = area && fitCardSize(area, round.cards.length, CARD_GAP);
+  const grid = area && fitCardGrid(area, round.cards.length, CARD_GAP);
   const cards = isStoryComplete(round) ? sortCards(round) : round.cards;
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      <View style={styles.cards}>
-        {cardSize &&
-          cards.map((card) => (
-            <View key={card.key} style={cardSize}>
+      {grid && (
+        <View style={[styles.cards, { width: grid.rowWidth }]}>
+          {cards.map((card) => (
+            <View key={card.key} style={grid.cardSize}>
               {renderCard(card)}
             </View>
           ))}
-      </View>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 260 },
+  area: { flexGrow: 1, minHeight: 260, alignItems: 'center', justifyContent: 'center' },
   // Absolute, so that the cards do not affect the area that sizes them.
   cards: {
     position: 'absolute',
-    inset: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     justifyContent: 'center',
     gap: CARD_GAP,
   },

@@ -24,6 +24,7 @@ function StoryTv(props: GameTvProps<StoryGame>): ReactElement {
   const round = getCurrentRound(props.game);
   return (
     <GameTvFrame {...props}>
+      {isStoryComplete(round) && <StarRating round={round} scale={2 * scale} />}
       <SceneGrid round={round} renderCard={(card) => <SceneCard round={round} card={card} scale={2.2 * scale} />} />
     </GameTvFrame>
   );
@@ -65,7 +66,7 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
           status={
             <>
               <Scoreboard game={game} teams={teams} activeTeamIndex={teamIndex} />
-              {isComplete ? <StarRating round={round} /> : <StoryStrip round={round} />}
+              {isComplete ? <StarRating round={round} scale={pieceScale} /> : <StoryStrip round={round} />}
               <Prompt text={prompt} />
             </>
           }

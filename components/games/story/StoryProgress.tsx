@@ -11,12 +11,15 @@ import { Entrance } from '../../ui/motion';
 import { SceneImage } from '../../ui/SceneImage';
 
 const SLOT_SIZE = 52;
+/** Five slots fit the sidebar of a phone in landscape. */
+const SIDEBAR_SLOT_SCALE = 0.56;
 const STAR_DELAY_MS = 220;
 
 /** Numbered slots that fill from left to right, so that the task needs no words. */
 export function StoryStrip({ round }: { round: StoryRound }): ReactElement {
-  const { pieceScale } = useGameLayout();
-  const size = SLOT_SIZE * pieceScale;
+  const { pieceScale, isShort } = useGameLayout();
+  const scale = isShort ? SIDEBAR_SLOT_SCALE : pieceScale;
+  const size = SLOT_SIZE * scale;
   return (
     <View aria-hidden style={styles.row}>
       {sortCards(round).map(({ key, scene, storyIndex }) => {
@@ -28,7 +31,7 @@ export function StoryStrip({ round }: { round: StoryRound }): ReactElement {
                 <SceneImage bookId={round.bookId} scene={scene} variant="small" style={StyleSheet.absoluteFill} />
               </Entrance>
             ) : (
-              <AppText variant="title" color={isNext ? colors.night : colors.nightText} fixedScale={pieceScale}>
+              <AppText variant="title" color={isNext ? colors.night : colors.nightText} fixedScale={scale}>
                 {storyIndex + 1}
               </AppText>
             )}
@@ -39,9 +42,8 @@ export function StoryStrip({ round }: { round: StoryRound }): ReactElement {
   );
 }
 
-export function StarRating({ round }: { round: StoryRound }): ReactElement {
+export function StarRating({ round, scale }: { round: StoryRound; scale: number }): ReactElement {
   const { t } = useTranslation('games');
-  const { pieceScale } = useGameLayout();
   const starCount = scoreStoryRound(round);
   return (
     <View accessible role="img" aria-label={t('scores.stars', { count: starCount })} style={styles.row}>
@@ -49,7 +51,7 @@ export function StarRating({ round }: { round: StoryRound }): ReactElement {
         <Entrance key={index} effect="zoom" delayMs={index * STAR_DELAY_MS}>
           <Icon
             name={index < starCount ? 'star' : 'star-outline'}
-            size={(SLOT_SIZE - spacing.xs) * pieceScale}
+            size={(SLOT_SIZE - spacing.xs) * scale}
             color={colors.gold}
           />
         </Entrance>

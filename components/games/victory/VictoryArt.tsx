@@ -9,11 +9,11 @@ import type { ResultLabel, TeamLabel } from '../../../hooks/useGameLabels';
 import { sortBy } from '../../../rules/collections';
 import { listFoundWords } from '../../../rules/games/word';
 import type { Game, WordGame } from '../../../types/games';
-import { AvatarStack } from '../../ui/Avatar';
 import { Entrance } from '../../ui/motion';
 import { GAME_ART_ASPECT_RATIO, GameArt } from '../art/GameArt';
 import { Ark, Cloud, EmblemShape, Lettering, Placed, RainbowBand, Trophy } from '../art/parts';
 import { drawSparkles, drawStar } from '../art/shapes';
+import { TeamAvatars } from '../TeamAvatars';
 
 export const VICTORY_CANVAS = { width: 320, height: 220 };
 
@@ -51,7 +51,7 @@ function Winners({
       delayMs={step * STEP_DELAY_MS}
       style={[styles.winners, { top: bottom * scale - avatarSize }]}
     >
-      <AvatarStack members={avatars.slice(0, 4)} size={avatarSize} />
+      <TeamAvatars avatars={avatars} size={avatarSize} />
     </Entrance>
   );
 }

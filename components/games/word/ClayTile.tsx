@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gameColors } from '../../../constants/gameTheme';
+import { colors } from '../../../constants/theme';
 import { AppText } from '../../ui/AppText';
 
 interface ClayTileProps {
@@ -27,6 +28,14 @@ export function ClayTile({ text, height, backgroundColor = gameColors.clay }: Cl
   );
 }
 
+export function EmptySlot({ size, isNext }: { size: number; isNext?: boolean }): ReactElement {
+  return (
+    <View style={[styles.slot, { width: size, height: size, borderRadius: size * 0.18 }, isNext && styles.nextSlot]} />
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderColor: gameColors.clayEdge },
+  slot: { borderWidth: 2, borderStyle: 'dashed', borderColor: gameColors.clayEdge },
+  nextSlot: { borderWidth: 3, borderStyle: 'solid', borderColor: colors.ember },
 });

@@ -5,9 +5,9 @@ import { colors, spacing } from '../../../constants/theme';
 import type { TeamLabel } from '../../../hooks/useGameLabels';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { AppText } from '../../ui/AppText';
-import { AvatarStack } from '../../ui/Avatar';
 import { Entrance } from '../../ui/motion';
 import { Prompt } from '../Prompt';
+import { TeamAvatars } from '../TeamAvatars';
 import { ClayTile } from './ClayTile';
 
 export interface IntermissionProps {
@@ -30,7 +30,7 @@ export function Intermission({
   const { pieceScale } = useGameLayout();
   return (
     <Entrance style={styles.intermission}>
-      {avatars && <AvatarStack members={avatars} size={72 * pieceScale} isOnNight />}
+      {avatars && <TeamAvatars avatars={avatars} size={72 * pieceScale} isOnNight />}
       <AppText
         variant="display"
         color={colors.nightText}

@@ -3,53 +3,55 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { gameColors } from '../../../constants/gameTheme';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
+import { useAudienceView } from '../../../hooks/useAudienceView';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { useTileInput } from '../../../hooks/useTileInput';
 import { useServices } from '../../../providers/ServicesContext';
+import { getCurrentRound, getRoundTeamIndex } from '../../../rules/games/rounds';
 import { canTakeHint, skipWord, submitWord, takeHint } from '../../../rules/games/word';
-import type { WordGame, WordPuzzle, WordRound } from '../../../types/games';
+import { clampValue } from '../../../rules/numbers';
+import type { WordGame, WordPuzzle } from '../../../types/games';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { Entrance } from '../../ui/motion';
 import { Touchable } from '../../ui/Touchable';
 import { GameButton } from '../GameButton';
+import type { PlayViewProps } from '../GameSession';
 import { Prompt } from '../Prompt';
-import { ClayTile } from './ClayTile';
+import { AnswerSlots } from './AnswerSlots';
+import { ClayTile, EmptySlot } from './ClayTile';
+import { PuzzleTv } from './WordTv';
 
 const TILE_SIZE = 56;
+const PORTRAIT_TABLET_TILE_SIZE = 112;
 
-function EmptySlot({ size, isNext }: { size: number; isNext?: boolean }): ReactElement {
-  return (
-    <View style={[styles.slot, { width: size, height: size, borderRadius: size * 0.18 }, isNext && styles.nextSlot]} />
-  );
-}
-
-interface PuzzleBoardProps {
-  round: WordRound;
+interface PuzzleBoardProps extends PlayViewProps<WordGame> {
   puzzle: WordPuzzle;
-  updateGame: (update: (game: WordGame) => WordGame) => void;
 }
 
-export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): ReactElement {
+export function PuzzleBoard({ game, teams, puzzle, updateGame }: PuzzleBoardProps): ReactElement {
   const { t } = useTranslation('games');
   const { playHaptic } = useServices();
-  const { pieceScale, width, gutter, isShort } = useGameLayout();
+  const { pieceScale, width, gutter, isShort, isTablet, isWide } = useGameLayout();
+  const round = getCurrentRound(game);
   const inputRef = useRef<TextInput>(null);
   const { placedIndexes, text, toggleTile, removeLastTile, setText } = useTileInput(puzzle, round.hintCount, (word) => {
     playHaptic(puzzle.answers.includes(word) ? 'success' : 'light');
-    updateGame((game) => submitWord(game, word));
+    updateGame((current) => submitWord(current, word));
   });
 
   const letters = [...puzzle.scramble];
   const isWrong = text.length === letters.length;
-  const tileSize = isShort ? sizes.touchTarget : TILE_SIZE * pieceScale;
+  const maxTileSize = isTablet && !isWide ? PORTRAIT_TABLET_TILE_SIZE : TILE_SIZE * pieceScale;
+  const singleRowTileSize = (width - 2 * gutter) / letters.length - spacing.sm;
+  const tileSize = isShort ? sizes.touchTarget : clampValue(singleRowTileSize, sizes.touchTarget, maxTileSize);
   const slotSize = Math.min(tileSize, (width - 2 * (gutter + spacing.sm)) / letters.length - spacing.xs);
   const gap = isShort ? spacing.sm : spacing.md * pieceScale;
 
-  function getFeedback(): string {
+  function getPrompt(): string {
     const outcome = round.outcomes.at(-1);
     if (isWrong) return t('word.wrong');
-    return outcome ? t(outcome.points > 0 ? 'word.solved' : 'word.skipped', outcome) : ' ';
+    return outcome ? t(outcome.points > 0 ? 'word.solved' : 'word.skipped', outcome) : t('word.unscramble');
   }
 
   /** Returns the focus to the input after a tap, so that tiles and keys can be mixed. */
@@ -58,10 +60,23 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
     inputRef.current?.focus();
   }
 
+  const prompt = getPrompt();
+  useAudienceView(
+    <PuzzleTv
+      game={game}
+      teams={teams}
+      activeTeamIndex={getRoundTeamIndex(game)}
+      prompt={prompt}
+      puzzle={puzzle}
+      placedText={text}
+      placedIndexes={placedIndexes}
+    />,
+  );
+
   return (
     <View style={[styles.board, { gap }]}>
       <Entrance key={`${puzzle.key} ${isWrong}`} effect="zoom">
-        <Prompt text={getFeedback()} color={colors.gold} />
+        <Prompt text={prompt} color={colors.gold} />
       </Entrance>
       <View style={[styles.clueCard, { gap, paddingVertical: gap }]}>
         <AppText
@@ -73,19 +88,7 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
         >
           {puzzle.hint}
         </AppText>
-        <View style={styles.slots}>
-          {letters.map((_, index) =>
-            index < text.length ? (
-              <ClayTile
-                key={index}
-                text={text[index]}
-                height={slotSize}
-                backgroundColor={index < round.hintCount ? colors.gold : gameColors.clay}
-              />
-            ) : (
-              <EmptySlot key={index} size={slotSize} isNext={index === text.length} />
-            ),
-          )}
+        <AnswerSlots text={text} hintCount={round.hintCount} slotCount={letters.length} slotSize={slotSize}>
           {/* React Native delivers hardware keys only to a focused input, so an invisible one covers the slots. */}
           <TextInput
             ref={inputRef}
@@ -103,7 +106,7 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
             submitBehavior="submit"
             style={styles.input}
           />
-        </View>
+        </AnswerSlots>
       </View>
       <View style={styles.row}>
         {letters.map((letter, index) => {
@@ -153,13 +156,6 @@ export function PuzzleBoard({ round, puzzle, updateGame }: PuzzleBoardProps): Re
 
 const styles = StyleSheet.create({
   board: { justifyContent: 'center' },
-  slots: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-  },
   clueCard: {
     alignSelf: 'center',
     width: '100%',
@@ -168,8 +164,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.scriptPage,
   },
-  slot: { borderWidth: 2, borderStyle: 'dashed', borderColor: gameColors.clayEdge },
-  nextSlot: { borderWidth: 3, borderStyle: 'solid', borderColor: colors.ember },
   input: { position: 'absolute', inset: 0, opacity: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

@@ -16,7 +16,6 @@ import {
   scoreWordRound,
 } from '../../../rules/games/word';
 import type { WordGame } from '../../../types/games';
-import { IconButton } from '../../ui/IconButton';
 import { GameButton, NextRoundButton } from '../GameButton';
 import type { PlayViewProps } from '../GameSession';
 import { PlayFrame } from '../PlayFrame';
@@ -25,7 +24,7 @@ import { Scoreboard } from '../Scoreboard';
 import { Intermission, type IntermissionProps } from './Intermission';
 import { PuzzleBoard } from './PuzzleBoard';
 import { SunTimer } from './SunTimer';
-import { WordTv } from './WordTv';
+import { IntermissionTv } from './WordTv';
 
 function RunningTimer({
   onElapse,
@@ -74,33 +73,28 @@ function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
 
   const intermission = describeIntermission();
   useAudienceView(
-    <WordTv
-      game={game}
-      teams={teams}
-      activeTeamIndex={teamIndex}
-      puzzle={isRunning ? puzzle : null}
-      title={intermission.title}
-      prompt={isRunning ? t('word.unscramble') : intermission.message}
-    />,
+    isRunning ? null : (
+      <IntermissionTv game={game} teams={teams} activeTeamIndex={teamIndex} intermission={intermission} />
+    ),
   );
 
   const startButton = (
     <GameButton
+      autoFocus
       icon="play"
       label={t(hasRoundStarted(round) ? 'word.resume' : 'word.go')}
       onPress={() => setIsPaused(false)}
     />
   );
+  // A player can still be typing when the round ends, and Enter must not skip its summary.
+  const nextButton = <NextRoundButton {...props} autoFocus={false} label={t('word.nextPlayer')} />;
   return (
     <PlayFrame
       game={game}
       phaseKey={`${isRunning}`}
       onEnd={endGame}
-      onInterrupt={pauseRound}
-      headerControls={
-        isRunning && <IconButton variant="night" icon="pause" label={t('word.pause')} onPress={pauseRound} />
-      }
-      actions={puzzle ? isPaused && startButton : <NextRoundButton {...props} label={t('word.nextPlayer')} />}
+      onPause={isRunning ? pauseRound : undefined}
+      actions={puzzle ? isPaused && startButton : nextButton}
     >
       {isRunning && (
         <RunningTimer
@@ -116,11 +110,7 @@ function WordRoundView(props: PlayViewProps<WordGame>): ReactElement {
           </>
         }
       >
-        {isRunning ? (
-          <PuzzleBoard round={round} puzzle={puzzle} updateGame={updateGame} />
-        ) : (
-          <Intermission {...intermission} />
-        )}
+        {isRunning ? <PuzzleBoard {...props} puzzle={puzzle} /> : <Intermission {...intermission} />}
       </PlayLayout>
     </PlayFrame>
   );

@@ -1,0 +1,45 @@
+import { expect, getButton, launchApp, test } from './support/app';
+import { buildGameLaunch, endGameEarly, pressButtons } from './support/games';
+
+// These tests also exercise the games' animations, which the others skip.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+test('keyboard focus follows the phases of the quiz', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  await getButton(page, 'Start').press('Enter');
+  await expect(page.getByText('Lions, pick a question')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, / for 100$/).first()).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Show choices')).toBeFocused();
+
+  await getButton(page, 'Right').press('Enter');
+  await expect(getButton(page, 'Next question')).toBeFocused();
+
+  await endGameEarly(page);
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Done')).toBeFocused();
+});
+
+test('keyboard focus follows the rounds of Who said it?', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('whoSaid'));
+  await pressButtons(page, 'Start');
+  const firstChoice = page.getByTestId('speaker-choice').first();
+  await firstChoice.press('Enter');
+  await expect(getButton(page, 'Next')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(firstChoice).toBeFocused();
+});
+
+test('the word game focuses Go!, and then its answer field', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('word'));
+  await getButton(page, 'Start').press('Enter');
+  await expect(getButton(page, 'Go!')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Your answer')).toBeFocused();
+});
