@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { radii } from '../../constants/theme';
 import { useGameOverview, type GameOverview } from '../../hooks/useGameQueries';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
 import type { Game } from '../../types/games';
 import type { GameType } from '../../types/records';
-import { Card } from '../ui/Card';
 import { Skeleton } from '../ui/Skeleton';
 import { ErrorMessage } from '../ui/StatusMessage';
-import { GameFrame } from './GameFrame';
 import { GameSession, type GameSessionOptions } from './GameSession';
 import { QuizPlay } from './quiz/QuizPlay';
 import { QuotationPlay } from './quotation/QuotationPlay';
@@ -69,14 +66,8 @@ export function GameScreen({ gameType }: { gameType: GameType }): ReactElement {
   const { data: overview, hasError, reload } = useGameOverview({ isRefreshedByGames: false });
   if (overview) return <LoadedGameScreen gameType={gameType} overview={overview} />;
   return (
-    <GameFrame gameType={gameType} phaseKey="loading">
-      {hasError ? (
-        <Card>
-          <ErrorMessage onRetry={reload} />
-        </Card>
-      ) : (
-        <Skeleton height={220} count={2} radius={radii.lg} />
-      )}
-    </GameFrame>
+    <SetupLayout gameType={gameType}>
+      {hasError ? <ErrorMessage onRetry={reload} /> : <Skeleton height={56} count={4} />}
+    </SetupLayout>
   );
 }

@@ -20,7 +20,9 @@ export interface GameTvProps<State extends Game = Game> {
 function TvScoreboard({ game, teams, activeTeamIndex }: GameTvProps): ReactElement {
   const { scale } = useTvMetrics();
   const scores = computeScores(game);
-  const teamStyle = { gap: 12 * scale, padding: 8 * scale, paddingRight: 26 * scale };
+  // An equal limit, so that a long name does not truncate a short one.
+  const maxWidth = `${94 / teams.length}%` as const;
+  const teamStyle = { maxWidth, gap: 12 * scale, padding: 8 * scale, paddingRight: 26 * scale };
   return (
     <View style={[styles.scoreboard, { gap: 16 * scale }]}>
       {teams.map(({ name, avatars }, teamIndex) => {
@@ -64,7 +66,6 @@ const styles = StyleSheet.create({
   main: { justifyContent: 'center' },
   scoreboard: { flexDirection: 'row', justifyContent: 'center' },
   team: {
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.full,

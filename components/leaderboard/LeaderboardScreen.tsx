@@ -47,22 +47,28 @@ export function LeaderboardScreen(): ReactElement {
   const { data: scores, hasError, reload } = useMemberScores();
   // The calendar and the badges are most of the screen's views, so the ranking paints first.
   const areDetailsShown = useDeferredValue(scores !== undefined);
-  const placeholder = hasError ? (
-    <ErrorMessage onRetry={reload} />
-  ) : (
-    <Skeleton height={300} count={2} radius={radii.lg} />
-  );
+  const header = <TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />;
+  if (hasError) {
+    return (
+      <Screen header={header}>
+        <ErrorMessage onRetry={reload} />
+      </Screen>
+    );
+  }
+  const placeholder = <Skeleton height={300} count={2} radius={radii.lg} />;
   return (
-    <Screen header={<TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />}>
+    <Screen header={header}>
       <TwoPane
         startFraction={0.56}
         start={scores ? <Ranking scores={scores} /> : placeholder}
         end={
-          areDetailsShown && (
+          areDetailsShown ? (
             <>
               <StreakOverview />
               <NextAchievement />
             </>
+          ) : (
+            placeholder
           )
         }
       />

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
-  step: { flex: 1, maxWidth: 112, alignItems: 'center', gap: spacing.xs },
+  step: { flex: 1, maxWidth: 148, alignItems: 'center', gap: spacing.xs },
   avatars: { flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'center', alignSelf: 'stretch' },
   avatar: { borderWidth: 2, borderColor: colors.gold },
   name: { maxWidth: '100%' },

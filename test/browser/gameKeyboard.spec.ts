@@ -1,5 +1,5 @@
 import { expect, getButton, launchApp, test } from './support/app';
-import { buildGameLaunch, endGameEarly, pressButtons } from './support/games';
+import { buildGameLaunch, endGameEarly, listStoryCardNames, pressButtons } from './support/games';
 
 // These tests also exercise the games' animations, which the others skip.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -42,4 +42,14 @@ test('the word game focuses Go!, and then its answer field', async ({ page }) =>
 
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Your answer')).toBeFocused();
+});
+
+test('a picture of Story order keeps the keyboard focus when it is placed', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('storyOrder'));
+  await pressButtons(page, 'Start');
+  const [firstName] = await listStoryCardNames(page);
+  await getButton(page, firstName).press('Enter');
+  const placedCard = getButton(page, /^Picture 1:/);
+  await expect(placedCard).toBeEnabled();
+  await expect(placedCard).toBeFocused();
 });

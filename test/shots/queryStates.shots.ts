@@ -9,6 +9,9 @@ const SCREENS = [
   { feature: 'stage', path: '/perform', table: 'sessions' },
   { feature: 'map', path: '/map', table: 'unlocks' },
   { feature: 'treasures', path: '/treasures', table: 'unlocks' },
+  { feature: 'games-hub', path: '/games', table: 'games_in_progress' },
+  { feature: 'games-setup', path: '/play/word', table: 'games_in_progress' },
+  { feature: 'leaderboard', path: '/leaderboard', table: 'point_entries' },
 ];
 
 for (const { feature, path, table } of SCREENS) {

@@ -16,6 +16,8 @@ import { UnavailableMessage } from '../UnavailableMessage';
 import { GameCard, HeroGameCard, type GameStatus } from './GameCard';
 import { ResultList } from './ResultList';
 
+const CARD_PANE_FRACTION = 0.62;
+
 function getGameStatus({ availability, gamesInProgress }: GameOverview, gameType: GameType): GameStatus {
   if (gamesInProgress.some((game) => game.gameType === gameType)) return 'resume';
   return availability.teamLimits[gameType] > 0 ? 'play' : 'locked';
@@ -53,7 +55,7 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
 
   return isWide && hasHero ? (
     <TwoPane
-      startFraction={0.62}
+      startFraction={CARD_PANE_FRACTION}
       start={cards}
       end={
         <>
@@ -71,6 +73,18 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
   );
 }
 
+function HubSkeleton(): ReactElement {
+  const { isWide, isTablet } = useGameLayout();
+  return (
+    <TwoPane
+      isStacked={!(isWide && isTablet)}
+      startFraction={CARD_PANE_FRACTION}
+      start={<Skeleton height={isTablet ? 310 : 240} count={2} radius={radii.lg} />}
+      end={<Skeleton height={260} />}
+    />
+  );
+}
+
 export function GamesScreen(): ReactElement {
   const { t } = useTranslation(['games', 'common']);
   const { data: overview, hasError, reload } = useGameOverview({ isRefreshedByGames: true });
@@ -78,7 +92,7 @@ export function GamesScreen(): ReactElement {
     <Screen hasTabBar>
       <TitleBar overline={t('hub.overline')} title={t('common:screens.games')} />
       {hasError && <ErrorMessage onRetry={reload} />}
-      {!hasError && !overview && <Skeleton height={260} count={2} radius={radii.lg} />}
+      {!hasError && !overview && <HubSkeleton />}
       {overview && <Hub overview={overview} />}
     </Screen>
   );

@@ -29,6 +29,8 @@ export function SetupLayout({ gameType, canStart, onStart, children }: SetupLayo
   const { t } = useTranslation('games');
   const { isWide, isTablet, isTwoPane, isLargeText, gutter } = useGameLayout();
   const hasRoomForArt = isTwoPane || !isLargeText;
+  // On a phone, a locked game's explanation takes the space of its instructions.
+  const hasInstructions = isTwoPane || onStart !== undefined;
   return (
     <GameFrame
       gameType={gameType}
@@ -38,9 +40,16 @@ export function SetupLayout({ gameType, canStart, onStart, children }: SetupLayo
       <View style={[styles.panes, { gap: gutter }, isWide && styles.row]}>
         <View style={[{ gap: gutter }, isWide && styles.fill]}>
           {hasRoomForArt && <GameArt gameType={gameType} style={styles.art} />}
-          <AppText color={colors.nightText} align="center" maxScale={1.4} style={isTablet && styles.largeInstructions}>
-            {t(`instructions.${gameType}`, { points: POINTS_PER_QUIZ_WIN })}
-          </AppText>
+          {hasInstructions && (
+            <AppText
+              color={colors.nightText}
+              align="center"
+              maxScale={1.4}
+              style={isTablet && styles.largeInstructions}
+            >
+              {t(`instructions.${gameType}`, { points: POINTS_PER_QUIZ_WIN })}
+            </AppText>
+          )}
         </View>
         <View style={[styles.panel, { padding: gutter }, isWide && styles.fill]}>{children}</View>
       </View>

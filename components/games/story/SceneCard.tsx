@@ -59,6 +59,8 @@ export function SceneButton({ onPress, ...cardProps }: SceneCardProps & { onPres
   const isPlaced = storyIndex < placedCount;
 
   function handlePress(): void {
+    // A placed card is not `disabled`, because that would drop the keyboard focus.
+    if (isPlaced) return;
     if (storyIndex !== placedCount) {
       shakeOffset.set(withSequence(...SHAKE_OFFSETS.map((offset) => withTiming(offset, { duration: 60 }))));
     }
@@ -72,7 +74,6 @@ export function SceneButton({ onPress, ...cardProps }: SceneCardProps & { onPres
         aria-label={
           isPlaced ? t('story.placedCard', { number: storyIndex + 1, title }) : t('story.card', { title, alt })
         }
-        disabled={isPlaced}
         allowRepeat
         onPress={handlePress}
         style={styles.fill}

@@ -45,7 +45,7 @@ export async function chooseRightSpeaker(page: Page) {
 
 /** The accessible names of the unplaced pictures, in story order. */
 export async function listStoryCardNames(page: Page) {
-  await expect(page.getByTestId('story-card').first()).toBeEnabled();
+  await expect(page.getByTestId('story-card').first()).toHaveAccessibleName(/^(?!Picture \d)/);
   const names = await page.getByTestId('story-card').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
   return packs
     .flatMap(({ scenes }) => scenes.map(({ title, alt }) => `${title}. ${alt}`))
