@@ -52,6 +52,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright requires an object pattern as a fixture's first parameter, even an empty one.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
