@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../providers/ServicesContext';
 import type { ChangeTopic, Services } from '../types/services';
 
@@ -18,14 +18,21 @@ export interface QueryResult<Data> {
   reload: () => Promise<void>;
 }
 
-/** Loads `query` and refreshes it on its topics. While `isEnabled` is false, a change only marks it stale. */
-export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, isEnabled = true): QueryResult<Data> {
+interface ScreenFocus {
+  isFocused(): boolean;
+  addListener(eventName: 'focus', listener: () => void): () => void;
+}
+
+const isHidden = (screen?: ScreenFocus): boolean => screen?.isFocused() === false;
+
+/** Loads `query` and refreshes it on its topics. While `screen` is hidden, a change only marks it stale. */
+export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, screen?: ScreenFocus): QueryResult<Data> {
   const services = useServices();
   const serializedKey = JSON.stringify(query.key);
   const [result, setResult] = useState<{ serializedKey: string; data?: Data; hasError: boolean }>();
   const latestQuery = useRef(query);
   const latestRequestId = useRef(0);
-  const freshKey = useRef<string | null>(null);
+  const isStale = useRef(false);
 
   useEffect(() => {
     latestQuery.current = query;
@@ -33,25 +40,32 @@ export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, isEnabled = 
 
   const reload = useCallback(async (): Promise<void> => {
     const requestId = ++latestRequestId.current;
-    freshKey.current = serializedKey;
+    isStale.current = false;
     try {
       const data = await latestQuery.current.load(services);
-      if (requestId === latestRequestId.current) setResult({ serializedKey, data, hasError: false });
+      if (requestId !== latestRequestId.current) return;
+      const showData = (): void => setResult({ serializedKey, data, hasError: false });
+      // A transition yields to taps on the visible screen.
+      if (isHidden(screen)) startTransition(showData);
+      else showData();
     } catch (error) {
       if (requestId !== latestRequestId.current) return;
       console.warn(`Query ${serializedKey} failed`, error);
-      freshKey.current = null;
+      isStale.current = true;
       setResult({ serializedKey, hasError: true });
     }
-  }, [serializedKey, services]);
+  }, [screen, serializedKey, services]);
 
   useEffect(() => {
-    if (isEnabled && freshKey.current !== serializedKey) void reload();
+    void reload();
     return services.events.subscribe(latestQuery.current.topics, () => {
-      if (isEnabled) void reload();
-      else freshKey.current = null;
+      if (isHidden(screen)) isStale.current = true;
+      else void reload();
     });
-  }, [isEnabled, reload, serializedKey, services]);
+  }, [reload, screen, services]);
+
+  // A listener, unlike `useIsFocused`, does not render the screen again each time it is shown or hidden.
+  useEffect(() => screen?.addListener('focus', () => isStale.current && void reload()), [reload, screen]);
 
   const currentResult = result?.serializedKey === serializedKey ? result : undefined;
   return { data: currentResult?.data, hasError: currentResult?.hasError ?? false, reload };
@@ -59,5 +73,5 @@ export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, isEnabled = 
 
 /** `useSubscribedQuery` for a screen: a hidden screen refreshes only when it is next shown. */
 export function useServiceQuery<Data>(query: ServiceQuery<Data>): QueryResult<Data> {
-  return useSubscribedQuery(query, useIsFocused());
+  return useSubscribedQuery(query, useNavigation<ScreenFocus>());
 }

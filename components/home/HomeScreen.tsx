@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
@@ -9,6 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import type { QueryResult } from '../../hooks/useServiceQuery';
 import { useLocalHour, useToday } from '../../hooks/useToday';
 import { useActiveFamily } from '../../providers/FamilyContext';
+import { useLaunchStore } from '../../providers/launchStore';
 import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -85,6 +86,8 @@ export function HomeScreen(): ReactElement {
   const { data: totals } = useHomeTotals();
   const hero = <HeroSlot query={query} />;
   const details = query.data && <ReadingDetails reading={query.data} />;
+  const isHomeReady = query.data !== undefined;
+  useEffect(() => useLaunchStore.setState({ isHomeReady }), [isHomeReady]);
 
   return (
     <Screen hasTabBar>

@@ -8,4 +8,5 @@ export function TabScene({ children }: PropsWithChildren): ReactElement {
   return <View style={[styles.scene, !isFocused && Platform.OS === 'web' && styles.hidden]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { display: 'none' } });
+// `display: 'none'` would discard the layout, which a device keeps.
+const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { visibility: 'hidden' } });
