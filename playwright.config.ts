@@ -17,7 +17,7 @@ function findChromium(...commands: string[]): string {
 }
 
 // Full Chromium starts its own interface for every test, and emulates a GPU where there is none.
-const testLaunchOptions = {
+export const testLaunchOptions = {
   executablePath: findChromium('chromium-headless-shell', 'chromium'),
   args: ['--disable-gpu', '--disable-software-rasterizer'],
 };
