@@ -2,12 +2,12 @@ import { useFocusEffect } from 'expo-router';
 import { startTransition, useCallback, useState } from 'react';
 import { useLaunchStore } from '../providers/launchStore';
 
-const PRELOAD_INTERVAL_MS = 150;
+const PRELOAD_INTERVAL_MS = 120;
 
-/** Counts from 1 to `tabCount` while the tabs are shown, so that each is mounted after launch but before its first tap. */
+/** Counts up to `tabCount` while the tabs are shown, so that each is mounted after launch but before its first tap. */
 export function usePreloadedTabCount(tabCount: number): number {
   const isHomeReady = useLaunchStore((state) => state.isHomeReady);
-  const [preloadedCount, setPreloadedCount] = useState(1);
+  const [preloadedCount, setPreloadedCount] = useState(0);
   useFocusEffect(
     useCallback(() => {
       if (!isHomeReady || preloadedCount === tabCount) return;

@@ -6,6 +6,7 @@ import type { RenderWindow } from '../../hooks/useMapCamera';
 import { getDistance, traceOpenCurve } from '../../rules/map/geometry';
 import type { MapJourney } from '../../rules/map/journeys';
 import type { Position } from '../../types/map';
+import { COMPOSITED_LAYER_STYLE } from './compositing';
 import { getJourneyColor } from './mapStyle';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -46,7 +47,7 @@ export function JourneyLayer({
   const height = bounds.bottom - bounds.top;
   const transform = [{ translateX: bounds.left }, { translateY: bounds.top }, { scale: 1 / scale }];
   return (
-    <View style={[styles.layer, { width: width * scale, height: height * scale, transform }]}>
+    <View style={[styles.layer, COMPOSITED_LAYER_STYLE, { width: width * scale, height: height * scale, transform }]}>
       <Svg width="100%" height="100%" viewBox={`${bounds.left} ${bounds.top} ${width} ${height}`}>
         {startedJourneys.map((journey) => (
           <G

@@ -92,7 +92,7 @@ export function MapCanvas({
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.canvas}>
             <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
-              <Animated.View style={[styles.art, zoomStyle]}>
+              <Animated.View style={[styles.art, COMPOSITED_LAYER_STYLE, zoomStyle]}>
                 {selectTileLevels(renderWindow.scale).map((level, index) => (
                   // The overview stays whole, so that a fast pan never outruns the art.
 

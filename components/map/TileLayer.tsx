@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../providers/ServicesContext';
 import { getPixelsPerUnit, listTiles, TILE_PIXEL_HEIGHT, TILE_PIXEL_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Tile, TileLevel } from '../../types/map';
+import { COMPOSITED_LAYER_STYLE } from './compositing';
 
 const TileImage = memo(function TileImage({ id, column, row }: Omit<Tile, 'bounds'>): ReactElement {
   const { collection } = useServices();
@@ -21,7 +22,7 @@ const TileImage = memo(function TileImage({ id, column, row }: Omit<Tile, 'bound
 /** The tiles of `level` that overlap `bounds`, at one point per map unit. */
 export function TileLayer({ level, bounds }: { level: TileLevel; bounds: Bounds }): ReactElement {
   return (
-    <View style={[styles.layer, { transform: [{ scale: 1 / getPixelsPerUnit(level) }] }]}>
+    <View style={[styles.layer, COMPOSITED_LAYER_STYLE, { transform: [{ scale: 1 / getPixelsPerUnit(level) }] }]}>
       {listTiles(level, bounds).map(({ id, column, row }) => (
         <TileImage key={id} id={id} column={column} row={row} />
       ))}

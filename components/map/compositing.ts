@@ -1,6 +1,9 @@
 import { PixelRatio, Platform, type ViewStyle } from 'react-native';
 
-/** A device moves a view without repainting it. A browser does so only when told that the transform will change. */
+/**
+ * A device moves a view without repainting it. A browser does so only when told that the transform will change, and
+ * resamples each nested scale in a pass of its own unless that view has this style too.
+ */
 export const COMPOSITED_LAYER_STYLE = Platform.select<ViewStyle>({ web: { willChange: 'transform' } });
 
 const PIXEL_RATIO = PixelRatio.get();
