@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useAudienceStore } from '../../providers/audienceStore';
 import { ServicesContext, useServices } from '../../providers/ServicesContext';
+import { AudienceErrorBoundary } from './AudienceErrorBoundary';
 import { IdleCard } from './IdleCard';
 import { TvSurface } from './TvSurface';
 
 function AudienceView(): ReactElement {
   const view = useAudienceStore(({ views }) => views.at(-1));
-  return <TvSurface>{view ?? <IdleCard />}</TvSurface>;
+  return <TvSurface>{view ? <AudienceErrorBoundary view={view} /> : <IdleCard />}</TvSurface>;
 }
 
 /** Registers the external display's React root. It renders nothing on the device. */
