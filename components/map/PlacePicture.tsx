@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { applyAlpha, colors } from '../../constants/theme';
 import { useServices } from '../../providers/ServicesContext';
-import { getDeepestLevel, toMapPosition } from '../../rules/map/tiles';
+import { TILE_LEVELS, toMapPosition } from '../../rules/map/tiles';
 import type { Place } from '../../types/pack';
 import { Icon } from '../ui/Icon';
 import { MapDetail } from './MapDetail';
+
+/** Far enough out to show a coast or a river, and the deepest level that covers the whole map. */
+const DETAIL_LEVEL = TILE_LEVELS[2];
 
 interface PlacePictureProps {
   place: Pick<Place, 'x' | 'y' | 'artId'>;
@@ -15,13 +18,12 @@ interface PlacePictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A close view of the map around `place`, under its drawing or else a pin. */
+/** The map around `place`, under its drawing or else a pin. */
 export function PlacePicture({ place, pinSize = 40, style }: PlacePictureProps): ReactElement {
   const { collection } = useServices();
-  const position = toMapPosition(place);
   return (
     <View aria-hidden style={[styles.picture, style]}>
-      <MapDetail center={position} level={getDeepestLevel(position)} />
+      <MapDetail center={toMapPosition(place)} level={DETAIL_LEVEL} />
       {place.artId ? (
         <View style={styles.scrim}>
           <Image

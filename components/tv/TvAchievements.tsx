@@ -23,10 +23,10 @@ export function TvAchievements({ achievements }: { achievements: EarnedAchieveme
           key={getAchievementId(achievement)}
           effect="zoom"
           delayMs={(index + 1) * BADGE_INTERVAL_MS}
-          style={[styles.badge, { width: 220 * scale }]}
+          style={[styles.badge, { maxWidth: 220 * scale }]}
         >
-          <Badge achievement={achievement} size={160 * scale} />
-          <TvText variant="strong" fontSize={28} align="center">
+          <Badge achievement={achievement} size={140 * scale} />
+          <TvText variant="strong" fontSize={26} align="center">
             {formatAchievementTitle(t, achievement)}
           </TvText>
         </Entrance>
@@ -37,5 +37,5 @@ export function TvAchievements({ achievements }: { achievements: EarnedAchieveme
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', justifyContent: 'center' },
-  badge: { alignItems: 'center' },
+  badge: { flex: 1, alignItems: 'center' },
 });

@@ -34,6 +34,8 @@ const COMPACT_LABEL_SIZES: LabelSizes = { speaker: 26, detail: 24 };
 
 const PREVIOUS_LINE_ROW_COUNT = 2;
 const PREVIOUS_LINE_SPACING = 88;
+/** Kept clear above and below the lines together, unless the labels have to shrink. */
+const LINES_MARGIN = 48;
 /** In a browser, a row that holds small capitals is a few pixels taller. */
 const SMALL_CAPS_ALLOWANCE = 16;
 /** Keeps the line larger than its labels on a phone, where they stop at the minimum font size. */
@@ -124,13 +126,14 @@ export function computeTvScriptLayout(text: TvScriptText, metrics: TvMetrics, te
   const scaleLineSize = (size: number): number => size * Math.max(scale, MIN_LINE_SCALE);
   const maxFontSize = scaleLineSize(TV_SIZES.line * textScale);
   const smallestLayout = { previousLineHeight: 0, labelSizes: COMPACT_LABEL_SIZES };
+  const margin = LINES_MARGIN * scale;
   const candidates = [
-    { previousLineHeight, labelSizes: REGULAR_LABEL_SIZES, minFontSize: scaleLineSize(COMFORTABLE_LINE_SIZE) },
-    { previousLineHeight: 0, labelSizes: REGULAR_LABEL_SIZES, minFontSize: scaleLineSize(TV_SIZES.minLine) },
-    { ...smallestLayout, minFontSize: SMALLEST_LINE_FONT_SIZE },
+    { previousLineHeight, labelSizes: REGULAR_LABEL_SIZES, margin, minFontSize: scaleLineSize(COMFORTABLE_LINE_SIZE) },
+    { previousLineHeight: 0, labelSizes: REGULAR_LABEL_SIZES, margin, minFontSize: scaleLineSize(TV_SIZES.minLine) },
+    { ...smallestLayout, margin: 0, minFontSize: SMALLEST_LINE_FONT_SIZE },
   ];
-  for (const { minFontSize, ...layout } of candidates) {
-    const height = computeFreeHeight(text, metrics, layout.labelSizes) - layout.previousLineHeight;
+  for (const { minFontSize, margin: linesMargin, ...layout } of candidates) {
+    const height = computeFreeHeight(text, metrics, layout.labelSizes) - layout.previousLineHeight - linesMargin;
     const lineFontSize = fitFontSize(text.line, { width, height, minFontSize, maxFontSize });
     if (lineFontSize !== null) return { ...layout, lineFontSize, previousLine };
   }

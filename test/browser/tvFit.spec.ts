@@ -1,9 +1,9 @@
 import { findLineNote } from '../../rules/casting';
 import { computeScriptPaneWidth } from '../../rules/stage/tvLayout';
 import { computeTvMetrics } from '../../rules/stage/tvMetrics';
-import { readBuiltPack, readPackIndex } from '../support/builtPacks';
+import { readBuiltPack, readChapterLines, readPackIndex } from '../support/builtPacks';
 import { expect, getButton, launchApp, test } from './support/app';
-import { buildStageLaunch, getCurrentLine, openTvWindow } from './support/stage';
+import { buildStageLaunch, closeCurtain, getCurrentLine, openTvWindow } from './support/stage';
 
 const DISPLAY_SIZES = [
   { width: 1280, height: 720 },
@@ -49,7 +49,8 @@ function listLayoutViolations() {
     if (Math.min(...margins) < 0.0499) violations.push(`outside the margin: ${text}`);
     if (getFontSize(parentElement) < 24) violations.push(`under 24 px: ${text}`);
   }
-  if (getFontSize(document.querySelector('[data-testid="current-line"]')) < 48) violations.push('line under 48 px');
+  const currentLine = document.querySelector('[data-testid="current-line"]');
+  if (currentLine && getFontSize(currentLine) < 48) violations.push('line under 48 px');
   for (const element of document.querySelectorAll('[data-testid="tv-script"] div')) {
     const isOverflowing =
       element.scrollHeight > element.clientHeight + 1 || element.scrollWidth > element.clientWidth + 1;
@@ -87,3 +88,13 @@ for (const line of new Set([...longestLines, ...fullestLines])) {
     await expectLineToFit(page, line);
   });
 }
+
+test('the Curtain with three badges and the longest names fits a 4:3 display', async ({ page }) => {
+  await launchApp(page, { ...buildStageLaunch('RUT', 1, readChapterLines('RUT', 1).length - 2), sample: 'longNames' });
+  const tvPage = await openTvWindow(page);
+  await tvPage.setViewportSize({ width: 1440, height: 1080 });
+  await getButton(page, 'Next').click();
+  await closeCurtain(page);
+  await expect(tvPage.getByText('First chapter')).toBeVisible();
+  expect(await tvPage.evaluate(listLayoutViolations)).toEqual([]);
+});
