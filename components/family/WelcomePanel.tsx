@@ -20,12 +20,14 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
         isTablet && isSidePane && styles.tallPane,
       ]}
     >
-      <FocusedImage source={tentPicture} focus={[0.5, 0.76]} style={StyleSheet.absoluteFill} />
+      <FocusedImage source={tentPicture} focus={[0.5, isTwoPane ? 0.76 : 0.95]} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={gradients.pictureShade} style={styles.shade} />
       <View>
-        <AppText variant="overline" color={colors.gold} align="center" maxScale={1.3}>
-          {t('setup.overline')}
-        </AppText>
+        {isTwoPane && (
+          <AppText variant="overline" color={colors.gold} align="center" maxScale={1.3}>
+            {t('setup.overline')}
+          </AppText>
+        )}
         <AppText
           variant="display"
           color={colors.nightText}
@@ -40,7 +42,7 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
       <AppText
         color={colors.nightText}
         align="center"
-        maxScale={isTablet ? 1.5 : 1.15}
+        maxScale={isTablet && isSidePane ? 1.5 : 1.15}
         style={!isTablet && styles.shortTagline}
       >
         {t('setup.tagline')}
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.night,
   },
   shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '26%' },
-  banner: { aspectRatio: 1.42 },
+  banner: { aspectRatio: 1.38 },
   pane: { flexGrow: 1 },
   tabletPanel: { minHeight: 480, padding: spacing.xl },
   tallPane: { paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xxl },

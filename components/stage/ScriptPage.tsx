@@ -22,7 +22,7 @@ const PAST_LINES_FRACTION = 0.24;
 const OPENING_FRACTION = 0.4;
 const SCENE_BREAK_HEIGHT = 72;
 const FADE_COLORS = {
-  top: [colors.scriptPage, applyAlpha(colors.scriptPage, 0)],
+  top: [colors.scriptPage, applyAlpha(colors.scriptPage, 0.9), applyAlpha(colors.scriptPage, 0)],
   bottom: [applyAlpha(colors.scriptPage, 0), colors.scriptPage],
 } as const;
 

@@ -14,13 +14,14 @@ import { PreviousLineButton } from './StageButtons';
 const CONTROL_HEIGHTS = { regular: 56, large: 80 };
 const LATER_READER_COUNT = 4;
 
-function UpNextStrip({ isTablet }: { isTablet: boolean }): ReactElement {
+function UpNextStrip({ isTablet, isLarge }: StageControlsProps): ReactElement {
   const { t } = useTranslation('stage');
   const { isLargeText } = useLayout();
   const { lines } = useLiveReading((state) => state.script);
   const position = useLiveReading((state) => state.position);
   const nextLine = lines.at(position + 1);
-  const laterLines = isTablet ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
+  const hasSpareWidth = isTablet && !isLarge && !isLargeText;
+  const laterLines = hasSpareWidth ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
   return (
     <View testID="up-next" style={styles.strip}>
       {(isTablet || !isLargeText) && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
@@ -60,7 +61,7 @@ export function StageControls({ isTablet, isLarge }: StageControlsProps): ReactE
       <ChapterProgress />
       <View style={styles.row}>
         <PreviousLineButton size={isLarge || isTablet ? height : undefined} />
-        {(isTablet || !isLarge) && <UpNextStrip isTablet={isTablet} />}
+        {(isTablet || !isLarge) && <UpNextStrip isTablet={isTablet} isLarge={isLarge} />}
         <Button
           label={t('next')}
           icon={isLarge ? 'play' : undefined}
