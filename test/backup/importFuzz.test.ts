@@ -5,6 +5,7 @@ import { ImportError } from '../../services/serviceError';
 import { createTestServices } from '../support/createTestServices';
 import { createEditedJsonArbitrary } from '../support/editedJson';
 import { finishReading } from '../support/readingActions';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 import { exportText, readFixtureExport } from './backupActions';
 
 const fixtureText = readFixtureExport();
@@ -51,6 +52,6 @@ it('can use and export again every edited file that it accepts', async () => {
     }
     parseExport(await exportText(services, familyId));
   });
-  await fc.assert(property, { seed: 9, numRuns: 200 });
+  await fc.assert(property.afterEach(yieldToTestRunner), { seed: 9, numRuns: 200 });
   expect(acceptedCount).toBeGreaterThan(20);
 });

@@ -4,6 +4,7 @@ import { validateMemberName } from '../../rules/names';
 import { ServiceError } from '../../services/serviceError';
 import { createTestServices } from '../support/createTestServices';
 import { buildMemberInput, createTestFamily, readChapter, startTestReading } from '../support/readingActions';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 import { dumpFamilyTables, exportText, GUEST, importText, startQuiz } from './backupActions';
 
 const DAY_MS = 86_400_000;
@@ -81,5 +82,5 @@ it('gives back the same records after export, erase and import', async () => {
 
     expect(await dumpFamilyTables(services)).toEqual(expectedTables);
   });
-  await fc.assert(property, { seed: 9, numRuns: 15 });
+  await fc.assert(property.afterEach(yieldToTestRunner), { seed: 9, numRuns: 15 });
 });

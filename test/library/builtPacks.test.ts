@@ -10,8 +10,10 @@ import { buildMemberInput, createTestFamily, listMemberPoints, readChapter } fro
 import { readPicture } from '../support/storageInspection';
 import { yieldToTestRunner } from '../support/yieldToTestRunner';
 
-it('plays every chapter of every built pack and finds every place and treasure', { timeout: 600_000 }, async () => {
+it('plays every chapter of every built pack and finds every place and treasure', async () => {
   const server = createPackHost(PACKS_DIRECTORY).listen(0, '127.0.0.1');
+  // An install blocks this process, so an idle timeout would close the socket just as the next download reuses it.
+  server.keepAliveTimeout = 0;
   onTestFinished(() => void server.close());
   await once(server, 'listening');
   const services = await createTestServices({

@@ -6,6 +6,7 @@ import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_INDEX_BYTES } 
 import { createEditedJsonArbitrary } from '../support/editedJson';
 import { buildPackArchive, describeArchive } from '../support/packBuilder';
 import { createTestFamily, readChapter } from '../support/readingActions';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 import { buildTobitPack, createLibraryFixture, getBook, tobitArchive } from './libraryFixture';
 
 const replaceFiles = (fileOverrides) => buildPackArchive(buildTobitPack(), fileOverrides);
@@ -123,7 +124,7 @@ describe('pack contents', () => {
       host.archives = [describeArchive(tobitArchive.pack, bytes)];
       expect([null, 'corrupt', 'tooLarge']).toContain(await library.installBook('TOB'));
     });
-    await fc.assert(property, { seed: 3, numRuns: 100 });
+    await fc.assert(property.afterEach(yieldToTestRunner), { seed: 3, numRuns: 100 });
   });
 
   it('plays or clearly refuses a pack.json with any one value changed', async () => {
@@ -141,7 +142,7 @@ describe('pack contents', () => {
       }
       await library.deleteBook('TOB');
     });
-    await fc.assert(property, { seed: 3, numRuns: 100 });
+    await fc.assert(property.afterEach(yieldToTestRunner), { seed: 3, numRuns: 100 });
     expect(acceptedCount).toBeGreaterThan(10);
   });
 });
@@ -169,7 +170,7 @@ describe('index', () => {
       host.responses['index.json'] = { kind: 'body', text };
       expect([null, 'corrupt']).toContain(await library.checkForUpdates());
     });
-    await fc.assert(property, { seed: 3, numRuns: 100 });
+    await fc.assert(property.afterEach(yieldToTestRunner), { seed: 3, numRuns: 100 });
   });
 
   it('refuses random JSON entries', async () => {
@@ -178,6 +179,6 @@ describe('index', () => {
       host.responses['index.json'] = { kind: 'body', text: `[${json}]` };
       expect(await library.checkForUpdates()).toBe('corrupt');
     });
-    await fc.assert(property, { seed: 3, numRuns: 100 });
+    await fc.assert(property.afterEach(yieldToTestRunner), { seed: 3, numRuns: 100 });
   });
 });

@@ -42,7 +42,7 @@ function buildVersion(version) {
   return buildPackArchive({ ...pack, lines });
 }
 
-it('keeps its invariants over 3,000 random actions', { timeout: 120_000 }, async () => {
+it('keeps its invariants over 3,000 random actions', async () => {
   let services = await createTestServices();
   const { familyId } = await createTestFamily(services);
   let sessionId = '';
