@@ -57,7 +57,7 @@ export function assembleAvailablePacks(
   for (const assembled of assembledBooks) {
     if (isRelease) assertBookComplete(assembled);
     if (isRelease || isAnnotatedEdition(assembled.book))
-      assertVersionRaised(assembled, releases[assembled.book.bookId]);
+      assertVersionRaised(assembled, releases[assembled.book.bookId], isRelease);
   }
   return { assembledBooks, notices };
 }

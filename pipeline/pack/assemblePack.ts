@@ -17,6 +17,8 @@ import { assignTreasures } from './treasures';
 export interface AssembledPack {
   pack: Pack;
   artSources: ArtSource[];
+  /** The `picture` field of each scene. */
+  pictureSources: string[];
 }
 
 /** Returns the glossary entries that `lines` use, and sets `words` on each line that has any. */
@@ -50,7 +52,8 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
 
   const scenes: Scene[] = [];
   const artSources: ArtSource[] = [];
-  for (const scene of chapters.flatMap((chapter) => chapter.scenes)) {
+  const compiledScenes = chapters.flatMap((chapter) => chapter.scenes);
+  for (const scene of compiledScenes) {
     const { svg, focus } = composeScenePicture(scene);
     scenes.push({
       id: scene.id,
@@ -88,5 +91,5 @@ export function assemblePack(book: Book, allBooks: Book[]): AssembledPack {
     quotations: chapters.flatMap((chapter) => chapter.quotations),
     puzzleWords: chapters.flatMap((chapter) => chapter.puzzleWords),
   };
-  return { pack, artSources };
+  return { pack, artSources, pictureSources: compiledScenes.map((scene) => scene.picture) };
 }

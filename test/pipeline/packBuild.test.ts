@@ -24,22 +24,28 @@ describe('assertVersionRaised', () => {
   const changePack = (change) => ({ ...assembled, pack: { ...assembled.pack, ...change } });
 
   it('accepts an unchanged book', () => {
-    expect(() => assertVersionRaised(assembled, release)).not.toThrow();
+    expect(() => assertVersionRaised(assembled, release, false)).not.toThrow();
   });
 
   it('rejects changed text under the released version', () => {
-    expect(() => assertVersionRaised(changePack({ summary: 'Changed.' }), release)).toThrow(/set version to/);
+    expect(() => assertVersionRaised(changePack({ summary: 'Changed.' }), release, false)).toThrow(/set version to/);
   });
 
-  it('rejects changed art under the released version', () => {
-    expect(() => assertVersionRaised({ ...assembled, artSources: assembled.artSources.slice(1) }, release)).toThrow(
+  it('rejects a changed picture under the released version', () => {
+    expect(() => assertVersionRaised({ ...assembled, pictureSources: ['desert'] }, release, false)).toThrow(
       /set version to/,
     );
   });
 
+  it('rejects a release of redrawn art under the released version', () => {
+    expect(() =>
+      assertVersionRaised({ ...assembled, artSources: assembled.artSources.slice(1) }, release, true),
+    ).toThrow(/set version to/);
+  });
+
   it('accepts a change under a higher version', () => {
     expect(() =>
-      assertVersionRaised(changePack({ summary: 'Changed.', version: release.version + 1 }), release),
+      assertVersionRaised(changePack({ summary: 'Changed.', version: release.version + 1 }), release, false),
     ).not.toThrow();
   });
 });
