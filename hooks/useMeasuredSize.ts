@@ -6,7 +6,10 @@ import type { Size } from '../types/size';
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
   const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    const { width, height } = layout;
+    if (width <= 0 || height <= 0) return;
+    // `onLayout` also fires when the view only moves, which needs no render.
+    setSize((previous) => (previous?.width === width && previous.height === height ? previous : { width, height }));
   }, []);
   return [size, handleLayout];
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAchievements } from '../../hooks/useLeaderboard';
+import type { QueryResult } from '../../hooks/useServiceQuery';
 import type { AchievementStatus } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
@@ -28,10 +29,15 @@ function AchievementSection({
   );
 }
 
-/** The achievements of one member, or of the family when `memberId` is null. */
-export function AchievementSections({ memberId }: { memberId: string | null }): ReactElement {
+interface AchievementSectionsProps {
+  query: QueryResult<AchievementStatus[]>;
+  /** Null shows the family's achievements. */
+  memberId: string | null;
+}
+
+export function AchievementSections({ query, memberId }: AchievementSectionsProps): ReactElement {
   const { t } = useTranslation('achievements');
-  const { data, hasError, reload } = useAchievements();
+  const { data, hasError, reload } = query;
   if (hasError) return <ErrorMessage onRetry={reload} />;
   if (!data) return <Skeleton height={190} count={2} />;
   const achievements = data.filter((achievement) => achievement.memberId === memberId);
@@ -41,4 +47,9 @@ export function AchievementSections({ memberId }: { memberId: string | null }): 
       <AchievementSection title={t('booksTitle')} achievements={achievements.filter(({ book }) => book !== null)} />
     </>
   );
+}
+
+export function MemberAchievements({ memberId }: { memberId: string }): ReactElement {
+  const query = useAchievements();
+  return <AchievementSections query={query} memberId={memberId} />;
 }

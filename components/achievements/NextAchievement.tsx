@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { illuminationColors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { useAchievements } from '../../hooks/useLeaderboard';
 import { findNearestAchievement } from '../../rules/achievements';
+import type { AchievementStatus } from '../../types/achievements';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -12,11 +12,10 @@ import { Section } from '../ui/Section';
 import { formatAchievementProgress, formatAchievementTitle } from './achievementLabels';
 import { Badge } from './Badge';
 
-export function NextAchievement(): ReactElement | null {
+export function NextAchievement({ achievements }: { achievements: AchievementStatus[] }): ReactElement | null {
   const { t } = useTranslation('achievements');
   const { isLargeText } = useLayout();
-  const { data = [] } = useAchievements();
-  const achievement = findNearestAchievement(data);
+  const achievement = findNearestAchievement(achievements);
   if (!achievement) return null;
   const title = formatAchievementTitle(t, achievement);
   return (

@@ -1,8 +1,8 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
-import { useMemberScores } from '../../hooks/useLeaderboard';
+import { useAchievements, useMemberScores } from '../../hooks/useLeaderboard';
 import { rankMembers } from '../../rules/leaderboard';
 import type { LeaderboardPeriod, MemberScore } from '../../types/achievements';
 import { AchievementSections } from '../achievements/AchievementSections';
@@ -19,7 +19,7 @@ import { StreakOverview } from './StreakOverview';
 
 const PERIODS: LeaderboardPeriod[] = ['week', 'allTime'];
 
-function Ranking({ scores }: { scores: MemberScore[] }): ReactElement {
+const Ranking = memo(function Ranking({ scores }: { scores: MemberScore[] }): ReactElement {
   const { t } = useTranslation('leaderboard');
   const [period, setPeriod] = useState<LeaderboardPeriod>('week');
   const standings = rankMembers(scores, period);
@@ -40,13 +40,16 @@ function Ranking({ scores }: { scores: MemberScore[] }): ReactElement {
       <StandingList standings={standings} period={period} />
     </>
   );
-}
+});
 
 export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: scores, hasError, reload } = useMemberScores();
+  const achievements = useAchievements();
   // The calendar and the badges are most of the screen's views, so the ranking paints first.
-  const areDetailsShown = useDeferredValue(scores !== undefined);
+  const areDetailsShown = useDeferredValue(
+    scores !== undefined && (achievements.data !== undefined || achievements.hasError),
+  );
   const header = <TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />;
   if (hasError) {
     return (
@@ -65,14 +68,14 @@ export function LeaderboardScreen(): ReactElement {
           areDetailsShown ? (
             <>
               <StreakOverview />
-              <NextAchievement />
+              <NextAchievement achievements={achievements.data ?? []} />
             </>
           ) : (
             placeholder
           )
         }
       />
-      {areDetailsShown && <AchievementSections memberId={null} />}
+      {areDetailsShown && <AchievementSections query={achievements} memberId={null} />}
     </Screen>
   );
 }

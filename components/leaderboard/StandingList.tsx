@@ -6,7 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMemberLabel } from '../../hooks/useMemberLabel';
 import type { LeaderboardPeriod, Standing } from '../../types/achievements';
 import type { Member } from '../../types/records';
-import { AchievementSections } from '../achievements/AchievementSections';
+import { MemberAchievements } from '../achievements/AchievementSections';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { CollapsibleRowGroup } from '../ui/CollapsibleRowGroup';
@@ -73,7 +73,7 @@ export function StandingList({
       </CollapsibleRowGroup>
       {selectedMember && (
         <Sheet isOpen title={selectedMember.name} onClose={() => setSelectedMember(null)}>
-          <AchievementSections memberId={selectedMember.id} />
+          <MemberAchievements memberId={selectedMember.id} />
         </Sheet>
       )}
     </Section>
