@@ -66,12 +66,12 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
       applyResult(reading);
     }
 
-    /** `moveToLine` counts every earlier line too, so one successful write recovers all failed ones. */
+    /** A move counts every earlier line too, so one successful write recovers all failed ones. */
     async function writePosition(): Promise<void> {
       const { reading, script, position } = get();
       const { lineIndex } = script.lines[position];
       try {
-        applyResult(await services.reading.moveToLine(sessionId, lineIndex, reading.scriptRevision));
+        applyResult(await services.reading.saveShownLine(sessionId, lineIndex, reading.scriptRevision));
       } catch (error) {
         if (!hasErrorCode(error, 'scriptChanged')) throw error;
         replaceReading(await services.reading.resumeReading(sessionId));

@@ -14,6 +14,7 @@ import { createChapterLoader, createContentService } from './packs/contentServic
 import { createInstallQueue } from './packs/installQueue';
 import { createLibraryService } from './packs/libraryService';
 import { PACKS_DIRECTORY } from './packs/packFiles';
+import { addMoveJournal } from './reading/moveJournal';
 import { createProgressService } from './reading/progressService';
 import { createReadingService } from './reading/readingService';
 import { createSettingsService } from './settingsService';
@@ -37,6 +38,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const loadBookTargets = createBookTargetsLoader(library, loadBookCollections);
   const collection = createCollectionService(context, bookStore, loadBookCollections);
   const content = createContentService(context, bookStore, loadInstalledChapter);
+  const reading = await addMoveJournal(
+    createReadingService(context, loadInstalledChapter, loadBookTargets),
+    adapters.settingsStore,
+  );
 
   return {
     adapters,
@@ -48,7 +53,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     content,
     collection,
     progress: createProgressService(context, library, loadInstalledChapter),
-    reading: createReadingService(context, loadInstalledChapter, loadBookTargets),
+    reading,
     leaderboard: createLeaderboardService(context, loadBookTargets),
     backup: createBackupService(context, settings),
     games: createGameService(context, content, collection),

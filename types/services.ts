@@ -160,6 +160,11 @@ export interface ReadingService {
   setTvMode(sessionId: string, tvMode: boolean): Promise<void>;
 }
 
+export interface JournaledReadingService extends ReadingService {
+  /** `moveToLine` for a line that is already on screen. If the app is killed first, the next launch applies it. */
+  saveShownLine(sessionId: string, lineIndex: number, scriptRevision: number): Promise<LineResult>;
+}
+
 export interface Services {
   adapters: Adapters;
   events: ChangeEvents;
@@ -170,7 +175,7 @@ export interface Services {
   content: ContentService;
   collection: CollectionService;
   progress: ProgressService;
-  reading: ReadingService;
+  reading: JournaledReadingService;
   games: GameService;
   leaderboard: LeaderboardService;
   backup: BackupService;

@@ -109,6 +109,15 @@ test('reloading the Performance screen resumes at the same line', async ({ page 
   await expect(getCurrentLine(page)).toHaveText(genesisLines.at(-1).text);
 });
 
+test('a reload straight after a burst of presses loses none of them', async ({ page }) => {
+  await launchApp(page, buildStageLaunch('RUT', 1, 1));
+  await getButton(page, 'Next').evaluate((button: HTMLElement) => {
+    for (let pressCount = 0; pressCount < 20; pressCount++) button.click();
+  });
+  await page.reload();
+  await expect(getCurrentLine(page)).toHaveText(ruthLines[21].text);
+});
+
 test('one toast gathers the finds of a line, clear of the line', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.smallPhone);
   const lineIndex = ruthLines.findIndex((line) => line.unlockIds.length > 0);
