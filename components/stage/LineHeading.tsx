@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, spacing } from '../../constants/theme';
@@ -10,6 +10,39 @@ import { SpeakerAvatar } from './SpeakerAvatar';
 
 const MAX_SCALE = 1.4;
 
+interface SpeakerLabelsProps {
+  roleLabel: string;
+  readerLabel: string;
+  direction?: StageLine['direction'];
+  color: string;
+  fontSize: number;
+}
+
+// Consecutive lines often have the same speaker.
+const SpeakerLabels = memo(function SpeakerLabels({
+  roleLabel,
+  readerLabel,
+  direction,
+  color,
+  fontSize,
+}: SpeakerLabelsProps): ReactElement {
+  return (
+    <View style={styles.labels}>
+      <AppText variant="overline" color={color} maxScale={MAX_SCALE} style={[styles.label, { fontSize }]}>
+        {roleLabel}
+      </AppText>
+      <AppText color={color} maxScale={MAX_SCALE} style={[styles.label, { fontSize: fontSize + 1 }]}>
+        {readerLabel}
+      </AppText>
+      {direction ? (
+        <AppText color={colors.secondaryText} maxScale={MAX_SCALE} style={[styles.direction, { fontSize }]}>
+          ({direction})
+        </AppText>
+      ) : null}
+    </View>
+  );
+});
+
 interface LineHeadingProps {
   line: StageLine;
   fontSize: number;
@@ -18,23 +51,16 @@ interface LineHeadingProps {
 
 export function LineHeading({ line, fontSize, hasDirection }: LineHeadingProps): ReactElement {
   const { t } = useTranslation('stage');
-  const color = getLineColor(line);
   return (
     <View style={styles.heading}>
       <SpeakerAvatar readers={line.readers} size={fontSize * 2} />
-      <View style={styles.labels}>
-        <AppText variant="overline" color={color} maxScale={MAX_SCALE} style={[styles.label, { fontSize }]}>
-          {formatNames(t, line.roleNames)}
-        </AppText>
-        <AppText color={color} maxScale={MAX_SCALE} style={[styles.label, { fontSize: fontSize + 1 }]}>
-          {formatReaders(t, line)}
-        </AppText>
-        {hasDirection && line.direction ? (
-          <AppText color={colors.secondaryText} maxScale={MAX_SCALE} style={[styles.direction, { fontSize }]}>
-            ({line.direction})
-          </AppText>
-        ) : null}
-      </View>
+      <SpeakerLabels
+        roleLabel={formatNames(t, line.roleNames)}
+        readerLabel={formatReaders(t, line)}
+        direction={hasDirection ? line.direction : undefined}
+        color={getLineColor(line)}
+        fontSize={fontSize}
+      />
       <AppText variant="caption" maxScale={1.2}>
         {line.verse}
       </AppText>

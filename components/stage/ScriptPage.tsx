@@ -6,7 +6,6 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { selectIsOpening, useLiveReading } from '../../providers/liveReadingStore';
 import { isSceneBreak } from '../../rules/stage/stageScript';
 import type { Size } from '../../types/size';
-import type { StageLine } from '../../types/stage';
 import { ChapterOpening } from './ChapterOpening';
 import { CurrentLineCard } from './CurrentLineCard';
 import { LineAnnouncer } from './LineAnnouncer';
@@ -55,9 +54,14 @@ function ScriptLines({ size, maxHeight, hasPastLines }: ScriptLinesProps): React
     maxHeight: maxHeight - sceneBreakHeight,
   };
 
-  const renderNearbyLine = (line: StageLine): ReactElement => (
-    <NearbyLine key={line.lineIndex} line={line} fontSize={isWide ? 21 : 17} />
-  );
+  // Keys wrap around, so the line that enters a list reuses the views of the line that leaves it.
+  const renderNearbyLines = (startIndex: number, lineCount: number): ReactElement[] =>
+    lines
+      .slice(startIndex, startIndex + lineCount)
+      .map((line, offset) => (
+        <NearbyLine key={(startIndex + offset) % lineCount} line={line} fontSize={isWide ? 21 : 17} />
+      ));
+  const pastLineCount = Math.min(position, PAST_LINE_COUNT);
 
   // When the page overflows, the past lines have no height, so only the opening lies above the current line.
   const scrollOffset = isOpening ? (openingSize?.height ?? 0) : 0;
@@ -83,7 +87,7 @@ function ScriptLines({ size, maxHeight, hasPastLines }: ScriptLinesProps): React
         {!isOpening && (
           <View style={[styles.pastSpace, { maxHeight: hasPastLines ? size.height * PAST_LINES_FRACTION : padding }]}>
             <View aria-hidden style={styles.pastLines}>
-              {hasPastLines && lines.slice(Math.max(0, position - PAST_LINE_COUNT), position).map(renderNearbyLine)}
+              {hasPastLines && renderNearbyLines(position - pastLineCount, pastLineCount)}
             </View>
             <EdgeFade edge="top" />
           </View>
@@ -94,7 +98,7 @@ function ScriptLines({ size, maxHeight, hasPastLines }: ScriptLinesProps): React
         {hasSceneBreak && <SceneBreak nextScene={scenes[lines[position + 1].sceneIndex]} />}
         <View style={styles.comingSpace}>
           <View aria-hidden style={styles.comingLines}>
-            {lines.slice(position + 1, position + 1 + COMING_LINE_COUNT).map(renderNearbyLine)}
+            {renderNearbyLines(position + 1, COMING_LINE_COUNT)}
           </View>
           <EdgeFade edge="bottom" />
         </View>

@@ -23,16 +23,21 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const handlePress = usePressGuard(onPress, allowRepeat);
   if (feedback === 'spring') {
-    return <SpringPressable role="button" {...pressableProps} onPress={handlePress} style={style} />;
+    return <SpringPressable role="button" {...pressableProps} onPress={handlePress} style={[styles.control, style]} />;
   }
   return (
     <Pressable
       role="button"
       {...pressableProps}
       onPress={handlePress}
-      style={({ pressed }) => [styles.insetFocusRing, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.control, styles.insetFocusRing, style, pressed && styles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({ insetFocusRing: { outlineOffset: -2 }, pressed: { backgroundColor: colors.track } });
+const styles = StyleSheet.create({
+  // A click would leave a caret in the label. Once that screen is hidden, a browser scans the DOM for it on each frame.
+  control: { userSelect: 'none' },
+  insetFocusRing: { outlineOffset: -2 },
+  pressed: { backgroundColor: colors.track },
+});

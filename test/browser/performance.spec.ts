@@ -39,6 +39,15 @@ test('rapid presses of Next each advance', async ({ page }) => {
   await expect(getCurrentLine(page)).toHaveText(genesisLines[5].text);
 });
 
+test('past and coming lines stay in script order after moves in both directions', async ({ page }) => {
+  await launchApp(page, buildStageLaunch('GEN', 1));
+  await getButton(page, 'Next').click({ clickCount: 7 });
+  await getButton(page, 'Back').click();
+  await expect(getCurrentLine(page)).toHaveText(genesisLines[6].text);
+  const expectedTexts = genesisLines.slice(4, 12).map(({ text }) => text);
+  await expect(page.getByTestId('script-page').getByText(/\w/)).toContainText(expectedTexts);
+});
+
 test('the current line holds a steady position', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.tabletLandscape);
   await launchApp(page, buildStageLaunch('GEN', 1));
