@@ -24,7 +24,11 @@ export function getVerseLines({ chapterText, lines }: ChapterContext, verse: num
 }
 
 /** Returns the reference of an excerpt that children will see, and throws if it is in a passage for grown-ups. */
-export function getChildSafeVerseRef({ chapterText, notedVerses }: ChapterContext, excerpt: Excerpt, field: string): string {
+export function getChildSafeVerseRef(
+  { chapterText, notedVerses }: ChapterContext,
+  excerpt: Excerpt,
+  field: string,
+): string {
   const verseRef = formatVerseRef(chapterText, excerpt.firstVerse, excerpt.lastVerse);
   if (listVerseNumbers(excerpt).some((verse) => notedVerses.has(verse))) {
     throw new ContentError(verseRef, `${field} must not use a passage for grown-ups`);
@@ -32,4 +36,5 @@ export function getChildSafeVerseRef({ chapterText, notedVerses }: ChapterContex
   return verseRef;
 }
 
-export const createContentId = ({ bookId, chapter }: ChapterText, suffix: string | number): string => `${bookId.toLowerCase()}-${chapter}-${suffix}`;
+export const createContentId = ({ bookId, chapter }: ChapterText, suffix: string | number): string =>
+  `${bookId.toLowerCase()}-${chapter}-${suffix}`;

@@ -12,9 +12,12 @@ export function assignEchoes(context: ChapterContext): void {
     const excerpt = parseExcerpt(cell, context.chapterText);
     const verseRef = getChildSafeVerseRef(context, excerpt, 'echoes');
     const words = excerpt.openingWords;
-    if (countWords(words) > MAX_ECHO_WORD_COUNT) throw new ContentError(verseRef, `echo "${words}" exceeds ${MAX_ECHO_WORD_COUNT} words`);
+    if (countWords(words) > MAX_ECHO_WORD_COUNT)
+      throw new ContentError(verseRef, `echo "${words}" exceeds ${MAX_ECHO_WORD_COUNT} words`);
 
-    const line = getVerseLines(context, excerpt.firstVerse).find(({ text, cue }) => !cue && findWords(text, words).length > 0);
+    const line = getVerseLines(context, excerpt.firstVerse).find(
+      ({ text, cue }) => !cue && findWords(text, words).length > 0,
+    );
     if (!line) throw new ContentError(verseRef, `no line, other than a cue, holds the echo "${words}"`);
     const [{ start, end }] = findWords(line.text, words);
     line.echo = line.text.slice(start, end);

@@ -16,7 +16,8 @@ export function compilePuzzleWords(context: ChapterContext): PuzzleWord[] {
     if (!PUZZLE_WORD_PATTERN.test(word) || !isInVerse) {
       throw new ContentError(verseRef, `puzzle word "${word}" must be a name of 3 to 10 letters from the verse`);
     }
-    if (!hint || hint.includes(word)) throw new ContentError(verseRef, `puzzle word "${word}" needs a hint that does not contain it`);
+    if (!hint || hint.includes(word))
+      throw new ContentError(verseRef, `puzzle word "${word}" needs a hint that does not contain it`);
     return { word, hint, chapter: context.chapterText.chapter, verseRef };
   });
 }

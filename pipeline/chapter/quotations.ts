@@ -19,7 +19,11 @@ function formatAsSentence(excerptText: string): string {
 }
 
 /** Compiles the excerpts for Who said it? Each takes its speaker from the script. */
-export function compileQuotations(context: ChapterContext, scenes: CompiledScene[], rolesById: Map<string, Role>): Quotation[] {
+export function compileQuotations(
+  context: ChapterContext,
+  scenes: CompiledScene[],
+  rolesById: Map<string, Role>,
+): Quotation[] {
   const { chapterText, speeches } = context;
   return parseRows(context.file.quotations).map(([cell], index) => {
     const excerpt = parseExcerpt(cell, chapterText);
@@ -31,12 +35,23 @@ export function compileQuotations(context: ChapterContext, scenes: CompiledScene
     }
 
     const text = formatAsSentence(chapterText.text.slice(start, end));
-    if (countWords(text) > MAX_QUOTATION_WORD_COUNT) throw new ContentError(verseRef, `quotation "${cell}" exceeds ${MAX_QUOTATION_WORD_COUNT} words`);
-    const speakerNames = speaker.roleId === 'god' ? ['God', 'LORD'] : [speaker.label ?? rolesById.get(speaker.roleId)?.name ?? ''];
-    if (speakerNames.some((name) => findWords(text, name).length > 0)) throw new ContentError(verseRef, `quotation "${cell}" names its speaker`);
+    if (countWords(text) > MAX_QUOTATION_WORD_COUNT)
+      throw new ContentError(verseRef, `quotation "${cell}" exceeds ${MAX_QUOTATION_WORD_COUNT} words`);
+    const speakerNames =
+      speaker.roleId === 'god' ? ['God', 'LORD'] : [speaker.label ?? rolesById.get(speaker.roleId)?.name ?? ''];
+    if (speakerNames.some((name) => findWords(text, name).length > 0))
+      throw new ContentError(verseRef, `quotation "${cell}" names its speaker`);
 
     const scene = scenes.findLast(({ from }) => from <= excerpt.firstVerse) ?? scenes[0];
     const id = createContentId(chapterText, `s${index + 1}`);
-    return { id, chapter: chapterText.chapter, verseRef, sceneId: scene.id, roleId: speaker.roleId, label: speaker.label, text };
+    return {
+      id,
+      chapter: chapterText.chapter,
+      verseRef,
+      sceneId: scene.id,
+      roleId: speaker.roleId,
+      label: speaker.label,
+      text,
+    };
   });
 }

@@ -23,7 +23,11 @@ function printText(book: Book, chapter: number): void {
   }
   console.log(`\n# ${book.bookId} ${chapter} (${countWords(text)} words)`);
   for (const { verse, start, end } of verses) {
-    const verseText = characters.slice(start, end).join('').replaceAll(PARAGRAPH_SEPARATOR, ' ').replaceAll('\n', ' / ');
+    const verseText = characters
+      .slice(start, end)
+      .join('')
+      .replaceAll(PARAGRAPH_SEPARATOR, ' ')
+      .replaceAll('\n', ' / ');
     console.log(`${verse} ${verseText} [${countWords(text.slice(0, end))}]`);
   }
 }
@@ -47,7 +51,9 @@ function printTotals(chapters: CompiledChapter[]): void {
   const lines = chapters.flatMap((chapter) => chapter.lines);
   const scenes = chapters.flatMap((chapter) => chapter.scenes);
   const directionCount = lines.filter((line) => line.direction).length;
-  console.log(`${chapters.length} valid chapters, ${lines.length} lines, ${directionCount} directions, ${scenes.length} scenes`);
+  console.log(
+    `${chapters.length} valid chapters, ${lines.length} lines, ${directionCount} directions, ${scenes.length} scenes`,
+  );
 }
 
 /** Compiles the chapters that have a file, reporting each chapter's first fault. */
@@ -65,7 +71,8 @@ function compileValidChapters(book: Book, chapters: number[]): CompiledChapter[]
 }
 
 void runCommand(([mode, bookId, range]) => {
-  if (!['text', 'lines', 'check'].includes(mode) || !bookId) throw new ContentError('usage', 'npm run script -- text|lines|check GEN [1-3]');
+  if (!['text', 'lines', 'check'].includes(mode) || !bookId)
+    throw new ContentError('usage', 'npm run script -- text|lines|check GEN [1-3]');
   const book = getBook(bookId);
   const chapters = selectChapters(book, range);
   if (mode === 'text') chapters.forEach((chapter) => printText(book, chapter));

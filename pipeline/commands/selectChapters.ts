@@ -9,6 +9,7 @@ export function selectChapters(book: Book, range?: string): number[] {
 
   const [first, last = first] = range.split('-').map(Number);
   const selected = chapters.filter((chapter) => chapter >= first && chapter <= last);
-  if (selected.length === 0) throw new ContentError(book.bookId, `range "${range}" holds none of chapters 1-${chapters.length}`);
+  if (selected.length === 0)
+    throw new ContentError(book.bookId, `range "${range}" holds none of chapters 1-${chapters.length}`);
   return selected;
 }

@@ -25,7 +25,11 @@ export const PARAGRAPH_SEPARATOR = '\n\n';
 
 const SEPARATORS: Record<Segment['start'], string> = { paragraph: PARAGRAPH_SEPARATOR, poetryLine: '\n', none: ' ' };
 
-export function formatVerseRef(location: { bookId: string; chapter: number }, firstVerse: number, lastVerse = firstVerse): string {
+export function formatVerseRef(
+  location: { bookId: string; chapter: number },
+  firstVerse: number,
+  lastVerse = firstVerse,
+): string {
   const verses = lastVerse === firstVerse ? firstVerse : `${firstVerse}-${lastVerse}`;
   return `${location.bookId} ${location.chapter}:${verses}`;
 }

@@ -23,6 +23,7 @@ export function adaptDivineName(verseText: string, verseRef: string, precedingTe
   const listedReadings = [...(readingsByVerseRef[verseRef] ?? [])];
   return verseText.replace(
     DIVINE_NAME_PATTERN,
-    (name: string, offset: number) => listedReadings.shift() ?? getDefaultReading(name, precedingText + verseText.slice(0, offset)),
+    (name: string, offset: number) =>
+      listedReadings.shift() ?? getDefaultReading(name, precedingText + verseText.slice(0, offset)),
   );
 }

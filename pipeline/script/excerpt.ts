@@ -15,7 +15,11 @@ const EXCERPT_PATTERN = /^(\d+)(?:-(\d+))?\s*(.*?)(?:\s*\.\.\.\s*(.*))?$/;
 
 export function parseExcerpt(source: string, chapterText: ChapterText): Excerpt {
   const match = EXCERPT_PATTERN.exec(source);
-  if (!match) throw new ContentError(`${chapterText.bookId} ${chapterText.chapter}`, `"${source}" must start with a verse number`);
+  if (!match)
+    throw new ContentError(
+      `${chapterText.bookId} ${chapterText.chapter}`,
+      `"${source}" must start with a verse number`,
+    );
   const [, firstVerse, lastVerse = firstVerse, openingWords, closingWords] = match;
   return { firstVerse: Number(firstVerse), lastVerse: Number(lastVerse), openingWords, closingWords };
 }
@@ -46,7 +50,10 @@ export function locateExcerpt(excerpt: Excerpt, chapterText: ChapterText): TextR
   const location = formatVerseRef(chapterText, excerpt.firstVerse, excerpt.lastVerse);
   const openings = findWordsInRange(text, excerpt.openingWords, getVerseSpan(chapterText, excerpt.firstVerse));
   if (openings.length !== 1) {
-    throw new ContentError(location, `"${excerpt.openingWords}" must occur once in the verse, found ${openings.length} times`);
+    throw new ContentError(
+      location,
+      `"${excerpt.openingWords}" must occur once in the verse, found ${openings.length} times`,
+    );
   }
 
   const [opening] = openings;

@@ -33,7 +33,8 @@ function parseSpeaker(cell: string): Speaker {
 
 function parseSpeechRow([excerptCell, speakerCell, direction]: string[], chapterText: ChapterText): SpeechRow {
   const excerpt = parseExcerpt(excerptCell, chapterText);
-  if (!speakerCell) throw new ContentError(formatVerseRef(chapterText, excerpt.firstVerse), `row "${excerptCell}" has no speaker`);
+  if (!speakerCell)
+    throw new ContentError(formatVerseRef(chapterText, excerpt.firstVerse), `row "${excerptCell}" has no speaker`);
   return { excerpt, speaker: parseSpeaker(speakerCell), direction: direction || undefined };
 }
 
@@ -42,16 +43,22 @@ function findQuotedRanges(chapterText: ChapterText, range: TextRange): TextRange
   const scan = scanQuotations(chapterText.text.slice(range.start, range.end));
   if (scan.unmatchedClosingOffsets.length > 0) {
     const { verseRef } = getVerseSpanAt(chapterText, range.start + scan.unmatchedClosingOffsets[0]);
-    throw new ContentError(verseRef, 'a closing quotation mark has no opening mark; give the speech’s extent with "..."');
+    throw new ContentError(
+      verseRef,
+      'a closing quotation mark has no opening mark; give the speech’s extent with "..."',
+    );
   }
-  return scan.quotations.map(({ start, end }) => includePunctuation(chapterText.text, { start: range.start + start, end: range.start + end }));
+  return scan.quotations.map(({ start, end }) =>
+    includePunctuation(chapterText.text, { start: range.start + start, end: range.start + end }),
+  );
 }
 
 function listGaps(chapterText: ChapterText, sortedRanges: TextRange[]): TextRange[] {
   const gaps: TextRange[] = [];
   let start = 0;
   for (const range of sortedRanges) {
-    if (range.start < start) throw new ContentError(getVerseSpanAt(chapterText, range.start).verseRef, 'speeches overlap or are out of order');
+    if (range.start < start)
+      throw new ContentError(getVerseSpanAt(chapterText, range.start).verseRef, 'speeches overlap or are out of order');
     gaps.push({ start, end: range.start });
     start = range.end;
   }
@@ -60,19 +67,24 @@ function listGaps(chapterText: ChapterText, sortedRanges: TextRange[]): TextRang
 
 function isRowForRange({ excerpt }: SpeechRow, range: TextRange, chapterText: ChapterText): boolean {
   const speechText = chapterText.text.slice(range.start, range.end).replace(/^\W+/, '');
-  return getVerseSpanAt(chapterText, range.start).verse === excerpt.firstVerse && findWords(speechText, excerpt.openingWords)[0]?.start === 0;
+  return (
+    getVerseSpanAt(chapterText, range.start).verse === excerpt.firstVerse &&
+    findWords(speechText, excerpt.openingWords)[0]?.start === 0
+  );
 }
 
 /** Pairs `rows` with `ranges` in order, and throws at the first that has no counterpart. */
 function matchRowsToRanges(rows: SpeechRow[], ranges: TextRange[], chapterText: ChapterText): Speech[] {
-  const orphanRow = rows.find((row) => !ranges.some((range) => isRowForRange(row, range, chapterText))) ?? rows[ranges.length];
+  const orphanRow =
+    rows.find((row) => !ranges.some((range) => isRowForRange(row, range, chapterText))) ?? rows[ranges.length];
   if (orphanRow) {
     const { firstVerse, openingWords } = orphanRow.excerpt;
     throw new ContentError(formatVerseRef(chapterText, firstVerse), `no speech opens with "${openingWords}"`);
   }
   return ranges.map((range, index) => {
     const row = rows[index];
-    if (row && isRowForRange(row, range, chapterText)) return { ...range, speaker: row.speaker, direction: row.direction };
+    if (row && isRowForRange(row, range, chapterText))
+      return { ...range, speaker: row.speaker, direction: row.direction };
     const preview = chapterText.text.slice(range.start, Math.min(range.end, range.start + PREVIEW_LENGTH));
     throw new ContentError(getVerseSpanAt(chapterText, range.start).verseRef, `the speech ${preview} has no speaker`);
   });

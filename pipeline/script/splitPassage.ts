@@ -7,8 +7,17 @@ const COMFORTABLE_LINE_WORD_COUNT = 26;
 // More would not fit the television at its minimum font size.
 const MAX_POETRY_LINE_COUNT = 4;
 
-const BREAK_COSTS = { sentence: 3, clause: 6, commaBeforeClause: 14, comma: 22, beforeClause: 60, beforePhrase: 120, other: 400 };
-const CLAUSE_START_PATTERN = /^(?:[“‘(]|(?:and|but|for|or|so|then|that|because|when|which|who|whom|until|lest|if|as)\b)/;
+const BREAK_COSTS = {
+  sentence: 3,
+  clause: 6,
+  commaBeforeClause: 14,
+  comma: 22,
+  beforeClause: 60,
+  beforePhrase: 120,
+  other: 400,
+};
+const CLAUSE_START_PATTERN =
+  /^(?:[“‘(]|(?:and|but|for|or|so|then|that|because|when|which|who|whom|until|lest|if|as)\b)/;
 const PHRASE_START_PATTERN = /^(?:to|in|with|from|on|at|by|before|after)\b/;
 
 /** `word` includes its trailing white space. */

@@ -14,12 +14,18 @@ function listComparableWords(verseRef: string, text: string): string[] {
 /** Throws unless `lines` hold every word of the unchanged `verses` once, in order, under its own verse. */
 export function verifyLines(bookId: string, verses: Verse[], lines: ScriptLine[]): void {
   const expected = verses.flatMap((verse) =>
-    listComparableWords(formatVerseRef({ bookId, chapter: verse.chapter }, verse.verse, verse.lastVerse), getVerseText(verse)),
+    listComparableWords(
+      formatVerseRef({ bookId, chapter: verse.chapter }, verse.verse, verse.lastVerse),
+      getVerseText(verse),
+    ),
   );
   const actual = lines.flatMap((line) => listComparableWords(line.verseRef, line.text));
   for (let index = 0; index < Math.max(expected.length, actual.length); index++) {
     if (expected[index] !== actual[index]) {
-      throw new ContentError(bookId, `the script differs from the source: expected "${expected[index]}", got "${actual[index]}"`);
+      throw new ContentError(
+        bookId,
+        `the script differs from the source: expected "${expected[index]}", got "${actual[index]}"`,
+      );
     }
   }
 }

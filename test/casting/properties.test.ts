@@ -50,14 +50,12 @@ const anyOptions = fc.record({
   startLineIndex: fc.oneof(fc.constant(0), fc.nat(60)),
   passagePolicy: fc.constantFrom({ mode: 'adult' }, { mode: 'skip' }, { mode: 'reader', readerId: 'r0' }),
 });
-const anyInput = fc
-  .tuple(anyRows, anyNoteRanges, anyReaders, anyOptions)
-  .map(([rows, noteRanges, readers, options]) =>
-    createInput(createScript(rows, noteRanges), readers, {
-      ...options,
-      startLineIndex: options.startLineIndex % rows.length,
-    }),
-  );
+const anyInput = fc.tuple(anyRows, anyNoteRanges, anyReaders, anyOptions).map(([rows, noteRanges, readers, options]) =>
+  createInput(createScript(rows, noteRanges), readers, {
+    ...options,
+    startLineIndex: options.startLineIndex % rows.length,
+  }),
+);
 
 const automaticReading = anyInput.map((input) => ({ input, plan: buildAutoPlan(input) }));
 const manualReading = anyInput.chain((input) => {

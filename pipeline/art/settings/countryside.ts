@@ -16,7 +16,8 @@ import {
   drawPlantedRidge,
   drawRockyCorners,
   GRASS_COLOR,
-  mirrorRandomly, mirrorToFrameSide,
+  mirrorRandomly,
+  mirrorToFrameSide,
 } from './dressing';
 import type { SettingContext, SettingTable } from './setting';
 import { applyHaze, createRidge, drawGround, drawPaperLayer, scatterItems } from './terrain';

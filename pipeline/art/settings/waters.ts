@@ -137,7 +137,10 @@ function drawUnderwater(context: SettingContext): string {
             drawKelp(shadeColor('#3fa078', index * 0.14)),
           ),
         ) +
-        applyTransform({ x: 240 + getRandom() * 80, y: 1170, scale: 1.2 }, drawCoral(getRandom() < 0.5 ? '#ee7f6c' : '#e9a84e')) +
+        applyTransform(
+          { x: 240 + getRandom() * 80, y: 1170, scale: 1.2 },
+          drawCoral(getRandom() < 0.5 ? '#ee7f6c' : '#e9a84e'),
+        ) +
         applyTransform({ x: 120, y: 1190 }, drawRock('#6a6a94')),
     )
   );
