@@ -30,6 +30,8 @@ export interface RenderWindow {
 
 export interface MapCamera {
   camera: SharedValue<Camera>;
+  /** In points. */
+  viewportBounds: Bounds;
   renderWindow: RenderWindow;
   gesture: ComposedGesture;
   /** True from the start of a drag until the next touch. */
@@ -42,6 +44,8 @@ export const ZOOM_FACTOR = 2;
 
 /** Points rendered beyond each edge of the viewport. */
 const RENDER_MARGIN = 140;
+/** A zoom in progress keeps its layout across this many zoom steps, because a new layout would cost it frames. */
+const MAX_DEFERRED_STEP_COUNT = 3;
 const FLING_SECONDS = 0.14;
 const DOUBLE_TAP_MAX_DISTANCE = 24;
 const TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };
@@ -63,6 +67,7 @@ export function useMapCamera(viewport: Size, area: Bounds, target: CameraTarget)
   const destination = useSharedValue(initialCamera);
   const publishedWindow = useSharedValue(renderWindow);
   const hasDragged = useSharedValue(false);
+  const isPinching = useSharedValue(false);
   const isMotionReduced = useReducedMotion();
 
   const publishWindow = useCallback(
@@ -70,11 +75,12 @@ export function useMapCamera(viewport: Size, area: Bounds, target: CameraTarget)
     [],
   );
   useAnimatedReaction(
-    () => camera.get(),
-    (current) => {
+    () => ({ current: camera.get(), isZooming: isPinching.get() || camera.get().scale !== destination.get().scale }),
+    ({ current, isZooming }) => {
       const { bounds, scale } = publishedWindow.get();
-      const isSameStep = getZoomStepIndex(scale) === getZoomStepIndex(current.scale);
-      if (isSameStep && containsBounds(bounds, toMapBounds(viewportBounds, current))) return;
+      const stepCount = Math.abs(getZoomStepIndex(scale) - getZoomStepIndex(current.scale));
+      if (isZooming && stepCount <= MAX_DEFERRED_STEP_COUNT) return;
+      if (stepCount === 0 && containsBounds(bounds, toMapBounds(viewportBounds, current))) return;
       const nextWindow = { bounds: toMapBounds(renderedBounds, current), scale: current.scale };
       publishedWindow.set(nextWindow);
       scheduleOnRN(publishWindow, nextWindow);
@@ -120,9 +126,12 @@ export function useMapCamera(viewport: Size, area: Bounds, target: CameraTarget)
           'animated',
         );
       });
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-      moveCamera(zoomCamera(camera.get(), scaleChange, { x: focalX, y: focalY }, area), 'immediate'),
-    );
+    const pinch = Gesture.Pinch()
+      .onStart(() => isPinching.set(true))
+      .onFinalize(() => isPinching.set(false))
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        moveCamera(zoomCamera(camera.get(), scaleChange, { x: focalX, y: focalY }, area), 'immediate'),
+      );
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
@@ -132,6 +141,7 @@ export function useMapCamera(viewport: Size, area: Bounds, target: CameraTarget)
 
   return {
     camera,
+    viewportBounds,
     renderWindow,
     gesture,
     hasDragged,

@@ -12,7 +12,6 @@ import { containsPosition, expandBounds } from '../../rules/map/geometry';
 import type { MapJourney } from '../../rules/map/journeys';
 import { DRAWING_SIZE, getZoomStepIndex, layoutMarkers, ZOOM_STEPS, type Marker } from '../../rules/map/markers';
 import type { MapPlace } from '../../rules/map/places';
-import { selectTileLevels } from '../../rules/map/tiles';
 import { clampValue } from '../../rules/numbers';
 import type { Bounds } from '../../types/map';
 import type { Size } from '../../types/size';
@@ -20,7 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { JourneyLayer } from './JourneyLayer';
 import { MapMarker } from './MapMarker';
 import { COMPOSITED_LAYER_STYLE, snapToPixel } from './compositing';
-import { TileLayer } from './TileLayer';
+import { TileStack } from './TileStack';
 
 interface MapCanvasProps {
   viewport: Size;
@@ -55,7 +54,7 @@ export function MapCanvas({
   const canvasRef = useRef<View>(null);
   const mapCamera = useMapCamera(viewport, area, target);
   useMapDesktopInput(canvasRef, mapCamera);
-  const { camera, renderWindow, gesture, hasDragged, zoomBy } = mapCamera;
+  const { camera, viewportBounds, renderWindow, gesture, hasDragged, zoomBy } = mapCamera;
 
   const labelScale = clampValue(useLayout().textScale, 1, MAX_LABEL_SCALE);
   const stepIndex = getZoomStepIndex(renderWindow.scale);
@@ -93,15 +92,7 @@ export function MapCanvas({
           <View collapsable={false} style={styles.canvas}>
             <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
               <Animated.View style={[styles.art, COMPOSITED_LAYER_STYLE, zoomStyle]}>
-                {selectTileLevels(renderWindow.scale).map((level, index) => (
-                  // The overview stays whole, so that a fast pan never outruns the art.
-
-                  <TileLayer
-                    key={level.gridSize}
-                    level={level}
-                    bounds={index === 0 ? level.bounds : renderWindow.bounds}
-                  />
-                ))}
+                <TileStack camera={camera} viewportBounds={viewportBounds} renderWindow={renderWindow} />
                 <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
               </Animated.View>
             </Animated.View>

@@ -1,30 +1,46 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../providers/ServicesContext';
 import { getPixelsPerUnit, listTiles, TILE_PIXEL_HEIGHT, TILE_PIXEL_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Tile, TileLevel } from '../../types/map';
 import { COMPOSITED_LAYER_STYLE } from './compositing';
 
-const TileImage = memo(function TileImage({ id, column, row }: Omit<Tile, 'bounds'>): ReactElement {
+interface TileListener {
+  /** Called when a tile has loaded, and again when it unmounts. */
+  onTileChange?: (tileId: string, isLoaded: boolean) => void;
+}
+
+const TileImage = memo(function TileImage({
+  id,
+  column,
+  row,
+  onTileChange,
+}: Omit<Tile, 'bounds'> & TileListener): ReactElement {
   const { collection } = useServices();
+  useEffect(() => () => onTileChange?.(id, false), [id, onTileChange]);
   return (
     <Image
       source={collection.getPicture(id)}
       accessibilityLabel=""
       contentFit="fill"
       loading="eager"
+      onDisplay={() => onTileChange?.(id, true)}
       style={[styles.tile, { left: column * TILE_PIXEL_WIDTH, top: row * TILE_PIXEL_HEIGHT }]}
     />
   );
 });
 
 /** The tiles of `level` that overlap `bounds`, at one point per map unit. */
-export function TileLayer({ level, bounds }: { level: TileLevel; bounds: Bounds }): ReactElement {
+export function TileLayer({
+  level,
+  bounds,
+  onTileChange,
+}: { level: TileLevel; bounds: Bounds } & TileListener): ReactElement {
   return (
     <View style={[styles.layer, COMPOSITED_LAYER_STYLE, { transform: [{ scale: 1 / getPixelsPerUnit(level) }] }]}>
       {listTiles(level, bounds).map(({ id, column, row }) => (
-        <TileImage key={id} id={id} column={column} row={row} />
+        <TileImage key={id} id={id} column={column} row={row} onTileChange={onTileChange} />
       ))}
     </View>
   );

@@ -5,8 +5,12 @@ export function containsPosition(bounds: Bounds, { x, y }: Position): boolean {
   return x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom;
 }
 
-export const hasOverlap = (first: Bounds, second: Bounds): boolean =>
-  first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom;
+export function hasOverlap(first: Bounds, second: Bounds): boolean {
+  'worklet';
+  return (
+    first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
+  );
+}
 
 export const expandBounds = ({ left, top, right, bottom }: Bounds, margin: number): Bounds => ({
   left: left - margin,
@@ -22,12 +26,15 @@ export const getEnclosingBounds = (positions: readonly Position[]): Bounds => ({
   bottom: Math.max(...positions.map(({ y }) => y)),
 });
 
-export const intersectBounds = (first: Bounds, second: Bounds): Bounds => ({
-  left: Math.max(first.left, second.left),
-  top: Math.max(first.top, second.top),
-  right: Math.min(first.right, second.right),
-  bottom: Math.min(first.bottom, second.bottom),
-});
+export function intersectBounds(first: Bounds, second: Bounds): Bounds {
+  'worklet';
+  return {
+    left: Math.max(first.left, second.left),
+    top: Math.max(first.top, second.top),
+    right: Math.min(first.right, second.right),
+    bottom: Math.min(first.bottom, second.bottom),
+  };
+}
 
 export function getCenter({ left, top, right, bottom }: Bounds): Position {
   'worklet';

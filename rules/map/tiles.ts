@@ -1,7 +1,7 @@
 // The map's geometry, shared by the pipeline that renders the tiles and the screen that shows them.
 import type { Bounds, Camera, Position, Tile, TileLevel } from '../../types/map';
 import type { Size } from '../../types/size';
-import { containsPosition, hasOverlap, intersectBounds } from './geometry';
+import { containsBounds, containsPosition, hasOverlap, intersectBounds } from './geometry';
 
 export const MAP_WIDTH = 2400;
 export const MAP_HEIGHT = 1800;
@@ -27,7 +27,8 @@ export const toMapPosition = ({ x, y }: Position): Position => ({ x: x * MAP_WID
 export const getPixelsPerUnit = (level: TileLevel): number => (level.gridSize * TILE_PIXEL_WIDTH) / MAP_WIDTH;
 
 /** Lists the tiles of `level` that overlap `area`. */
-export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = MAP_BOUNDS): Tile[] {
+export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = bounds): Tile[] {
+  'worklet';
   if (!hasOverlap(bounds, area)) return [];
   const { left, top, right, bottom } = intersectBounds(bounds, area);
   const getX = (column: number): number => (column * MAP_WIDTH) / gridSize;
@@ -47,6 +48,18 @@ export function listTiles({ gridSize, bounds }: TileLevel, area: Bounds = MAP_BO
 export function selectTileLevels(scale: number): TileLevel[] {
   const levelIndex = TILE_LEVELS.slice(1).filter((level) => scale >= level.minScale).length;
   return TILE_LEVELS.filter((_, index) => [0, levelIndex - 1, levelIndex].includes(index));
+}
+
+/** True when the loaded tiles of one finer level fill the map's whole part of `area`. */
+export function isLevelCovered(level: TileLevel, area: Bounds, loadedTileIds: readonly string[]): boolean {
+  'worklet';
+  const visibleArea = intersectBounds(MAP_BOUNDS, area);
+  return TILE_LEVELS.some(
+    (finerLevel) =>
+      finerLevel.gridSize > level.gridSize &&
+      containsBounds(finerLevel.bounds, visibleArea) &&
+      listTiles(finerLevel, visibleArea).every(({ id }) => loadedTileIds.includes(id)),
+  );
 }
 
 export function getDeepestLevel(position: Position): TileLevel {
