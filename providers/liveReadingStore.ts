@@ -151,7 +151,7 @@ export function selectCurrentLine({ script, position }: LiveReadingState): Stage
 }
 
 /** True on the first line, and on the line at which an unfinished reading resumed. */
-export function selectIsOpening({ position, initialPosition, summary }: LiveReadingState): boolean {
+export function isOpeningPosition({ initialPosition, summary }: LiveReadingState, position: number): boolean {
   return position === 0 || (position === initialPosition && !summary);
 }
 

@@ -15,10 +15,11 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { EchoBubble } from './EchoBubble';
+import { LineControls, ShownLineView } from './LineBuffer';
 import { CueText, LineHeading, LineMark } from './LineHeading';
 import { formatNames, formatReaders, getLineColor } from './lineLabels';
 import { useOpenOverlay } from './overlayContext';
-import { ScriptureText } from './ScriptureText';
+import { CurrentLineText } from './ScriptureText';
 
 /** `fitCardLine` measures these same rows, so the two must change together. */
 export function CurrentLineCard({ line, space }: { line: StageLine; space: CardSpace }): ReactElement {
@@ -38,19 +39,17 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
   };
 
   return (
-    <View
+    <ShownLineView
       testID="current-card"
       style={[styles.card, { borderLeftColor: color, backgroundColor: applyAlpha(color, 0.07) }]}
     >
       {line.cue ? <CueText cue={line.cue} /> : null}
       <LineHeading line={line} fontSize={detailSize + 1} hasDirection />
       <LineMark line={line} />
-      <ScriptureText
-        testID="current-line"
+      <CurrentLineText
         text={line.text}
         fontFamily={line.kind === 'summary' ? fonts.body : fonts.scriptureStrong}
         fontSize={fitCardLine(text, space, textScale).fontSize}
-        fixedScale={1}
       />
       {line.pronunciations.length > 0 && (
         <View style={styles.pronunciations}>
@@ -66,7 +65,7 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
       )}
       <EchoBubble key={line.lineIndex} line={line} />
       {line.definitions.length > 0 && (
-        <View style={styles.chips}>
+        <LineControls style={styles.chips}>
           {line.definitions.map((entry) => (
             <Touchable
               key={entry.word}
@@ -81,9 +80,9 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
               </AppText>
             </Touchable>
           ))}
-        </View>
+        </LineControls>
       )}
-    </View>
+    </ShownLineView>
   );
 }
 

@@ -5,6 +5,7 @@ import { colors, fonts, radii, spacing } from '../../constants/theme';
 import type { StageLine } from '../../types/stage';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/motion';
+import { useIsLineShown } from './LineBuffer';
 import { formatParticipants, formatReaders } from './lineLabels';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
@@ -17,6 +18,7 @@ interface EchoBubbleProps {
 /** The words that a child who cannot read says after the reader, as a speech bubble from the child's avatar. */
 export function EchoBubble({ line, fixedScale }: EchoBubbleProps): ReactElement | null {
   const { t } = useTranslation('stage');
+  const isLineShown = useIsLineShown();
   if (!line.echo) return null;
   const scale = fixedScale ?? 1;
   const bubbleStyle = {
@@ -26,7 +28,7 @@ export function EchoBubble({ line, fixedScale }: EchoBubbleProps): ReactElement 
     paddingVertical: spacing.sm * scale,
   };
   return (
-    <Entrance effect="zoom" testID="echo" style={[styles.row, { gap: spacing.xs * scale }]}>
+    <Entrance effect="zoom" isPaused={!isLineShown} style={[styles.row, { gap: spacing.xs * scale }]}>
       <SpeakerAvatar readers={line.echo.readers} size={40 * scale} />
       <View style={[styles.bubble, bubbleStyle]}>
         <AppText variant="label" color={colors.goldText} fixedScale={fixedScale} maxScale={1.4}>

@@ -5,13 +5,14 @@ import { colors, spacing } from '../../constants/theme';
 import type { ChapterScene } from '../../types/library';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { LineControls } from './LineBuffer';
 import { useOpenOverlay } from './overlayContext';
 
 export function SceneBreak({ nextScene }: { nextScene?: ChapterScene }): ReactElement {
   const { t } = useTranslation('stage');
   const openOverlay = useOpenOverlay();
   return (
-    <View style={styles.row}>
+    <LineControls style={styles.row}>
       <View style={styles.text}>
         <AppText variant="overline" color={colors.goldText} maxScale={1.4}>
           {t('sceneBreak.title')}
@@ -23,7 +24,7 @@ export function SceneBreak({ nextScene }: { nextScene?: ChapterScene }): ReactEl
         )}
       </View>
       <Button variant="text" icon="moon" label={t('sceneBreak.stop')} onPress={() => openOverlay({ kind: 'stop' })} />
-    </View>
+    </LineControls>
   );
 }
 

@@ -2,6 +2,7 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
+import { usePaintedSceneIndex } from '../../hooks/usePaintedSceneIndex';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import { useServices } from '../../providers/ServicesContext';
 import type { ChapterScene } from '../../types/library';
@@ -45,7 +46,7 @@ function SceneLayer({ bookId, scene, sceneIndex, currentIndex, shownIndex, onRea
  */
 export const ScenePicture = memo(function ScenePicture({ hasDrift }: { hasDrift?: boolean }): ReactElement {
   const { chapter, scenes } = useLiveReading((state) => state.script);
-  const currentIndex = useLiveReading(({ script, position }) => script.lines[position].sceneIndex);
+  const currentIndex = usePaintedSceneIndex();
   const isMotionReduced = useReducedMotion();
   const [shownIndex, setShownIndex] = useState(currentIndex);
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LINE_HEIGHT_RATIO } from '../../rules/stage/textFit';
 import { AppText, type AppTextProps } from '../ui/AppText';
+import { useIsLineShown } from './LineBuffer';
 
 /** Captures the initial and the rest, so that `split` yields text, initial, rest, text, and so on. */
 const DIVINE_NAME_PATTERN = /\b(L(?=ORD\b)|G(?=OD\b))([A-Z]+)/;
@@ -28,4 +29,8 @@ export function ScriptureText({ text, fontFamily, fontSize, testID, ...textProps
       )}
     </AppText>
   );
+}
+
+export function CurrentLineText(props: ScriptureTextProps): ReactElement {
+  return <ScriptureText {...props} testID={useIsLineShown() ? 'current-line' : undefined} fixedScale={1} />;
 }

@@ -7,6 +7,7 @@ import { useLiveActions, useLiveReading } from '../../providers/liveReadingStore
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
+import { LineBuffer, ShownLineView } from './LineBuffer';
 import { formatSpeaker } from './lineLabels';
 import { SpeakerAvatar } from './SpeakerAvatar';
 import { PreviousLineButton } from './StageButtons';
@@ -14,16 +15,15 @@ import { PreviousLineButton } from './StageButtons';
 const CONTROL_HEIGHTS = { regular: 56, large: 80 };
 const LATER_READER_COUNT = 4;
 
-function UpNextStrip({ isTablet, isLarge }: StageControlsProps): ReactElement {
+function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { position: number }): ReactElement {
   const { t } = useTranslation('stage');
   const { isLargeText } = useLayout();
   const { lines } = useLiveReading((state) => state.script);
-  const position = useLiveReading((state) => state.position);
   const nextLine = lines.at(position + 1);
   const hasSpareWidth = isTablet && !isLarge && !isLargeText;
   const laterLines = hasSpareWidth ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
   return (
-    <View testID="up-next" style={styles.strip}>
+    <ShownLineView testID="up-next" style={styles.readers}>
       {(isTablet || !isLargeText) && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
       <View style={styles.stripText}>
         <AppText variant="caption" maxScale={1.1}>
@@ -36,7 +36,7 @@ function UpNextStrip({ isTablet, isLarge }: StageControlsProps): ReactElement {
       {laterLines.map((line, offset) => (
         <SpeakerAvatar key={offset} readers={line.readers} size={28} />
       ))}
-    </View>
+    </ShownLineView>
   );
 }
 
@@ -61,7 +61,13 @@ export function StageControls({ isTablet, isLarge }: StageControlsProps): ReactE
       <ChapterProgress />
       <View style={styles.row}>
         <PreviousLineButton size={isLarge || isTablet ? height : undefined} />
-        {(isTablet || !isLarge) && <UpNextStrip isTablet={isTablet} isLarge={isLarge} />}
+        {(isTablet || !isLarge) && (
+          <View style={styles.strip}>
+            <LineBuffer
+              renderLine={(position) => <UpNextReaders position={position} isTablet={isTablet} isLarge={isLarge} />}
+            />
+          </View>
+        )}
         <Button
           label={t('next')}
           icon={isLarge ? 'play' : undefined}
@@ -78,8 +84,7 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.sm, padding: spacing.sm },
   progress: { height: 3, marginHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  strip: {
-    flex: 1,
+  readers: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  strip: { flex: 1 },
   stripText: { flex: 1, paddingLeft: spacing.xs },
   tabletNext: { minWidth: 220 },
   largeNext: { flex: 1 },

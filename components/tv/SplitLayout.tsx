@@ -5,9 +5,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { selectCurrentLine, useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
-import { concealSensitiveLine } from '../../rules/stage/stageScript';
 import { CompactSummary, useCompactSummary } from '../curtain/CompactSummary';
 import { LineAnnouncer } from '../stage/LineAnnouncer';
+import { LineControls } from '../stage/LineBuffer';
 import { LineGestures } from '../stage/LineGestures';
 import { useOpenOverlay } from '../stage/overlayContext';
 import { ExitButton, MenuButton, PreviousLineButton, TvModeButton } from '../stage/StageButtons';
@@ -23,23 +23,22 @@ const MIN_PORTRAIT_STAGE_HEIGHT = 420;
 /** The device may be mirrored to a TV, so a sensitive passage is concealed until a grown-up reveals it. */
 function RevealableStage(): ReactElement {
   const { t } = useTranslation('tv');
-  const currentLine = useLiveReading(selectCurrentLine);
+  const isSensitive = useLiveReading((state) => selectCurrentLine(state).isSensitive);
   const [isRevealed, setIsRevealed] = useState(false);
-  if (isRevealed && !currentLine.isSensitive) setIsRevealed(false);
-  const line = isRevealed ? currentLine : concealSensitiveLine(currentLine);
+  if (isRevealed && !isSensitive) setIsRevealed(false);
 
   const revealControl = (
-    <View style={styles.reveal}>
+    <LineControls style={styles.reveal}>
       <Button variant="secondary" icon="eye" label={t('concealed.reveal')} onPress={() => setIsRevealed(true)} />
       <AppText variant="caption" color={colors.nightSecondaryText} maxScale={1.3}>
         {t('concealed.warning')}
       </AppText>
-    </View>
+    </LineControls>
   );
   return (
-    <LineAnnouncer line={line} style={styles.fill}>
+    <LineAnnouncer isConcealing={!isRevealed} style={styles.fill}>
       <TvSurface>
-        <TvStage line={line} revealControl={revealControl} />
+        <TvStage isRevealed={isRevealed} revealControl={revealControl} />
       </TvSurface>
     </LineAnnouncer>
   );

@@ -1,9 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, fonts } from '../../constants/theme';
-import { selectIsOpening, useLiveReading } from '../../providers/liveReadingStore';
-import type { StageLine } from '../../types/stage';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors } from '../../constants/theme';
+import { isOpeningPosition, selectCurrentLine, useLiveReading } from '../../providers/liveReadingStore';
 import { EchoBubble } from '../stage/EchoBubble';
 import { IlluminatedFrame } from '../stage/IlluminatedFrame';
 import { TapArea } from '../stage/LineGestures';
@@ -11,8 +9,8 @@ import { ScenePicture } from '../stage/ScenePicture';
 import { UnlockToast } from '../stage/UnlockToast';
 import { TitleCard } from './TitleCard';
 import { TvScript } from './TvScript';
+import type { RevealProps } from './TvScriptLines';
 import { useTvMetrics } from './TvSurface';
-import { TvText } from './TvText';
 
 /** Components designed for a phone are this much larger at 1080p. */
 const OVERLAY_SCALE = 2;
@@ -21,18 +19,19 @@ const ECHO_ENLARGEMENT = 1.2;
 /** A narrower stage is a phone that refused the landscape lock. */
 const NARROW_STAGE_WIDTH = 500;
 
-interface TvStageProps {
-  /** The current line, after `concealSensitiveLine` unless a grown-up has revealed it. */
-  line: StageLine;
-  /** Shown under the notice for a concealed line. The external display has no controls. */
-  revealControl?: ReactNode;
+function CurrentEcho({ fixedScale }: { fixedScale: number }): ReactElement {
+  const line = useLiveReading(selectCurrentLine);
+  return <EchoBubble key={line.lineIndex} line={line} fixedScale={fixedScale} />;
+}
+
+function OpeningTitleCard({ style }: { style: ViewStyle }): ReactElement | null {
+  const isOpening = useLiveReading((state) => isOpeningPosition(state, state.position));
+  return isOpening ? <TitleCard style={style} /> : null;
 }
 
 /** The stage that the external display and the split layout both show. */
-export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
-  const { t } = useTranslation('tv');
+export function TvStage(revealProps: RevealProps): ReactElement {
   const { width, scale, frameThickness, paddingHorizontal, paddingVertical } = useTvMetrics();
-  const isOpening = useLiveReading(selectIsOpening);
   const overlayScale = Math.max(MIN_OVERLAY_SCALE, scale * OVERLAY_SCALE);
   const paddingStyle = {
     gap: 12 * scale,
@@ -40,28 +39,20 @@ export function TvStage({ line, revealControl }: TvStageProps): ReactElement {
     paddingLeft: 32 * scale,
     paddingRight: paddingHorizontal,
   };
-  const placeholder = (
-    <>
-      <TvText fontSize={52} color={colors.nightSecondaryText} style={styles.notice}>
-        {t('concealed.message')}
-      </TvText>
-      {revealControl}
-    </>
-  );
 
   return (
     <IlluminatedFrame thickness={frameThickness} backgroundColor={colors.night}>
       <View style={styles.panes}>
-        <TvScript line={line} placeholder={placeholder} />
+        <TvScript {...revealProps} />
         <TapArea style={[styles.picturePane, { borderLeftWidth: 3 * scale }]}>
           <View style={[styles.picture, paddingStyle]}>
             <ScenePicture hasDrift />
             <View style={styles.toastArea}>
               <UnlockToast fixedScale={overlayScale} isNarrow={width < NARROW_STAGE_WIDTH} />
             </View>
-            <EchoBubble key={line.lineIndex} line={line} fixedScale={overlayScale * ECHO_ENLARGEMENT} />
+            <CurrentEcho fixedScale={overlayScale * ECHO_ENLARGEMENT} />
           </View>
-          {isOpening && <TitleCard style={paddingStyle} />}
+          <OpeningTitleCard style={paddingStyle} />
         </TapArea>
       </View>
     </IlluminatedFrame>
@@ -73,5 +64,4 @@ const styles = StyleSheet.create({
   picturePane: { flex: 1, borderColor: colors.gold },
   picture: { flexGrow: 1 },
   toastArea: { flexGrow: 1 },
-  notice: { fontFamily: fonts.scriptureItalic },
 });

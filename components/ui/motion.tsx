@@ -45,14 +45,16 @@ export function SpringPressable({ style, ...pressableProps }: SpringPressablePro
 interface EntranceProps extends ViewProps {
   effect?: 'rise' | 'zoom';
   delayMs?: number;
+  /** Holds the entrance back while the view is mounted out of sight. */
+  isPaused?: boolean;
 }
 
 /** Fades its children in once, on mount. */
-export function Entrance({ effect = 'rise', delayMs = 0, style, ...viewProps }: EntranceProps): ReactElement {
+export function Entrance({ effect = 'rise', delayMs = 0, isPaused, style, ...viewProps }: EntranceProps): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withDelay(delayMs, withTiming(1, { duration: durations.arrival })));
-  }, [delayMs, progress]);
+    if (!isPaused) progress.set(withDelay(delayMs, withTiming(1, { duration: durations.arrival })));
+  }, [delayMs, isPaused, progress]);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [

@@ -233,3 +233,24 @@ test('the stage and the Curtain pass axe', async ({ page }) => {
   await closeCurtain(page);
   await expectNoSeriousAxeViolations(page);
 });
+
+test.describe('the next line, rendered ahead', () => {
+  async function openLineBeforeSceneBreak(page) {
+    const sceneStartIndex = genesisLines.findIndex((line) => line.illustrationId !== genesisLines[0].illustrationId);
+    await launchApp(page, buildStageLaunch('GEN', 1, sceneStartIndex - 2));
+    await expect(page.getByText('End of the scene')).toBeAttached();
+    return genesisLines[sceneStartIndex - 1];
+  }
+
+  test('is hidden from a screen reader', async ({ page }) => {
+    const nextLine = await openLineBeforeSceneBreak(page);
+    expect(await page.getByTestId('script-page').ariaSnapshot()).not.toContain(nextLine.text);
+  });
+
+  test('shows its controls only after Next', async ({ page }) => {
+    await openLineBeforeSceneBreak(page);
+    await expect(page.getByText('End of the scene')).toBeHidden();
+    await getButton(page, 'Next').click();
+    await expect(page.getByText('End of the scene')).toBeVisible();
+  });
+});
