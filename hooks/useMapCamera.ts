@@ -137,7 +137,7 @@ export function useMapCamera(viewport: Size, area: Bounds, target: CameraTarget)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
       .onStart(({ x, y }) => moveCamera(zoomCamera(camera.get(), ZOOM_FACTOR, { x, y }, area), 'animated'));
     return Gesture.Simultaneous(pan, pinch, doubleTap);
-  }, [area, camera, hasDragged, isMotionReduced, moveCamera]);
+  }, [area, camera, hasDragged, isMotionReduced, isPinching, moveCamera]);
 
   return {
     camera,

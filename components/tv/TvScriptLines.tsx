@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, fonts, lightenForNight } from '../../constants/theme';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import { useTextScale } from '../../providers/textScaleStore';
