@@ -90,6 +90,21 @@ test('the display runs from the title card to the Curtain and the idle card, wit
   await expect(tvPage.getByRole('heading', { name: 'Tannous' })).toBeVisible();
 });
 
+test('a render error on the display shows the idle card while the reading goes on', async ({ page }) => {
+  await launchApp(page, buildStageLaunch('GEN', 1));
+  const tvPage = await openTvWindow(page);
+  await tvPage.evaluate(() => {
+    const { setAttribute } = Element.prototype;
+    Element.prototype.setAttribute = function (name, value) {
+      if (value === 'current-line') throw new Error('Injected render error');
+      setAttribute.call(this, name, value);
+    };
+  });
+  await getButton(page, 'Next').click();
+  await expect(tvPage.getByRole('heading', { name: 'Tannous' })).toBeVisible();
+  await expect(getCurrentLine(page)).toHaveText(lines[1].text);
+});
+
 test.describe('the last line of a passage for grown-ups', () => {
   const chapterLines = readChapterLines('GEN', 19);
   const isSensitive = (line) => findLineNote(genesis.notes, line) !== undefined;

@@ -18,46 +18,49 @@ interface QuizBoardProps {
   onSelect: (clueKey: string) => void;
 }
 
-function Cell({
-  game,
-  teams,
-  onSelect,
-  category,
-  clue: { key, value },
-}: QuizBoardProps & { category: string; clue: QuizClue }): ReactElement {
-  const { t } = useTranslation('games');
-  const { pieceScale, isTablet } = useGameLayout();
-  const { isResolved, winningTeamIndex } = getClueStatus(game, key);
-  if (isResolved) {
-    const winner = winningTeamIndex === null ? null : teams[winningTeamIndex];
-    const label = winner
-      ? t('quiz.cellWon', { category, value, team: winner.name })
-      : t('quiz.cellMissed', { category, value });
-    return (
-      <View accessible role="img" aria-label={label} style={[cellStyles.cell, cellStyles.resolved, styles.target]}>
-        {winner && <Avatar member={winner.avatars[0]} size={32 * pieceScale} />}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      aria-label={t('quiz.cell', { category, value })}
-      onPress={() => onSelect(key)}
-      style={[cellStyles.cell, cellStyles.open, styles.target]}
-    >
-      <AppText variant="title" color={colors.gold} maxScale={1.25} style={{ fontSize: isTablet ? 38 : 20 }}>
-        {value}
-      </AppText>
-    </Touchable>
-  );
-}
-
 /** A column on a tablet. On a phone it is a row, so that its title has the screen's width and its cells stay tappable. */
-function Category({ column, ...boardProps }: QuizBoardProps & { column: QuizColumn }): ReactElement {
-  const { isTablet, isShort, isLargeText, textScale } = useGameLayout();
+function Category({ column, game, teams, onSelect }: QuizBoardProps & { column: QuizColumn }): ReactElement {
+  const { t } = useTranslation('games');
+  const { isTablet, isShort, isLargeText, textScale, pieceScale } = useGameLayout();
   const bookTitle = useBookTitle(column.bookId);
   const isColumn = isTablet && !isLargeText;
   const rowHeadingStyle = isShort ? styles.sideHeading : styles.topHeading;
+
+  function renderCell({ key, value }: QuizClue): ReactElement {
+    const category = column.title;
+    const { isResolved, winningTeamIndex } = getClueStatus(game, key);
+    if (isResolved) {
+      const winner = winningTeamIndex === null ? null : teams[winningTeamIndex];
+      const label = winner
+        ? t('quiz.cellWon', { category, value, team: winner.name })
+        : t('quiz.cellMissed', { category, value });
+      return (
+        <View
+          key={key}
+          accessible
+          role="img"
+          aria-label={label}
+          style={[cellStyles.cell, cellStyles.resolved, styles.target]}
+        >
+          {winner && <Avatar member={winner.avatars[0]} size={32 * pieceScale} />}
+        </View>
+      );
+    }
+    return (
+      <Touchable
+        key={key}
+        feedback="highlight"
+        aria-label={t('quiz.cell', { category, value })}
+        onPress={() => onSelect(key)}
+        style={[cellStyles.cell, cellStyles.open, styles.target]}
+      >
+        <AppText variant="title" color={colors.gold} maxScale={1.25} style={{ fontSize: isTablet ? 38 : 20 }}>
+          {value}
+        </AppText>
+      </Touchable>
+    );
+  }
+
   return (
     <View style={[styles.category, isColumn && styles.column, isShort && styles.row]}>
       <View style={isColumn ? [styles.columnHeading, { height: 96 * textScale ** 2 }] : rowHeadingStyle}>
@@ -75,11 +78,7 @@ function Category({ column, ...boardProps }: QuizBoardProps & { column: QuizColu
           {bookTitle}
         </AppText>
       </View>
-      <View style={[styles.cells, !isColumn && styles.row]}>
-        {column.clues.map((clue) => (
-          <Cell key={clue.key} {...boardProps} category={column.title} clue={clue} />
-        ))}
-      </View>
+      <View style={[styles.cells, !isColumn && styles.row]}>{column.clues.map(renderCell)}</View>
     </View>
   );
 }
