@@ -1,3 +1,5 @@
+import { mixColors } from './colorMixing';
+
 export const colors = {
   ink: '#1E2A4A',
   secondaryText: '#5B6178',
@@ -121,8 +123,5 @@ export function applyAlpha(color: string, opacity: number): string {
 
 /** Mixes the `#RRGGBB` value `color` with 60% white, which keeps a member's color legible on `colors.night`. */
 export function lightenForNight(color: string): string {
-  const channels = [1, 3, 5].map((offset) =>
-    Math.round(parseInt(color.slice(offset, offset + 2), 16) * 0.4 + 255 * 0.6),
-  );
-  return `rgb(${channels.join(', ')})`;
+  return mixColors(color, '#FFFFFF', 0.6);
 }

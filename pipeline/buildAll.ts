@@ -24,8 +24,8 @@ async function buildPackWithProgress(assembled: AssembledBook, position: string)
   return built;
 }
 
-/** Writes build/packs and build/app. `isComplete` is false when a book was left out. */
-export async function buildAll(isRelease: boolean): Promise<{ isComplete: boolean }> {
+/** Writes build/packs and build/app. Resolves to a notice for each book that was left out. */
+export async function buildAll(isRelease: boolean): Promise<string[]> {
   console.log('Compiling the script and composing the pictures');
   const { assembledBooks, notices } = assembleAvailablePacks(listBooks(), isRelease);
 
@@ -49,6 +49,5 @@ export async function buildAll(isRelease: boolean): Promise<{ isComplete: boolea
   await writeIdentity();
 
   if (isRelease) writeReleases(assembledBooks);
-  for (const notice of notices) console.warn(notice);
-  return { isComplete: notices.length === 0 };
+  return notices;
 }

@@ -1,10 +1,7 @@
 import { createHash } from 'node:crypto';
+import { createRandom, type Random } from '../rules/random';
 
-/** Returns a deterministic generator of values in [0, 1), so that builds are reproducible. */
-export function createSeededRandom(seed: string): () => number {
-  let state = createHash('sha1').update(seed).digest().readUInt32BE(0);
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return state / 2 ** 32;
-  };
+/** Keeps builds reproducible. Released pictures depend on the SHA-1 of `seed`, which the app cannot compute synchronously. */
+export function createSeededRandom(seed: string): Random {
+  return createRandom(createHash('sha1').update(seed).digest().readUInt32BE(0));
 }

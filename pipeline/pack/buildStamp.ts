@@ -3,20 +3,27 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import path from 'node:path';
 import { computeSha256 } from '../hash';
 import { APP_BUILD_DIRECTORY, BUILD_DIRECTORY, PACKS_DIRECTORY, PROJECT_DIRECTORY } from '../paths';
+import { exportSwordModule } from '../source/swordSource';
 
 interface BuildStamp {
   inputHash: string;
   outputPaths: string[];
+  /** One for each book that was left out. */
+  notices: string[];
+  /** Set when a book was left out, so that installing or replacing the SWORD module triggers a build. */
+  swordHash?: string;
 }
 
 const STAMP_PATH = path.join(BUILD_DIRECTORY, 'packs-stamp.json');
 const INPUT_DIRECTORIES = ['content', 'pipeline', 'types'];
 const INPUT_FILES = [
   'package-lock.json',
+  'constants/colorMixing.ts',
   'constants/emblems.ts',
   'rules/map/geometry.ts',
   'rules/map/tiles.ts',
   'rules/numbers.ts',
+  'rules/random.ts',
   'rules/readingTime.ts',
   'rules/verseRef.ts',
 ];
@@ -35,15 +42,24 @@ export function computeInputHash(): string {
   return computeSha256(...listInputPaths().flatMap((filePath) => [filePath, readFileSync(filePath)]));
 }
 
-export function isBuildUpToDate(inputHash: string): boolean {
-  if (!existsSync(STAMP_PATH)) return false;
+const computeSwordHash = (): string => computeSha256(exportSwordModule());
+
+/** Returns null unless the last build is up to date. */
+export function readCurrentStamp(inputHash: string): BuildStamp | null {
+  if (!existsSync(STAMP_PATH)) return null;
   const stamp: BuildStamp = JSON.parse(readFileSync(STAMP_PATH, 'utf8'));
-  return stamp.inputHash === inputHash && stamp.outputPaths.every(existsSync);
+  if (stamp.inputHash !== inputHash || !stamp.outputPaths.every(existsSync)) return null;
+  return stamp.swordHash === undefined || stamp.swordHash === computeSwordHash() ? stamp : null;
 }
 
 export const removeBuildStamp = (): void => rmSync(STAMP_PATH, { force: true });
 
-export function writeBuildStamp(inputHash: string): void {
-  const stamp: BuildStamp = { inputHash, outputPaths: [PACKS_DIRECTORY, APP_BUILD_DIRECTORY].flatMap(listFiles) };
+export function writeBuildStamp(inputHash: string, notices: string[]): void {
+  const stamp: BuildStamp = {
+    inputHash,
+    outputPaths: [PACKS_DIRECTORY, APP_BUILD_DIRECTORY].flatMap(listFiles),
+    notices,
+    swordHash: notices.length > 0 ? computeSwordHash() : undefined,
+  };
   writeFileSync(STAMP_PATH, JSON.stringify(stamp));
 }

@@ -6,13 +6,10 @@ const BLOCK_START_PATTERN = /(<l [^>]*sID=[^>]*>|<div (?=[^>]*sID=)[^>]*type="x-
 
 export class MissingSourceError extends Error {}
 
-/** Returns a book's OSIS entries as `mod2imp` prints them. */
-function exportSwordBook(title: string): string {
+/** Returns the module's OSIS entries as `mod2imp` prints them, or an empty string when either is not installed. */
+export function exportSwordModule(): string {
   const result = spawnSync('mod2imp', [SWORD_MODULE], { encoding: 'utf8', maxBuffer: 256 * 1024 * 1024 });
-  if (result.status !== 0 || !result.stdout.includes(`$$$${title} 1:1`)) {
-    throw new MissingSourceError(`mod2imp could not read ${title} from the SWORD module ${SWORD_MODULE}`);
-  }
-  return result.stdout;
+  return result.status === 0 ? result.stdout : '';
 }
 
 function removeNotes(osis: string): string {
@@ -49,4 +46,10 @@ export function parseSwordExport(moduleExport: string, title: string): Verse[] {
 }
 
 /** Reads a book from the publisher's SWORD module, which holds the deuterocanonical books. */
-export const readSwordBook = (title: string): Verse[] => parseSwordExport(exportSwordBook(title), title);
+export function readSwordBook(title: string): Verse[] {
+  const moduleExport = exportSwordModule();
+  if (!moduleExport.includes(`$$$${title} 1:1`)) {
+    throw new MissingSourceError(`mod2imp could not read ${title} from the SWORD module ${SWORD_MODULE}`);
+  }
+  return parseSwordExport(moduleExport, title);
+}

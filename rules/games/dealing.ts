@@ -4,8 +4,8 @@ import type { ChapterGameContent } from '../../types/library';
 import type { ChapterRef } from '../../types/records';
 import { groupBy, sortBy, sumBy } from '../collections';
 import { clampValue } from '../numbers';
+import { shuffleItems, type Random } from '../random';
 import { createChapterKey } from '../verseRef';
-import { shuffleItems, type Random } from './random';
 
 export interface DealContext {
   header: Pick<Game, 'id' | 'startedAt' | 'teams'>;

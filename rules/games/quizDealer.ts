@@ -1,6 +1,7 @@
 import type { ChapterIndexEntry, QuizClue } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import { findMinBy, sumBy } from '../collections';
+import { shuffleItems } from '../random';
 import {
   createItemKey,
   getStoryTitle,
@@ -10,7 +11,6 @@ import {
   type DealContext,
   type Dealer,
 } from './dealing';
-import { shuffleItems } from './random';
 
 const CLUE_VALUES = [100, 200, 300, 400, 500];
 const FULL_COLUMN_COUNT = 5;

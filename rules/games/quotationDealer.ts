@@ -3,6 +3,7 @@ import type { ChapterIndexEntry, QuotationRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import type { Quotation, Role } from '../../types/pack';
 import { removeDuplicates, sortBy } from '../collections';
+import { shuffleItems, type Random } from '../random';
 import {
   computeRoundCount,
   createItemKey,
@@ -13,7 +14,6 @@ import {
   type DealContext,
   type Dealer,
 } from './dealing';
-import { shuffleItems, type Random } from './random';
 
 const TARGET_ROUND_COUNT = 10;
 const MIN_ROUND_COUNT = 3;

@@ -2,6 +2,7 @@ import type { ReadingLevel } from '../../types/casting';
 import type { ChapterIndexEntry, StoryCard, StoryRound } from '../../types/games';
 import type { ChapterGameContent } from '../../types/library';
 import { findMinBy, sortBy, sumBy } from '../collections';
+import { shuffleItems } from '../random';
 import {
   computeRoundCount,
   createItemKey,
@@ -12,7 +13,6 @@ import {
   type DealContext,
   type Dealer,
 } from './dealing';
-import { shuffleItems } from './random';
 
 const TARGET_ROUND_COUNT = 4;
 const MIN_CARD_COUNT = 3;

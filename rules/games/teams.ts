@@ -1,7 +1,7 @@
 import type { ReadingLevel } from '../../types/casting';
 import type { Member } from '../../types/records';
 import { findMinBy, sortBy, sumBy } from '../collections';
-import { shuffleItems, type Random } from './random';
+import { shuffleItems, type Random } from '../random';
 
 type Player = Pick<Member, 'id' | 'level'>;
 

@@ -1,7 +1,7 @@
 import type { ChapterIndexEntry, WordPuzzle } from '../../types/games';
 import { findMinBy, removeDuplicates, sortBy } from '../collections';
+import { shuffleItems, type Random } from '../random';
 import { MAX_TURN_TAKERS, rankItems, type DealContext, type Dealer } from './dealing';
-import { shuffleItems, type Random } from './random';
 import { LEVEL_STRENGTHS } from './teams';
 import { ROUND_DURATION_MS } from './word';
 

@@ -1,6 +1,6 @@
 import { computeTeamLimits, DEALERS } from '../../rules/games/catalog';
 import { type DealContext } from '../../rules/games/dealing';
-import { createSeededRandom } from '../../rules/games/random';
+import { createSeededRandom } from '../../rules/random';
 import { areTeamsValid, findLowestLevel } from '../../rules/games/teams';
 import { countChaptersUntilGames } from '../../rules/games/unlock';
 import { POINTS_PER_QUIZ_WIN } from '../../rules/points';

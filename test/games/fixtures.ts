@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PACKS_DIRECTORY } from '../../pipeline/paths';
 import { DEALERS } from '../../rules/games/catalog';
 import { closeClue, markAnswer, selectClue } from '../../rules/games/quiz';
-import { createSeededRandom } from '../../rules/games/random';
+import { createSeededRandom } from '../../rules/random';
 import { extractChapterText, extractGameContent } from '../../rules/packChapters';
 import type { ReadingLevel } from '../../types/casting';
 import type { GameOfType, QuizGame, QuizMark } from '../../types/games';

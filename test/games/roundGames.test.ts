@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { computeScores } from '../../rules/games/catalog';
 import { chooseSpeaker } from '../../rules/games/quotation';
-import { createSeededRandom } from '../../rules/games/random';
+import { createSeededRandom } from '../../rules/random';
 import { advanceRound } from '../../rules/games/rounds';
 import { chooseCard } from '../../rules/games/story';
 import { deductTime, listMissedWords, matchTiles, skipWord, submitWord, takeHint } from '../../rules/games/word';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { sumBy } from '../../rules/collections';
-import { createSeededRandom } from '../../rules/games/random';
+import { createSeededRandom } from '../../rules/random';
 import { balanceTeams, createSoloTeams, LEVEL_STRENGTHS } from '../../rules/games/teams';
 
 const computeSpread = (values: number[]) => Math.max(...values) - Math.min(...values);
