@@ -43,6 +43,10 @@ export function areNamesEqual(first: string, second: string): boolean {
   return toComparisonKey(first) === toComparisonKey(second);
 }
 
+export function areNamesDistinct(names: readonly string[]): boolean {
+  return new Set(names.map(toComparisonKey)).size === names.length;
+}
+
 /** Also accepts the period that a phone's keyboard types for two spaces. */
 export function isNameConfirmed(typedName: string, name: string): boolean {
   return areNamesEqual(typedName, name) || areNamesEqual(typedName, `${name}.`);

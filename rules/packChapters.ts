@@ -7,11 +7,15 @@ import { hasVerseOverlap, parseVerseRef } from './verseRef';
 /** One entry per run of consecutive lines that share a picture. */
 function listChapterScenes(lines: readonly ScriptLine[], scenes: readonly Scene[]): ChapterScene[] {
   const firstLines = lines.filter((line, index) => line.illustrationId !== lines[index - 1]?.illustrationId);
+  const scenesById = new Map<string | null, Scene>(scenes.map((scene) => [scene.id, scene]));
   return firstLines.flatMap(({ illustrationId, index: firstLineIndex }, runIndex) => {
-    const scene = scenes.find(({ id }) => id === illustrationId);
+    const scene = scenesById.get(illustrationId);
+    if (!scene) return [];
+    // An unknown field has no size limit, and a spread would copy it into every run.
+    const { id, chapter, title, alt, focus, event } = scene;
     const endIndex = firstLines[runIndex + 1]?.index ?? lines.length;
     const minutes = computeReadAloudMinutes(lines.slice(firstLineIndex, endIndex));
-    return scene ? [{ ...scene, firstLineIndex, lastLineIndex: endIndex - 1, minutes }] : [];
+    return { id, chapter, title, alt, focus, event, firstLineIndex, lastLineIndex: endIndex - 1, minutes };
   });
 }
 
@@ -60,11 +64,14 @@ export function summarizeChapter({ bookId, chapter, title, lines, scenes, notes 
 
 export function extractGameContent(pack: Pack, text: ChapterText): ChapterGameContent {
   const sensitiveRanges = text.notes.map((note) => parseVerseRef(note.verseRef));
-  const isSensitive = ({ verseRef }: { verseRef: string }): boolean =>
-    sensitiveRanges.some((range) => hasVerseOverlap(range, parseVerseRef(verseRef)));
+  const isSensitive = ({ verseRef }: { verseRef: string }): boolean => {
+    const verseRange = parseVerseRef(verseRef);
+    return sensitiveRanges.some((range) => hasVerseOverlap(range, verseRange));
+  };
   const isUsable = (item: { chapter: number; verseRef: string }): boolean =>
     item.chapter === text.chapter && !isSensitive(item);
   const sensitiveSceneIds = new Set(text.lines.filter(isSensitive).map((line) => line.illustrationId));
+  const usableRoleIds = new Set(text.lines.filter((line) => !isSensitive(line)).map((line) => line.roleId));
   const uniqueScenes = new Map(text.scenes.map((scene) => [scene.id, scene]));
   return {
     bookId: text.bookId,
@@ -74,7 +81,7 @@ export function extractGameContent(pack: Pack, text: ChapterText): ChapterGameCo
     questions: pack.questions.filter(isUsable),
     quotations: (pack.quotations ?? []).filter(isUsable),
     puzzleWords: (pack.puzzleWords ?? []).filter(isUsable),
-    roles: text.roles.filter(({ id }) => text.lines.some((line) => line.roleId === id && !isSensitive(line))),
+    roles: text.roles.filter(({ id }) => usableRoleIds.has(id)),
     scenes: [...uniqueScenes.values()].filter(({ id }) => !sensitiveSceneIds.has(id)),
   };
 }

@@ -37,14 +37,23 @@ export interface FileAdapter {
 
 export interface ArchiveEntry {
   path: string;
+  compressedBytes: number;
+  /** As declared. The entry can inflate to any other size. */
   uncompressedBytes: number;
+}
+
+export interface ExtractOptions {
+  /** Extraction stops as early as the platform allows, and rejects, when its output exceeds this. */
+  maxBytes: number;
+  /** Must not be empty. The default is every entry. */
+  entryPaths?: string[];
 }
 
 export interface UnzipAdapter {
   /** Reads the central directory without inflating any entry. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
-  /** Extracts `entryPaths`, which must not be empty, or every entry when it is omitted. */
-  extractArchive(archivePath: string, outputDirectory: string, entryPaths?: string[]): Promise<void>;
+  /** `outputDirectory` must exist and be empty. After a rejection it can hold partial output. */
+  extractArchive(archivePath: string, outputDirectory: string, options: ExtractOptions): Promise<void>;
 }
 
 export interface DownloadOptions {
@@ -52,7 +61,7 @@ export interface DownloadOptions {
   onProgress(receivedBytes: number): void;
 }
 
-/** Both methods reject on a network error, on a status outside 2xx, and when `signal` aborts. */
+/** Both methods reject on a network error or a status outside 2xx. On Android, an aborted call may never settle. */
 export interface PackServiceAdapter {
   downloadIndex(outputPath: string, options: DownloadOptions): Promise<void>;
   /** `url` comes from an index entry and is resolved against the URL of the index. */

@@ -1,10 +1,11 @@
 // The stored form of a game in progress. The app imports only the types (types/games.ts) and the validator that
 // the pipeline compiles from this schema. A game holds a copy of its content, so it outlives a pack upgrade.
 import { Type } from '@sinclair/typebox';
-import { QuestionSchema, SceneSchema } from './packSchema';
+import { PuzzleWordSchema, QuestionSchema, SceneSchema, SHORT_LIST } from './packSchema';
 
 const Index = Type.Integer({ minimum: 0 });
 const Text = QuestionSchema.properties.prompt;
+const PuzzleLetters = PuzzleWordSchema.properties.word;
 const VerseRef = QuestionSchema.properties.verseRef;
 
 /** Identifies a question, word, quotation or scene in `asked_questions`. */
@@ -15,7 +16,7 @@ const gameFields = {
   id: Text,
   startedAt: Text,
   /** Member ids by team; no other field holds one. A player who plays alone is a team of one. */
-  teams: Type.Array(Type.Array(Text, { minItems: 1 }), { minItems: 1 }),
+  teams: Type.Array(Type.Array(Text, { ...SHORT_LIST, minItems: 1 }), { ...SHORT_LIST, minItems: 1 }),
 };
 
 export const QuizClueSchema = Type.Object({
@@ -24,7 +25,7 @@ export const QuizClueSchema = Type.Object({
   prompt: Text,
   answer: Text,
   /** Shuffled. Empty when the question offers none. */
-  choices: Type.Array(Text),
+  choices: Type.Array(Text, SHORT_LIST),
   verseRef: VerseRef,
 });
 
@@ -42,6 +43,7 @@ const QuizGameSchema = Type.Object({
       teamIndex: Index,
       verdict: Type.Union([Type.Literal('right'), Type.Literal('wrong'), Type.Literal('pass')]),
     }),
+    { maxItems: 1000 },
   ),
   openClueKey: Type.Union([ItemKey, Type.Null()]),
   areChoicesShown: Type.Boolean(),
@@ -50,8 +52,8 @@ const QuizGameSchema = Type.Object({
 export const WordPuzzleSchema = Type.Object({
   key: ItemKey,
   /** In uppercase. The first is the word that `hint` describes, and the others are its listed anagrams. */
-  answers: Type.Array(Text, { minItems: 1 }),
-  scramble: Text,
+  answers: Type.Array(PuzzleLetters, { ...SHORT_LIST, minItems: 1 }),
+  scramble: PuzzleLetters,
   hint: Text,
 });
 
@@ -61,14 +63,14 @@ const WordGameSchema = Type.Object({
   /** One per team. */
   rounds: Type.Array(
     Type.Object({
-      puzzles: Type.Array(WordPuzzleSchema, { minItems: 1 }),
+      puzzles: Type.Array(WordPuzzleSchema, { ...SHORT_LIST, minItems: 1 }),
       /** One per finished puzzle. A skipped puzzle has 0 points. */
       outcomes: Type.Array(Type.Object({ word: Text, points: Index })),
       /** The hints taken for the current puzzle. */
       hintCount: Index,
       remainingMs: Index,
     }),
-    { minItems: 1 },
+    { ...SHORT_LIST, minItems: 1 },
   ),
   roundIndex: Index,
 });
@@ -81,11 +83,11 @@ const QuotationGameSchema = Type.Object({
       key: ItemKey,
       text: Text,
       verseRef: VerseRef,
-      choices: Type.Array(Text, { minItems: 2 }),
+      choices: Type.Array(Text, { ...SHORT_LIST, minItems: 2 }),
       answerIndex: Index,
       chosenIndex: Type.Union([Index, Type.Null()]),
     }),
-    { minItems: 1 },
+    { ...SHORT_LIST, minItems: 1 },
   ),
   roundIndex: Index,
 });
@@ -98,13 +100,16 @@ const StoryGameSchema = Type.Object({
       storyTitle: Text,
       bookId: Text,
       /** In shuffled order. `storyIndex` is the card's position in the story. */
-      cards: Type.Array(Type.Object({ key: ItemKey, scene: SceneSchema, storyIndex: Index }), { minItems: 3 }),
+      cards: Type.Array(Type.Object({ key: ItemKey, scene: SceneSchema, storyIndex: Index }), {
+        ...SHORT_LIST,
+        minItems: 3,
+      }),
       placedCount: Index,
       mistakeCount: Index,
       /** The `storyIndex` of each card that was wrongly tried for the next slot. */
       rejectedIndexes: Type.Array(Index),
     }),
-    { minItems: 1 },
+    { ...SHORT_LIST, minItems: 1 },
   ),
   roundIndex: Index,
 });

@@ -7,9 +7,14 @@ const Id = Type.String({ pattern: '^[A-Za-z0-9][A-Za-z0-9-]{0,79}$' });
 const BookId = Type.String({ pattern: '^[A-Z0-9]{3}$' });
 const VerseRef = Type.String({ pattern: '^[A-Z0-9]{3} \\d{1,3}:\\d{1,3}(-\\d{1,3})?$' });
 const Text = Type.String({ pattern: '^[\\s\\S]{1,1000}$' });
+const PuzzleLetters = Type.String({ pattern: '^.{1,40}$' });
 const PositiveInteger = Type.Integer({ minimum: 1, maximum: 1_000_000 });
 const ChapterNumber = Type.Integer({ minimum: 1, maximum: 200 });
 const UnitInterval = Type.Number({ minimum: 0, maximum: 1 });
+
+// These limits bound the work of the checks and lookups that cross two arrays.
+export const SHORT_LIST = { maxItems: 100 };
+const LONG_LIST = { maxItems: 1000 };
 
 export const RoleSchema = Type.Object({
   id: Id,
@@ -31,21 +36,21 @@ export const ChapterSchema = Type.Object({
 export const ScriptLineSchema = Type.Object({
   chapter: ChapterNumber,
   /** Zero-based within the chapter. */
-  index: Type.Integer({ minimum: 0 }),
+  index: Type.Integer({ minimum: 0, maximum: 999 }),
   roleId: Id,
   /** Poetry lines are separated by `\n`. */
   text: Text,
   verseRef: VerseRef,
-  unlockIds: Type.Array(Id),
+  unlockIds: Type.Array(Id, SHORT_LIST),
   illustrationId: Type.Union([Id, Type.Null()]),
   label: Type.Optional(Text),
-  withRoleIds: Type.Optional(Type.Array(Id)),
+  withRoleIds: Type.Optional(Type.Array(Id, SHORT_LIST)),
   direction: Type.Optional(Text),
   cue: Type.Optional(Type.Boolean()),
   /** A few words of `text` that a child who cannot read repeats after the reader. */
   echo: Type.Optional(Text),
   /** The `word` of each glossary entry that occurs in `text`, in order of occurrence. */
-  words: Type.Optional(Type.Array(Text)),
+  words: Type.Optional(Type.Array(Text, SHORT_LIST)),
 });
 
 export const SceneSchema = Type.Object({
@@ -74,7 +79,7 @@ export const PlaceSchema = Type.Object({
   kind: Type.Union([Type.Literal('city'), Type.Literal('region')]),
   note: Text,
   firstRef: VerseRef,
-  otherNames: Type.Optional(Type.Array(Text)),
+  otherNames: Type.Optional(Type.Array(Text, SHORT_LIST)),
   uncertain: Type.Optional(Type.Boolean()),
   /** A finer `kind`: one of `PLACE_FEATURES`. The app treats any other value as absent. */
   feature: Type.Optional(Id),
@@ -94,16 +99,18 @@ export const QuestionSchema = Type.Object({
   prompt: Text,
   answer: Text,
   /** Includes `answer`. */
-  choices: Type.Union([Type.Array(Text), Type.Null()]),
+  choices: Type.Union([Type.Array(Text, SHORT_LIST), Type.Null()]),
   verseRef: VerseRef,
 });
 
 export const JourneySchema = Type.Object({
   id: Id,
   title: Text,
-  stopIds: Type.Array(Id, { minItems: 2 }),
+  stopIds: Type.Array(Id, { ...SHORT_LIST, minItems: 2 }),
   /** Points that the route passes on its way to `stopIds[stopIndex]`, in travel order. */
-  waypoints: Type.Optional(Type.Array(Type.Object({ stopIndex: PositiveInteger, x: UnitInterval, y: UnitInterval }))),
+  waypoints: Type.Optional(
+    Type.Array(Type.Object({ stopIndex: PositiveInteger, x: UnitInterval, y: UnitInterval }), LONG_LIST),
+  ),
 });
 
 export const QuotationSchema = Type.Object({
@@ -116,7 +123,12 @@ export const QuotationSchema = Type.Object({
   text: Text,
 });
 
-export const PuzzleWordSchema = Type.Object({ word: Text, hint: Text, chapter: ChapterNumber, verseRef: VerseRef });
+export const PuzzleWordSchema = Type.Object({
+  word: PuzzleLetters,
+  hint: Text,
+  chapter: ChapterNumber,
+  verseRef: VerseRef,
+});
 
 const bookFields = {
   bookId: BookId,
@@ -130,22 +142,22 @@ const bookFields = {
 export const PackSchema = Type.Object({
   format: Type.Literal(1),
   ...bookFields,
-  roles: Type.Array(RoleSchema),
+  roles: Type.Array(RoleSchema, LONG_LIST),
   chapters: Type.Array(ChapterSchema),
   lines: Type.Array(ScriptLineSchema),
-  scenes: Type.Array(SceneSchema),
-  notes: Type.Array(PassageNoteSchema),
-  words: Type.Array(GlossaryEntrySchema),
-  places: Type.Array(PlaceSchema),
-  treasures: Type.Array(TreasureSchema),
-  questions: Type.Array(QuestionSchema),
+  scenes: Type.Array(SceneSchema, LONG_LIST),
+  notes: Type.Array(PassageNoteSchema, LONG_LIST),
+  words: Type.Array(GlossaryEntrySchema, { maxItems: 5000 }),
+  places: Type.Array(PlaceSchema, LONG_LIST),
+  treasures: Type.Array(TreasureSchema, LONG_LIST),
+  questions: Type.Array(QuestionSchema, { maxItems: 5000 }),
   /** The scene used as the book's cover. */
   coverId: Type.Optional(Id),
   /** True when the zip holds `art/{id}-small.webp` for every scene and `art/{imageId}-silhouette.webp` for every treasure. */
   hasArtVariants: Type.Optional(Type.Boolean()),
-  journeys: Type.Optional(Type.Array(JourneySchema)),
-  quotations: Type.Optional(Type.Array(QuotationSchema)),
-  puzzleWords: Type.Optional(Type.Array(PuzzleWordSchema)),
+  journeys: Type.Optional(Type.Array(JourneySchema, LONG_LIST)),
+  quotations: Type.Optional(Type.Array(QuotationSchema, LONG_LIST)),
+  puzzleWords: Type.Optional(Type.Array(PuzzleWordSchema, LONG_LIST)),
 });
 
 export const PackIndexEntrySchema = Type.Object({

@@ -23,7 +23,8 @@ export const backup = {
       wrongFile: 'That isn’t a family’s file. $t(import.neededFile)',
       incomplete: 'That file is cut short or garbled. $t(import.neededFile)',
       damaged: 'Some records in that file are damaged. $t(import.neededFile)',
-      tooLarge: 'That file is over {{maxMegabytes}} MB, too large to be a family. $t(import.neededFile)',
+      tooLarge:
+        'That file is too large: it’s over {{maxMegabytes}} MB or holds too many records. $t(import.neededFile)',
       newerFormat: 'A newer version of Tentlight made that file. Update the app, then import it.',
       conflict: 'That file was edited, and holds records of another group on this device. Import the original.',
       storage: 'The family couldn’t be saved. Check that this device has free space, then try again.',

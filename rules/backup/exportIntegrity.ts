@@ -1,12 +1,15 @@
 // The checks that the export's schema cannot express. Each function returns its first problem, or null.
 import type { FamilyExport } from '../../types/backup';
 import { getLineReaderIds, listPerformedLineIndexes } from '../casting';
-import { collectIds } from '../collections';
-import { validateFamilyName, validateMemberName } from '../names';
+import { collectIds, sumBy } from '../collections';
+import { areNamesDistinct, validateFamilyName, validateMemberName } from '../names';
 
 type Check = [isValid: boolean, problem: string];
 type ExportedSession = FamilyExport['sessions'][number];
 type ExportedPlan = FamilyExport['sessionPlans'][number];
+
+/** Over all plans of a file. It bounds the time that checking their names takes. */
+export const MAX_PLANNED_GUESTS = 20_000;
 
 function findFailedCheck(checks: readonly Check[]): string | null {
   return checks.find(([isValid]) => !isValid)?.[1] ?? null;
@@ -18,7 +21,7 @@ function areUnique(keys: readonly string[]): boolean {
 
 function areValidDistinctNames(readers: readonly { name: string }[]): boolean {
   const names = readers.map(({ name }) => name);
-  return names.every((name, index) => validateMemberName(name, names.slice(0, index)) === null);
+  return names.every((name) => validateMemberName(name) === null) && areNamesDistinct(names);
 }
 
 function findFamilyProblem({ family, members }: FamilyExport, maxActiveMembers: number): string | null {
@@ -81,16 +84,19 @@ function findPlanProblem(
   { setup, script, plan, tally, summary }: ExportedPlan,
 ): string | null {
   const presentIds = [...setup.memberIds, ...setup.guests.map(({ id }) => id)];
+  const presentIdSet = new Set(presentIds);
+  const arePresent = (readerIds: string[]): boolean => readerIds.every((id) => presentIdSet.has(id));
   const performedIndexes = listPerformedLineIndexes(plan);
   // A line that has counted may name a reader who has since left. Any later line awards points to its readers.
+  // The readers of an `everyone` line are `plan.readerIds`, which is checked once.
   const upcomingReaderIds = performedIndexes
-    .filter((lineIndex) => lineIndex > tally.furthestLine)
+    .filter((lineIndex) => lineIndex > tally.furthestLine && plan.lines[lineIndex].kind !== 'everyone')
     .flatMap((lineIndex) => getLineReaderIds(plan, lineIndex));
   const highestIndex = Math.max(session.currentLine, tally.furthestLine, setup.options.startLineIndex);
   return findFailedCheck([
     [areUnique(presentIds), 'setup holds a duplicate reader id'],
     [areValidDistinctNames(setup.guests), 'setup.guests holds an invalid name'],
-    [[...plan.readerIds, ...upcomingReaderIds].every((id) => presentIds.includes(id)), 'plan names an absent reader'],
+    [arePresent(plan.readerIds) && arePresent(upcomingReaderIds), 'plan names an absent reader'],
     [performedIndexes.length > 0, 'plan has no performed line'],
     [plan.lines.length === script.lineVerses.length, 'plan.lines and script.lineVerses differ in length'],
     [highestIndex < plan.lines.length, `line index ${highestIndex} is out of range`],
@@ -99,6 +105,9 @@ function findPlanProblem(
 }
 
 function findSessionProblem({ sessions, sessionPlans, lineReads }: FamilyExport): string | null {
+  if (sumBy(sessionPlans, ({ setup }) => setup.guests.length) > MAX_PLANNED_GUESTS) {
+    return `sessionPlans holds more than ${MAX_PLANNED_GUESTS} guests`;
+  }
   const plansBySessionId = new Map(sessionPlans.map((plan) => [plan.sessionId, plan]));
   for (const session of sessions) {
     const plan = plansBySessionId.get(session.id);

@@ -30,9 +30,10 @@ export interface MeasuredLine extends ScriptLine {
 export function getChapterScript(pack: Pick<Pack, 'lines' | 'roles' | 'notes'>, chapter: number): ChapterScript {
   const lines = pack.lines.filter((line) => line.chapter === chapter);
   const roleIds = [...new Set(lines.flatMap(listLineRoleIds))];
+  const rolesById = new Map(pack.roles.map((role) => [role.id, role]));
   return {
     lines,
-    roles: roleIds.flatMap((roleId) => pack.roles.find((role) => role.id === roleId) ?? []),
+    roles: roleIds.flatMap((roleId) => rolesById.get(roleId) ?? []),
     notes: pack.notes.filter((note) => parseVerseRef(note.verseRef).chapter === chapter),
   };
 }

@@ -3,6 +3,8 @@ import { extractChapterText, extractGameContent, summarizeChapter } from '../../
 import type { BookCollection } from '../../types/library';
 import type { Pack, PackIndexEntry, Scene } from '../../types/pack';
 import type { ServiceContext } from '../serviceContext';
+import { InstallError } from './installError';
+import { MAX_STORED_CHAPTERS_LENGTH } from './limits';
 
 /** A book that is installed, or was. */
 export interface StoredBook {
@@ -29,11 +31,17 @@ export interface BookStore {
 
 /** Each row is `[chapter, summary, gameContent, content]`. */
 function serializeChapterRows(pack: Pack): string {
+  let totalLength = 0;
   const rows = pack.chapters.map(({ chapter }) => {
     const text = extractChapterText(pack, chapter);
-    return [chapter, summarizeChapter(text), extractGameContent(pack, text), text];
+    const row = JSON.stringify([chapter, summarizeChapter(text), extractGameContent(pack, text), text]);
+    totalLength += row.length;
+    if (totalLength > MAX_STORED_CHAPTERS_LENGTH) {
+      throw new InstallError('tooLarge', `The stored chapters exceed ${MAX_STORED_CHAPTERS_LENGTH} characters`);
+    }
+    return row;
   });
-  return JSON.stringify(rows);
+  return `[${rows.join(',')}]`;
 }
 
 export async function openBookStore({ database, events }: ServiceContext): Promise<BookStore> {

@@ -5,8 +5,8 @@ import type { BookStore } from './bookStore';
 import { InstallError } from './installError';
 import { MAX_ARCHIVE_BYTES } from './limits';
 import { downloadPackIndex, runDownload } from './packDownload';
-import { assertFreeSpace, extractPack } from './packExtraction';
-import { discardUnreferencedFiles, runInTemporaryDirectory } from './packFiles';
+import { extractPack } from './packExtraction';
+import { assertFreeSpace, discardUnreferencedFiles, runInTemporaryDirectory } from './packFiles';
 
 export interface InstallControl {
   signal: AbortSignal;

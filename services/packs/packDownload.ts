@@ -1,9 +1,10 @@
 import { validatePackIndex } from '../../build/app/validators';
+import { findExceededJsonLimit } from '../../rules/jsonLimits';
 import type { Adapters, DownloadOptions } from '../../types/adapters';
 import type { PackIndexEntry } from '../../types/pack';
 import { InstallError } from './installError';
 import { MAX_INDEX_BYTES, STALL_TIMEOUT_MS } from './limits';
-import { discardDirectory, runInTemporaryDirectory } from './packFiles';
+import { assertFreeSpace, discardDirectory, runInTemporaryDirectory } from './packFiles';
 
 interface DownloadRequest extends Partial<DownloadOptions> {
   /** The temporary directory that `startDownload` writes into. */
@@ -53,6 +54,10 @@ export async function runDownload({ network, files }: Adapters, request: Downloa
         // An aborted transfer can still write its file after the caller has cleaned up.
         if (transfer.signal.aborted) void discardDirectory(files, outputDirectory);
       });
+  }).catch(async (error) => {
+    // The download library reports a full disk and a network error with the same code.
+    await assertFreeSpace(files, maxBytes);
+    throw error;
   });
 }
 
@@ -64,6 +69,8 @@ function parsePackIndex(text: string): PackIndexEntry[] {
     // A captive portal answers every request with HTML and status 200.
     throw new InstallError('offline', 'index.json is not JSON');
   }
+  const exceededLimit = findExceededJsonLimit(text);
+  if (exceededLimit) throw new InstallError('corrupt', `index.json ${exceededLimit}`);
   if (!validatePackIndex(index)) throw new InstallError('corrupt', 'index.json does not match the schema');
   if (new Set(index.map((entry) => entry.bookId)).size !== index.length) {
     throw new InstallError('corrupt', 'index.json lists a bookId twice');

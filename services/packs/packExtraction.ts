@@ -1,56 +1,26 @@
 import { validatePack } from '../../build/app/validators';
-import { sumBy } from '../../rules/collections';
+import { findExceededJsonLimit } from '../../rules/jsonLimits';
 import { getArtPath, listCollectionArtNames, listRequiredArtNames } from '../../rules/packArt';
 import { findPackDefect } from '../../rules/packIntegrity';
-import type { Adapters, ArchiveEntry, FileAdapter } from '../../types/adapters';
+import type { Adapters, ExtractOptions, FileAdapter } from '../../types/adapters';
 import type { Pack, PackIndexEntry } from '../../types/pack';
 import { InstallError } from './installError';
-import { MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_EXTRACTED_BYTES } from './limits';
-import { getCollectionDirectory, getPackDirectory } from './packFiles';
+import { MAX_ENTRY_BYTES } from './limits';
+import { sumUncompressedBytes, verifyArchive } from './packArchive';
+import { assertFreeSpace, getCollectionDirectory, getPackDirectory, runInTemporaryDirectory } from './packFiles';
 
 const SUPPORTED_FORMAT: Pack['format'] = 1;
 
-/** Excludes `.`, `..`, drive letters and backslashes. */
-const SAFE_PATH_SEGMENT = /^\w[\w.-]{0,127}$/;
-
-export async function assertFreeSpace(files: FileAdapter, requiredBytes: number): Promise<void> {
-  const freeBytes = await files.getFreeBytes();
-  if (freeBytes < requiredBytes) throw new InstallError('storage', `${requiredBytes} bytes needed, ${freeBytes} free`);
-}
-
-async function assertChecksum({ files, crypto }: Adapters, archivePath: string, entry: PackIndexEntry): Promise<void> {
-  const bytes = await files.readBytes(archivePath);
-  if (bytes.byteLength !== entry.sizeBytes) {
-    throw new InstallError('corrupt', `The archive has ${bytes.byteLength} bytes, expected ${entry.sizeBytes}`);
-  }
-  const sha256 = await crypto.computeSha256(bytes);
-  if (sha256 !== entry.sha256) throw new InstallError('corrupt', `SHA-256 is ${sha256}, expected ${entry.sha256}`);
-}
-
-function sumUncompressedBytes(entries: readonly ArchiveEntry[]): number {
-  return sumBy(entries, (entry) => entry.uncompressedBytes);
-}
-
-function assertSafeEntries(entries: readonly ArchiveEntry[]): void {
-  if (entries.length > MAX_ENTRY_COUNT)
-    throw new InstallError('tooLarge', `The archive exceeds ${MAX_ENTRY_COUNT} entries`);
-  for (const { path, uncompressedBytes } of entries) {
-    const segments = path.replace(/\/$/, '').split('/');
-    if (!segments.every((segment) => SAFE_PATH_SEGMENT.test(segment))) {
-      throw new InstallError('corrupt', `Unsafe entry path ${JSON.stringify(path)}`);
-    }
-    if (uncompressedBytes > MAX_ENTRY_BYTES)
-      throw new InstallError('tooLarge', `${path} exceeds ${MAX_ENTRY_BYTES} bytes`);
-  }
-  if (sumUncompressedBytes(entries) > MAX_EXTRACTED_BYTES) {
-    throw new InstallError('tooLarge', `The archive's contents exceed ${MAX_EXTRACTED_BYTES} bytes`);
-  }
+function parsePackJson(text: string): unknown {
+  const exceededLimit = findExceededJsonLimit(text);
+  if (exceededLimit) throw new RangeError(`The text ${exceededLimit}`);
+  return JSON.parse(text);
 }
 
 async function readPack(files: FileAdapter, directory: string, entry: PackIndexEntry): Promise<Pack> {
-  const pack: unknown = await files
+  const pack = await files
     .readText(`${directory}/pack.json`)
-    .then(JSON.parse)
+    .then(parsePackJson)
     .catch((error) => {
       throw new InstallError('corrupt', `pack.json is unreadable: ${String(error)}`);
     });
@@ -83,32 +53,36 @@ export async function extractPack(
   installId: string,
 ): Promise<Pack> {
   const { files, unzip } = adapters;
-  await assertChecksum(adapters, archivePath, entry);
-  const archiveEntries = await unzip.listEntries(archivePath).catch((error) => {
-    throw new InstallError('corrupt', `The archive is unreadable: ${String(error)}`);
-  });
-  assertSafeEntries(archiveEntries);
+  const declaredBytes = sumUncompressedBytes(await verifyArchive(adapters, archivePath, entry));
 
-  async function extractEntries(outputDirectory: string, entryPaths?: string[]): Promise<void> {
+  async function extractEntries(outputDirectory: string, options: ExtractOptions): Promise<void> {
     await files.createDirectory(outputDirectory);
     try {
-      await unzip.extractArchive(archivePath, outputDirectory, entryPaths);
+      await unzip.extractArchive(archivePath, outputDirectory, options);
     } catch (error) {
       // The unzip library reports a full disk and a damaged entry with the same code.
-      await assertFreeSpace(files, sumUncompressedBytes(archiveEntries));
+      await assertFreeSpace(files, declaredBytes);
       throw new InstallError('corrupt', `Extraction failed: ${String(error)}`);
     }
   }
 
+  // pack.json is the only entry that is read into memory, so its true size has a limit of its own.
+  const pack = await runInTemporaryDirectory(adapters, async (directory) => {
+    await extractEntries(directory, { maxBytes: MAX_ENTRY_BYTES, entryPaths: ['pack.json'] });
+    return readPack(files, directory, entry);
+  });
   const packDirectory = getPackDirectory(installId);
-  await extractEntries(packDirectory);
-  const pack = await readPack(files, packDirectory, entry);
+  await extractEntries(packDirectory, { maxBytes: declaredBytes });
   await assertArtExists(files, packDirectory, listRequiredArtNames(pack));
 
   const collectionArtNames = listCollectionArtNames(pack);
   if (collectionArtNames.length > 0) {
-    await extractEntries(getCollectionDirectory(installId), collectionArtNames.map(getArtPath));
-    await assertArtExists(files, getCollectionDirectory(installId), collectionArtNames);
+    const collectionDirectory = getCollectionDirectory(installId);
+    await extractEntries(collectionDirectory, {
+      maxBytes: declaredBytes,
+      entryPaths: collectionArtNames.map(getArtPath),
+    });
+    await assertArtExists(files, collectionDirectory, collectionArtNames);
   }
   return pack;
 }

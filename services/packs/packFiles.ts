@@ -2,6 +2,7 @@
 // that no row names is therefore garbage, wherever an install stopped.
 import type { Adapters, FileAdapter } from '../../types/adapters';
 import type { StoredBook } from './bookStore';
+import { InstallError } from './installError';
 
 export const PACKS_DIRECTORY = 'packs';
 const COLLECTION_DIRECTORY = 'collection';
@@ -14,6 +15,11 @@ export function getPackDirectory(installId: string): string {
 /** Holds the pictures that outlive the book's deletion. */
 export function getCollectionDirectory(installId: string): string {
   return `${COLLECTION_DIRECTORY}/${installId}`;
+}
+
+export async function assertFreeSpace(files: FileAdapter, requiredBytes: number): Promise<void> {
+  const freeBytes = await files.getFreeBytes();
+  if (freeBytes < requiredBytes) throw new InstallError('storage', `${requiredBytes} bytes needed, ${freeBytes} free`);
 }
 
 /** Never rejects: the cleanup at the next launch deletes whatever is left. */

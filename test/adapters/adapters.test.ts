@@ -16,6 +16,7 @@ import { createLibraryFixture, getBook, tobitArchive } from '../library/libraryF
 import { createTemporaryDirectory } from '../support/createTestServices';
 import { buildPackArchive } from '../support/packBuilder';
 import { listStoredFiles, readPicture } from '../support/storageInspection';
+import { yieldToTestRunner } from '../support/yieldToTestRunner';
 import { Paths } from './nativeModuleFakes';
 
 vi.mock('expo-file-system', () => import('./nativeModuleFakes'));
@@ -24,14 +25,13 @@ vi.mock('expo-asset', () => ({ Asset: { fromModule: vi.fn() } }));
 vi.mock('expo-constants', () => ({ default: { expoConfig: { extra: {} } } }));
 vi.mock('expo-network', () => ({ getNetworkStateAsync: vi.fn(), NetworkStateType: { NONE: 'NONE' } }));
 vi.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: vi.fn(), deactivateKeepAwake: vi.fn() }));
-vi.mock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
-  getRandomValues: (bytes) => crypto.getRandomValues(bytes),
-}));
+vi.mock('expo-crypto', () => import('./nativeModuleFakes'));
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: {} }));
-vi.mock('expo-haptics', () => ({}));
-vi.mock('expo-screen-orientation', () => ({}));
+vi.mock('expo-haptics', () => ({ selectionAsync: () => Promise.reject(new Error('Unavailable')) }));
+vi.mock('expo-screen-orientation', () => ({
+  OrientationLock: {},
+  lockAsync: () => Promise.reject(new Error('Refused')),
+}));
 vi.mock('expo-sqlite', () => ({}));
 vi.mock('../../services/device/deviceDocuments', () => ({ deviceDocuments: { deletePickedCopies: async () => {} } }));
 vi.mock('../../services/device/externalDisplay', () => ({ createExternalDisplay: vi.fn() }));
@@ -60,9 +60,13 @@ function applyStandInAdapters(adapters, hostUrl) {
   adapters.packService = createHttpPackService(hostUrl, (...parameters) => fetchToFile(adapters.files, ...parameters));
 }
 
-async function createAdapterFixture(applyAdapters, sendArchive = (response) => response.end(tobitArchive.bytes)) {
+async function createAdapterFixture(
+  applyAdapters,
+  sendArchive = (response) => response.end(tobitArchive.bytes),
+  rootName = 'Documents',
+) {
   const hostUrl = await startPackHost(sendArchive);
-  const rootDirectory = path.join(createTemporaryDirectory(), 'Application Support');
+  const rootDirectory = path.join(createTemporaryDirectory(), rootName);
   fs.mkdirSync(rootDirectory);
   return createLibraryFixture({ rootDirectory, configureAdapters: (adapters) => applyAdapters(adapters, hostUrl) });
 }
@@ -71,11 +75,11 @@ describe.each([
   ['device adapters', applyDeviceAdapters],
   ['stand-in adapters', applyStandInAdapters],
 ])('%s', (_, applyAdapters) => {
-  it('install under a directory whose URI contains %20', async () => {
-    const { services, library } = await createAdapterFixture(applyAdapters);
+  it.each(['Application Support', 'Application%20Support'])('install under the directory %s', async (rootName) => {
+    const { services, library } = await createAdapterFixture(applyAdapters, undefined, rootName);
     expect(await library.installBook('TOB')).toBeNull();
     const picture = services.content.getPicture('TOB', 'tob-2-1');
-    expect(picture.uri).toContain('Application%20Support');
+    expect(picture.uri).toContain(encodeURIComponent(rootName));
     expect(readPicture(picture)).toBe('tob-2-1');
   });
 
@@ -88,6 +92,7 @@ describe.each([
       'rut-lamp-art-silhouette',
       'rut-lamp-art',
       'tentlight.db',
+      'tentlight.db-journal',
     ]);
   });
 
@@ -128,6 +133,18 @@ describe('device state', () => {
     const { library } = await createAdapterFixture(applyDeviceAdapters);
     getNetworkStateAsync.mockResolvedValue(networkState);
     expect(await library.installBook('TOB')).toBe(expectedErrorCode);
+  });
+
+  it.each([
+    ['orientation lock', () => universalAdapters.orientation.lockLandscape()],
+    ['haptic effect', () => universalAdapters.haptics.playEffect('selection')],
+  ])('ignores a refused %s', async (_, sendRequest) => {
+    const onUnhandledRejection = vi.fn();
+    process.on('unhandledRejection', onUnhandledRejection);
+    onTestFinished(() => void process.off('unhandledRejection', onUnhandledRejection));
+    sendRequest();
+    await yieldToTestRunner();
+    expect(onUnhandledRejection).not.toHaveBeenCalled();
   });
 
   it('releases a wake lock that was still pending', async () => {

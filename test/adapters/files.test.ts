@@ -1,23 +1,25 @@
 import { strToU8, zipSync } from 'fflate';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createBrowserFiles } from '../../dev/standIns/browserFiles';
 import { createFflateUnzip } from '../../dev/standIns/fflateUnzip';
 import { deviceFiles } from '../../services/device/deviceFiles';
 import { deviceUnzip } from '../../services/device/deviceUnzip';
 import { createTemporaryDirectory } from '../support/createTestServices';
 import { createNodeFiles } from '../support/nodeAdapters';
-import { Paths } from './nativeModuleFakes';
+import { declareEntrySizes } from '../support/zipEdits';
+import * as nativeModules from './nativeModuleFakes';
 
 vi.mock('expo-file-system', () => import('./nativeModuleFakes'));
 vi.mock('react-native-zip-archive', () => import('./nativeModuleFakes'));
 vi.mock('../../dev/standIns/fileBatchStore', () => ({ loadBatches: async () => [], saveBatch: async () => {} }));
 
 const ARCHIVE_PATH = 'downloads/1/pack.zip';
-const ARCHIVE_BYTES = zipSync({ 'pack.json': strToU8('“Ⲁ”'), 'art/ark.webp': strToU8('ark') });
+const ARCHIVE_BYTES = zipSync({ 'pack.json': strToU8('“Ⲁ”'), 'art/ark.webp': strToU8('ark') }, { level: 0 });
+const EXTRACTED_BYTES = 12;
 
 function createDeviceFixture() {
   const { getUri, writeFiles } = createNodeFiles(createTemporaryDirectory());
-  Paths.document.uri = getUri('');
+  nativeModules.Paths.document.uri = getUri('');
   return { files: deviceFiles, unzip: deviceUnzip, writeFiles };
 }
 
@@ -37,6 +39,7 @@ describe.each([
   beforeEach(async () => {
     ({ files, unzip, writeFiles } = createFixture());
     await writeFiles({ [ARCHIVE_PATH]: ARCHIVE_BYTES });
+    await files.createDirectory('packs/1');
   });
 
   it('read the bytes of a file', async () => {
@@ -66,20 +69,41 @@ describe.each([
     expect(await files.listDirectory('downloads')).toEqual(['10']);
   });
 
-  it('list archive entries with their uncompressed sizes', async () => {
+  it('list archive entries with their sizes', async () => {
     expect(await unzip.listEntries(ARCHIVE_PATH)).toEqual([
-      { path: 'pack.json', uncompressedBytes: 9 },
-      { path: 'art/ark.webp', uncompressedBytes: 3 },
+      { path: 'pack.json', compressedBytes: 9, uncompressedBytes: 9 },
+      { path: 'art/ark.webp', compressedBytes: 3, uncompressedBytes: 3 },
     ]);
   });
 
   it('read an extracted file as UTF-8', async () => {
-    await unzip.extractArchive(ARCHIVE_PATH, 'packs/1');
+    await unzip.extractArchive(ARCHIVE_PATH, 'packs/1', { maxBytes: EXTRACTED_BYTES });
     expect(await files.readText('packs/1/pack.json')).toBe('“Ⲁ”');
   });
 
   it('extract only the requested entries', async () => {
-    await unzip.extractArchive(ARCHIVE_PATH, 'packs/1', ['art/ark.webp']);
+    await unzip.extractArchive(ARCHIVE_PATH, 'packs/1', { maxBytes: EXTRACTED_BYTES, entryPaths: ['art/ark.webp'] });
     expect(await files.listDirectory('packs/1')).toEqual(['art']);
   });
+
+  it('reject output over maxBytes when the archive declares less', async () => {
+    await writeFiles({ 'understated.zip': declareEntrySizes(zipSync({ 'pack.json': new Uint8Array(1001) }), () => 1) });
+    await expect(unzip.extractArchive('understated.zip', 'packs/1', { maxBytes: 1000 })).rejects.toThrow('maxBytes');
+  });
+});
+
+it('cancels a running extraction on a device when its output passes maxBytes', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const { unzip, writeFiles } = createDeviceFixture();
+  nativeModules.unzip.mockReturnValueOnce(new Promise(() => {}));
+  void unzip.extractArchive(ARCHIVE_PATH, 'packs/1', { maxBytes: 1000 });
+
+  await writeFiles({ 'packs/1/pack.json': new Uint8Array(1000) });
+  vi.advanceTimersToNextTimer();
+  expect(nativeModules.cancel).not.toHaveBeenCalled();
+
+  await writeFiles({ 'packs/1/art/ark.webp': new Uint8Array(1) });
+  vi.advanceTimersToNextTimer();
+  expect(nativeModules.cancel).toHaveBeenCalled();
 });

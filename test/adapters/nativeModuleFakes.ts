@@ -3,7 +3,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { unzipSync } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import sqlite from 'node-sqlite3-wasm';
+import { vi } from 'vitest';
+import { listStoredFiles } from '../support/storageInspection';
 
 const joinUris = (...parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 
@@ -20,6 +23,10 @@ class FileSystemEntry {
 export class Directory extends FileSystemEntry {
   get exists() {
     return fs.existsSync(this.path);
+  }
+  get size() {
+    if (!this.exists) return null;
+    return listStoredFiles(this.path).reduce((sum, file) => sum + fs.statSync(path.join(this.path, file)).size, 0);
   }
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('Directory already exists');
@@ -77,16 +84,46 @@ export class File extends FileSystemEntry {
 
 /** react-native-zip-archive strips the scheme and decodes nothing. */
 const stripScheme = (location) => location.replace('file://', '');
-const readArchive = (source) => Object.entries(unzipSync(fs.readFileSync(stripScheme(source))));
+const readArchive = (source) => fs.readFileSync(stripScheme(source));
 
 export async function listContents(source) {
-  return readArchive(source).map(([entryPath, bytes]) => ({ path: entryPath, size: bytes.length }));
+  const entries = [];
+  unzipSync(readArchive(source), {
+    filter({ name, size, originalSize }) {
+      entries.push({ path: name, size: originalSize, compressedSize: size });
+      return false;
+    },
+  });
+  return entries;
 }
 
-export async function unzip(source, target, { entries }) {
-  for (const [entryPath, bytes] of readArchive(source).filter(([name]) => entries?.includes(name) ?? true)) {
-    const outputPath = path.join(stripScheme(target), entryPath);
+/** Ignores the declared sizes, as zip4j and minizip do. */
+export const unzip = vi.fn(async (source, target, { entries }) => {
+  const stream = new Unzip((entry) => {
+    if (entries && !entries.includes(entry.name)) return;
+    const outputPath = path.join(stripScheme(target), entry.name);
     fs.mkdirSync(path.dirname(outputPath), { recursive: true });
-    fs.writeFileSync(outputPath, bytes);
-  }
+    entry.ondata = (_, chunk) => fs.appendFileSync(outputPath, chunk);
+    entry.start();
+  });
+  stream.register(UnzipInflate);
+  stream.push(readArchive(source), true);
+});
+
+export const cancel = vi.fn();
+
+/** expo-sqlite's interface on real SQLite. */
+export async function openDatabaseAsync(fileName) {
+  const connection = new sqlite.Database(new File(Paths.document, fileName).path);
+  return {
+    execAsync: async (sql) => connection.exec(sql),
+    runAsync: async (sql, parameters) => connection.run(sql, parameters),
+    getAllAsync: async (sql, parameters) => connection.all(sql, parameters),
+    closeAsync: async () => connection.close(),
+  };
 }
+
+// expo-crypto mirrors the Web Crypto API.
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+export const digest = (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes);
+export const getRandomValues = (bytes) => crypto.getRandomValues(bytes);

@@ -47,6 +47,7 @@ describe('parseExport', () => {
     ['wrongFile', Buffer.from(buildPackArchive().bytes).toString()],
     ['incomplete', fixtureText.slice(0, fixtureText.length / 2)],
     ['newerFormat', '{ "app": "tentlight", "format": 2 }'],
+    ['tooLarge', `{ "app": "tentlight", "family": ${'['.repeat(100)}`],
   ])('refuses file %# as %s', (reason, text) => {
     expect(() => parseExport(text)).toThrow(expect.objectContaining({ reason }));
   });

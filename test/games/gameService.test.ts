@@ -91,6 +91,14 @@ describe('a game in progress', () => {
     expect(Object.keys((await games.endGame(familyId, game)).scores)).toContain(memberIds[0]);
   });
 
+  it('is not offered when a word has over 40 letters', async () => {
+    const { services, games, familyId, startGame } = await createGameFixture();
+    const game = await startGame('word');
+    Object.assign(game.rounds[0].puzzles[0], { scramble: 'A'.repeat(41), answers: ['A'.repeat(41)] });
+    await services.connection.run('UPDATE games_in_progress SET state = ?', [JSON.stringify(game)]);
+    expect(await games.listGamesInProgress(familyId)).toEqual([]);
+  });
+
   it('outlives its book, except that Story order waits for the reinstall', async () => {
     const { services, games, familyId, startGame } = await createGameFixture();
     const [quiz, storyGame] = [await startGame('jeopardy'), await startGame('storyOrder')];

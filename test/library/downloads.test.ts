@@ -80,6 +80,15 @@ it('discards a valid zip that arrives 5 s after the timeout', async () => {
   await expectNoTobitData();
 });
 
+it('reports a disk that fills during a download as storage, not as offline', async () => {
+  const { services, library, host } = await createLibraryFixture();
+  host.downloadPack = async () => {
+    services.adapters.files.getFreeBytes = async () => 0;
+    throw new Error('Unable to download a file: ENOSPC');
+  };
+  expect(await library.installBook('TOB')).toBe('storage');
+});
+
 it('fails on a wrong checksum and installs on retry', async () => {
   const { services, library, host } = await createLibraryFixture();
   host.responses['TOB-1.zip'] = { kind: 'corrupt' };

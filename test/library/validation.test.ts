@@ -7,6 +7,7 @@ import { createEditedJsonArbitrary } from '../support/editedJson';
 import { buildPackArchive, describeArchive } from '../support/packBuilder';
 import { createTestFamily, readChapter } from '../support/readingActions';
 import { yieldToTestRunner } from '../support/yieldToTestRunner';
+import { declareEntrySizes, repeatEntry } from '../support/zipEdits';
 import { buildTobitPack, createLibraryFixture, getBook, tobitArchive } from './libraryFixture';
 
 const replaceFiles = (fileOverrides) => buildPackArchive(buildTobitPack(), fileOverrides);
@@ -17,16 +18,14 @@ function editPack(edit) {
   return replaceFiles({ 'pack.json': JSON.stringify(pack) });
 }
 
-/** An archive of 20 entries whose central directory declares `uncompressedBytes` for each. */
-function declareEntrySizes(uncompressedBytes) {
+/** An archive of 60 entries whose central directory declares `uncompressedBytes` for each. */
+function buildArchiveDeclaring(uncompressedBytes) {
   // Incompressible content keeps the declared ratio within what DEFLATE can reach.
-  const entries = Array.from({ length: 20 }, (_, index) => [`file-${index}`, randomBytes(32_000)]);
-  const bytes = Buffer.from(zipSync(Object.fromEntries(entries)));
-  const signature = Buffer.from('PK\x01\x02');
-  for (let offset = bytes.indexOf(signature); offset >= 0; offset = bytes.indexOf(signature, offset + 1)) {
-    bytes.writeUInt32LE(uncompressedBytes, offset + 24);
-  }
-  return describeArchive(tobitArchive.pack, new Uint8Array(bytes));
+  const entries = Array.from({ length: 60 }, (_, index) => [`file-${index}`, randomBytes(5000)]);
+  return describeArchive(
+    tobitArchive.pack,
+    declareEntrySizes(zipSync(Object.fromEntries(entries)), () => uncompressedBytes),
+  );
 }
 
 async function expectRefusal(archive, errorCode) {
@@ -40,23 +39,32 @@ async function expectRefusal(archive, errorCode) {
 }
 
 describe('before inflating', () => {
-  it.each(['../escape.webp', 'art/../../escape.webp', '/escape.webp', 'art\\..\\escape.webp', 'C:/escape.webp'])(
-    'refuses the entry path %s',
-    async (entryPath) => {
-      expect(await expectRefusal(replaceFiles({ [entryPath]: 'x' }), 'corrupt')).not.toHaveBeenCalled();
-    },
-  );
+  it.each([
+    '../escape.webp',
+    'art/../../escape.webp',
+    '/escape.webp',
+    'art\\..\\escape.webp',
+    'C:/escape.webp',
+    'art/a/b/deep.webp',
+  ])('refuses the entry path %s', async (entryPath) => {
+    expect(await expectRefusal(replaceFiles({ [entryPath]: 'x' }), 'corrupt')).not.toHaveBeenCalled();
+  });
 
   it.each([
     ['archive size', () => ({ ...tobitArchive, entry: { ...tobitArchive.entry, sizeBytes: MAX_ARCHIVE_BYTES + 1 } })],
-    ['entry size', () => declareEntrySizes(MAX_ENTRY_BYTES + 1)],
-    ['total size', () => declareEntrySizes(MAX_ENTRY_BYTES)],
+    ['entry size', () => buildArchiveDeclaring(MAX_ENTRY_BYTES + 1)],
+    ['total size', () => buildArchiveDeclaring(MAX_ENTRY_BYTES)],
     [
       'entry count',
       () => replaceFiles(Object.fromEntries(Array.from({ length: MAX_ENTRY_COUNT }, (_, index) => [`f${index}`, '']))),
     ],
   ])('refuses an archive over the %s limit', async (_, buildArchive) => {
     expect(await expectRefusal(buildArchive(), 'tooLarge')).not.toHaveBeenCalled();
+  });
+
+  it('refuses an entry path that is listed twice', async () => {
+    const archive = describeArchive(tobitArchive.pack, repeatEntry(zipSync({ 'pack.json': new Uint8Array(1) }), 2));
+    expect(await expectRefusal(archive, 'corrupt')).not.toHaveBeenCalled();
   });
 
   it('refuses a file that is not a zip', async () => {
@@ -94,6 +102,10 @@ describe('pack contents', () => {
     ['a missing chapter', (pack) => pack.chapters.pop()],
     ['a verse of another chapter', (pack) => (pack.lines[0].verseRef = 'TOB 2:1')],
     ['a note of another book', (pack) => (pack.notes[0].verseRef = 'GEN 2:6')],
+    [
+      'a puzzle word of 41 letters',
+      (pack) => (pack.puzzleWords = [{ word: 'a'.repeat(41), hint: 'A hint.', chapter: 1, verseRef: 'TOB 1:1' }]),
+    ],
     ['choices without the answer', (pack) => (pack.questions[0].answer = 'Nineveh')],
   ])('refuses a pack with %s', async (_, edit) => {
     await expectRefusal(editPack(edit), 'corrupt');
@@ -103,12 +115,14 @@ describe('pack contents', () => {
     const { services, library, expectNoTobitData } = await createLibraryFixture();
     const { unzip, files } = services.adapters;
     const { extractArchive } = unzip;
-    vi.spyOn(unzip, 'extractArchive').mockImplementationOnce(async (archivePath, outputDirectory) => {
-      await extractArchive(archivePath, outputDirectory);
+    unzip.extractArchive = async (archivePath, outputDirectory, options) => {
+      await extractArchive(archivePath, outputDirectory, options);
       await files.deleteDirectory(`${outputDirectory}/art/tob-3-2.webp`);
-    });
-    expect(await library.installBook('TOB')).toBe('corrupt');
+    };
+    await library.installBook('TOB');
+    expect(getBook(services, 'TOB')).toMatchObject({ status: 'failed', errorCode: 'corrupt' });
     await expectNoTobitData();
+    unzip.extractArchive = extractArchive;
     expect(await library.installBook('TOB')).toBeNull();
   });
 
@@ -155,6 +169,7 @@ describe('index', () => {
     ['an entry without a checksum', [{ ...entry, sha256: undefined }]],
     ['a book id with a path', [{ ...entry, bookId: '../' }]],
     ['a book listed twice', [entry, entry]],
+    ['deep nesting', [{ ...entry, padding: JSON.parse('['.repeat(2000) + ']'.repeat(2000)) }]],
     ['an oversized body', [{ ...entry, padding: 'x'.repeat(MAX_INDEX_BYTES) }]],
   ])('refuses %s and keeps the book list', async (_, index) => {
     const { library, host } = await createLibraryFixture();

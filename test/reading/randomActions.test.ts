@@ -108,8 +108,8 @@ it('keeps its invariants over 3,000 random actions', async () => {
     await runAction(seed).catch((error) => {
       if (!(error instanceof ServiceError) || error.code === 'invalidInput') throw error;
     });
+    expect(await services.connection.query(SELECT_VIOLATIONS), `step ${stepIndex}`).toEqual([]);
     if (stepIndex % 100 !== 99) continue;
-    expect(await services.connection.query(SELECT_VIOLATIONS)).toEqual([]);
     expect(parseExport(await exportText(services, familyId)).family.id).toBe(familyId);
     await yieldToTestRunner();
   }

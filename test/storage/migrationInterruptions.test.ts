@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createChangeEvents } from '../../services/changeEvents';
 import { openDatabase } from '../../services/database/database';
 import { MIGRATIONS } from '../../services/database/migrations';
@@ -33,20 +33,43 @@ async function readState(rootDirectory) {
   return state;
 }
 
-it.each([
+describe.each([
   ['the first migration', createTemporaryDirectory, MIGRATIONS.slice(0, 1)],
   ['a later migration', createStorageWithFamily, [...MIGRATIONS, LATER_MIGRATION]],
-])('applies %s exactly once when the app is killed at any write', async (_, createStorage, migrations) => {
-  const rootDirectory = await createStorage();
-  const stateBefore = await readState(rootDirectory);
-  const snapshotDirectories = [];
-  await migrateStorage(rootDirectory, migrations, () => snapshotDirectories.push(copyStorage(rootDirectory)));
-  const stateAfter = await readState(rootDirectory);
-  expect(stateAfter).not.toEqual(stateBefore);
-
-  for (const directory of snapshotDirectories) {
-    expect([stateBefore, stateAfter]).toContainEqual(await readState(directory));
-    await migrateStorage(directory, migrations);
-    expect(await readState(directory)).toEqual(stateAfter);
+])('%s', (_, createStorage, migrations) => {
+  /** Migrates a copy of the storage, with a snapshot before each write. */
+  async function prepareMigration() {
+    const originalDirectory = await createStorage();
+    const rootDirectory = copyStorage(originalDirectory);
+    const stateBefore = await readState(rootDirectory);
+    const snapshotDirectories = [];
+    await migrateStorage(rootDirectory, migrations, () => snapshotDirectories.push(copyStorage(rootDirectory)));
+    const stateAfter = await readState(rootDirectory);
+    expect(stateAfter).not.toEqual(stateBefore);
+    return { originalDirectory, snapshotDirectories, stateBefore, stateAfter };
   }
+
+  it('applies exactly once when the app is killed at any write', async () => {
+    const { snapshotDirectories, stateBefore, stateAfter } = await prepareMigration();
+    for (const directory of snapshotDirectories) {
+      expect([stateBefore, stateAfter]).toContainEqual(await readState(directory));
+      await migrateStorage(directory, migrations);
+      expect(await readState(directory)).toEqual(stateAfter);
+    }
+  });
+
+  it('changes nothing when the disk fills at any write, and applies at the next launch', async () => {
+    const { originalDirectory, snapshotDirectories, stateBefore, stateAfter } = await prepareMigration();
+    for (const failingIndex of snapshotDirectories.keys()) {
+      const directory = copyStorage(originalDirectory);
+      let writeIndex = 0;
+      const migration = migrateStorage(directory, migrations, () => {
+        if (writeIndex++ >= failingIndex) throw new Error('ENOSPC');
+      });
+      await expect(migration).rejects.toMatchObject({ code: 'databaseUnavailable' });
+      expect(await readState(directory)).toEqual(stateBefore);
+      await migrateStorage(directory, migrations);
+      expect(await readState(directory)).toEqual(stateAfter);
+    }
+  });
 });

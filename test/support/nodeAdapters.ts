@@ -22,6 +22,9 @@ export function createNodeDatabase(rootDirectory: string): DatabaseAdapter {
       const connection = new sqlite.Database(path.join(rootDirectory, DATABASE_FILE_NAME));
       // Tests interrupt the process, never the power supply, so they need no fsync.
       connection.exec('PRAGMA synchronous = OFF');
+      // The library locks by creating and deleting a directory, which takes longer than most statements.
+      // An exclusive lock keeps the journal file, so the limit empties it at each commit.
+      connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 0');
       return {
         execute: async (sql) => connection.exec(sql),
         run: async (sql, parameters) => connection.run(sql, parameters).changes,
@@ -74,18 +77,23 @@ export interface TestClock extends ClockAdapter {
   setTime(timestamp: string, timeZone?: string): void;
 }
 
+/** The Swedish short date format is yyyy-MM-dd. */
+function createDateFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('sv-SE', { timeZone });
+}
+
 /** Advances one millisecond per `getNow` call, so that timestamps are ordered. */
 export function createTestClock(): TestClock {
   let epochMs = Date.parse('2026-03-02T19:00:00Z');
-  let currentZone = 'UTC';
+  let dateFormat = createDateFormat('UTC');
+  const getTimeZone = (): string => dateFormat.resolvedOptions().timeZone;
   return {
     getNow: () => new Date(epochMs++),
-    // The Swedish short date format is yyyy-MM-dd.
-    getLocalDate: () => new Date(epochMs).toLocaleDateString('sv-SE', { timeZone: currentZone }),
-    getTimeZone: () => currentZone,
-    setTime(timestamp, timeZone = currentZone) {
+    getLocalDate: () => dateFormat.format(epochMs),
+    getTimeZone,
+    setTime(timestamp, timeZone = getTimeZone()) {
       epochMs = Date.parse(timestamp);
-      currentZone = timeZone;
+      dateFormat = createDateFormat(timeZone);
     },
   };
 }

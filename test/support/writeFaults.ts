@@ -13,7 +13,13 @@ export function interceptWrites(adapters: TestAdapters, onWrite: () => void): vo
 
   const { files, database, settingsStore } = adapters;
   settingsStore.setItem = wrapWrite(settingsStore.setItem);
-  files.writeFiles = wrapWrite(files.writeFiles);
+  const writeFiles = wrapWrite(files.writeFiles);
+  // A device extracts file by file, so a batch is also interrupted after its first file.
+  files.writeFiles = async (contents) => {
+    const [firstFile, ...otherFiles] = Object.entries(contents);
+    await writeFiles(Object.fromEntries([firstFile]));
+    if (otherFiles.length > 0) await writeFiles(Object.fromEntries(otherFiles));
+  };
   files.createDirectory = wrapWrite(files.createDirectory);
   files.deleteDirectory = wrapWrite(files.deleteDirectory);
   adapters.database = {
