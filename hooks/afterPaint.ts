@@ -15,9 +15,9 @@ export function scheduleAfterPaint(callback: () => void): () => void {
   };
 }
 
-/** Like `useDeferredValue`, whose render starts at once and so competes with the frame that shows the urgent one. */
-export function useValueAfterPaint<Value extends number | boolean>(value: Value, initialValue = value): Value {
-  const [paintedValue, setPaintedValue] = useState(initialValue);
-  useEffect(() => scheduleAfterPaint(() => setPaintedValue(value)), [value]);
-  return paintedValue;
+/** False until the first render is on screen. A deferred value would start its render before that frame. */
+export function useHasPainted(): boolean {
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => scheduleAfterPaint(() => setHasPainted(true)), []);
+  return hasPainted;
 }

@@ -7,7 +7,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useGameAvailability } from '../../hooks/useGameQueries';
 import type { HomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
-import { useMemberScores } from '../../hooks/useLeaderboard';
+import { useDaysRead, useMemberScores } from '../../hooks/useLeaderboard';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { sumBy } from '../../rules/collections';
@@ -68,6 +68,8 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   );
   const { data: games } = useGameAvailability();
   const { data: scores } = useMemberScores();
+  // Fills the cache, so that the Leaderboard opens with its calendar marked.
+  useDaysRead(0);
   const standings = scores && rankMembers(scores, 'week');
   const rankedMembers = standings?.map(({ member }) => member) ?? members;
   const isPodiumLarge = width > 1000 && !isLargeText;

@@ -1,7 +1,8 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
+import { useHasPainted } from '../../hooks/afterPaint';
 import { useAchievements, useMemberScores } from '../../hooks/useLeaderboard';
 import { rankMembers } from '../../rules/leaderboard';
 import type { LeaderboardPeriod, MemberScore } from '../../types/achievements';
@@ -46,10 +47,8 @@ export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: scores, hasError, reload } = useMemberScores();
   const achievements = useAchievements();
-  // The calendar and the badges are most of the screen's views, so the ranking paints first.
-  const areDetailsShown = useDeferredValue(
-    scores !== undefined && (achievements.data !== undefined || achievements.hasError),
-  );
+  // The badges are most of the screen's views, and lie below the rest.
+  const areBadgesShown = useHasPainted();
   const header = <TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />;
   if (hasError) {
     return (
@@ -58,24 +57,19 @@ export function LeaderboardScreen(): ReactElement {
       </Screen>
     );
   }
-  const placeholder = <Skeleton height={300} count={2} radius={radii.lg} />;
   return (
     <Screen header={header}>
       <TwoPane
         startFraction={0.56}
-        start={scores ? <Ranking scores={scores} /> : placeholder}
+        start={scores ? <Ranking scores={scores} /> : <Skeleton height={300} count={2} radius={radii.lg} />}
         end={
-          areDetailsShown ? (
-            <>
-              <StreakOverview />
-              <NextAchievement achievements={achievements.data ?? []} />
-            </>
-          ) : (
-            placeholder
-          )
+          <>
+            <StreakOverview />
+            {areBadgesShown && <NextAchievement achievements={achievements.data ?? []} />}
+          </>
         }
       />
-      {areDetailsShown && <AchievementSections query={achievements} memberId={null} />}
+      {areBadgesShown && <AchievementSections query={achievements} memberId={null} />}
     </Screen>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useDaysRead } from '../../hooks/useLeaderboard';
 import { buildCalendarMonth, getDayOfMonth } from '../../rules/calendar';
-import type { Family, LocalDate } from '../../types/records';
+import type { LocalDate } from '../../types/records';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -14,33 +14,25 @@ import { ErrorMessage } from '../ui/StatusMessage';
 const DAY_SIZE = 36;
 
 function Day({ date, isRead, isToday }: { date: LocalDate; isRead: boolean; isToday: boolean }): ReactElement {
-  return (
-    <View style={[styles.day, isRead && styles.readDay, isToday && styles.today]}>
-      <AppText
-        variant={isRead || isToday ? 'label' : 'caption'}
-        color={isRead ? colors.onAccent : undefined}
-        maxScale={1.4}
-      >
-        {getDayOfMonth(date)}
-      </AppText>
-    </View>
+  const label = (
+    <AppText
+      variant={isRead || isToday ? 'label' : 'caption'}
+      color={isRead ? colors.onAccent : undefined}
+      maxScale={1.4}
+    >
+      {getDayOfMonth(date)}
+    </AppText>
   );
+  if (!isRead && !isToday) return label;
+  return <View style={[styles.day, isRead && styles.readDay, isToday && styles.today]}>{label}</View>;
 }
 
-export function ReadingCalendar({ family, today }: { family: Family; today: LocalDate }): ReactElement {
+export function ReadingCalendar({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation(['leaderboard', 'common']);
   const { formatMonth } = useDateFormat();
   const [monthOffset, setMonthOffset] = useState(0);
   const { firstDate, lastDate, weeks } = buildCalendarMonth(today, monthOffset);
-  const {
-    data: daysRead,
-    hasError,
-    reload,
-  } = useServiceQuery({
-    key: [family.id, firstDate],
-    topics: ['progress'],
-    load: ({ progress }) => progress.listDaysRead(family.id, firstDate, lastDate),
-  });
+  const { data: daysRead, hasError, reload } = useDaysRead(monthOffset);
   if (hasError) return <ErrorMessage onRetry={reload} />;
   const month = formatMonth(firstDate);
   const daysReadLabel = daysRead ? t('calendar.daysRead', { count: daysRead.length }) : ' ';
@@ -90,7 +82,7 @@ export function ReadingCalendar({ family, today }: { family: Family; today: Loca
           ))}
         </View>
         {weeks.map((week, weekIndex) => (
-          <View key={weekIndex} style={styles.row}>
+          <View key={weekIndex} style={[styles.row, styles.week]}>
             {week.map((date, weekday) => (
               <View key={weekday} style={styles.cell}>
                 {date !== null && (
@@ -110,6 +102,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
   weeks: { gap: spacing.sm },
+  week: { height: DAY_SIZE },
   cell: { flex: 1, alignItems: 'center' },
   day: { width: DAY_SIZE, height: DAY_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   readDay: { backgroundColor: colors.accent },

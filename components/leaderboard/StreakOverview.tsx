@@ -41,7 +41,7 @@ export function StreakOverview(): ReactElement {
           label={t('streak.longest')}
         />
       </View>
-      <ReadingCalendar family={family} today={today} />
+      <ReadingCalendar today={today} />
     </Section>
   );
 }
