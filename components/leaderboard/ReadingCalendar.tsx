@@ -31,7 +31,7 @@ export function ReadingCalendar({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation(['leaderboard', 'common']);
   const { formatMonth } = useDateFormat();
   const [monthOffset, setMonthOffset] = useState(0);
-  const { firstDate, lastDate, weeks } = buildCalendarMonth(today, monthOffset);
+  const { firstDate, weeks } = buildCalendarMonth(today, monthOffset);
   const { data: daysRead, hasError, reload } = useDaysRead(monthOffset);
   if (hasError) return <ErrorMessage onRetry={reload} />;
   const month = formatMonth(firstDate);
