@@ -2,6 +2,7 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActiveFamilyLoader } from '../components/shell/ActiveFamilyLoader';
 import { FailureScreen } from '../components/shell/FailureScreen';
+import { renderStackScreen } from '../components/shell/renderStackScreen';
 import { STACK_SCREEN_OPTIONS } from '../components/shell/stackScreenOptions';
 import { RootWriteFailureBanner } from '../components/ui/WriteFailureBanner';
 
@@ -14,7 +15,7 @@ export default function RootLayout(): ReactElement {
     <>
       <ActiveFamilyLoader>
         {(hasFamily) => (
-          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+          <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderStackScreen}>
             <Stack.Protected guard={hasFamily}>
               <Stack.Screen name="(family)" />
             </Stack.Protected>

@@ -14,6 +14,7 @@ export interface FamilySetupForm {
   /** The member being typed. */
   draft: MemberInput;
   draftError: string | null;
+  isDirty: boolean;
   changeFamilyName(name: string): void;
   changeDraft(draft: MemberInput): void;
   /** Returns false when the draft is invalid. */
@@ -54,6 +55,7 @@ export function useFamilySetupForm(): FamilySetupForm {
     members,
     draft,
     draftError,
+    isDirty: familyName !== '' || draft.name !== '' || members.length > 0,
     changeFamilyName(name) {
       setFamilyName(name);
       setFamilyNameError(null);

@@ -1,4 +1,5 @@
 // Everything that the app needs from its platform. Each entry point builds one `Adapters` object.
+import type { HostInstance } from 'react-native';
 import type { DisplayAdapter } from './display';
 import type { BundledContent } from './pack';
 
@@ -134,6 +135,25 @@ export interface HapticsAdapter {
   playEffect(effect: HapticEffect): void;
 }
 
+export interface FocusTarget {
+  /** A control, or the container of the content that replaced one. */
+  view: HostInstance;
+  /** `view` itself, or the first control in or near it. A device's screen reader cannot focus a container. */
+  nearestControl: HostInstance | undefined;
+}
+
+/** Best effort: without a screen reader or a keyboard, neither method has an effect. */
+export interface AccessibilityAdapter {
+  announce(message: string): void;
+  moveFocus(target: FocusTarget): void;
+}
+
+/** Android's back button. An open modal takes the press first. */
+export interface BackButtonAdapter {
+  /** A press calls only the latest `onBack`, and does not navigate. Returns the function that unsubscribes. */
+  subscribe(onBack: () => void): () => void;
+}
+
 export interface Adapters {
   database: DatabaseAdapter;
   files: FileAdapter;
@@ -148,5 +168,7 @@ export interface Adapters {
   keepAwake: KeepAwakeAdapter;
   orientation: OrientationAdapter;
   haptics: HapticsAdapter;
+  accessibility: AccessibilityAdapter;
+  backButton: BackButtonAdapter;
   display: DisplayAdapter;
 }

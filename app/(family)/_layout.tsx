@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { renderStackScreen } from '../../components/shell/renderStackScreen';
 import { RetainedFamilyProvider } from '../../components/shell/RetainedFamilyProvider';
 import { STACK_SCREEN_OPTIONS } from '../../components/shell/stackScreenOptions';
 
@@ -10,7 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function FamilyLayout(): ReactElement {
   return (
     <RetainedFamilyProvider>
-      <Stack screenOptions={STACK_SCREEN_OPTIONS} />
+      <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderStackScreen} />
     </RetainedFamilyProvider>
   );
 }

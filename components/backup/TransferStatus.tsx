@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { InlineError } from '../ui/InlineError';
@@ -20,7 +21,7 @@ export function TransferProgress({ label, fraction }: { label: string; fraction:
 }
 
 export function TransferSuccess({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View role="status" style={[styles.status, styles.row]}>
       <Icon name="checkmark-circle" size={18} color={colors.success} />

@@ -8,6 +8,7 @@ import { useActiveFamily } from '../../providers/FamilyContext';
 import { createUnassignedSetup } from '../../rules/defaultCast';
 import type { ChapterScene } from '../../types/library';
 import type { Role } from '../../types/pack';
+import { LeaveGuard } from '../family/LeaveGuard';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Attendance } from './Attendance';
@@ -79,6 +80,7 @@ export function RoleAssignment({ text, history }: CastingChapter): ReactElement 
         <Attendance editor={editor} />
         <Button size="large" label={t('common:done')} onPress={closeSheet} />
       </Sheet>
+      <LeaveGuard isEnabled={editor.setup.guests.length > 0} />
     </>
   );
 }

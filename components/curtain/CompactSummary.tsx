@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, illuminationColors, radii, spacing } from '../../constants/theme';
 import { returnHome } from '../../hooks/navigation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useLiveReading } from '../../providers/liveReadingStore';
 import type { CurtainSummary } from '../../types/reading';
@@ -25,6 +26,7 @@ export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactE
   const { t } = useTranslation(['curtain', 'common']);
   const { readers, finds, streak, achievements } = summary;
   const { isTablet } = useLayout();
+  useAnnouncement(`${t('title')} ${formatStreakChange(t, streak)}`);
   return (
     <Entrance testID="curtain" style={styles.container}>
       <LinearGradient colors={VELVET_COLORS} style={StyleSheet.absoluteFill} />

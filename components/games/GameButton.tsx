@@ -1,6 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useGameLayout } from '../../hooks/useGameLayout';
 import { advanceRound, isLastRound } from '../../rules/games/rounds';
@@ -19,27 +18,15 @@ interface GameButtonProps extends Omit<ButtonProps, 'variant' | 'color' | 'size'
   tone?: keyof typeof TONES;
   /** Keeps the width of its label instead of sharing the row. */
   isCompact?: boolean;
-  autoFocus?: boolean;
 }
 
 /** A button for a game's dark background. */
-export function GameButton({
-  tone = 'gold',
-  isCompact,
-  autoFocus = false,
-  icon,
-  ...buttonProps
-}: GameButtonProps): ReactElement {
+export function GameButton({ tone = 'gold', isCompact, icon, ...buttonProps }: GameButtonProps): ReactElement {
   const { isShort, isLargeText } = useGameLayout();
-  const buttonRef = useRef<View>(null);
-  useEffect(() => {
-    if (autoFocus) buttonRef.current?.focus();
-  }, [autoFocus]);
   const { color, backgroundColor } = TONES[tone];
   return (
     <Button
       {...buttonProps}
-      ref={buttonRef}
       variant="secondary"
       size={isCompact || isShort || isLargeText ? 'regular' : 'large'}
       icon={isLargeText ? undefined : icon}

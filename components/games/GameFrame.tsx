@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -8,6 +8,7 @@ import { useGameLayout } from '../../hooks/useGameLayout';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/usePressGuard';
 import type { GameType } from '../../types/records';
 import { AppText } from '../ui/AppText';
+import { FocusScope } from '../ui/FocusScope';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { GameBackdrop } from './art/GameBackdrop';
@@ -24,14 +25,6 @@ function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
   return isActive ? <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} /> : null;
-}
-
-/** Takes the keyboard focus when a phase starts, so that Tab continues at the phase's first control. */
-function FocusAnchor(): ReactElement {
-  const anchorRef = useRef<View>(null);
-  // A layout effect runs before a control's `autoFocus`, which therefore overrides it.
-  useLayoutEffect(() => anchorRef.current?.focus(), []);
-  return <View ref={anchorRef} tabIndex={-1} style={styles.focusAnchor} />;
 }
 
 export interface GameFrameProps {
@@ -82,8 +75,7 @@ export function GameFrame({
         header={header}
         footer={actions && !areActionsInHeader && <View style={[styles.row, styles.footer]}>{actions}</View>}
       >
-        <FocusAnchor />
-        {children}
+        <FocusScope style={styles.phase}>{children}</FocusScope>
       </Screen>
       <DoubleTapGuard key={phaseKey} />
     </View>
@@ -92,7 +84,7 @@ export function GameFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  focusAnchor: { position: 'absolute', opacity: 0 },
+  phase: { flexGrow: 1, gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, marginLeft: spacing.xs },
   footer: { alignSelf: 'center', justifyContent: 'center', width: '100%', maxWidth: sizes.narrowContentWidth },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLayout } from '../../hooks/useLayout';
 import type { Game } from '../../types/games';
 import { TvHelpSheet } from '../tv/TvHelpSheet';
@@ -11,7 +12,7 @@ import { GameFrame, type GameFrameProps } from './GameFrame';
 interface PlayFrameProps extends Omit<GameFrameProps, 'gameType' | 'headerControls'> {
   game: Game;
   onEnd: () => Promise<void>;
-  /** Set while a timer runs. Pause then replaces the TV button, and the confirmation dialog pauses too. */
+  /** Set while a timer runs. Pause then replaces the TV button, and the back button and the dialog pause too. */
   onPause?: () => void;
 }
 
@@ -23,6 +24,7 @@ export function PlayFrame({ game, onEnd, onPause, ...frameProps }: PlayFrameProp
   const [isTvHelpOpen, setIsTvHelpOpen] = useState(false);
   const closeDialog = (): void => setIsConfirming(false);
   const hasRounds = game.gameType !== 'jeopardy' && game.rounds.length > 1;
+  useHardwareBack(onPause);
 
   function openDialog(): void {
     onPause?.();

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGameLayout } from '../../hooks/useGameLayout';
 import { useVerse } from '../../hooks/useVerse';
 import { ScriptureText } from '../stage/ScriptureText';
@@ -19,6 +20,7 @@ interface RevealProps {
 export function RevealCard({ answer, verseRef, children }: PropsWithChildren<RevealProps>): ReactElement | null {
   const { isWide, isTablet, gutter, pieceScale } = useGameLayout();
   const verse = useVerse(verseRef);
+  useAnnouncement(answer);
   if (!verse) return null;
   return (
     <Entrance style={[styles.card, isWide && styles.row]}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { ANNOUNCED_LIVE_REGION, useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useDaysRead } from '../../hooks/useLeaderboard';
 import { buildCalendarMonth, getDayOfMonth } from '../../rules/calendar';
@@ -33,8 +34,9 @@ export function ReadingCalendar({ today }: { today: LocalDate }): ReactElement {
   const [monthOffset, setMonthOffset] = useState(0);
   const { firstDate, weeks } = buildCalendarMonth(today, monthOffset);
   const { data: daysRead, hasError, reload } = useDaysRead(monthOffset);
-  if (hasError) return <ErrorMessage onRetry={reload} />;
   const month = formatMonth(firstDate);
+  useChangeAnnouncement(month);
+  if (hasError) return <ErrorMessage onRetry={reload} />;
   const daysReadLabel = daysRead ? t('calendar.daysRead', { count: daysRead.length }) : ' ';
 
   return (
@@ -47,7 +49,7 @@ export function ReadingCalendar({ today }: { today: LocalDate }): ReactElement {
           allowRepeat
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <View style={styles.month} aria-live="polite">
+        <View style={styles.month} aria-live={ANNOUNCED_LIVE_REGION}>
           <AppText variant="heading" align="center" maxScale={1.6}>
             {month}
           </AppText>

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../providers/ServicesContext';
 import type { BookPack, InstallErrorCode } from '../../types/library';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { InlineError } from '../ui/InlineError';
+import { LiveText } from '../ui/LiveText';
 
 type CatalogStatus =
   'idle' | 'checking' | 'installing' | 'upToDate' | 'updatesFound' | 'offline' | 'checkFailed' | 'getAllFailed';
@@ -40,9 +40,9 @@ export function CatalogActions({ books }: { books: BookPack[] }): ReactElement {
       {status === 'offline' || status === 'checkFailed' || status === 'getAllFailed' ? (
         <InlineError message={t(status)} />
       ) : (
-        <AppText variant="caption" align="center" aria-live="polite">
+        <LiveText variant="caption" align="center">
           {t(status === 'upToDate' || status === 'updatesFound' ? status : 'getAllHint')}
-        </AppText>
+        </LiveText>
       )}
       {hasMissingBooks && (
         <Button

@@ -25,6 +25,8 @@ interface MapCanvasProps {
   viewport: Size;
   /** The part of the viewport that no panel or filter covers. */
   area: Bounds;
+  /** True under a list that fills the screen. */
+  isCovered: boolean;
   target: CameraTarget;
   places: MapPlace[];
   journeys: MapJourney[];
@@ -42,6 +44,7 @@ const LABEL_FADE_FRACTION = 0.92;
 export function MapCanvas({
   viewport,
   area,
+  isCovered,
   target,
   places,
   journeys,
@@ -87,7 +90,14 @@ export function MapCanvas({
 
   return (
     <>
-      <View ref={canvasRef} role="group" aria-label={t('canvas')} tabIndex={0} style={styles.canvas}>
+      <View
+        ref={canvasRef}
+        role="group"
+        aria-label={t('canvas')}
+        aria-hidden={isCovered}
+        tabIndex={isCovered ? -1 : 0}
+        style={styles.canvas}
+      >
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.canvas}>
             <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
@@ -112,7 +122,13 @@ export function MapCanvas({
           </View>
         </GestureDetector>
       </View>
-      <View style={[styles.zoomButtons, { right: viewport.width - area.right, bottom: viewport.height - area.bottom }]}>
+      <View
+        style={[
+          styles.zoomButtons,
+          { right: viewport.width - area.right, bottom: viewport.height - area.bottom },
+          isCovered && { display: 'none' },
+        ]}
+      >
         <IconButton icon="add" label={t('zoomIn')} allowRepeat onPress={() => zoomBy(ZOOM_FACTOR)} />
         <IconButton icon="remove" label={t('zoomOut')} allowRepeat onPress={() => zoomBy(1 / ZOOM_FACTOR)} />
       </View>

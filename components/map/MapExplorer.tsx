@@ -83,7 +83,7 @@ export function MapExplorer({
             onSelectJourney={showJourney}
           />
         </View>
-        {hasPanel ? (
+        {hasPanel && (
           <MapPanel
             label={getPanelLabel()}
             hasHeading={!place}
@@ -92,21 +92,22 @@ export function MapExplorer({
           >
             {renderPanelContent()}
           </MapPanel>
-        ) : (
-          <View style={styles.listButtons}>
-            <Button variant="secondary" icon="list" label={t('list.open')} onPress={() => setOpenList('list')} />
-            <Button
-              variant="secondary"
-              icon="footsteps"
-              label={t('journeys.title')}
-              onPress={() => setOpenList('journeys')}
-            />
-          </View>
         )}
+        {/* Stays mounted, so that the focus can return to it. */}
+        <View style={[styles.listButtons, hasPanel && styles.hidden]}>
+          <Button variant="secondary" icon="list" label={t('list.open')} onPress={() => setOpenList('list')} />
+          <Button
+            variant="secondary"
+            icon="footsteps"
+            label={t('journeys.title')}
+            onPress={() => setOpenList('journeys')}
+          />
+        </View>
       </View>
       <MapCanvas
         viewport={viewport}
         area={area}
+        isCovered={hasPanel && !place && !isTwoPane}
         target={selection.target}
         places={visiblePlaces}
         journeys={selection.visibleJourneys}
@@ -131,6 +132,7 @@ const styles = StyleSheet.create({
   filterBar: { backgroundColor: colors.page, borderBottomWidth: 1, borderColor: colors.hairline },
   panel: { margin: spacing.md },
   sidePanel: { width: SIDE_PANEL_WIDTH, alignSelf: 'flex-end' },
+  hidden: { display: 'none' },
   listButtons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

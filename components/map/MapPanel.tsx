@@ -1,8 +1,10 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { applyAlpha, colors, radii, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
+import { FocusScope } from '../ui/FocusScope';
 import { IconButton } from '../ui/IconButton';
 import { Entrance } from '../ui/motion';
 
@@ -23,16 +25,11 @@ export function MapPanel({
   children,
 }: PropsWithChildren<MapPanelProps>): ReactElement {
   const { t } = useTranslation();
-  const panelRef = useRef<View>(null);
-  // The control that opened the panel is gone, so the keyboard focus would otherwise be lost.
-  useEffect(() => {
-    panelRef.current?.focus();
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <Entrance style={[styles.shadow, style]}>
-      <View ref={panelRef} role="region" aria-label={label} tabIndex={-1} style={styles.panel}>
+      <FocusScope key={label} role="region" aria-label={label} style={styles.panel}>
         <IconButton icon="close" label={t('close')} onPress={onClose} style={styles.closeButton} />
         {hasHeading && (
           <AppText variant="title" role="heading" aria-level={2} style={styles.heading}>
@@ -40,7 +37,7 @@ export function MapPanel({
           </AppText>
         )}
         {children}
-      </View>
+      </FocusScope>
     </Entrance>
   );
 }
@@ -52,8 +49,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     overflow: 'hidden',
     backgroundColor: colors.card,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm, zIndex: 1 },
   heading: { padding: spacing.lg, paddingRight: sizes.touchTarget + spacing.lg },

@@ -6,6 +6,7 @@ import { useNameValidation } from '../../hooks/useNameValidation';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
+import { DiscardChangesDialog } from '../family/DiscardChangesDialog';
 import { AppText } from '../ui/AppText';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
@@ -19,6 +20,7 @@ function RenameFamilyDialog({ onClose }: { onClose: () => void }): ReactElement 
   const { getFamilyNameError } = useNameValidation();
   const [name, setName] = useState(family.name);
   const [nameError, setNameError] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const saveName = usePressGuard(async () => {
     const otherFamilies = (await families.listFamilies()).filter(({ id }) => id !== family.id);
@@ -40,8 +42,9 @@ function RenameFamilyDialog({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Dialog
       isOpen
+      hasField
       title={t('family.rename')}
-      onClose={onClose}
+      onClose={name === family.name ? onClose : () => setIsConfirmingDiscard(true)}
       actions={[
         { label: t('common:save'), onPress: saveName },
         { label: t('common:cancel'), variant: 'secondary', onPress: onClose },
@@ -57,6 +60,11 @@ function RenameFamilyDialog({ onClose }: { onClose: () => void }): ReactElement 
         returnKeyType="done"
         onChangeText={changeName}
         onSubmitEditing={saveName}
+      />
+      <DiscardChangesDialog
+        isOpen={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </Dialog>
   );

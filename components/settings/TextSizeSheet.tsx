@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 
@@ -45,9 +46,9 @@ export function TextSizeSheet({ onClose }: { onClose: () => void }): ReactElemen
           onPress={() => savePercent(percent - STEP_PERCENT)}
         />
         <View style={[styles.fill, styles.value]}>
-          <AppText variant="title" align="center" fixedScale={1} aria-live="polite">
+          <LiveText variant="title" align="center" fixedScale={1}>
             {t('textSize.percent', { percent })}
-          </AppText>
+          </LiveText>
           <View aria-hidden>
             <ProgressBar
               label={t('textSize.title')}

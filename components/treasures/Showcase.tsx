@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { RoomBackdrop } from './RoomBackdrop';
 import { TreasureCarousel, type TreasureSelectionProps } from './TreasureCarousel';
 import { Invitation, TreasureDetails } from './TreasureDetails';
@@ -63,18 +63,17 @@ export function Showcase({
       <ScrollView style={styles.detailsPane} contentContainerStyle={styles.details}>
         <View style={styles.titleRow}>
           {renderStepButton(-1)}
-          <AppText
+          <LiveText
             variant="title"
             align="center"
             maxScale={1.2}
             color={colors.nightText}
             role="heading"
             aria-level={2}
-            aria-live="polite"
             style={styles.pane}
           >
             {entry.unlock ? entry.name : hiddenTitle}
-          </AppText>
+          </LiveText>
           {renderStepButton(1)}
         </View>
         {hasInvitation ? <Invitation /> : <TreasureDetails entry={entry} onNavigate={onNavigate} />}

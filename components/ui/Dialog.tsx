@@ -15,16 +15,27 @@ interface DialogProps {
   actions: ButtonProps[];
   /** Called on Android's back button and Escape. */
   onClose: () => void;
+  /** Without a field, the cancel action takes the keyboard focus, so that a repeated Enter confirms nothing. */
+  hasField?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({ isOpen, title, message, actions, onClose, children }: DialogProps): ReactElement | null {
+export function Dialog({
+  isOpen,
+  title,
+  message,
+  actions,
+  onClose,
+  hasField,
+  children,
+}: DialogProps): ReactElement | null {
   const { isShort, isLargeText } = useLayout();
   if (!isOpen) return null;
   const maxWidth = isShort || isLargeText ? sizes.narrowContentWidth : sizes.dialogWidth;
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <PaperDialog visible dismissable={false} style={[styles.dialog, { maxWidth }]}>
+      {/* Paper consumes VoiceOver's escape gesture, and passes it to `onDismiss`. */}
+      <PaperDialog visible dismissable={false} onDismiss={onClose} style={[styles.dialog, { maxWidth }]}>
         <ScrollView
           contentContainerStyle={[styles.content, isShort && styles.compactContent]}
           keyboardShouldPersistTaps="handled"
@@ -36,7 +47,7 @@ export function Dialog({ isOpen, title, message, actions, onClose, children }: D
           {children}
           <View style={[styles.actions, isShort && styles.actionRow]}>
             {actions.map((action) => (
-              <Button key={action.label} {...action} />
+              <Button key={action.label} autoFocus={!hasField && action === actions.at(-1)} {...action} />
             ))}
           </View>
         </ScrollView>

@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 export function InlineError({ message, icon = 'alert-circle' }: { message: string; icon?: IconName }): ReactElement {
   // VoiceOver does not announce the `alert` role.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.error}>
       <Icon name={icon} size={18} color={colors.danger} />

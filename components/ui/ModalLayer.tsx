@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useIsLayerCovered } from '../../providers/layerStore';
+import { FocusScope } from './FocusScope';
 import { IosModal } from './IosModal';
 import { WriteFailureBanner } from './WriteFailureBanner';
 
@@ -26,7 +27,9 @@ export function ModalLayer({ label, onClose, children }: PropsWithChildren<Modal
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill} onAccessibilityEscape={onClose}>
-        <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
+        <GestureHandlerRootView style={styles.fill}>
+          <FocusScope>{children}</FocusScope>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
       {!isCovered && <WriteFailureBanner />}
     </PlatformModal>

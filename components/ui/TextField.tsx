@@ -26,6 +26,8 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoCorrect={false}
+        // Not `submitBehavior`, which react-native-web ignores.
+        blurOnSubmit={!inputProps.onSubmitEditing}
         error={Boolean(error)}
         placeholderTextColor={colors.secondaryText}
         activeOutlineColor={colors.lapis}

@@ -3,6 +3,8 @@ import { universalAdapters } from '../../services/device/universalAdapters';
 import { createHttpPackService } from '../../services/packs/httpPackService';
 import type { Adapters } from '../../types/adapters';
 import type { BundledContent } from '../../types/pack';
+import { createBrowserAccessibility } from './browserAccessibility';
+import { createBrowserBackButton } from './browserBackButton';
 import { browserDocuments } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { fetchToFile } from './fetchToFile';
@@ -23,6 +25,8 @@ export function createBrowserAdapters(content: BundledContent, packHostUrl: stri
       content,
       copyAsset: (assetModule, outputPath) => fetchToFile(files, Asset.fromModule(assetModule).uri, outputPath),
     },
+    accessibility: createBrowserAccessibility(),
+    backButton: createBrowserBackButton(),
     display: createSecondWindowDisplay(),
   };
 }

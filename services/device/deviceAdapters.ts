@@ -4,6 +4,8 @@ import { File } from 'expo-file-system';
 import type { Adapters, DownloadOptions } from '../../types/adapters';
 import type { BundledContent } from '../../types/pack';
 import { createHttpPackService } from '../packs/httpPackService';
+import { createDeviceAccessibility } from './deviceAccessibility';
+import { deviceBackButton } from './deviceBackButton';
 import { deviceDocuments } from './deviceDocuments';
 import { deviceFiles, resolveFile } from './deviceFiles';
 import { deviceUnzip } from './deviceUnzip';
@@ -38,6 +40,8 @@ export function createDeviceAdapters(content: BundledContent): Adapters {
     documents: deviceDocuments,
     packService: createHttpPackService(Constants.expoConfig?.extra?.packHostUrl, downloadFile),
     bundledAssets: { content, copyAsset },
+    accessibility: createDeviceAccessibility(),
+    backButton: deviceBackButton,
     display: createExternalDisplay(),
   };
 }

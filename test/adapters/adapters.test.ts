@@ -27,6 +27,7 @@ vi.mock('expo-network', () => ({ getNetworkStateAsync: vi.fn(), NetworkStateType
 vi.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: vi.fn(), deactivateKeepAwake: vi.fn() }));
 vi.mock('expo-crypto', () => import('./nativeModuleFakes'));
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: {} }));
+vi.mock('react-native', () => ({}));
 vi.mock('expo-haptics', () => ({ selectionAsync: () => Promise.reject(new Error('Unavailable')) }));
 vi.mock('expo-screen-orientation', () => ({
   OrientationLock: {},

@@ -54,6 +54,8 @@ export function createTestAdapters(rootDirectory: string, content: TestContent =
     keepAwake: { activate() {}, deactivate() {} },
     orientation: { lockLandscape() {}, unlock() {} },
     haptics: { playEffect() {} },
+    accessibility: { announce() {}, moveFocus() {} },
+    backButton: { subscribe: () => () => {} },
     display: { isConnected: () => false, subscribe: () => () => {}, registerRoot() {} },
   };
 }

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { TAB_DEFINITIONS, TabBar } from '../../../components/shell/TabBar';
 import { TabScene } from '../../../components/shell/TabScene';
+import { FocusScope } from '../../../components/ui/FocusScope';
 import { usePreloadedTabCount } from '../../../hooks/usePreloadedTabCount';
 
 export default function TabsLayout(): ReactElement {
@@ -9,7 +10,11 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => (
+        <TabScene>
+          <FocusScope autoFocus={false}>{children}</FocusScope>
+        </TabScene>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_DEFINITIONS.map(({ routeName }, index) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gameColors } from '../../../constants/gameTheme';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsDisplayConnected } from '../../../hooks/useAudienceView';
 import { useBookTitle } from '../../../hooks/useBookTitle';
 import { useGameLayout } from '../../../hooks/useGameLayout';
@@ -58,6 +59,7 @@ export function CluePanel({
   const isDisplayConnected = useIsDisplayConnected();
   const [revealOverride, setRevealOverride] = useState<boolean | null>(null);
   const isAnswerShown = revealOverride ?? isDisplayConnected;
+  useAnnouncement(isResolved ? null : clue.prompt);
 
   if (isResolved) {
     return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPEAKER_CHOICE_COLORS } from '../../../constants/gameTheme';
 import { applyAlpha, colors, fonts, memberColors, radii, sizes, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBookTitle } from '../../../hooks/useBookTitle';
 import { useGameLayout } from '../../../hooks/useGameLayout';
 import { parseVerseRef } from '../../../rules/verseRef';
@@ -24,6 +25,7 @@ export function QuotationQuestion({
   const { t } = useTranslation('games');
   const { pieceScale, height, isLargeText, isTwoPane } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
+  useAnnouncement(round.text);
   return (
     <View style={styles.question}>
       <SpeechBubble scale={pieceScale} hasMedallion={height >= MIN_HEIGHT_FOR_MEDALLION && !isLargeText}>

@@ -67,7 +67,7 @@ export function StoryPlay(props: PlayViewProps<StoryGame>): ReactElement {
             <>
               <Scoreboard game={game} teams={teams} activeTeamIndex={teamIndex} />
               {isComplete ? <StarRating round={round} scale={pieceScale} /> : <StoryStrip round={round} />}
-              <Prompt text={prompt} />
+              <Prompt text={prompt} eventKey={round.placedCount + round.mistakeCount} />
             </>
           }
         >

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAudienceView } from '../../../hooks/useAudienceView';
 import type { ResultLabel } from '../../../hooks/useGameLabels';
 import { useGameLayout } from '../../../hooks/useGameLayout';
@@ -53,7 +54,7 @@ export function VictoryScreen({
   );
   const hasAward = game.gameType === 'jeopardy' && winners.length > 0;
   const award = hasAward ? t('victory.award', { points: POINTS_PER_QUIZ_WIN, names: formatNames(winners) }) : null;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(result.headline), [result.headline]);
+  useAnnouncement(result.headline);
   useAudienceView(<VictoryTv game={game} teams={teams} result={result} award={award} />);
 
   return (

@@ -41,7 +41,7 @@ export function Intermission({
       >
         {title}
       </AppText>
-      <Prompt text={message} color={colors.gold} />
+      <Prompt text={message} announcement={`${title}\n${message}`} color={colors.gold} />
       <View style={styles.words}>
         {foundWords.map((word, index) => (
           <ClayTile key={index} text={word} height={36 * pieceScale} />

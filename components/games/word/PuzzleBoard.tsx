@@ -76,7 +76,7 @@ export function PuzzleBoard({ game, teams, puzzle, updateGame }: PuzzleBoardProp
   return (
     <View style={[styles.board, { gap }]}>
       <Entrance key={`${puzzle.key} ${isWrong}`} effect="zoom">
-        <Prompt text={prompt} color={colors.gold} />
+        <Prompt text={prompt} announcement={`${prompt}\n${puzzle.hint}`} color={colors.gold} />
       </Entrance>
       <View style={[styles.clueCard, { gap, paddingVertical: gap }]}>
         <AppText
@@ -103,7 +103,7 @@ export function PuzzleBoard({ game, teams, puzzle, updateGame }: PuzzleBoardProp
             caretHidden
             contextMenuHidden
             showSoftInputOnFocus={false}
-            submitBehavior="submit"
+            blurOnSubmit={false}
             style={styles.input}
           />
         </AnswerSlots>
