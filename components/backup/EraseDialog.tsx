@@ -30,7 +30,6 @@ export function EraseDialog({ families, onClose }: { families: readonly Family[]
   return (
     <Dialog
       isOpen
-      hasField
       title={t('erase.title')}
       message={t('erase.message')}
       onClose={onClose}

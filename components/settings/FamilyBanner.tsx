@@ -42,7 +42,6 @@ function RenameFamilyDialog({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Dialog
       isOpen
-      hasField
       title={t('family.rename')}
       onClose={name === family.name ? onClose : () => setIsConfirmingDiscard(true)}
       actions={[

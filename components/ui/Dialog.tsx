@@ -15,20 +15,10 @@ interface DialogProps {
   actions: ButtonProps[];
   /** Called on Android's back button and Escape. */
   onClose: () => void;
-  /** Without a field, the cancel action takes the keyboard focus, so that a repeated Enter confirms nothing. */
-  hasField?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({
-  isOpen,
-  title,
-  message,
-  actions,
-  onClose,
-  hasField,
-  children,
-}: DialogProps): ReactElement | null {
+export function Dialog({ isOpen, title, message, actions, onClose, children }: DialogProps): ReactElement | null {
   const { isShort, isLargeText } = useLayout();
   if (!isOpen) return null;
   const maxWidth = isShort || isLargeText ? sizes.narrowContentWidth : sizes.dialogWidth;
@@ -40,14 +30,17 @@ export function Dialog({
           contentContainerStyle={[styles.content, isShort && styles.compactContent]}
           keyboardShouldPersistTaps="handled"
         >
-          <AppText variant="title" role="heading" aria-level={2}>
-            {title}
-          </AppText>
+          {/* Takes the initial keyboard focus, so that a repeated Enter confirms nothing. */}
+          <View tabIndex={-1} style={styles.title}>
+            <AppText variant="title" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+          </View>
           {message ? <AppText color={colors.secondaryText}>{message}</AppText> : null}
           {children}
           <View style={[styles.actions, isShort && styles.actionRow]}>
             {actions.map((action) => (
-              <Button key={action.label} autoFocus={!hasField && action === actions.at(-1)} {...action} />
+              <Button key={action.label} {...action} />
             ))}
           </View>
         </ScrollView>
@@ -66,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  title: { outlineWidth: 0, outlineStyle: 'solid' },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
   compactContent: { gap: spacing.sm, paddingBottom: spacing.lg },
   actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', marginTop: 0 },

@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { expect, getButton, launchApp, openTab, test } from './support/app';
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test } from './support/app';
 import { eraseAllData, exportFamily, importFile, removeMember } from './support/settings';
 import { fillSetupForm } from './support/setupForm';
 import { failNextStatement } from './support/sqlFaults';
@@ -72,8 +72,12 @@ test('the same family is replaced only after both versions are shown', async ({ 
   await removeMember(page, 'Sam');
   await importFile(page, text);
   await expect(page.getByTestId('family-overview')).toContainText(['3 members', '4 members']);
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Replace').click();
   await expect(getButton(page, 'Edit Sam')).toBeVisible();
+  await expect(getButton(page, 'Import')).toBeEnabled();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Import')).toBeFocused();
 });
 
 test('an import that fails midway shows an error and no success, and changes nothing', async ({ page }) => {

@@ -83,6 +83,8 @@ test('a reading starts at the chosen scene', async ({ page }) => {
   const expectedLine = lines.find((line) => line.illustrationId !== lines[0].illustrationId);
   await launchApp(page, { sample: 'new', path: '/cast/RUT/2' });
   await getButton(page, 'Scenes').click();
+  await getButton(page, 'Close').hover();
+  await expectNoSeriousAxeViolations(page);
   await page.getByRole('radio', { name: /^Scene 2,/ }).click();
   await autoAssignRoles(page);
   await startReading(page);
@@ -117,6 +119,8 @@ test('Start offers to continue an open reading of the same chapter', async ({ pa
   await launchApp(page, { sample: 'paused', path: '/cast/RUT/2' });
   await autoAssignRoles(page);
   await getButton(page, 'Start').click();
+  await expect(getTopDialog(page)).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Continue where we stopped').click();
   await expect(getCurrentLine(page)).toHaveText(readChapterLines('RUT', 2)[14].text);
 });

@@ -1,11 +1,13 @@
+import { pressBackButton } from './support/accessibility';
 import { expect, getButton, launchApp, test } from './support/app';
 import { buildGameLaunch, endGameEarly, listStoryCardNames, pressButtons } from './support/games';
 
 // These tests also exercise the games' animations, which the others skip.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-test('keyboard focus follows the phases of the quiz', async ({ page }) => {
-  await launchApp(page, buildGameLaunch('jeopardy'));
+test('keyboard focus follows the phases of the quiz, and returns to its card', async ({ page }) => {
+  await launchApp(page, { ...buildGameLaunch('jeopardy'), path: '/games' });
+  await getButton(page, /^Bible Jeopardy/).press('Enter');
   await getButton(page, 'Start').press('Enter');
   await expect(page.getByText('Lions, pick a question')).toBeVisible();
   await page.keyboard.press('Tab');
@@ -21,6 +23,9 @@ test('keyboard focus follows the phases of the quiz', async ({ page }) => {
   await endGameEarly(page);
   await page.keyboard.press('Tab');
   await expect(getButton(page, 'Done')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, /^Bible Jeopardy/)).toBeFocused();
 });
 
 test('keyboard focus follows the rounds of Who said it?', async ({ page }) => {
@@ -35,13 +40,16 @@ test('keyboard focus follows the rounds of Who said it?', async ({ page }) => {
   await expect(firstChoice).toBeFocused();
 });
 
-test('the word game focuses Go!, and then its answer field', async ({ page }) => {
+test('the word game focuses Go!, its answer field, and Resume once the back button pauses it', async ({ page }) => {
   await launchApp(page, buildGameLaunch('word'));
   await getButton(page, 'Start').press('Enter');
   await expect(getButton(page, 'Go!')).toBeFocused();
 
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Your answer')).toBeFocused();
+
+  await pressBackButton(page);
+  await expect(getButton(page, 'Resume')).toBeFocused();
 });
 
 test('a picture of Story order keeps the keyboard focus when it is placed', async ({ page }) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { expectAnnouncements } from './support/accessibility';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
 import {
   buildGameLaunch,
@@ -50,11 +51,14 @@ test('acceptance check 10 and field case "Wrong mark": a 300 answer wins the gam
   await expect(scores).toHaveText(['300', '0']);
   await pressButtons(page, 'Undo');
   await expect(scores).toHaveText(['0', '0']);
+  await expectNoSeriousAxeViolations(page);
   await pressButtons(page, 'Right');
   await expect(scores).toHaveText(['300', '0']);
+  await expectNoSeriousAxeViolations(page);
 
   await endGameEarly(page);
   await expect(page.getByText('+25 points for Mom and Sam')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await pressButtons(page, 'Done');
   await expect(
     page.getByTestId('game-result').getByRole('group', { name: 'Lions: Mom and Sam: 300 points' }),
@@ -82,6 +86,17 @@ test('the quiz resumes at its open question after a relaunch, and plays to its e
   await expect(page.getByRole('heading', { name: 'The Doves win!' })).toBeVisible();
 });
 
+test('the quiz announces the turn, the question, the answer and the result', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  await pressButtons(page, 'Start', / for 300$/);
+  const { prompt, answer } = await findOpenQuestion(page);
+  await expectAnnouncements(page, ['Lions, pick a question', 'Lions, what’s your answer?', prompt]);
+  await pressButtons(page, 'Right');
+  await expectAnnouncements(page, ['300 for the Lions!', answer]);
+  await endGameEarly(page);
+  await expectAnnouncements(page, [expect.stringContaining('+25 points'), 'The Lions win!']);
+});
+
 test('a double tap on Wrong marks one team', async ({ page }) => {
   await launchApp(page, buildGameLaunch('jeopardy'));
   await pressButtons(page, 'Start', / for 100$/);
@@ -91,6 +106,8 @@ test('a double tap on Wrong marks one team', async ({ page }) => {
 
 test('a player who is removed during a game is "(former)" in its result', async ({ page }) => {
   await launchApp(page, buildGameLaunch('whoSaid'));
+  await expect(getButton(page, 'Start')).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await pressButtons(page, 'Start');
   await expect(page.getByTestId('quotation')).toBeVisible();
   await launchApp(page, { path: '/settings' });

@@ -13,6 +13,9 @@ test('the Leaderboard shows the streaks and the achievements, and passes axe', a
     await expect(page.getByRole('img', { name })).toBeVisible();
   }
   await expectNoSeriousAxeViolations(page);
+  await getButton(page, /^Mom, rank/).click();
+  await getButton(page, 'Close').hover();
+  await expectNoSeriousAxeViolations(page);
 });
 
 test('the week, the streak and the month turn over at midnight while on screen', async ({ page }) => {

@@ -129,13 +129,19 @@ test('on a full map, no label is cut short or overlaps another', async ({ page }
   expect(faultyNames).toEqual([]);
 });
 
-test('the list opens a place by keyboard', async ({ page }) => {
+test('the list opens a place by keyboard, and Escape retraces the path', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.phone);
   await launchApp(page, { sample: 'paused', path: '/map' });
   await getButton(page, 'List').press('Enter');
   await expect(page.getByRole('region', { name: 'Places' })).toBeFocused();
   await expectNoSeriousAxeViolations(page);
   for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
   await expect(page.getByRole('heading', { name: 'Bethlehem' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('region', { name: 'Places' })).toBeFocused();
+  await expect(getButton(page, 'Zoom in')).toBeHidden();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'List')).toBeFocused();
 });
 
 test('with motion on, choosing a journey flies to it and traces it to the end', async ({ page }) => {

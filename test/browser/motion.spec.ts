@@ -22,6 +22,8 @@ test('a new family reads Ruth 1 by keyboard alone', async ({ page }) => {
   await page.keyboard.type('Haddad\n');
   await expect(page.getByLabel('Member name')).toBeFocused();
   await page.keyboard.type('Mom\n');
+  await expect(getButton(page, 'Edit Mom')).toBeVisible();
+  await expect(page.getByLabel('Member name')).toBeFocused();
   await activateByKeyboard(page, getButton(page, 'Create family'));
   await activateByKeyboard(page, page.getByRole('tab', { name: 'Library' }));
   for (const name of [/^Ruth,/, /^Chapter 1,/, 'Auto-assign', 'Start']) {

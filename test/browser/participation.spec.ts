@@ -1,7 +1,7 @@
 import { SAMPLE_FAMILIES } from '../../dev/sampleFamilies/samples';
 import { findLineNote, getChapterScript } from '../../rules/casting';
 import { readBuiltPack } from '../support/builtPacks';
-import { expect, getButton, launchApp, test } from './support/app';
+import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test } from './support/app';
 import { addGuest, autoAssignRoles, getRoleRow, getTopDialog, openRecastSheet, startReading } from './support/casting';
 import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentLine } from './support/stage';
 
@@ -64,6 +64,7 @@ test('a recast mid-reading keeps earned points and brings in a guest', async ({ 
   await expect(getButton(page, 'Keep reading')).toBeDisabled();
   await addGuest(page, 'Teta', 'Grown-up');
   await expect(getRoleRow(page, 'Boaz')).toHaveAccessibleName('Boaz, Teta');
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Keep reading').click();
 
   await expect(getCurrentCard(page)).toContainText('Teta');
@@ -88,6 +89,7 @@ test('children alone skip the passages of Genesis 19, across a relaunch', async 
   await autoAssignRoles(page);
   await getButton(page, 'Start').click();
   await expect(getTopDialog(page).getByRole('button', { name: 'Mira' })).toBeVisible();
+  await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Skip these passages').click();
   await relaunchAtFirstPassage(page, findLineNote(genesis19.notes, firstSensitiveLine).summary);
   await expect(getCurrentCard(page)).toContainText('Summary · not scripture');

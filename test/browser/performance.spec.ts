@@ -189,6 +189,7 @@ test.describe('at the end of a scene', () => {
     await launchApp(page, { ...launch, readings: [{ bookId: 'GEN', chapter: 1, daysAgo: 1 }, ...launch.readings] });
     await getButton(page, 'Stop here').click();
     await expect(page.getByText(/to keep your 1-day streak/)).toBeVisible();
+    await expectNoSeriousAxeViolations(page);
     await getButton(page, 'Stop for now').click();
     await getButton(page, 'Continue').click();
     await expect(getCurrentLine(page)).toHaveText(nextSceneLine.text);
@@ -224,12 +225,17 @@ test('the screen is held awake during an untouched reading, and released at Home
   await expect.poll(getWakeLockCount).toBe(0);
 });
 
-test('the stage and the Curtain pass axe', async ({ page }) => {
+test('the stage, the TV help and the Curtain pass axe', async ({ page }) => {
   await launchApp(page, buildStageLaunch('RUT', 1, ruthLines.length - 2));
   await advanceToLastLine(page);
   await expectNoSeriousAxeViolations(page);
   await getButton(page, 'TV mode').click();
   await expectNoSeriousAxeViolations(page);
+  await getButton(page, 'Reading menu').click();
+  await getButton(page, 'Show it on a TV').click();
+  await getButton(page, 'Open the TV window').hover();
+  await expectNoSeriousAxeViolations(page);
+  await page.keyboard.press('Escape');
   await closeCurtain(page);
   await expectNoSeriousAxeViolations(page);
 });
