@@ -3,10 +3,10 @@ import { sumBy } from '../../rules/collections';
 import type { Adapters, ArchiveEntry } from '../../types/adapters';
 import type { PackIndexEntry } from '../../types/pack';
 import { InstallError } from './installError';
-import { MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_EXTRACTED_BYTES } from './limits';
+import { MAX_DIRECTORY_COUNT, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_EXTRACTED_BYTES } from './limits';
 
-/** At most three segments. Excludes `.`, `..`, drive letters and backslashes. */
-const SAFE_ENTRY_PATH = /^(\w[\w.-]{0,127}\/){0,2}\w[\w.-]{0,127}\/?$/;
+/** At most one directory deep. Excludes `.`, `..`, drive letters and backslashes. */
+const SAFE_ENTRY_PATH = /^(\w[\w.-]{0,127}\/)?\w[\w.-]{0,127}\/?$/;
 const CENTRAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x01, 0x02];
 
 /** Counts the central directory's headers in the raw bytes, because listing two million entries exhausts a device's heap. */
@@ -47,6 +47,9 @@ function assertSafeEntries(entries: readonly ArchiveEntry[], archiveBytes: numbe
   }
   if (sumUncompressedBytes(entries) > MAX_EXTRACTED_BYTES) {
     throw new InstallError('tooLarge', `The archive's contents exceed ${MAX_EXTRACTED_BYTES} bytes`);
+  }
+  if (new Set(entries.flatMap(({ path }) => path.split('/').slice(0, -1))).size > MAX_DIRECTORY_COUNT) {
+    throw new InstallError('tooLarge', `The archive exceeds ${MAX_DIRECTORY_COUNT} directories`);
   }
   if (sumBy(entries, (entry) => entry.compressedBytes) > archiveBytes) {
     throw new InstallError('corrupt', "The archive's entries overlap");

@@ -2,7 +2,13 @@ import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
-import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_INDEX_BYTES } from '../../services/packs/limits';
+import {
+  MAX_ARCHIVE_BYTES,
+  MAX_DIRECTORY_COUNT,
+  MAX_ENTRY_BYTES,
+  MAX_ENTRY_COUNT,
+  MAX_INDEX_BYTES,
+} from '../../services/packs/limits';
 import { createEditedJsonArbitrary } from '../support/editedJson';
 import { buildPackArchive, describeArchive } from '../support/packBuilder';
 import { createTestFamily, readChapter } from '../support/readingActions';
@@ -11,6 +17,10 @@ import { declareEntrySizes, repeatEntry } from '../support/zipEdits';
 import { buildTobitPack, createLibraryFixture, getBook, tobitArchive } from './libraryFixture';
 
 const replaceFiles = (fileOverrides) => buildPackArchive(buildTobitPack(), fileOverrides);
+
+function addEmptyFiles(fileCount, formatPath) {
+  return replaceFiles(Object.fromEntries(Array.from({ length: fileCount }, (_, index) => [formatPath(index), ''])));
+}
 
 function editPack(edit) {
   const pack = buildTobitPack();
@@ -45,7 +55,7 @@ describe('before inflating', () => {
     '/escape.webp',
     'art\\..\\escape.webp',
     'C:/escape.webp',
-    'art/a/b/deep.webp',
+    'art/deep/picture.webp',
   ])('refuses the entry path %s', async (entryPath) => {
     expect(await expectRefusal(replaceFiles({ [entryPath]: 'x' }), 'corrupt')).not.toHaveBeenCalled();
   });
@@ -54,10 +64,8 @@ describe('before inflating', () => {
     ['archive size', () => ({ ...tobitArchive, entry: { ...tobitArchive.entry, sizeBytes: MAX_ARCHIVE_BYTES + 1 } })],
     ['entry size', () => buildArchiveDeclaring(MAX_ENTRY_BYTES + 1)],
     ['total size', () => buildArchiveDeclaring(MAX_ENTRY_BYTES)],
-    [
-      'entry count',
-      () => replaceFiles(Object.fromEntries(Array.from({ length: MAX_ENTRY_COUNT }, (_, index) => [`f${index}`, '']))),
-    ],
+    ['entry count', () => addEmptyFiles(MAX_ENTRY_COUNT, (index) => `file-${index}`)],
+    ['directory count', () => addEmptyFiles(MAX_DIRECTORY_COUNT, (index) => `${index}/file`)],
   ])('refuses an archive over the %s limit', async (_, buildArchive) => {
     expect(await expectRefusal(buildArchive(), 'tooLarge')).not.toHaveBeenCalled();
   });

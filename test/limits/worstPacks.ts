@@ -1,6 +1,7 @@
 import { zipSync } from 'fflate';
 import {
   MAX_ARCHIVE_BYTES,
+  MAX_DIRECTORY_COUNT,
   MAX_ENTRY_BYTES,
   MAX_ENTRY_COUNT,
   MAX_EXTRACTED_BYTES,
@@ -67,7 +68,8 @@ export const WORST_PACKS = {
   },
   'an understated pack.json': () => understateEntry('pack.json'),
   'an understated picture': () => understateEntry('art/tob-1-1.webp'),
-  'the most directories': () => buildArchiveWithFiles(MAX_ENTRY_COUNT - 20, (index) => [`${index}/a/a`, 'a']),
+  'the most files': () =>
+    buildArchiveWithFiles(MAX_ENTRY_COUNT - 20, (index) => [`${index % (MAX_DIRECTORY_COUNT - 1)}/${index}`, 'a']),
   'the most extracted bytes': () =>
     buildArchiveWithFiles(MAX_EXTRACTED_BYTES / MAX_ENTRY_BYTES - 1, (index) => [
       `art/${index}.webp`,
