@@ -1,6 +1,6 @@
 title: Genesis
 canonOrder: 1
-version: 1
+version: 2
 source: npm
 summary: The world begins, and God calls one family to bless it.
 cover: '9:8'

@@ -1,6 +1,6 @@
 title: Leviticus
 canonOrder: 3
-version: 1
+version: 2
 source: npm
 summary: A rescued people learns to worship God and love its neighbors.
 cover: '9:22'

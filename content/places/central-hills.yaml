@@ -123,6 +123,7 @@ valley-of-achor:
   feature: valley
   rank: 3
   location: [31.717, 35.383]
+  uncertain: true
   note: Its name means “trouble.” A prophet later promised that it would become a door of hope.
   spellings: [Achor]
   mentions:
@@ -190,7 +191,7 @@ bochim:
   rank: 3
   location: [31.965, 35.275]
   uncertain: true
-  note: Its name means “weepers.” The people cried here when an angel reminded them of their promise.
+  note: Its name means “weepers.” The people cried here when an angel said they had not listened to God.
   mentions:
     JDG: 2:1 2:5
 
@@ -369,7 +370,7 @@ hill-country-of-ephraim:
   feature: land
   rank: 2
   location: [32.09, 35.13]
-  note: Steep, wooded hills in the middle of the land. Joshua told the tribes to clear the forest if they needed room.
+  note: Steep, wooded hills in the middle of the land. Joshua told Joseph’s tribes to clear the forest for more room.
   spellings: [hill country of Ephraim]
   mentions:
     JOS: 17:15 19:50 20:7 21:21 24:30 24:33
@@ -474,6 +475,7 @@ thebez:
   feature: town
   rank: 3
   location: [32.322, 35.369]
+  uncertain: true
   note: Everyone in this town ran into its strong tower, and they were saved.
   mentions:
     JDG: '9:50'
@@ -572,6 +574,7 @@ abel-meholah:
   feature: town
   rank: 3
   location: [32.37, 35.53]
+  uncertain: true
   note: The “meadow of dancing.” The army of Midian fled this way from Gideon’s trumpets.
   mentions:
     JDG: '7:22'

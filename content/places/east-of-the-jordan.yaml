@@ -271,8 +271,10 @@ mount-nebo:
   note: From this mountaintop God showed Moses the whole promised land.
   spellings: [Mount Nebo, Nebo]
   mentions:
-    NUM: 32:3 32:38 33:47
+    NUM: '33:47'
     DEU: 32:49 34:1
+  exclusions:
+    NUM: 32:3 32:38
 
 pisgah:
   name: Pisgah
@@ -483,6 +485,7 @@ peniel:
   feature: town
   rank: 1
   location: [32.187, 35.692]
+  uncertain: true
   note: 'Jacob wrestled here until sunrise. He came away with a limp, a blessing and a new name: Israel.'
   spellings: [Peniel, Penuel]
   mentions:
@@ -529,6 +532,7 @@ jabesh-gilead:
   feature: town
   rank: 3
   location: [32.402, 35.682]
+  uncertain: true
   note: A town in the hills of Gilead. Long afterward, King Saul hurried to its rescue.
   mentions:
     JDG: 21:8 21:9 21:10 21:12 21:14
@@ -573,6 +577,7 @@ tob:
   feature: land
   rank: 3
   location: [32.563, 36.244]
+  uncertain: true
   note: Jephthah lived here after his brothers sent him away, until the elders came to ask for his help.
   mentions:
     JDG: 11:3 11:5
@@ -620,6 +625,7 @@ golan:
   feature: town
   rank: 3
   location: [32.781, 35.935]
+  uncertain: true
   note: The city of refuge in Bashan. The highlands around it still carry its name.
   mentions:
     DEU: '4:43'

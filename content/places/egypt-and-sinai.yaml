@@ -147,7 +147,7 @@ migdol:
   name: Migdol
   feature: landmark
   rank: 3
-  location: [30.965, 32.493]
+  location: [30.2, 32.2]
   uncertain: true
   note: Its name means “tower.” It was probably a fort that watched Egypt’s border.
   mentions:
@@ -158,7 +158,7 @@ baal-zephon:
   name: Baal Zephon
   feature: landmark
   rank: 3
-  location: [30.861, 32.171]
+  location: [29.974, 32.553]
   uncertain: true
   note: A landmark across from Israel’s last camp before the crossing of the sea.
   mentions:

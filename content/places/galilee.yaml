@@ -38,7 +38,7 @@ ophrah:
   rank: 1
   location: [32.606, 35.29]
   uncertain: true
-  note: An angel found Gideon hiding in a wine press here, and called him a mighty hero.
+  note: An angel found Gideon secretly beating out wheat in a wine press here, and called him a mighty hero.
   mentions:
     JDG: 6:11 6:24 8:27 8:32 9:5
   exclusions:
@@ -349,7 +349,7 @@ kedesh:
   rank: 2
   location: [33.112, 35.529]
   uncertain: true
-  note: The city of refuge in Galilee. Deborah sent for Barak from here.
+  note: The city of refuge in Galilee. Barak lived here when Deborah sent for him.
   mentions:
     JOS: 12:22 19:37 20:7 21:32
     JDG: 4:6 4:9 4:10 4:11

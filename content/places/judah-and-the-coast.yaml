@@ -408,7 +408,8 @@ rock-of-etam:
   feature: landmark
   rank: 3
   location: [31.764, 35.026]
-  note: Samson hid in a crack of this cliff, and three thousand men came to get him.
+  uncertain: true
+  note: Samson lived in a cave in this rock, and three thousand men came to get him.
   spellings: [Etam]
   mentions:
     JDG: 15:8 15:11

@@ -4,7 +4,7 @@ eden:
   rank: 1
   location: [40.383, 44.95]
   uncertain: true
-  note: God planted a garden here for the first man and woman. Nobody knows where it was, so the pin sits near where two of its rivers begin.
+  note: God planted a garden here for the first man and woman. Nobody knows where it was, but two of its rivers begin in these highlands.
   mentions:
     GEN: 2:8 2:10 2:15 3:23 3:24 4:16
 

@@ -127,7 +127,7 @@ mount-halak:
   rank: 3
   location: [30.914, 34.829]
   uncertain: true
-  note: The “bald mountain,” as far south as Joshua ever came.
+  note: The “bald mountain,” at the southern end of the land that Joshua took.
   mentions:
     JOS: 11:17 12:7
 

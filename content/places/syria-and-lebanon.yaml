@@ -91,7 +91,7 @@ baal-gad:
   rank: 3
   location: [33.468, 35.748]
   uncertain: true
-  note: A town below Mount Hermon, as far north as Joshua ever came.
+  note: A town below Mount Hermon, at the northern end of the land that Joshua took.
   mentions:
     JOS: 11:17 12:7 13:5
 

@@ -5,14 +5,14 @@ abundance, abundant, abundantly: More than enough.
 acacia: A thorny desert tree with hard, strong wood.
 adultery: Breaking the promise that a husband and wife make to each other.
 adversary, adversaries: Someone who stands against you.
-afflict, afflicted: To make life hard or painful.
+afflict, afflicted: To make life hard or painful. To afflict yourself or your soul is to fast.
 affliction: Pain or great trouble.
 agate: A precious stone with colored stripes.
 alien, aliens: A person who comes from another country.
 Almighty: A name for God, who can do all things.
 alms: Money or food given to the poor.
 aloes: Trees with sweet-smelling wood.
-altar, altars: A special table, often of stones, where gifts are offered to God.
+altar, altars: A special table, often of stones, where gifts are offered to God or to a false god.
 ambassadors: Messengers who speak for their country.
 ambush, ambushers: Soldiers hiding so that they can attack by surprise.
 Amen: A word that means “Yes, let it be so.”
@@ -27,8 +27,8 @@ ascent: A road that climbs a hill.
 asps: Poisonous snakes.
 assembly: A big meeting of people.
 astray: Off the right path.
-atonement, atoning: Making things right with God again after doing wrong.
-avenge, avenged, avenger: To punish someone for the harm that they did.
+atonement, atoning: Making things right with God after a wrong, or making someone or something ready for worship.
+avenge, avenged, avenger: To strike back for someone who was harmed. The one who strikes back is the avenger.
 awl: A small, pointed tool for making holes.
 balm: A sweet-smelling medicine made from a plant.
 barley: A grain, like wheat, that is made into bread.
@@ -74,12 +74,12 @@ chastise, chasten, chastisement: To correct someone who has done wrong.
 cherub: A mighty angel with wings.
 cherubim: Mighty angels with wings, who guard holy places.
 chrysolite: A yellow-green precious stone.
-circumcise, circumcised, circumcising, circumcision: To give a boy the mark on his body that showed he belonged to Abraham’s people.
+circumcise, circumcised, circumcising, circumcision: To give a boy’s body the mark of Abraham’s people. To circumcise a heart is to open it to God.
 cistern, cisterns: A deep hole for storing rainwater.
 clan: A big group of related families.
 clasps: Hooks that hold two things together.
 cloven: Split in two.
-collateral: Something handed over until a loan is paid back.
+collateral: A thing held until a loan is repaid, or a person who takes the blame if a promise is broken.
 commandment, commandments: A rule that must be obeyed.
 compassion: Caring about someone who is hurting.
 conceive, conceived: To have a baby begin growing inside its mother.
@@ -92,7 +92,7 @@ contend, contended: To argue or fight.
 convocation, convocations: A special meeting to worship God.
 coriander: A plant with small, round seeds.
 cormorant: A black bird that dives for fish.
-covenant: A very serious promise that ties two sides together.
+covenant: A very serious promise that ties two sides together. Also the stone tablets of God’s covenant.
 covet, coveted: To want for yourself what belongs to someone else.
 creditor: Someone who has lent money.
 cubit, cubits: The length from a grown-up’s elbow to fingertip, about 18 inches.
@@ -119,11 +119,11 @@ eloquent: Good at speaking.
 embalm, embalmed: To care for a dead body with spices so that it lasts.
 embroiderer, embroidered: Someone who sews patterns with colored thread.
 encamp, encamped, encampments: To set up tents.
-engrave, engraved, engraver, engravings: To cut words or pictures into stone or metal.
+engrave, engraved, engraver, engravings: To cut words or pictures into stone or metal. An engraved image is a carved idol.
 entrails, innards: The inside parts of an animal.
 entreat, entreated: To beg.
 ephah: A big basketful, used for measuring grain.
-ephod: A special apron that a priest wore.
+ephod: A special apron that a priest wore. Some people made one and treated it like an idol.
 ewe, ewes: A female sheep.
 exalt, exalted, exalts: To lift high or praise highly.
 expanse: The wide, open space of the sky.
@@ -138,7 +138,7 @@ fleece: A sheep’s woolly coat.
 flint, flinty: A very hard stone that can be made sharp.
 ford, fords: A shallow place for crossing a river.
 foreigner, foreigners: A person from another country.
-forsake, forsaken: To leave someone all alone.
+forsake, forsaken: To turn away from someone or something, or to leave someone all alone.
 fortified: Protected by strong walls.
 frankincense: Dried tree sap that smells sweet when it burns.
 frontlets: Reminders worn on the forehead.
@@ -156,13 +156,13 @@ gopher: A kind of wood. Nobody today knows which tree it came from.
 gores, gored, goring: Hurts someone with its horns.
 gracious, graciously: Kind, even to those who have not earned it.
 grieve, grieved, grieves: To be very sad, or to make someone very sad.
-grievous: Very hard to bear.
+grievous: Very bad, or very hard to bear.
 habitation, habitations: A place to live.
 hallowed: Made holy.
 heifer: A young cow.
 heir: The person who gets what someone owned after that person dies.
 hin: A jugful, about one gallon.
-homer, homers: As much grain as a donkey can carry.
+homer, homers: A big measure, about as much as a donkey can carry.
 hoopoe: A bird with a crown of feathers.
 hyrax: A small, furry animal that lives among rocks.
 hyssop: A bushy plant used like a brush for sprinkling.
@@ -171,7 +171,7 @@ idol, idols: A statue that people worship instead of God.
 incense: Spices burned to make sweet-smelling smoke.
 indignation: Anger at something wrong.
 inherit, inherited: To receive something that is handed down in a family.
-inheritance, inheritances: Land or belongings handed down in a family.
+inheritance, inheritances: Land or belongings handed down in a family, or anything treasured as one’s very own.
 iniquity, iniquities: Doing wrong.
 integrity: Being honest all the way through.
 jacinth: An orange-red precious stone.
@@ -180,7 +180,7 @@ javelin: A light spear.
 jubilee: Every fiftieth year, when servants went free and land was given back.
 katydid: A green insect like a grasshopper.
 kid: A young goat.
-kindle, kindled: To set burning.
+kindle, kindled: To set a fire burning, or to stir up anger.
 kindred: Relatives.
 kinsman, kinsmen, kinswoman: A relative, whose duty was to help the family in trouble.
 knead, kneading: To press and fold dough.
@@ -205,7 +205,7 @@ mildew: Mold that grows on damp things.
 millstone: A heavy, round stone for grinding grain.
 molten: Made from melted metal.
 morsel: A little piece of food.
-mortar: Mud that holds bricks together, or a bowl for crushing food.
+mortar, mortars: Mud or paste that holds bricks or stones together, or a bowl for crushing food.
 mourn, mourned, mourning: To show sadness, most often because someone has died.
 multitude: A very great number.
 murmur, murmured, murmurings: To grumble.
@@ -223,10 +223,10 @@ ordinance, ordinances: A rule.
 osprey: A large bird that catches fish.
 overlay, overlaid: To cover with a thin layer.
 papyrus: A tall reed that grows by the Nile.
-parable: A saying or story with a hidden meaning.
+parable: A wise saying or poem. Balaam’s parables were messages from God.
 parched: Roasted until dry.
 partiality: Unfairly favoring one side.
-Passover: The feast that remembers the night when God freed Israel from Egypt.
+Passover: The feast that remembers the night when God freed Israel from Egypt. Also the lamb eaten at it.
 Pentecost: A harvest feast, fifty days after Passover.
 perchance: Maybe.
 perish, perished: To die or be destroyed.
@@ -234,16 +234,16 @@ perpetual: Going on forever.
 pestilence: A bad sickness that spreads.
 Pharaoh: The king of Egypt.
 physicians: Doctors.
-pilgrimage: A long journey.
+pilgrimage: A long journey. Jacob used the word for his whole life.
 pillar, pillars: A tall post or standing stone, or something of that shape.
-plague, plagues: A great trouble or sickness.
+plague, plagues: A great trouble or sickness. Also a patch of disease on skin, or of mold on cloth or a wall.
 pledge, pledged: A promise, or something handed over to show that a promise will be kept.
-plunder, plundered: Things taken from an enemy.
+plunder, plundered: Things taken from an enemy. To plunder people is to take their things.
 pomegranate, pomegranates: A round, red fruit full of juicy seeds.
 prevail, prevailed: To win, or be the stronger.
 proclaim, proclaimed, proclamation: To announce out loud.
 profane, profaned, profanes: To treat something holy as if it were ordinary.
-prophet, prophets, prophetess: Someone who brings messages from God.
+prophet, prophets, prophetess: Someone who brings messages from God. A false prophet only claims to.
 prophesied, prophesying, prophecy: Spoke a message from God.
 prosper, prospered, prosperous, prosperity: To have things go well.
 provoke, provoked: To make someone angry.
@@ -265,7 +265,7 @@ Sabbath, Sabbaths: A holy time of rest, above all the seventh day of the week.
 sackcloth: Rough cloth that people wore when they were very sad.
 sacrifice, sacrifices, sacrificed: A gift offered in worship.
 salvation: Being rescued.
-sanctify, sanctified, sanctifies: To make holy.
+sanctify, sanctified, sanctifies: To make holy, or to honor as holy.
 sanctuary, sanctuaries: A holy place for worship.
 sapphire, sapphires: A deep blue precious stone.
 savory: Tasty.
@@ -275,7 +275,7 @@ scepter: The rod that a king holds.
 scourge, scourged, scourges: To whip or punish.
 seahs: Measures of flour. Three were enough for a feast.
 sheaf, sheaves: A bundle of cut grain.
-shekel, shekels: A small weight of silver or gold, used as money.
+shekel, shekels: A small weight, about as heavy as two quarters. Shekels of silver were used as money.
 Sheol: The place of the dead.
 sickle: A curved knife for cutting grain.
 siege: When an army surrounds a city.
@@ -291,12 +291,12 @@ steward: A servant in charge of a whole household.
 subdue, subdued: To bring under control.
 sulfur: A yellow rock that burns and smells bad.
 tabernacle: The holy tent where God lived among his people.
-talent, talents: A very heavy weight of gold or silver, about 75 pounds.
+talent, talents: A very heavy weight of gold, silver or bronze, about 75 pounds.
 tamarisk: A feathery tree that gives shade in the desert.
 taskmasters: Bosses who force slaves to work.
 tenons: Wooden pegs that fit into holes.
 teraphim: Small idols kept in a house.
-testimony, testimonies: Words that tell what is true. God’s laws on the stone tablets were called this.
+testimony, testimonies: What a witness says. Also a name for God’s laws, above all those on the stone tablets.
 threshing floor: A flat place where grain is beaten out of its stalks.
 threshold: The bottom of a doorway.
 tithe, tithes: One part out of ten, given to God.
@@ -307,13 +307,13 @@ trough, troughs: A long, open box for water or dough.
 tunic, tunics: A long shirt.
 turban: A long cloth wound around the head.
 turtledove, turtledoves: A small, gentle dove.
-unclean, uncleanness: Not fit for worship, or for eating, under Israel’s law. It does not mean dirty.
+unclean, uncleanness: Not fit for worship, or for eating, under Israel’s law. It does not usually mean dirty.
 unleavened: Made without yeast, so that it stays flat.
 unwittingly: Without meaning to.
 valor, valiant: Great courage.
 vengeance: Paying someone back for a wrong.
 venison: Meat from a wild animal such as a deer.
-vessel, vessels: A pot, bowl or jar.
+vessel, vessels: A pot, bowl or jar. The holy tent’s tools were called vessels too.
 vineyard, vineyards: A field where grapes grow.
 vow, vows, vowed: A serious promise made to God.
 wafer, wafers: A very thin, flat bread.

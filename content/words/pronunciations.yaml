@@ -2,7 +2,7 @@
 Abarim: AB-uh-rim
 Abdon: AB-don
 Abel: AY-bul
-Abelcheramim: ay-bul-KER-uh-mim
+Abelcheramim: ay-bul-KAIR-uh-mim
 Abiasaph: uh-BY-uh-saf
 Abib: AY-bib
 Abida: uh-BY-duh
@@ -31,7 +31,7 @@ Achzib: AK-zib
 Adadah: AD-uh-duh
 Adah: AY-duh
 Adamah: AD-uh-muh
-Adami: AD-uh-my
+Adami: AD-uh-mye
 Adbeel: AD-bee-el
 Addar: AD-ar
 Adithaim: ad-ih-THAY-im
@@ -107,7 +107,7 @@ Aphek: AY-fek
 Aphekah: uh-FEE-kuh
 Aphik: AY-fik
 Ar: AR
-Arab: AY-rab
+Arab: AIR-ab
 Arabah: AIR-uh-buh
 Arad: AIR-ad
 Aram: AIR-um
@@ -130,7 +130,7 @@ Aroer: uh-ROH-er
 Arpachshad: ar-PAK-shad
 Arumah: uh-ROO-muh
 Arvadites: AR-vuh-dites
-Asenath: AZ-uh-nath
+Asenath: AS-ih-nath
 Ashan: AY-shan
 Ashbel: ASH-bel
 Ashbelites: ASH-buh-lites
@@ -240,7 +240,7 @@ Canaanites: KAY-nuh-nites
 Caphtor: KAF-tor
 Caphtorim: KAF-tuh-rim
 Carmel: KAR-mel
-Carmi: KAR-my
+Carmi: KAR-mye
 Carmites: KAR-mites
 Casluhim: KAS-loo-him
 cassia: KASH-uh
@@ -265,7 +265,7 @@ Chislon: KIZ-lon
 Chisloth: KIZ-loth
 Chitlish: KIT-lish
 chrysolite: KRISS-uh-lite
-Cozbi: KOZ-by
+Cozbi: KOZ-bye
 Cush: KOOSH
 Cushan: KOO-shan
 Cushite: KOOSH-ite
@@ -583,6 +583,7 @@ Iphtah: IF-tuh
 Ir: EER
 Irad: EYE-rad
 Iram: EYE-ram
+Iron: EYE-ron
 Irpeel: UR-pee-el
 Irshemesh: ur-SHEM-esh
 Isaac: EYE-zik
@@ -874,7 +875,7 @@ Nahalal: NAY-huh-lal
 Nahaliel: nuh-HAY-lee-el
 Nahalol: NAY-huh-lol
 Nahath: NAY-hath
-Nahbi: NAH-by
+Nahbi: NAH-bye
 Nahor: NAY-hor
 Nahshon: NAH-shon
 Naomi: nay-OH-mee
@@ -1068,7 +1069,7 @@ shekel: SHEK-ul
 Shelah: SHEE-luh
 Shelanites: SHEE-luh-nites
 Sheleph: SHEE-lef
-Shelomi: shih-LOH-my
+Shelomi: shih-LOH-mye
 Shelomith: shih-LOH-mith
 Shelumiel: shih-LOO-mee-el
 Shem: SHEM
@@ -1157,7 +1158,7 @@ Tahan: TAY-han
 Tahanites: TAY-huh-nites
 Tahash: TAY-hash
 Tahath: TAY-hath
-Talmai: TAL-my
+Talmai: TAL-mye
 Tamar: TAY-mar
 Tappuah: TAP-yoo-uh
 Taralah: TAIR-uh-luh
