@@ -67,6 +67,7 @@ function ShareLegend({ readers, fractions, lineCounts }: ShareProps): ReactEleme
           <AppText variant="label" style={styles.text}>
             {reader.name}
           </AppText>
+          <AppText variant="caption">{t('shares.percent', { fraction: fractions[index] })}</AppText>
         </View>
       ))}
     </View>

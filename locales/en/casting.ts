@@ -31,6 +31,7 @@ export const casting = {
   shares: {
     title: 'Who reads how much',
     reader: '{{name}}, {{fraction, number(style: percent)}} of the words',
+    percent: '{{fraction, number(style: percent)}}',
     readerCount: '{{count}} readers',
     range: '{{count}} readers · {{min}} to {{max}} lines each',
     even: '{{count}} readers · {{lines}} each',

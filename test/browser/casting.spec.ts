@@ -67,6 +67,12 @@ test('a role takes several readers, or Everyone', async ({ page }) => {
   await expect(getRoleRow(page, 'Boaz')).toHaveAccessibleName('Boaz, Everyone');
 });
 
+test('a reader’s share is a number as well as a color', async ({ page }) => {
+  await launchApp(page, { sample: 'alone', path: '/cast/GEN/1' });
+  await autoAssignRoles(page);
+  await expect(page.getByRole('img', { name: 'Mom, 100% of the words' })).toContainText('100%');
+});
+
 test('a guest’s typed name survives a rotation', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.tabletPortrait);
   await launchApp(page, { sample: 'new', path: '/cast/RUT/2' });
