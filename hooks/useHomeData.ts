@@ -62,6 +62,7 @@ export function useHomeReading(): QueryResult<HomeReading | null> {
   return useServiceQuery({
     key: [family.id, family.shareLongParts, family.speakCues],
     topics: ['family', 'session', 'progress', 'content'],
+    urgentTopics: ['session'],
     load: (services) => loadHomeReading(services, family),
   });
 }

@@ -13,6 +13,7 @@ export function useLibraryProgress(): QueryResult<LibraryProgress> {
   return useServiceQuery({
     key: [familyId],
     topics: ['progress', 'session', 'content'],
+    urgentTopics: ['session'],
     load: async ({ progress, reading }) => {
       const [readChapters, resumableSessions, nextChapter] = await Promise.all([
         progress.listChapterProgress(familyId),

@@ -8,6 +8,8 @@ export interface ServiceQuery<Data> {
   key: readonly (string | number | boolean | null | undefined)[];
   /** The change events that make the data stale. */
   topics: readonly ChangeTopic[];
+  /** Those of `topics` whose stale data must never be shown. They refresh a hidden screen too. */
+  urgentTopics?: readonly ChangeTopic[];
   load: (services: Services) => Promise<Data>;
 }
 
@@ -23,9 +25,12 @@ interface ScreenFocus {
   addListener(eventName: 'focus', listener: () => void): () => void;
 }
 
+// Lets the screen that made the change load first.
+const HIDDEN_REFRESH_DELAY_MS = 300;
+
 const isHidden = (screen?: ScreenFocus): boolean => screen?.isFocused() === false;
 
-/** Loads `query` and refreshes it on its topics. While `screen` is hidden, a change only marks it stale. */
+/** Loads `query` and refreshes it on its topics. While `screen` is hidden, only `urgentTopics` refresh it. */
 export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, screen?: ScreenFocus): QueryResult<Data> {
   const services = useServices();
   const serializedKey = JSON.stringify(query.key);
@@ -33,10 +38,16 @@ export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, screen?: Scr
   const latestQuery = useRef(query);
   const latestRequestId = useRef(0);
   const isStale = useRef(false);
+  const hasUrgentChange = useRef(false);
 
   useEffect(() => {
     latestQuery.current = query;
   });
+
+  // An effect, because the result of a transition can commit after the screen is shown.
+  useEffect(() => {
+    if (!isStale.current) hasUrgentChange.current = false;
+  }, [result]);
 
   const reload = useCallback(async (): Promise<void> => {
     const requestId = ++latestRequestId.current;
@@ -64,14 +75,35 @@ export function useSubscribedQuery<Data>(query: ServiceQuery<Data>, screen?: Scr
     });
   }, [reload, screen, services]);
 
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = services.events.subscribe(latestQuery.current.urgentTopics ?? [], () => {
+      if (!isHidden(screen)) return;
+      hasUrgentChange.current = true;
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => isStale.current && void reload(), HIDDEN_REFRESH_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribe();
+    };
+  }, [reload, screen, services]);
+
   // A listener, unlike `useIsFocused`, does not render the screen again each time it is shown or hidden.
-  useEffect(() => screen?.addListener('focus', () => isStale.current && void reload()), [reload, screen]);
+  useEffect(
+    () =>
+      screen?.addListener('focus', () => {
+        if (hasUrgentChange.current) setResult(undefined);
+        if (isStale.current) void reload();
+      }),
+    [reload, screen],
+  );
 
   const currentResult = result?.serializedKey === serializedKey ? result : undefined;
   return { data: currentResult?.data, hasError: currentResult?.hasError ?? false, reload };
 }
 
-/** `useSubscribedQuery` for a screen: a hidden screen refreshes only when it is next shown. */
+/** `useSubscribedQuery` for a screen: a hidden screen refreshes when it is next shown. */
 export function useServiceQuery<Data>(query: ServiceQuery<Data>): QueryResult<Data> {
   return useSubscribedQuery(query, useNavigation<ScreenFocus>());
 }

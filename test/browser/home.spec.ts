@@ -1,4 +1,7 @@
+import { readChapterLines } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test, VIEWPORTS } from './support/app';
+import { stallDatabase } from './support/sqlFaults';
+import { advanceToLastLine } from './support/stage';
 
 test('one tap starts the next unread chapter', async ({ page }) => {
   await launchApp(page, { sample: 'new' });
@@ -47,4 +50,15 @@ test('a tile and its tab have different accessible names', async ({ page }) => {
   await launchApp(page, { sample: 'new' });
   await expect(page.getByRole('link', { name: 'Library, 0 of 250 chapters' })).toBeVisible();
   await expect(page.getByLabel('Library', { exact: true })).toHaveRole('tab');
+});
+
+test('Continue is never shown for a reading that has just been finished', async ({ page }) => {
+  const pauseAtLine = readChapterLines('RUT', 1).length - 2;
+  await launchApp(page, { sample: 'new', readings: [{ bookId: 'RUT', chapter: 1, daysAgo: 0, pauseAtLine }] });
+  await getButton(page, 'Continue').click();
+  await advanceToLastLine(page);
+  await stallDatabase(page);
+  await getButton(page, 'Home').click();
+  await expect(page.getByRole('heading', { name: 'Tannous' })).toBeVisible();
+  await expect(getButton(page, 'Continue')).toHaveCount(0);
 });

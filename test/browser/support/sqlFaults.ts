@@ -11,3 +11,10 @@ export async function failNextStatement(page: Page, text: string) {
     };
   }, text);
 }
+
+/** Drops every later message to SQLite's worker, so that no query settles. */
+export async function stallDatabase(page: Page) {
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {};
+  });
+}
