@@ -46,7 +46,7 @@ export default defineConfig({
       fullyParallel: true,
       use: { launchOptions: testLaunchOptions },
     },
-    { name: 'shots', testDir: 'test/shots', testMatch: '*.shots.ts' },
+    { name: 'shots', testDir: 'test/shots', testMatch: '*.shots.ts', use: { launchOptions: testLaunchOptions } },
   ],
   webServer: runningServerUrl
     ? undefined

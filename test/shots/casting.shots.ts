@@ -1,7 +1,7 @@
 import { getButton } from '../browser/support/app';
 import { addGuest, assignRole, autoAssignRoles, getRoleRow, openRecastSheet } from '../browser/support/casting';
 import { buildStageLaunch } from '../browser/support/stage';
-import { defineShots } from './defineShots';
+import { defineShots, withEveryTextSize, withLargeText } from './defineShots';
 
 const RUTH = { sample: 'withToddler', path: '/cast/RUT/2' } as const;
 
@@ -17,9 +17,9 @@ async function pressStart(page) {
 
 defineShots('casting', [
   { name: 'partial', ...RUTH, preparePage: (page) => assignRole(page, 'Ruth', 'Mira') },
-  { name: 'assigned', ...RUTH, preparePage: autoAssignRoles },
-  { name: 'large-text', ...RUTH, sample: 'longNames', textScale: 2, preparePage: autoAssignRoles },
-  { name: 'picker', ...RUTH, preparePage: openNarratorPicker },
+  ...withEveryTextSize({ name: 'assigned', ...RUTH, preparePage: autoAssignRoles }),
+  ...withLargeText({ name: 'picker', ...RUTH, preparePage: openNarratorPicker }),
+  { name: 'long-names', ...RUTH, sample: 'longNames', preparePage: autoAssignRoles },
   { name: 'class', ...RUTH, sample: 'class', preparePage: autoAssignRoles },
   { name: 'class-picker', ...RUTH, sample: 'class', preparePage: openNarratorPicker },
   {
@@ -31,10 +31,10 @@ defineShots('casting', [
       await addGuest(page, 'Teta', 'Grown-up');
     },
   },
-  { name: 'scenes', ...RUTH, preparePage: (page) => getButton(page, 'Scenes').click() },
+  ...withLargeText({ name: 'scenes', ...RUTH, preparePage: (page) => getButton(page, 'Scenes').click() }),
   { name: 'passages', sample: 'new', path: '/cast/GEN/19', preparePage: autoAssignRoles },
   { name: 'passage-question', sample: 'siblings', path: '/cast/GEN/19', preparePage: pressStart },
   { name: 'restart', ...RUTH, sample: 'paused', preparePage: pressStart },
   { name: 'not-installed', sample: 'new', path: '/cast/EXO/3' },
-  { name: 'recast', ...buildStageLaunch('RUT', 2, 20), preparePage: openRecastSheet },
+  ...withLargeText({ name: 'recast', ...buildStageLaunch('RUT', 2, 20), preparePage: openRecastSheet }),
 ]);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { SAMPLE_FAMILIES } from '../../dev/sampleFamilies/samples';
 import { expect, getSkeletons, launchApp, test, VIEWPORTS, type LaunchOptions } from '../browser/support/app';
 
 type SizeName = keyof typeof VIEWPORTS;
@@ -27,6 +28,20 @@ async function captureShot(page: Page, size: SizeName, outputPath: string) {
     );
   await expect.poll(areImagesLoaded).toBe(true);
   await page.screenshot({ path: outputPath });
+}
+
+/** Returns `shot`, and a copy at 200% text whose family, if any, has the longest names and the same readings. */
+export function withLargeText(shot: Shot): Shot[] {
+  const family = shot.sample && {
+    sample: 'longNames',
+    readings: shot.readings ?? SAMPLE_FAMILIES[shot.sample].readings,
+  };
+  return [shot, { ...shot, ...family, name: `${shot.name}-large-text`, textScale: 2 }];
+}
+
+/** Returns `withLargeText(shot)`, and a copy at 80% text. */
+export function withEveryTextSize(shot: Shot): Shot[] {
+  return [...withLargeText(shot), { ...shot, name: `${shot.name}-small-text`, textScale: 0.8 }];
 }
 
 /** Writes `build/shots/{feature}-{name}-{size}.png` for each shot and size. */

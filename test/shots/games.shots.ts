@@ -44,7 +44,8 @@ function deleteGenesisAndOpen(path: string): Step {
 }
 
 const LAW_ONLY: Partial<Shot> = { books: ['LEV'], readings: buildGameLaunch('whoSaid', 'LEV').readings };
-const LARGE_TEXT: Partial<Shot> = { sample: 'longNames', textScale: 2, sizes: ['smallPhone', 'tabletLandscape'] };
+const LARGE_TEXT: Partial<Shot> = { sample: 'longNames', textScale: 2 };
+const SMALL_TEXT: Partial<Shot> = { textScale: 0.8 };
 const TV: Partial<Shot> = { sizes: ['tv'] };
 
 defineShots('games', [
@@ -72,12 +73,16 @@ defineShots('games', [
     'Right',
   ]),
   buildShot('hub-large-text', 'jeopardy', ['Back'], LARGE_TEXT),
+  buildShot('hub-small-text', 'jeopardy', ['Back'], SMALL_TEXT),
   buildShot('teams', 'jeopardy', []),
   buildShot('teams-large-text', 'jeopardy', [], LARGE_TEXT),
   buildShot('players', 'whoSaid', []),
+  buildShot('players-large-text', 'whoSaid', [], LARGE_TEXT),
+  buildShot('players-small-text', 'whoSaid', [], SMALL_TEXT),
   buildShot('players-class', 'word', [], { sample: 'class' }),
   buildShot('quiz-board', 'jeopardy', ['Start', CLUE, 'Right', 'Next question']),
   buildShot('quiz-board-large-text', 'jeopardy', ['Start'], LARGE_TEXT),
+  buildShot('quiz-board-small-text', 'jeopardy', ['Start'], SMALL_TEXT),
   buildShot('quiz-question', 'jeopardy', ['Start', CLUE, 'Show choices']),
   buildShot('quiz-question-large-text', 'jeopardy', ['Start', CLUE], LARGE_TEXT),
   buildShot('quiz-answer', 'jeopardy', ['Start', CLUE, 'Right']),
@@ -95,13 +100,17 @@ defineShots('games', [
   buildShot('word-ready', 'word', ['Start'], { sample: 'withToddler' }),
   buildShot('word-puzzle', 'word', ['Start', 'Go!', 'Skip', 'Hint']),
   buildShot('word-puzzle-large-text', 'word', ['Start', 'Go!'], LARGE_TEXT),
+  buildShot('word-puzzle-small-text', 'word', ['Start', 'Go!'], SMALL_TEXT),
   buildShot('word-summary', 'word', ['Start', 'Go!', 'Skip', typeRemainingWords]),
   buildShot('word-victory', 'word', ['Start', 'Go!', typeRemainingWords, 'See results']),
   buildShot('quotation', 'whoSaid', ['Start']),
   buildShot('quotation-large-text', 'whoSaid', ['Start'], LARGE_TEXT),
+  buildShot('quotation-small-text', 'whoSaid', ['Start'], SMALL_TEXT),
   buildShot('quotation-reveal', 'whoSaid', ['Start', chooseRightSpeaker]),
   buildShot('quotation-victory', 'whoSaid', ['Start', chooseRightSpeaker, endGameEarly]),
   buildShot('story', 'storyOrder', ['Start', placeOneCardAndMissOne]),
+  buildShot('story-large-text', 'storyOrder', ['Start'], LARGE_TEXT),
+  buildShot('story-small-text', 'storyOrder', ['Start'], SMALL_TEXT),
   buildShot('story-complete', 'storyOrder', ['Start', orderStoryCards]),
   buildShot('story-victory', 'storyOrder', ['Start', orderStoryCards, endGameEarly]),
   buildShot('story-victory-large-text', 'storyOrder', ['Start', orderStoryCards, endGameEarly], LARGE_TEXT),

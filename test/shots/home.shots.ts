@@ -5,5 +5,6 @@ defineShots('home', [
   { name: 'ten-chapters', sample: 'tannous' },
   { name: 'paused', sample: 'paused' },
   { name: 'class-small-text', sample: 'class', textScale: 0.8 },
+  { name: 'long-names', sample: 'longNames' },
   { name: 'large-text', sample: 'longNames', textScale: 2 },
 ]);

@@ -1,11 +1,10 @@
 import { getButton } from '../browser/support/app';
-import { defineShots } from './defineShots';
+import { defineShots, withEveryTextSize } from './defineShots';
 
 defineShots('library', [
-  { name: 'books', sample: 'paused', path: '/library' },
-  { name: 'chapters', sample: 'paused', path: '/library?bookId=RUT' },
-  { name: 'books-large-text', sample: 'paused', path: '/library', textScale: 2 },
-  { name: 'chapters-large-text', sample: 'paused', path: '/library?bookId=RUT&chapter=2', textScale: 2 },
+  ...withEveryTextSize({ name: 'books', sample: 'paused', path: '/library' }),
+  ...withEveryTextSize({ name: 'chapters', sample: 'paused', path: '/library?bookId=RUT' }),
+  { name: 'paused-chapter-large-text', sample: 'paused', path: '/library?bookId=RUT&chapter=2', textScale: 2 },
   {
     name: 'offline',
     sample: 'new',

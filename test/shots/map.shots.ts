@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton, test } from '../browser/support/app';
-import { defineShots, type Shot } from './defineShots';
+import { defineShots, withEveryTextSize, withLargeText, type Shot } from './defineShots';
 
 const selectFilter = (page: Page, title: string) => page.getByRole('radio', { name: title }).click();
 
@@ -33,10 +33,21 @@ for (const size of ['phone', 'tabletLandscape'] as const) {
 
 defineShots('map', [
   { name: 'card', sample: 'genesisMap', path: '/map?placeId=bethel' },
+  { name: 'card-small-text', sample: 'genesisMap', path: '/map?placeId=bethel', textScale: 0.8 },
   { name: 'card-large-text', sample: 'genesisMap', path: '/map?placeId=beer-lahai-roi', textScale: 2 },
   { name: 'locked', sample: 'new', path: '/map?placeId=nineveh' },
-  { name: 'list', sample: 'tannous', path: '/map', preparePage: (page) => getButton(page, 'List').click() },
-  { name: 'journeys', sample: 'genesisMap', path: '/map', preparePage: (page) => getButton(page, 'Journeys').click() },
+  ...withEveryTextSize({
+    name: 'list',
+    sample: 'tannous',
+    path: '/map',
+    preparePage: (page) => getButton(page, 'List').click(),
+  }),
+  ...withLargeText({
+    name: 'journeys',
+    sample: 'genesisMap',
+    path: '/map',
+    preparePage: (page) => getButton(page, 'Journeys').click(),
+  }),
   {
     name: 'journey',
     sample: 'genesisMap',

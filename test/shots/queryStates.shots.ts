@@ -15,7 +15,7 @@ const SCREENS = [
 ];
 
 for (const { feature, path, table } of SCREENS) {
-  const shot = { sample: 'new', path, sizes: ['phone', 'tabletLandscape'] };
+  const shot = { sample: 'new', path, sizes: ['smallPhone', 'tabletPortrait', 'tabletLandscape'] };
   defineShots(feature, [
     { ...shot, name: 'loading', readFault: { table, outcome: 'pending' } },
     {

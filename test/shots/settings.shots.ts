@@ -1,7 +1,7 @@
 import { expect, getButton } from '../browser/support/app';
 import { exportFamily, importFile, removeMember } from '../browser/support/settings';
 import { fillSetupForm } from '../browser/support/setupForm';
-import { defineShots, type Shot } from './defineShots';
+import { defineShots, withLargeText, type Shot } from './defineShots';
 
 const tannous = { path: '/settings', sample: 'paused' } as const;
 const largeText = { path: '/settings', sample: 'longNames', textScale: 2 } as const;
@@ -45,7 +45,7 @@ defineShots('settings', [
   { name: 'remove-member', ...tannous, preparePage: pressButtons('Edit Sam', 'Remove member') },
   { name: 'text-size', ...tannous, preparePage: pressButtons('Text size', 'Larger text', 'Larger text') },
   { name: 'text-size-largest', ...largeText, preparePage: pressButtons('Text size') },
-  { name: 'books', ...tannous, preparePage: pressButtons('Books') },
+  ...withLargeText({ name: 'books', ...tannous, preparePage: pressButtons('Books') }),
   { name: 'about', ...tannous, preparePage: pressButtons('About') },
   { name: 'new-group', ...tannous, preparePage: pressButtons('Add a group') },
   {

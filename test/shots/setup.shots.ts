@@ -1,21 +1,31 @@
+import { SAMPLE_FAMILIES } from '../../dev/sampleFamilies/samples';
 import { getButton } from '../browser/support/app';
 import { fillSetupForm } from '../browser/support/setupForm';
-import { defineShots } from './defineShots';
+import { defineShots, withEveryTextSize, withLargeText } from './defineShots';
+
+function fillLongestNames(page) {
+  const { name, members } = SAMPLE_FAMILIES.longNames;
+  return fillSetupForm(
+    page,
+    name,
+    members.map((member) => member.name),
+  );
+}
 
 defineShots('setup', [
-  { name: 'empty' },
+  ...withEveryTextSize({ name: 'empty' }),
   { name: 'filled', preparePage: (page) => fillSetupForm(page, 'Tannous', ['Mom', 'Dad', 'Mira', 'Sam']) },
+  ...withLargeText({ name: 'long-names', preparePage: fillLongestNames }),
   { name: 'errors-large-text', textScale: 2, preparePage: (page) => getButton(page, 'Create family').click() },
-  {
+  ...withLargeText({
     name: 'member-editor',
     preparePage: async (page) => {
       await fillSetupForm(page, 'Tannous', ['Mira']);
       await getButton(page, 'Edit Mira').click();
     },
-  },
+  }),
   {
     name: 'discard-dialog',
-    sizes: ['phone', 'tabletLandscape'],
     preparePage: async (page) => {
       await fillSetupForm(page, 'Tannous', ['Mira']);
       await getButton(page, 'Edit Mira').click();

@@ -1,8 +1,8 @@
 import { launchApp } from '../browser/support/app';
-import { defineShots } from './defineShots';
+import { defineShots, withLargeText } from './defineShots';
 
 defineShots('shell', [
-  { name: 'not-found', path: '/missing', sizes: ['phone', 'tabletLandscape'] },
+  ...withLargeText({ name: 'not-found', path: '/missing' }),
   {
     name: 'second-tab',
     sizes: ['phone', 'tabletLandscape'],

@@ -1,7 +1,7 @@
 import { expect, getButton } from '../browser/support/app';
 import { advanceToLastLine, buildStageLaunch, closeCurtain, openTvWindow } from '../browser/support/stage';
 import { readChapterLines } from '../support/builtPacks';
-import { defineShots } from './defineShots';
+import { defineShots, withEveryTextSize, withLargeText } from './defineShots';
 
 const ruthLines = readChapterLines('RUT', 1);
 const sceneEndIndex = ruthLines.findIndex((line) => line.illustrationId !== ruthLines[0].illustrationId) - 1;
@@ -40,10 +40,10 @@ async function finishChapter(page) {
 }
 
 defineShots('stage', [
-  { name: 'opening', ...opening },
+  ...withEveryTextSize({ name: 'opening', ...opening }),
   { name: 'resumed', path: '/perform', sample: 'paused' },
-  { name: 'dialogue', ...dialogue, preparePage: clickButtons('Next') },
-  { name: 'large-text', ...nameList, preparePage: clickButtons('Next') },
+  ...withEveryTextSize({ name: 'dialogue', ...dialogue, preparePage: clickButtons('Next') }),
+  { name: 'name-list-large-text', ...nameList, preparePage: clickButtons('Next') },
   { name: 'echo', ...toddler, preparePage: advanceUntilText('say it after') },
   { name: 'grown-up', ...sensitive, preparePage: clickButtons('Next') },
   {
@@ -53,21 +53,20 @@ defineShots('stage', [
   },
   { name: 'scene-end', ...buildStageLaunch('RUT', 1, sceneEndIndex - 1), preparePage: clickButtons('Next') },
   { name: 'stop', ...buildStageLaunch('RUT', 1, sceneEndIndex), preparePage: clickButtons('Stop here') },
-  { name: 'menu', ...dialogue, preparePage: clickButtons('Reading menu') },
+  ...withLargeText({ name: 'menu', ...dialogue, preparePage: clickButtons('Reading menu') }),
   { name: 'no-reading', path: '/perform', sample: 'new' },
 ]);
 
 defineShots('curtain', [
-  { name: 'compact', ...lastLine, preparePage: advanceToLastLine },
-  { name: 'closed', ...lastLine, preparePage: finishChapter },
-  { name: 'large-text', ...lastLine, sample: 'longNames', textScale: 2, preparePage: finishChapter },
+  ...withLargeText({ name: 'compact', ...lastLine, preparePage: advanceToLastLine }),
+  ...withEveryTextSize({ name: 'closed', ...lastLine, preparePage: finishChapter }),
   { name: 'class', ...lastLine, sample: 'class', preparePage: finishChapter },
 ]);
 
 const sizes = ['tv', 'tabletLandscape'];
 defineShots('tv', [
   { name: 'split-opening', ...opening, preparePage: clickButtons('TV mode') },
-  { name: 'split', ...dialogue, preparePage: clickButtons('TV mode', 'Next') },
+  ...withEveryTextSize({ name: 'split', ...dialogue, preparePage: clickButtons('TV mode', 'Next') }),
   { name: 'split-grown-up', ...sensitive, preparePage: clickButtons('TV mode', 'Next') },
   {
     name: 'split-last-line',
@@ -80,10 +79,11 @@ defineShots('tv', [
     ...dialogue,
     preparePage: (page) => openTvWindow(page).then(() => clickButtons('Next')(page)),
   },
-  { name: 'title', ...opening, sizes, preparePage: openTvWindow },
-  { name: 'line', ...dialogue, sizes, preparePage: captureTvAfter(clickButtons('Next')) },
+  ...withLargeText({ name: 'title', ...opening, sizes, preparePage: openTvWindow }),
+  ...withEveryTextSize({ name: 'line', ...dialogue, sizes, preparePage: captureTvAfter(clickButtons('Next')) }),
   { name: 'name-list', ...nameList, sizes, preparePage: captureTvAfter(clickButtons('Next')) },
   { name: 'echo', ...toddler, sizes, preparePage: captureTvAfter(advanceUntilText('say it after')) },
-  { name: 'curtain', ...lastLine, sizes, preparePage: captureTvAfter(finishChapter) },
+  ...withLargeText({ name: 'curtain', ...lastLine, sizes, preparePage: captureTvAfter(finishChapter) }),
+  { name: 'curtain-class', ...lastLine, sample: 'class', sizes, preparePage: captureTvAfter(finishChapter) },
   { name: 'idle', ...opening, sizes, preparePage: captureTvAfter(clickButtons('Save and exit')) },
 ]);
