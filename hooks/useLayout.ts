@@ -10,6 +10,8 @@ export interface Layout {
   /** A phone in landscape. */
   isShort: boolean;
   isTablet: boolean;
+  /** Two panes in landscape. */
+  isWide: boolean;
   /** The app's text size combined with the system's. */
   textScale: number;
   /** Text is large enough that side-by-side content should stack. */
@@ -29,6 +31,7 @@ export function useLayout(): Layout {
     isTwoPane,
     isShort,
     isTablet: isTwoPane && !isShort,
+    isWide: isTwoPane && width > height,
     textScale,
     isLargeText: textScale >= 1.35,
     gutter: isTwoPane ? spacing.xl : spacing.lg,

@@ -11,12 +11,12 @@ import { PictureCard } from '../ui/PictureCard';
 import { navigateBack } from '../ui/TitleBar';
 
 /** Fractions of the window's height. */
-const PICTURE_HEIGHTS = { singlePane: 0.25, twoPane: 0.36 };
+const PICTURE_HEIGHTS = { singlePane: 0.25, twoPane: 0.31 };
 
 /** `scene` is the one that the reading starts at. */
 export function ChapterHero({ text, scene }: { text: ChapterText; scene: ChapterScene | null }): ReactElement {
   const { t } = useTranslation(['casting', 'common']);
-  const { isTablet, isTwoPane, width, height } = useLayout();
+  const { isTablet, isTwoPane, isWide, height } = useLayout();
   const reference = t('common:chapterRef', { book: text.bookTitle, chapter: text.chapter });
 
   return (
@@ -25,7 +25,7 @@ export function ChapterHero({ text, scene }: { text: ChapterText; scene: Chapter
       scene={scene}
       minPictureHeight={height * PICTURE_HEIGHTS[isTwoPane ? 'twoPane' : 'singlePane']}
       badge={<IconButton icon="chevron-back" label={t('common:back')} onPress={navigateBack} />}
-      style={width > height && styles.grow}
+      style={isWide && styles.grow}
     >
       <View style={isTablet && styles.tabletCaption}>
         <AppText variant={isTablet ? 'display' : 'title'} color={colors.nightText} maxScale={1.3} role="heading">

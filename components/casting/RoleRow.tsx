@@ -10,7 +10,7 @@ import type { RolePart } from '../../types/casting';
 import type { Participant } from '../../types/records';
 import { AppText } from '../ui/AppText';
 import { AvatarStack } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { MemberChip } from '../ui/MemberChip';
 import { Touchable } from '../ui/Touchable';
 
@@ -22,7 +22,7 @@ function RoleReaders({ readers, isStacked }: { readers: Participant[]; isStacked
   if (readers.length === 0) {
     return (
       <View style={[styles.readers, styles.placeholder]}>
-        <Icon name="add" size={18} color={colors.accent} />
+        <InlineIcon name="add" size={18} color={colors.accent} />
         <AppText variant="label" color={colors.accent}>
           {t('roles.choose')}
         </AppText>

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, gradients, radii, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { getAchievementId } from '../../rules/achievements';
 import type { CurtainSummary } from '../../types/reading';
@@ -9,7 +10,6 @@ import { formatAchievementTitle } from '../achievements/achievementLabels';
 import { Badge } from '../achievements/Badge';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/motion';
-import { NightSky } from '../ui/NightSky';
 
 const MAX_NAMED_MEMBER_COUNT = 4;
 const BADGE_INTERVAL_MS = 220;
@@ -29,8 +29,7 @@ export function EarnedAchievements({ summary: { achievements, readers } }: { sum
   }
 
   return (
-    <View style={styles.panel}>
-      <NightSky />
+    <LinearGradient colors={gradients.night} style={styles.panel}>
       <AppText variant="overline" role="heading" aria-level={2} color={colors.gold} align="center">
         {t('newTitle', { count: achievements.length })}
       </AppText>
@@ -53,7 +52,7 @@ export function EarnedAchievements({ summary: { achievements, readers } }: { sum
           </Entrance>
         ))}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 

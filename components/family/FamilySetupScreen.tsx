@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { FamilySetupForm } from '../../hooks/useFamilySetupForm';
 import { useLayout } from '../../hooks/useLayout';
+import { ActionBar } from '../ui/ActionBar';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -33,8 +34,10 @@ export function FamilySetupScreen({
   notice,
 }: FamilySetupScreenProps): ReactElement {
   const { t } = useTranslation('family');
-  const { isTwoPane, isShort, gutter, width, height } = useLayout();
-  const hasSidePane = isTwoPane && width > height;
+  const { isTablet, isShort, isWide, isLargeText, gutter } = useLayout();
+  const hasSidePane = isWide && (isTablet || !isLargeText);
+  const hasBanner = !isWide && (isTablet || !header);
+  const hasTwoColumns = isTablet && !isWide && !isLargeText;
   const familyNameRef = useRef<TextInput>(null);
   const memberNameRef = useRef<TextInput>(null);
   const hasMembers = form.members.length > 0;
@@ -50,6 +53,11 @@ export function FamilySetupScreen({
     if (result === 'created') onCreated?.();
   }
 
+  const privacyNote = (
+    <AppText variant="caption" align={hasTwoColumns ? 'left' : 'center'} style={hasTwoColumns && styles.columnEnd}>
+      {t('setup.privacy')}
+    </AppText>
+  );
   const familyFields = (
     <>
       <View style={styles.section}>
@@ -59,7 +67,7 @@ export function FamilySetupScreen({
           </AppText>
           {titleAction}
         </View>
-        {notice}
+        <View style={styles.notice}>{notice}</View>
         <TextField
           ref={familyNameRef}
           label={t('familyName.label')}
@@ -80,6 +88,7 @@ export function FamilySetupScreen({
         <AppText variant="caption">{t(hasMembers ? 'setup.editHint' : 'setup.membersHint')}</AppText>
         {hasMembers && <SetupMemberList form={form} />}
       </View>
+      {hasTwoColumns && privacyNote}
     </>
   );
   const draftCard = (
@@ -88,7 +97,7 @@ export function FamilySetupScreen({
         member={form.draft}
         nameError={form.draftError}
         nameInputRef={memberNameRef}
-        isCompact={!isTwoPane || isShort}
+        isCompact={!isTablet}
         onChange={form.changeDraft}
         onSubmit={addMember}
       />
@@ -109,19 +118,17 @@ export function FamilySetupScreen({
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
           >
-            {!hasSidePane && !header && <WelcomePanel isSidePane={false} />}
+            {hasBanner && <WelcomePanel isSidePane={false} />}
             <TwoPane
-              isStacked={hasSidePane}
+              isStacked={!hasTwoColumns}
               startFraction={0.42}
               start={familyFields}
               end={draftCard}
               style={styles.fields}
             />
-            <AppText variant="caption" align="center">
-              {t('setup.privacy')}
-            </AppText>
+            {!hasTwoColumns && privacyNote}
           </ScrollView>
-          <View style={styles.actions}>
+          <ActionBar style={styles.actions}>
             {/* Adding clears the name, so only a press with an empty name can be the second half of a double tap. */}
             <Button
               variant="secondary"
@@ -133,7 +140,7 @@ export function FamilySetupScreen({
               style={styles.action}
             />
             <Button size="large" label={t('setup.create')} onPress={createFamily} style={styles.action} />
-          </View>
+          </ActionBar>
         </View>
       </View>
     </Screen>
@@ -143,12 +150,15 @@ export function FamilySetupScreen({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   picturePane: { flex: 4 },
-  formPane: { flex: 5, gap: spacing.md },
-  form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  formPane: { flex: 5 },
+  form: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.md },
   fields: { rowGap: spacing.md },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between' },
   title: { flexShrink: 1 },
   section: { gap: spacing.sm },
+  // Cancels the padding that a notice has for a settings row, and the gap of an empty one.
+  notice: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
+  columnEnd: { marginTop: 'auto' },
   draft: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.lg },

@@ -95,6 +95,6 @@ export function MemberFields({
 }
 
 const styles = StyleSheet.create({
-  level: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  level: { flexGrow: 1, minWidth: '35%', paddingHorizontal: spacing.sm },
   halfWidth: { flexBasis: '40%' },
 });

@@ -8,9 +8,23 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../ui/AppText';
 import { FocusedImage } from '../ui/SceneImage';
 
+function WelcomeStrip(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.panel, styles.strip]}>
+      <FocusedImage source={null} style={styles.stripPicture} />
+      <AppText variant="display" color={colors.nightText} role="heading" maxScale={1.15}>
+        {t('appName')}
+      </AppText>
+    </View>
+  );
+}
+
 export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElement {
   const { t } = useTranslation(['family', 'common']);
-  const { isTablet, isTwoPane } = useLayout();
+  const { isTablet, isTwoPane, isLargeText } = useLayout();
+  // With large text on a phone, the whole picture would push the first field off the screen.
+  if (!isTwoPane && isLargeText) return <WelcomeStrip />;
   return (
     <View
       style={[
@@ -33,7 +47,7 @@ export function WelcomePanel({ isSidePane }: { isSidePane: boolean }): ReactElem
           color={colors.nightText}
           align="center"
           role="heading"
-          maxScale={1.15}
+          maxScale={isTablet ? 1 : 1.15}
           style={isTablet && styles.tallTitle}
         >
           {t('common:appName')}
@@ -59,10 +73,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.night,
   },
+  strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: spacing.lg, padding: 0 },
+  stripPicture: { width: 96, height: 88 },
   shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '26%' },
   banner: { aspectRatio: 1.38 },
   pane: { flexGrow: 1 },
-  tabletPanel: { minHeight: 480, padding: spacing.xl },
+  tabletPanel: { minHeight: 440, padding: spacing.xl },
   tallPane: { paddingTop: 2 * spacing.xxl, paddingBottom: spacing.xxl },
   tallTitle: { fontSize: 52 },
   shortTagline: { fontSize: 14 },

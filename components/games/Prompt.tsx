@@ -15,14 +15,14 @@ interface PromptProps {
 
 /** Says what to do next or what just happened, to a screen reader too. */
 export function Prompt({ text, announcement = text, eventKey, color = colors.nightText }: PromptProps): ReactElement {
-  const { pieceScale } = useGameLayout();
+  const { pieceScale, isShort } = useGameLayout();
   useAnnouncement(announcement, eventKey);
   return (
     <AppText
       variant="heading"
       align="center"
       color={color}
-      maxScale={1.5}
+      maxScale={isShort ? 1.25 : 1.5}
       aria-live={ANNOUNCED_LIVE_REGION}
       style={{ fontSize: 18 * pieceScale }}
     >

@@ -25,15 +25,17 @@ export function RevealCard({ answer, verseRef, children }: PropsWithChildren<Rev
   return (
     <Entrance style={[styles.card, isWide && styles.row]}>
       <SceneImage bookId={verse.bookId} scene={verse.scene} style={styles.picture} />
-      <View style={[styles.text, { padding: gutter }, isWide && styles.sideText]}>
+      <View
+        style={[styles.text, { padding: gutter * pieceScale, gap: spacing.sm * pieceScale }, isWide && styles.sideText]}
+      >
         {children}
-        <AppText variant="display" testID="revealed-answer" style={{ fontSize: 24 * pieceScale }}>
+        <AppText variant="display" testID="revealed-answer" style={{ fontSize: isTablet ? 44 : 24 }}>
           {answer}
         </AppText>
-        <AppText variant="label" color={colors.goldText} testID="verse-reference">
+        <AppText variant={isTablet ? 'strong' : 'label'} color={colors.goldText} testID="verse-reference">
           {verse.reference}
         </AppText>
-        <ScriptureText text={verse.text} fontFamily={fonts.scripture} fontSize={isTablet ? 20 : 16} />
+        <ScriptureText text={verse.text} fontFamily={fonts.scripture} fontSize={isTablet ? 23 : 16} />
       </View>
     </Entrance>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { applyAlpha, colors, radii, spacing } from '../../constants/theme';
+import { applyAlpha, colors, radii, sizes, spacing } from '../../constants/theme';
 import type { TeamLabel } from '../../hooks/useGameLabels';
 import { useGameLayout } from '../../hooks/useGameLayout';
 import { computeScores } from '../../rules/games/catalog';
@@ -22,9 +22,10 @@ interface ScoreboardProps {
 
 export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): ReactElement {
   const { t } = useTranslation('games');
-  const { width, isTablet, isShort, isLargeText, pieceScale } = useGameLayout();
+  const { width, gutter, isTablet, isShort, isLargeText, pieceScale } = useGameLayout();
   const scores = computeScores(game);
   const hasRoomForNames = !isShort && width / teams.length >= MIN_NAMED_TEAM_WIDTH * (isLargeText ? 1.5 : 1);
+  const namedTeamWidth = (Math.min(width, sizes.wideContentWidth) - 2 * gutter) / teams.length - spacing.sm;
   const isCrowded = !isTablet && !isShort && teams.length > 3;
   const avatarSize = isCrowded ? 24 : 30 * pieceScale;
   return (
@@ -39,11 +40,22 @@ export function Scoreboard({ game, teams, activeTeamIndex }: ScoreboardProps): R
             accessible
             role="group"
             aria-label={t(isActive ? 'play.activeTeamScore' : 'play.teamScore', { name, score })}
-            style={[styles.team, isCrowded && styles.crowdedTeam, isActive && styles.activeTeam]}
+            style={[
+              styles.team,
+              isCrowded && styles.crowdedTeam,
+              isActive && styles.activeTeam,
+              hasRoomForNames && { maxWidth: namedTeamWidth },
+            ]}
           >
             <TeamAvatars avatars={avatars} size={avatarSize} isOnNight={!isActive} />
             {hasRoomForNames && avatars.length === 1 && (
-              <AppText variant={isTablet ? 'strong' : 'label'} color={color} maxScale={1.4} style={styles.name}>
+              <AppText
+                variant={isTablet ? 'strong' : 'label'}
+                color={color}
+                maxScale={1.4}
+                numberOfLines={1}
+                style={styles.name}
+              >
                 {name}
               </AppText>
             )}

@@ -12,10 +12,11 @@ interface TvChoice {
 
 export function TvChoices({ choices }: { choices: readonly TvChoice[] }): ReactElement {
   const { scale } = useTvMetrics();
+  const width = choices.length === 3 ? '32%' : '48%';
   return (
     <View style={[styles.choices, { gap: 20 * scale }]}>
       {choices.map(({ text, backgroundColor, letter }, index) => (
-        <View key={index} style={[styles.choice, { gap: 24 * scale, padding: 24 * scale, backgroundColor }]}>
+        <View key={index} style={[styles.choice, { width, gap: 24 * scale, padding: 24 * scale, backgroundColor }]}>
           {letter && (
             <TvText variant="display" fontSize={48} color={colors.gold}>
               {letter}
@@ -32,6 +33,6 @@ export function TvChoices({ choices }: { choices: readonly TvChoice[] }): ReactE
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  choice: { width: '48%', flexDirection: 'row', alignItems: 'center', borderRadius: radii.md },
+  choice: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.md },
   text: { flex: 1 },
 });

@@ -36,6 +36,7 @@ export function UnavailableMessage({
 
   return (
     <EmptyMessage
+      isCompact
       icon="book-outline"
       {...getExplanation()}
       action={{ label: t('unavailable.action'), onPress: openLibrary }}

@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { SectionHeading } from '../ui/Section';
 
 const MAX_LISTED_MEMBERS = 6;
+const MAX_SINGLE_COLUMN_MEMBERS = 5;
 
 function listRoleNames(text: ChapterText, cast: Cast, memberId: string): string[] {
   return text.roles
@@ -32,13 +33,13 @@ interface CastPreviewProps {
 
 export function CastPreview({ text, cast, memberIds, canChange }: CastPreviewProps): ReactElement | null {
   const { t } = useTranslation('home');
-  const { isTwoPane, isShort, isLargeText } = useLayout();
+  const { isTablet, isWide, isLargeText } = useLayout();
   const members = useActiveFamily().members.filter(({ id }) => memberIds.includes(id));
   const changeButton = canChange && (
     <Button variant="text" icon="shuffle" label={t('cast.change')} onPress={() => openCasting(text)} />
   );
 
-  if (!isTwoPane || isShort) {
+  if (!isTablet) {
     if (!canChange) return null;
     return (
       <Card style={styles.compactCard}>
@@ -47,12 +48,13 @@ export function CastPreview({ text, cast, memberIds, canChange }: CastPreviewPro
       </Card>
     );
   }
+  const isSingleColumn = isLargeText || (!isWide && members.length <= MAX_SINGLE_COLUMN_MEMBERS);
   return (
-    <Card style={[styles.card, canChange && styles.cardWithButton]}>
+    <Card style={[styles.card, canChange && styles.cardWithButton, !isWide && styles.grow]}>
       <SectionHeading title={t('cast.title')} trailing={changeButton} />
       <View style={styles.grid}>
         {members.slice(0, MAX_LISTED_MEMBERS).map((member) => (
-          <View key={member.id} accessible style={[styles.member, { width: isLargeText ? '100%' : '50%' }]}>
+          <View key={member.id} accessible style={[styles.member, { width: isSingleColumn ? '100%' : '50%' }]}>
             <Avatar member={member} />
             <View style={styles.memberText}>
               <AppText variant="strong" color={getMemberColor(member.color)}>
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   },
   card: { gap: spacing.sm },
   cardWithButton: { paddingTop: spacing.xs, paddingRight: spacing.sm },
+  grow: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   member: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.sm },
   memberText: { flex: 1 },

@@ -36,7 +36,7 @@ function Tile({
   children,
 }: PropsWithChildren<TileProps>): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText, textScale } = useLayout();
+  const { isTablet, isLargeText, textScale } = useLayout();
   const title = t(`screens.${screen}`);
   // A tile must not have the same accessible name as its tab.
   const hasTab = screen !== 'leaderboard';
@@ -48,7 +48,9 @@ function Tile({
       onPress={() => router.navigate(`/${screen}`)}
       style={isLargeText ? styles.rowTile : [styles.tile, { flexBasis: minWidth * textScale }]}
     >
-      <View style={[styles.art, isLargeText && styles.rowArt, { backgroundColor }]}>{children}</View>
+      <View style={[styles.art, isTablet && styles.tabletArt, isLargeText && styles.rowArt, { backgroundColor }]}>
+        {children}
+      </View>
       <View style={styles.text}>
         <AppText variant="heading" style={styles.title}>
           {title}
@@ -86,7 +88,7 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   }
 
   return (
-    <View style={[styles.tiles, isTwoPane && styles.tile]}>
+    <View style={[styles.tiles, isTwoPane && !isLargeText && styles.tile]}>
       <SectionHeading title={t('tiles.title')} />
       <View style={[styles.row, styles.pictureRow]}>
         <Tile
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   rowTile: { width: '100%', flexDirection: 'row' },
   art: { flexGrow: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  tabletArt: { minHeight: 100 },
   rowArt: { flexGrow: 0, width: 104 },
   text: {
     flexShrink: 1,

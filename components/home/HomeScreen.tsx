@@ -2,8 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { useHomeReading, useHomeTotals, type HomeReading } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
 import type { QueryResult } from '../../hooks/useServiceQuery';
@@ -17,7 +17,6 @@ import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { EmptyMessage, ErrorMessage } from '../ui/StatusMessage';
 import { TitleBar } from '../ui/TitleBar';
-import { TwoPane } from '../ui/TwoPane';
 import { CastPreview } from './CastPreview';
 import { ExploreTiles } from './ExploreTiles';
 import { ReadingHero } from './ReadingHero';
@@ -81,50 +80,42 @@ function ReadingDetails({
 }
 
 export function HomeScreen(): ReactElement {
-  const { isTwoPane, width, height } = useLayout();
+  const { isTwoPane, isWide } = useLayout();
   const query = useHomeReading();
   const { data: totals } = useHomeTotals();
-  const hero = <HeroSlot query={query} />;
+  const halfStyle = isTwoPane && !isWide && styles.half;
   const details = query.data && <ReadingDetails reading={query.data} />;
   const isHomeReady = query.data !== undefined;
   useEffect(() => useLaunchStore.setState({ isHomeReady }), [isHomeReady]);
 
+  // One tree for every size, so that a rotation does not reload the streak and the tiles.
   return (
     <Screen hasTabBar>
       <Greeting />
-      {isTwoPane && width > height ? (
-        <TwoPane
-          startFraction={0.56}
-          style={styles.grow}
-          start={
-            <>
-              {hero}
-              {details}
-            </>
-          }
-          end={
-            <>
-              <StreakCard />
-              <ExploreTiles totals={totals} />
-            </>
-          }
-        />
-      ) : (
-        <>
-          {hero}
-          <TwoPane
-            start={
-              <>
-                {details}
-                <StreakCard />
-              </>
-            }
-            end={<ExploreTiles totals={totals} />}
-          />
-        </>
-      )}
+      <View style={[styles.grow, styles.column, isWide && styles.row]}>
+        <View style={[styles.column, isWide ? styles.heroPane : styles.grow]}>
+          <HeroSlot query={query} />
+          {isWide && details}
+        </View>
+        <View style={[styles.column, isWide ? styles.sidePane : isTwoPane && styles.row]}>
+          <View style={[styles.column, halfStyle]}>
+            {!isWide && details}
+            <StreakCard />
+          </View>
+          <View style={isWide ? styles.grow : halfStyle}>
+            <ExploreTiles totals={totals} />
+          </View>
+        </View>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  column: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.xl },
+  heroPane: { flex: 56 },
+  sidePane: { flex: 44 },
+  half: { flex: 1 },
+});

@@ -18,13 +18,14 @@ import { ProgressBar } from '../ui/ProgressBar';
 
 export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
-  const { isTablet, isShort, isLargeText } = useLayout();
+  const { isTablet, isShort, isLargeText, textScale } = useLayout();
   const services = useServices();
   const { family } = useActiveFamily();
   const { bookId, bookTitle, chapter, session, text, castSetup, scene } = reading;
   const isInstalling = useServiceSnapshot('books', ({ library }) =>
     library.listBooks().some((book) => book.bookId === bookId && book.progress !== null),
   );
+  const phonePictureHeight = isShort ? 150 / Math.max(1, textScale) : 210;
   const reference = t('common:chapterRef', { book: bookTitle, chapter });
 
   async function startReading(setup: CastSetup): Promise<void> {
@@ -57,7 +58,7 @@ export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement
     <PictureCard
       bookId={bookId}
       scene={scene}
-      minPictureHeight={isShort ? 150 : 210}
+      minPictureHeight={isTablet ? 280 : phonePictureHeight}
       badge={<Pill tone="night" label={t(session ? 'hero.paused' : 'hero.upNext')} />}
       style={!isShort && styles.hero}
     >

@@ -76,5 +76,5 @@ export function LeaderboardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', gap: spacing.sm },
-  period: { flex: 1, paddingHorizontal: spacing.md },
+  period: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 });

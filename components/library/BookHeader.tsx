@@ -16,8 +16,11 @@ const PHONE_PICTURE_HEIGHT = 0.56;
 /** A wide pane shows the whole square cover beside the title. */
 function BookCover({ book }: { book: BookPack }): ReactElement {
   const { t } = useTranslation('library');
-  const { isTwoPane, isShort, width } = useLayout();
+  const { isTwoPane, isShort, width, height } = useLayout();
   const isWide = width > 1000;
+  // Without chapters under it, a banner would leave a tall pane nearly empty.
+  const isPoster = height > width && book.status !== 'installed';
+  const bannerCoverWidth = isShort ? '32%' : '42%';
   const chapterCount = t('chapterCount', { count: book.chapterCount });
   const summary = (
     <AppText color={colors.nightText} maxScale={isWide ? 2 : 1.4} style={!isWide && styles.summary}>
@@ -33,8 +36,8 @@ function BookCover({ book }: { book: BookPack }): ReactElement {
     );
   }
   return (
-    <View style={styles.banner}>
-      <View testID="book-cover" style={{ width: isShort ? '32%' : '42%' }}>
+    <View style={[styles.card, !isPoster && styles.row]}>
+      <View testID="book-cover" style={{ width: isPoster ? '100%' : bannerCoverWidth }}>
         <View style={styles.square} />
         <SceneImage bookId={book.bookId} scene={book.cover} style={StyleSheet.absoluteFill} />
       </View>
@@ -67,12 +70,10 @@ export function BookHeader({ book }: { book: BookPack }): ReactElement {
       <BookCover book={book} />
       {(!isInstalled || book.hasUpdate) && (
         <Card style={styles.install}>
+          <AppText variant="caption">{t(isInstalled ? 'updateHint' : 'notInstalled', { book: book.title })}</AppText>
           <InstallButton book={book} variant="primary" size="large" />
           {book.progress && <InstallProgressBar progress={book.progress} />}
           {book.errorCode && <InstallFailure errorCode={book.errorCode} />}
-          <AppText variant="caption" align="center">
-            {t(isInstalled ? 'updateHint' : 'notInstalled', { book: book.title })}
-          </AppText>
         </Card>
       )}
     </View>
@@ -81,9 +82,10 @@ export function BookHeader({ book }: { book: BookPack }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  banner: { flexDirection: 'row', borderRadius: radii.lg, overflow: 'hidden', backgroundColor: colors.night },
+  row: { flexDirection: 'row' },
+  card: { borderRadius: radii.lg, overflow: 'hidden', backgroundColor: colors.night },
   square: { aspectRatio: 1 },
-  caption: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.lg },
+  caption: { flexShrink: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.lg },
   wideCaption: { gap: spacing.sm, padding: spacing.xl },
   summary: { fontSize: 14 },
   install: { gap: spacing.md },

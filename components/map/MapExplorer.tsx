@@ -18,7 +18,7 @@ import { FoundPlaceCard, LockedPlaceCard } from './PlaceCard';
 import { PlaceList } from './PlaceList';
 
 const FILTER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
-const SIDE_PANEL_WIDTH = 360;
+const MIN_SIDE_PANEL_WIDTH = 360;
 const BOTTOM_PANEL_HEIGHT_RATIO = 0.55;
 
 export function MapExplorer({
@@ -32,21 +32,25 @@ export function MapExplorer({
 }): ReactElement {
   const { t } = useTranslation('map');
   const insets = useSafeAreaInsets();
-  const { isTwoPane } = useLayout();
+  const { isTwoPane, textScale } = useLayout();
   const [openList, setOpenList] = useState<'list' | 'journeys'>();
   const selection = useMapSelection(data, placeId);
   const { place, bookId, journey, visiblePlaces, selectPlace } = selection;
 
   const hasPanel = Boolean(place ?? openList);
+  const sidePanelWidth = Math.max(
+    MIN_SIDE_PANEL_WIDTH,
+    Math.min(MIN_SIDE_PANEL_WIDTH * textScale, viewport.width * 0.45),
+  );
   const bottomPanelHeight = viewport.height * BOTTOM_PANEL_HEIGHT_RATIO;
   const area = useMemo(
     () => ({
       left: insets.left,
       top: insets.top + FILTER_HEIGHT,
-      right: viewport.width - insets.right - (hasPanel && isTwoPane ? SIDE_PANEL_WIDTH + spacing.md : 0),
+      right: viewport.width - insets.right - (hasPanel && isTwoPane ? sidePanelWidth + spacing.md : 0),
       bottom: viewport.height - (hasPanel && !isTwoPane ? bottomPanelHeight + spacing.md : 0),
     }),
-    [insets, viewport, hasPanel, isTwoPane, bottomPanelHeight],
+    [insets, viewport, hasPanel, isTwoPane, sidePanelWidth, bottomPanelHeight],
   );
 
   // Closing a card that was opened from the list returns to the list.
@@ -88,7 +92,10 @@ export function MapExplorer({
             label={getPanelLabel()}
             hasHeading={!place}
             onClose={closePanel}
-            style={[styles.panel, isTwoPane ? styles.sidePanel : place && { maxHeight: bottomPanelHeight }]}
+            style={[
+              styles.panel,
+              isTwoPane ? [styles.sidePanel, { width: sidePanelWidth }] : place && { maxHeight: bottomPanelHeight },
+            ]}
           >
             {renderPanelContent()}
           </MapPanel>
@@ -131,7 +138,7 @@ const styles = StyleSheet.create({
   },
   filterBar: { backgroundColor: colors.page, borderBottomWidth: 1, borderColor: colors.hairline },
   panel: { margin: spacing.md },
-  sidePanel: { width: SIDE_PANEL_WIDTH, alignSelf: 'flex-end' },
+  sidePanel: { alignSelf: 'flex-end' },
   hidden: { display: 'none' },
   listButtons: {
     flexDirection: 'row',

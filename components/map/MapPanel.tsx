@@ -47,6 +47,9 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     borderRadius: radii.lg,
+    // A place's picture is a piece of the map, and would merge with the map without this border.
+    borderWidth: 3,
+    borderColor: colors.card,
     overflow: 'hidden',
     backgroundColor: colors.card,
   },

@@ -11,13 +11,13 @@ import { parseVerseRef } from '../../rules/verseRef';
 import type { Member } from '../../types/records';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { PlacePicture } from './PlacePicture';
 
 export function FoundPlaceCard({ place, members }: { place: MapPlace; members: Member[] }): ReactElement {
   const { t } = useTranslation('map');
   const formatMemberLabel = useMemberLabel();
-  const { isTwoPane, isShort } = useLayout();
+  const { isTablet, isShort, isLargeText } = useLayout();
   const getBookTitle = useBookTitleLookup();
   const firstMention = parseVerseRef(place.firstRef);
 
@@ -33,10 +33,12 @@ export function FoundPlaceCard({ place, members }: { place: MapPlace; members: M
     <ScrollView>
       <PlacePicture
         place={place}
-        style={[styles.picture, isTwoPane && styles.tallPicture, isShort && styles.shortPicture]}
+        style={[styles.picture, (isShort || isLargeText) && styles.shortPicture, isTablet && styles.tallPicture]}
       />
       <View style={styles.text}>
-        <AppText variant="overline">{describeFind()}</AppText>
+        <AppText variant="overline" maxScale={1.5}>
+          {describeFind()}
+        </AppText>
         <AppText variant="title" role="heading" aria-level={2}>
           {place.name}
         </AppText>
@@ -46,7 +48,7 @@ export function FoundPlaceCard({ place, members }: { place: MapPlace; members: M
         <AppText>{place.note}</AppText>
         {place.uncertain && (
           <View style={styles.uncertainty}>
-            <Icon name="compass-outline" size={18} color={colors.goldText} />
+            <InlineIcon name="compass-outline" size={18} color={colors.goldText} />
             <AppText variant="caption" color={colors.goldText} style={styles.uncertaintyText}>
               {t('card.uncertain')}
             </AppText>
@@ -103,7 +105,7 @@ export function LockedPlaceCard({
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 120 },
+  picture: { height: 98 },
   tallPicture: { height: 200 },
   shortPicture: { height: 72 },
   text: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.xs },

@@ -85,7 +85,7 @@ export function BooksSheet({ books, onClose }: { books: readonly BookPack[]; onC
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   cover: { width: 64, height: 48, borderRadius: radii.sm },
   status: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   schedule: { gap: spacing.sm, padding: spacing.lg },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   choice: { flexGrow: 1 },
-  weekday: { minWidth: '22%', paddingHorizontal: spacing.sm },
+  weekday: { flexGrow: 1, minWidth: '22%', paddingHorizontal: spacing.sm },
 });

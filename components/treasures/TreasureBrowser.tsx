@@ -6,6 +6,8 @@ import { radii, sizes, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { filterByBook } from '../../rules/collectionCatalog';
 import { type TreasureEntry } from '../../rules/treasureCollection';
+import { Skeleton } from '../ui/Skeleton';
+import { TwoPane } from '../ui/TwoPane';
 import { CollectionHero } from './CollectionHero';
 import { Showcase } from './Showcase';
 import { ShowcaseModal } from './ShowcaseModal';
@@ -13,7 +15,7 @@ import { TreasureFilter } from './TreasureFilter';
 import { TreasureGrid } from './TreasureGrid';
 
 const SHOWCASE_WIDTH_FRACTION = 0.42;
-const SHOWCASE_HEIGHT_FRACTION = 0.32;
+const SHOWCASE_HEIGHT_FRACTIONS = { regularText: 0.32, largeText: 0.44 };
 
 const selectTreasure = (treasureId: string | undefined): void => router.setParams({ treasureId });
 const clearSelection = (): void => selectTreasure(undefined);
@@ -27,7 +29,7 @@ export const TreasureBrowser = memo(function TreasureBrowser({
   treasureId,
   bookId,
 }: TreasureParams & { entries: TreasureEntry[] }): ReactElement {
-  const { isTablet, width, height, gutter } = useLayout();
+  const { isTablet, isWide, isLargeText, width, height, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const requestedEntry = entries.find(({ id }) => id === treasureId);
   // The filter is ignored when it would hide the requested treasure, or every treasure.
@@ -40,7 +42,7 @@ export const TreasureBrowser = memo(function TreasureBrowser({
     visibleEntries.findIndex(({ id }) => id === treasureId),
   );
   const showcaseProps = { entries: visibleEntries, selectedIndex, onSelect: selectTreasure };
-  const isSideBySide = isTablet && width > height;
+  const isSideBySide = isTablet && isWide;
   const contentWidth = Math.min(width - insets.left - insets.right, sizes.wideContentWidth) - 2 * gutter;
   const showcaseWidth = isSideBySide ? Math.round(contentWidth * SHOWCASE_WIDTH_FRACTION) : contentWidth;
 
@@ -77,7 +79,7 @@ export const TreasureBrowser = memo(function TreasureBrowser({
           styles.showcase,
           isSideBySide
             ? { width: showcaseWidth, marginBottom: spacing.lg }
-            : { height: height * SHOWCASE_HEIGHT_FRACTION },
+            : { height: height * SHOWCASE_HEIGHT_FRACTIONS[isLargeText ? 'largeText' : 'regularText'] },
         ]}
       />
       {grid}
@@ -85,8 +87,21 @@ export const TreasureBrowser = memo(function TreasureBrowser({
   );
 });
 
+export function TreasureBrowserSkeleton(): ReactElement {
+  const { isTablet, isWide, height } = useLayout();
+  return (
+    <TwoPane
+      isStacked={!(isTablet && isWide)}
+      startFraction={SHOWCASE_WIDTH_FRACTION}
+      start={<Skeleton height={height * SHOWCASE_HEIGHT_FRACTIONS.regularText} radius={radii.lg} style={styles.grow} />}
+      end={<Skeleton height={200} count={3} />}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   panes: { flex: 1, rowGap: spacing.lg, columnGap: spacing.xl },
+  grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   showcase: { borderRadius: radii.lg },
 });

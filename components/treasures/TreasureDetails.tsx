@@ -6,6 +6,7 @@ import { colors, spacing } from '../../constants/theme';
 import { openLibraryBook, openLibraryChapter } from '../../hooks/navigation';
 import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { useMemberLabel } from '../../hooks/useMemberLabel';
 import type { TreasureEntry } from '../../rules/treasureCollection';
 import { parseVerseRef } from '../../rules/verseRef';
@@ -44,6 +45,21 @@ function FindCredit({ unlock, finder }: { unlock: Unlock; finder: Member | undef
   );
 }
 
+/** On a tablet it starts larger and grows less, because its pane has a fixed height. */
+function Message({ text }: { text: string }): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <AppText
+      align="center"
+      color={colors.nightText}
+      maxScale={isTablet ? 1.4 : undefined}
+      style={[styles.message, isTablet && styles.tabletMessage]}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 interface TreasureDetailsProps {
   entry: TreasureEntry;
   onNavigate?: () => void;
@@ -64,9 +80,7 @@ export function TreasureDetails({ entry, onNavigate }: TreasureDetailsProps): Re
 
   return (
     <>
-      <AppText align="center" color={colors.nightText} style={styles.message}>
-        {entry.unlock ? entry.note : t('hidden.message', { book })}
-      </AppText>
+      <Message text={entry.unlock ? entry.note : t('hidden.message', { book })} />
       {entry.unlock ? (
         <View style={styles.footer}>
           <FindCredit unlock={entry.unlock} finder={entry.finder} />
@@ -92,9 +106,7 @@ export function Invitation(): ReactElement {
   const { t } = useTranslation('treasures');
   return (
     <>
-      <AppText align="center" color={colors.nightText} style={styles.message}>
-        {t('empty.message')}
-      </AppText>
+      <Message text={t('empty.message')} />
       <Button icon="book-outline" label={t('empty.action')} onPress={() => router.navigate('/library')} />
     </>
   );
@@ -102,6 +114,7 @@ export function Invitation(): ReactElement {
 
 const styles = StyleSheet.create({
   message: { marginVertical: 'auto' },
+  tabletMessage: { fontSize: 18 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,10 +8,9 @@ import { countTreasures, type TreasureEntry } from '../../rules/treasureCollecti
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { ErrorMessage } from '../ui/StatusMessage';
 import { TitleBar } from '../ui/TitleBar';
-import { TreasureBrowser, type TreasureParams } from './TreasureBrowser';
+import { TreasureBrowser, TreasureBrowserSkeleton, type TreasureParams } from './TreasureBrowser';
 
 function TreasureCount({ entries }: { entries: TreasureEntry[] }): ReactElement {
   const { t } = useTranslation('treasures');
@@ -30,7 +29,7 @@ function TreasureCount({ entries }: { entries: TreasureEntry[] }): ReactElement 
 export function TreasuresScreen(params: TreasureParams): ReactElement {
   const { t } = useTranslation(['treasures', 'common']);
   const { data: entries, hasError, reload } = useTreasureEntries();
-  const fallback = hasError ? <ErrorMessage onRetry={reload} /> : <Skeleton height={240} count={2} radius={radii.lg} />;
+  const fallback = hasError ? <ErrorMessage onRetry={reload} /> : <TreasureBrowserSkeleton />;
   const header = (
     <TitleBar
       overline={t('overline')}

@@ -25,7 +25,7 @@ const VARIANT_COLORS: Partial<Record<TextVariant, string>> = {
 export function AppText({
   variant = 'body',
   color = VARIANT_COLORS[variant] ?? colors.ink,
-  align,
+  align = 'left',
   maxScale = VARIANT_MAX_SCALES[variant] ?? MAX_SCALE,
   fixedScale,
   style,
@@ -55,5 +55,11 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(textVariants);
-// Yoga's default. A browser's is the longest word, which would overflow a row instead of wrapping.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  text: {
+    // Yoga's default. A browser's is the longest word, which would overflow a row instead of wrapping.
+    minWidth: 0,
+    // With `auto`, a line that starts with a right-to-left name is reversed and aligned to the right.
+    writingDirection: 'ltr',
+  },
+});

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, gradients, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_COLORS = { primary: colors.onAccent, danger: colors.onAccent, secondary: colors.ink, text: colors.accent };
@@ -44,9 +45,14 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={labelColor} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={19} color={labelColor} />
+        icon && <InlineIcon name={icon} size={19} color={labelColor} />
       )}
-      <AppText variant="strong" color={labelColor} align="center" style={styles.label}>
+      <AppText
+        variant="strong"
+        color={labelColor}
+        align={icon && variant === 'text' ? 'left' : 'center'}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

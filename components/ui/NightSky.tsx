@@ -19,10 +19,17 @@ const STARS = [
   [388, 14, 4],
   [390, 160, 2.5],
 ];
-const STARS_PATH = STARS.map(([x, y, radius]) => {
-  const tips = [`${x + radius} ${y}`, `${x} ${y + radius}`, `${x - radius} ${y}`, `${x} ${y - radius}`];
-  return `M${tips[3]}${tips.map((tip) => `Q${x} ${y} ${tip}`).join('')}`;
-}).join('');
+const STARS_PATH = drawSparkles(STARS);
+
+/** Returns one SVG path with a four-pointed star for each `[x, y, radius]`. */
+export function drawSparkles(stars: number[][]): string {
+  return stars
+    .map(([x, y, radius]) => {
+      const tips = [`${x + radius} ${y}`, `${x} ${y + radius}`, `${x - radius} ${y}`, `${x} ${y - radius}`];
+      return `M${tips[3]}${tips.map((tip) => `Q${x} ${y} ${tip}`).join('')}`;
+    })
+    .join('');
+}
 
 /** Fills its parent with the night gradient and a few stars. */
 export function NightSky(): ReactElement {

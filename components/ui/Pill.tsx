@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const TONES = {
@@ -24,7 +25,7 @@ export function Pill({ label, icon, tone = 'neutral' }: PillProps): ReactElement
   const { color, backgroundColor } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <InlineIcon name={icon} size={14} color={color} />}
       <AppText variant="label" color={color} style={[styles.label, styles.smallLabel]}>
         {label}
       </AppText>
@@ -49,7 +50,7 @@ export function ChoicePill({ label, isSelected, style, ...touchableProps }: Choi
       {...touchableProps}
       style={[styles.pill, styles.choice, isSelected && styles.selected, style]}
     >
-      {isSelected && <Icon name="checkmark" size={16} color={color} />}
+      {isSelected && <InlineIcon name="checkmark" size={16} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>

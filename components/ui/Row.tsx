@@ -37,7 +37,7 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="strong" color={titleColor} align="left">
+        <AppText variant="strong" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

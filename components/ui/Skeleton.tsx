@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { Pulse } from './motion';
 
 interface SkeletonProps {
-  /** The height of each block, which should match the content that it stands for. */
+  /** The height of each block, which should match its content. The blocks grow if `style` grows. */
   height: number;
   count?: number;
   radius?: number;
@@ -17,7 +17,7 @@ export function Skeleton({ height, count = 1, radius = radii.md, style }: Skelet
   return (
     <Pulse accessible role="progressbar" aria-label={t('loading')} style={[styles.skeleton, style]}>
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={{ height, borderRadius: radius, backgroundColor: colors.track }} />
+        <View key={index} style={{ flexGrow: 1, height, borderRadius: radius, backgroundColor: colors.track }} />
       ))}
     </Pulse>
   );

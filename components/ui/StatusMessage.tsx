@@ -1,25 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
+import { StatusArt } from './StatusArt';
+
+/** At 100% text. Short lines keep a centered sentence balanced. */
+const MAX_WIDTH = 380;
 
 interface EmptyMessageProps {
   icon: IconName;
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** Keeps the picture small on a tablet, for a message above other content. */
+  isCompact?: boolean;
   children?: ReactNode;
 }
 
-/** An empty state: an icon, a sentence and the next action. */
-export function EmptyMessage({ icon, title, message, action, children }: EmptyMessageProps): ReactElement {
+/** An empty state: a picture, a sentence and the next action. */
+export function EmptyMessage({ icon, title, message, action, isCompact, children }: EmptyMessageProps): ReactElement {
+  const { isTablet, isShort, textScale } = useLayout();
+  const compactArtSize = isShort ? 72 : 104;
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} size={72} />
+    <View style={[styles.container, isShort && styles.shortContainer, { maxWidth: MAX_WIDTH * textScale }]}>
+      <StatusArt icon={icon} size={isTablet && !isCompact ? 184 : compactArtSize} />
       <AppText variant="title" align="center" role="heading" aria-level={2}>
         {title}
       </AppText>
@@ -45,7 +53,7 @@ export function ErrorMessage({ title, message, onRetry }: ErrorMessageProps): Re
   const { t } = useTranslation();
   return (
     <EmptyMessage
-      icon="alert-circle-outline"
+      icon="alert"
       title={title ?? t('loadFailure.title')}
       message={message ?? t('loadFailure.message')}
       action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
@@ -61,9 +69,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     width: '100%',
-    maxWidth: sizes.dialogWidth,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { gap: spacing.xs, paddingVertical: spacing.md },
   action: { marginTop: spacing.sm },
 });

@@ -70,7 +70,7 @@ export const casting = {
     fromStart_other: '{{count}} scenes, from the beginning',
     fromScene: 'Starting at scene {{number}}: {{title}}',
     label: 'Scene {{number}}, {{title}}',
-    detail: 'Scene {{number}} · from verse {{verse}} · {{count}} min',
+    detail: 'Scene {{number}} · from verse\u00a0{{verse}} · {{count}}\u00a0min',
   },
   passages: {
     title: 'Passages for grown-ups',

@@ -26,7 +26,7 @@ export const stage = {
   },
   sceneBreak: {
     title: 'End of the scene',
-    nextScene: 'Coming up: {{title}} · {{count}} min',
+    nextScene: 'Coming up: {{title}} · {{count}}\u00a0min',
     stop: 'Stop here',
   },
   stop: {
@@ -44,8 +44,8 @@ export const stage = {
     title: 'Reading menu',
     stop: 'Stop at the end of this scene',
     scenes: 'Scenes',
-    sceneDone: 'Done · {{count}} min',
-    sceneNow: 'Reading now · {{count}} min',
+    sceneDone: 'Done · {{count}}\u00a0min',
+    sceneNow: 'Reading now · {{count}}\u00a0min',
   },
   refusal: {
     notFound: { title: 'No reading is open', message: 'Choose a chapter and everyone gets a part.' },

@@ -30,6 +30,7 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
   const areCardsInRow = isTwoPane && !isLargeText;
   // On a phone in landscape, a hero card would push the other games off the screen.
   const hasHero = !(isShort && areCardsInRow);
+  const hasSidePane = isWide && hasHero;
 
   const lockedMessage = isLocked && (
     <Card style={styles.lockedMessage}>
@@ -51,25 +52,24 @@ function Hub({ overview }: { overview: GameOverview }): ReactElement {
       </View>
     </View>
   );
-  const results = <ResultList members={overview.members} />;
 
-  return isWide && hasHero ? (
+  return (
     <TwoPane
+      isStacked={!hasSidePane}
       startFraction={CARD_PANE_FRACTION}
-      start={cards}
+      start={
+        <>
+          {!hasSidePane && lockedMessage}
+          {cards}
+        </>
+      }
       end={
         <>
-          {lockedMessage}
-          {results}
+          {hasSidePane && lockedMessage}
+          <ResultList members={overview.members} />
         </>
       }
     />
-  ) : (
-    <>
-      {lockedMessage}
-      {cards}
-      {results}
-    </>
   );
 }
 

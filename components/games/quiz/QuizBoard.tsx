@@ -63,7 +63,9 @@ function Category({ column, game, teams, onSelect }: QuizBoardProps & { column: 
 
   return (
     <View style={[styles.category, isColumn && styles.column, isShort && styles.row]}>
-      <View style={isColumn ? [styles.columnHeading, { height: 96 * textScale ** 2 }] : rowHeadingStyle}>
+      <View
+        style={isColumn ? [styles.columnHeading, { height: 96 * textScale * Math.max(1, textScale) }] : rowHeadingStyle}
+      >
         <AppText
           variant={isColumn ? 'heading' : 'label'}
           color={colors.nightText}

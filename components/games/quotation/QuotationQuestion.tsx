@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { SPEAKER_CHOICE_COLORS } from '../../../constants/gameTheme';
 import { applyAlpha, colors, fonts, memberColors, radii, sizes, spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -26,10 +26,18 @@ export function QuotationQuestion({
   const { pieceScale, height, isLargeText, isTwoPane } = useGameLayout();
   const book = useBookTitle(parseVerseRef(round.verseRef).bookId);
   useAnnouncement(round.text);
+
+  /** Three choices share one row or one column, so that none looks more likely than the others. */
+  function getChoiceWidth(): DimensionValue {
+    const hasThreeChoices = round.choices.length === 3;
+    if (isTwoPane) return hasThreeChoices ? '30%' : '45%';
+    return hasThreeChoices || isLargeText ? '100%' : '45%';
+  }
+
   return (
     <View style={styles.question}>
       <SpeechBubble scale={pieceScale} hasMedallion={height >= MIN_HEIGHT_FOR_MEDALLION && !isLargeText}>
-        <AppText variant="overline" align="center" color={memberColors.violet}>
+        <AppText variant="overline" align="center" color={memberColors.violet} maxScale={1.4}>
           {t('quotation.source', { book })}
         </AppText>
         <ScriptureText
@@ -51,7 +59,7 @@ export function QuotationQuestion({
             style={[
               styles.choice,
               {
-                width: isLargeText && !isTwoPane ? '100%' : '45%',
+                width: getChoiceWidth(),
                 minHeight: (sizes.touchTarget + spacing.md) * pieceScale,
                 backgroundColor: SPEAKER_CHOICE_COLORS[index],
               },

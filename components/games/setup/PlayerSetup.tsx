@@ -1,50 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, getMemberColor, radii, sizes, spacing } from '../../../constants/theme';
-import { useGameLayout } from '../../../hooks/useGameLayout';
+import { spacing } from '../../../constants/theme';
 import { useActiveFamily } from '../../../providers/FamilyContext';
 import { createSoloTeams } from '../../../rules/games/teams';
-import type { Member } from '../../../types/records';
+import { ReaderGrid } from '../../casting/ReaderGrid';
 import { AppText } from '../../ui/AppText';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { InlineError } from '../../ui/InlineError';
 import { ChoicePill } from '../../ui/Pill';
 import { Section } from '../../ui/Section';
-import { Touchable } from '../../ui/Touchable';
 import { SetupLayout, type SetupProps } from './SetupLayout';
-
-function PlayerCheckbox({
-  member,
-  isChecked,
-  onToggle,
-}: {
-  member: Member;
-  isChecked: boolean;
-  onToggle: () => void;
-}): ReactElement {
-  const { isTablet } = useGameLayout();
-  const color = isChecked ? getMemberColor(member.color) : colors.outline;
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={member.name}
-      aria-checked={isChecked}
-      allowRepeat
-      feedback="highlight"
-      onPress={onToggle}
-      style={[styles.player, isTablet && styles.halfWidth, isChecked && { borderColor: color }]}
-    >
-      <Avatar member={member} />
-      <AppText variant="strong" style={styles.name}>
-        {member.name}
-      </AppText>
-      <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} color={color} />
-    </Touchable>
-  );
-}
 
 /** Chooses who plays the word game, Who said it? or Story order, and whether they take turns. */
 export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: SetupProps): ReactElement {
@@ -82,16 +48,14 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
         }
       >
         {playerIds.length === 0 && <InlineError message={t('setup.noPlayers')} />}
-        <View style={styles.options}>
-          {members.map((member) => (
-            <PlayerCheckbox
-              key={member.id}
-              member={member}
-              isChecked={playerIds.includes(member.id)}
-              onToggle={() => togglePlayer(member.id)}
-            />
-          ))}
-        </View>
+        <ReaderGrid
+          people={members}
+          getOptionProps={({ id }) => ({
+            role: 'checkbox',
+            isSelected: playerIds.includes(id),
+            onPress: () => togglePlayer(id),
+          })}
+        />
       </Section>
       {playerIds.length > 1 && (
         <Section title={t('setup.mode')}>
@@ -114,20 +78,4 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  player: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minWidth: '45%',
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    padding: spacing.sm,
-    borderWidth: 2,
-    borderColor: colors.hairline,
-    borderRadius: radii.md,
-    backgroundColor: colors.card,
-  },
-  halfWidth: { minWidth: '48.5%', flexGrow: 0 },
-  name: { flexGrow: 1, flexShrink: 1, minWidth: 40 },
 });
