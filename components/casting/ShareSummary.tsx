@@ -67,7 +67,9 @@ function ShareLegend({ readers, fractions, lineCounts }: ShareProps): ReactEleme
           <AppText variant="label" style={styles.text}>
             {reader.name}
           </AppText>
-          <AppText variant="caption">{t('shares.percent', { fraction: fractions[index] })}</AppText>
+          <AppText variant="caption" style={styles.percent}>
+            {t('shares.percent', { fraction: fractions[index] })}
+          </AppText>
         </View>
       ))}
     </View>
@@ -125,6 +127,7 @@ const styles = StyleSheet.create({
   segment: { borderRadius: radii.full },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  percent: { flexShrink: 0 },
   note: { flexDirection: 'row', gap: spacing.sm },
   text: { flexShrink: 1 },
 });

@@ -63,8 +63,8 @@ export function StartActions({ text, editor }: { text: ChapterText; editor: Cast
         message={t('restart.message')}
         onClose={clearConflict}
         actions={[
-          { label: t('restart.confirm'), onPress: () => startReading(setup) },
-          { label: t('restart.continue'), variant: 'secondary', onPress: () => continueReading(openSession.id) },
+          { label: t('restart.continue'), onPress: () => continueReading(openSession.id) },
+          { label: t('restart.confirm'), variant: 'secondary', onPress: () => startReading(setup) },
           { label: t('common:cancel'), variant: 'text', onPress: clearConflict },
         ]}
       />

@@ -29,7 +29,12 @@ export function RevealCard({ answer, verseRef, children }: PropsWithChildren<Rev
         style={[styles.text, { padding: gutter * pieceScale, gap: spacing.sm * pieceScale }, isWide && styles.sideText]}
       >
         {children}
-        <AppText variant="display" testID="revealed-answer" style={{ fontSize: isTablet ? 44 : 24 }}>
+        <AppText
+          variant="display"
+          maxScale={isTablet ? 1.3 : 1.7}
+          testID="revealed-answer"
+          style={{ fontSize: isTablet ? 44 : 24 }}
+        >
           {answer}
         </AppText>
         <AppText variant={isTablet ? 'strong' : 'label'} color={colors.goldText} testID="verse-reference">

@@ -60,7 +60,7 @@ function BookRow({ book }: { book: BookPack }): ReactElement {
         subtitle={isInstalled ? t('books.installed', { size }) : size}
         trailing={
           <>
-            <InstallButton book={book} />
+            <InstallButton book={book} style={isLargeText && styles.narrowButton} />
             {isInstalled && !book.progress && <DeleteBookButton book={book} />}
           </>
         }
@@ -85,7 +85,8 @@ export function BooksSheet({ books, onClose }: { books: readonly BookPack[]; onC
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  narrowButton: { paddingHorizontal: spacing.md },
   cover: { width: 64, height: 48, borderRadius: radii.sm },
   status: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

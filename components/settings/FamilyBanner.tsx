@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useNameValidation } from '../../hooks/useNameValidation';
 import { usePressGuard } from '../../hooks/usePressGuard';
 import { useActiveFamily } from '../../providers/FamilyContext';
@@ -72,10 +73,11 @@ function RenameFamilyDialog({ onClose }: { onClose: () => void }): ReactElement 
 export function FamilyBanner(): ReactElement {
   const { t } = useTranslation('settings');
   const { family, members } = useActiveFamily();
+  const { isLargeText } = useLayout();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <View style={styles.banner}>
-      <NightSky />
+      <NightSky hasStars={!isLargeText} />
       <View style={styles.text}>
         <AppText variant="title" color={colors.nightText} maxScale={1.3}>
           {family.name}

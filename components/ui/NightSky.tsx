@@ -31,13 +31,15 @@ export function drawSparkles(stars: number[][]): string {
     .join('');
 }
 
-/** Fills its parent with the night gradient and a few stars. */
-export function NightSky(): ReactElement {
+/** Fills its parent with the night gradient and a few stars. Turn `hasStars` off where text would cover them. */
+export function NightSky({ hasStars = true }: { hasStars?: boolean }): ReactElement {
   return (
     <LinearGradient colors={gradients.night} style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMin slice" aria-hidden>
-        <Path d={STARS_PATH} fill={colors.gold} opacity={0.7} />
-      </Svg>
+      {hasStars && (
+        <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMin slice" aria-hidden>
+          <Path d={STARS_PATH} fill={colors.gold} opacity={0.7} />
+        </Svg>
+      )}
     </LinearGradient>
   );
 }

@@ -23,8 +23,8 @@ interface EmptyMessageProps {
 
 /** An empty state: a picture, a sentence and the next action. */
 export function EmptyMessage({ icon, title, message, action, isCompact, children }: EmptyMessageProps): ReactElement {
-  const { isTablet, isShort, textScale } = useLayout();
-  const compactArtSize = isShort ? 72 : 104;
+  const { isTablet, isShort, isLargeText, textScale } = useLayout();
+  const compactArtSize = isShort || isLargeText ? 72 : 104;
   return (
     <View style={[styles.container, isShort && styles.shortContainer, { maxWidth: MAX_WIDTH * textScale }]}>
       <StatusArt icon={icon} size={isTablet && !isCompact ? 184 : compactArtSize} />

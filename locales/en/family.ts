@@ -19,7 +19,7 @@ export const family = {
   },
   memberName: {
     label: 'Member name',
-    placeholder: 'First name or nickname',
+    placeholder: 'First name',
     empty: 'Enter a name.',
     tooLong: 'Use {{maxLength}} characters or fewer.',
     duplicate: 'Someone already has that name. Add an initial or a nickname.',

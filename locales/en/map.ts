@@ -42,7 +42,7 @@ export const map = {
     open: 'List',
     title: 'Places',
     empty: 'No places found yet. When someone reads a place’s name aloud, it appears on your map.',
-    subtitle: '{{feature}} · {{book}} {{chapter}}',
+    subtitle: '{{feature}} · {{book}}\u00a0{{chapter}}',
     locked_one: '{{count}} place to find in {{book}}',
     locked_other: '{{count}} places to find in {{book}}',
   },
