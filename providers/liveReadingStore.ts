@@ -150,6 +150,15 @@ export function selectCurrentLine({ script, position }: LiveReadingState): Stage
   return script.lines[position];
 }
 
+export function selectSceneIndex(state: LiveReadingState): number {
+  return selectCurrentLine(state).sceneIndex;
+}
+
+/** In (0, 1]. */
+export function selectProgress({ script, position }: LiveReadingState): number {
+  return (position + 1) / script.lines.length;
+}
+
 /** True on the first line, and on the line at which an unfinished reading resumed. */
 export function isOpeningPosition({ initialPosition, summary }: LiveReadingState, position: number): boolean {
   return position === 0 || (position === initialPosition && !summary);

@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { EchoBubble } from './EchoBubble';
-import { LineControls, ShownLineView } from './LineBuffer';
+import { LineControls } from './LineBuffer';
 import { CueText, LineHeading, LineMark } from './LineHeading';
 import { formatNames, formatReaders, getLineColor } from './lineLabels';
 import { useOpenOverlay } from './overlayContext';
@@ -39,7 +39,7 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
   };
 
   return (
-    <ShownLineView
+    <View
       testID="current-card"
       style={[styles.card, { borderLeftColor: color, backgroundColor: applyAlpha(color, 0.07) }]}
     >
@@ -82,7 +82,7 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
           ))}
         </LineControls>
       )}
-    </ShownLineView>
+    </View>
   );
 }
 

@@ -10,11 +10,6 @@ export function useIsLineShown(): boolean {
   return use(IsLineShownContext);
 }
 
-/** A view whose `testID` identifies the shown line only. */
-export function ShownLineView({ testID, ...viewProps }: ViewProps): ReactElement {
-  return <View {...viewProps} testID={useIsLineShown() ? testID : undefined} />;
-}
-
 /** Wraps a line's controls, and keeps those of the hidden line out of a browser's tab order. */
 export function LineControls({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[style, !useIsLineShown() && styles.hiddenControls]} />;

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useDeferredReading } from '../../hooks/useDeferredReading';
 import { useLayout } from '../../hooks/useLayout';
-import { useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
+import { selectProgress, useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
-import { LineBuffer, ShownLineView } from './LineBuffer';
+import { LineBuffer } from './LineBuffer';
 import { formatSpeaker } from './lineLabels';
 import { SpeakerAvatar } from './SpeakerAvatar';
 import { PreviousLineButton } from './StageButtons';
@@ -23,7 +24,7 @@ function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { p
   const hasSpareWidth = isTablet && !isLarge && !isLargeText;
   const laterLines = hasSpareWidth ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
   return (
-    <ShownLineView testID="up-next" style={styles.readers}>
+    <View testID="up-next" style={styles.readers}>
       {(isTablet || !isLargeText) && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
       <View style={styles.stripText}>
         <AppText variant="caption" maxScale={1.1}>
@@ -36,13 +37,13 @@ function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { p
       {laterLines.map((line, offset) => (
         <SpeakerAvatar key={offset} readers={line.readers} size={28} />
       ))}
-    </ShownLineView>
+    </View>
   );
 }
 
 function ChapterProgress(): ReactElement {
   const { t } = useTranslation('stage');
-  const progress = useLiveReading(({ script, position }) => (position + 1) / script.lines.length);
+  const progress = useDeferredReading(selectProgress);
   return <ProgressBar progress={progress} label={t('progress')} style={styles.progress} />;
 }
 

@@ -7,7 +7,6 @@ import { useTextScale } from '../../providers/textScaleStore';
 import { concealSensitiveLine } from '../../rules/stage/stageScript';
 import { computeTvScriptLayout, TV_SIZES, type TvScriptText } from '../../rules/stage/tvLayout';
 import type { StageLine } from '../../types/stage';
-import { ShownLineView } from '../stage/LineBuffer';
 import { formatNames, formatReaders, formatSpeaker, getLineColor } from '../stage/lineLabels';
 import { CurrentLineText, ScriptureText } from '../stage/ScriptureText';
 import { SpeakerAvatar } from '../stage/SpeakerAvatar';
@@ -176,12 +175,12 @@ export function TvScriptLines({
         </View>
       </View>
 
-      <ShownLineView testID="up-next" style={[styles.row, { gap }]}>
+      <View testID="up-next" style={[styles.row, { gap }]}>
         <SpeakerAvatar readers={nextLine?.readers} size={TV_SIZES.smallAvatar * scale} />
         <TvText fontSize={labelSizes.detail} style={styles.fill}>
           {text.upNext}
         </TvText>
-      </ShownLineView>
+      </View>
     </View>
   );
 }

@@ -3,12 +3,11 @@ import { findLineNote, getChapterScript } from '../../rules/casting';
 import { readBuiltPack } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, test } from './support/app';
 import { addGuest, autoAssignRoles, getRoleRow, getTopDialog, openRecastSheet, startReading } from './support/casting';
-import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentLine } from './support/stage';
+import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentCard, getCurrentLine } from './support/stage';
 
 const genesis19 = getChapterScript(readBuiltPack('GEN'), 19);
 const firstSensitiveLine = genesis19.lines.find((line) => findLineNote(genesis19.notes, line));
 
-const getCurrentCard = (page) => page.getByTestId('current-card');
 const getReaderResults = (page) => page.getByTestId('reader-result');
 
 async function finishReading(page) {

@@ -1,7 +1,7 @@
 import { readBuiltPack, readChapterLines } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
 import { autoAssignRoles, startReading } from './support/casting';
-import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentLine } from './support/stage';
+import { advanceToLastLine, buildStageLaunch, closeCurtain, getCurrentCard, getCurrentLine } from './support/stage';
 
 const genesisLines = readChapterLines('GEN', 1);
 const ruthLines = readChapterLines('RUT', 1);
@@ -54,7 +54,7 @@ test('the current line holds a steady position', async ({ page }) => {
   const offsets = new Set();
   for (let lineIndex = 1; lineIndex <= 8; lineIndex++) {
     await getButton(page, 'Next').click();
-    offsets.add((await page.getByTestId('current-card').boundingBox()).y);
+    offsets.add((await getCurrentCard(page).boundingBox()).y);
   }
   expect(offsets.size).toBe(1);
 });
@@ -100,14 +100,14 @@ test('acceptance 5: a chapter after missed days restarts the streak and keeps th
 test('acceptance 7: Continue reopens the same line with the same readers after a relaunch', async ({ page }) => {
   await launchApp(page, buildStageLaunch('RUT', 1, 13));
   await getButton(page, 'Next').click();
-  const expectedCard = await page.getByTestId('current-card').textContent();
+  const expectedCard = await getCurrentCard(page).textContent();
   await getButton(page, 'Save and exit').click();
   await expect(getButton(page, 'Continue')).toBeVisible();
 
   await launchApp(page);
   await getButton(page, 'Continue').click();
   await expect(getCurrentLine(page)).toHaveText(ruthLines[14].text);
-  await expect(page.getByTestId('current-card')).toHaveText(expectedCard);
+  await expect(getCurrentCard(page)).toHaveText(expectedCard);
 });
 
 test('reloading the Performance screen resumes at the same line', async ({ page }) => {
@@ -136,7 +136,7 @@ test('one toast gathers the finds of a line, clear of the line', async ({ page }
   const toast = page.getByTestId('unlock-toast');
   await expect(toast).toContainText(/New place unlocked: Bethlehem.*Also .*Moab/);
   const toastBox = await toast.boundingBox();
-  expect(toastBox.y + toastBox.height).toBeLessThan((await page.getByTestId('current-card').boundingBox()).y);
+  expect(toastBox.y + toastBox.height).toBeLessThan((await getCurrentCard(page).boundingBox()).y);
 });
 
 test('acceptance 6: a line unlocks a place with a toast and a named pin, and only once', async ({ page }) => {

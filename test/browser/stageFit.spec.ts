@@ -1,6 +1,6 @@
 import { readChapterLines } from '../support/builtPacks';
 import { expect, getButton, launchApp, test, VIEWPORTS } from './support/app';
-import { buildStageLaunch, getCurrentLine } from './support/stage';
+import { buildStageLaunch, getCurrentCard, getCurrentLine } from './support/stage';
 
 async function advanceToVerse(page, bookId, chapter, verse) {
   const line = readChapterLines(bookId, chapter).find(({ verseRef }) => verseRef === `${bookId} ${chapter}:${verse}`);
@@ -25,7 +25,7 @@ test.describe('on a small phone, a long last line with pronunciations', () => {
   test('is not covered by its toast', async ({ page }) => {
     await expect(async () => {
       const toast = await page.getByTestId('unlock-toast').boundingBox();
-      const card = await page.getByTestId('current-card').boundingBox();
+      const card = await getCurrentCard(page).boundingBox();
       expect(toast.y + toast.height).toBeLessThanOrEqual(card.y);
     }).toPass();
   });

@@ -1,5 +1,11 @@
 import { expect, getButton } from '../browser/support/app';
-import { advanceToLastLine, buildStageLaunch, closeCurtain, openTvWindow } from '../browser/support/stage';
+import {
+  advanceToLastLine,
+  buildStageLaunch,
+  closeCurtain,
+  getCurrentCard,
+  openTvWindow,
+} from '../browser/support/stage';
 import { readChapterLines } from '../support/builtPacks';
 import { defineShots, withEveryTextSize, withLargeText } from './defineShots';
 
@@ -25,8 +31,8 @@ const clickButtons =
     for (const name of names) await getButton(page, name).click();
   };
 const advanceUntilText = (text) => async (page) => {
-  await expect(page.getByTestId('current-card')).toBeVisible();
-  while (!(await page.getByTestId('current-card').getByText(text).isVisible())) await getButton(page, 'Next').click();
+  await expect(getCurrentCard(page)).toBeVisible();
+  while (!(await getCurrentCard(page).getByText(text).isVisible())) await getButton(page, 'Next').click();
 };
 const captureTvAfter = (preparePage) => async (page) => {
   const tvPage = await openTvWindow(page);

@@ -12,10 +12,22 @@ export function getCurrentLine(page: Page) {
   return page.getByTestId('current-line');
 }
 
+/** Excludes the copy of an element in the next line, which is rendered ahead. */
+const IN_SHOWN_LINE = ':not([aria-hidden="true"] *)';
+export const CURRENT_CARD_SELECTOR = `[data-testid="current-card"]${IN_SHOWN_LINE}`;
+
+export function getCurrentCard(page: Page) {
+  return page.locator(CURRENT_CARD_SELECTOR);
+}
+
+export function getUpNext(page: Page) {
+  return page.locator(`[data-testid="up-next"]${IN_SHOWN_LINE}`);
+}
+
 /** Advances to the last line, where the compact summary appears. */
 export async function advanceToLastLine(page: Page) {
   await expect(getButton(page, 'Next')).toBeVisible();
-  const lastLineMarker = page.getByTestId('up-next').filter({ hasText: 'The curtain' });
+  const lastLineMarker = getUpNext(page).filter({ hasText: 'The curtain' });
   while (!(await lastLineMarker.isVisible())) await page.keyboard.press('ArrowRight');
   await expect(page.getByTestId('curtain')).toBeVisible();
 }
