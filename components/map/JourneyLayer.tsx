@@ -6,7 +6,7 @@ import type { RenderWindow } from '../../hooks/useMapCamera';
 import { getDistance, traceOpenCurve } from '../../rules/map/geometry';
 import type { MapJourney } from '../../rules/map/journeys';
 import type { Position } from '../../types/map';
-import { COMPOSITED_LAYER_STYLE } from './compositing';
+import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 import { getJourneyColor } from './mapStyle';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

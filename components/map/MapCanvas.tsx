@@ -18,7 +18,7 @@ import type { Size } from '../../types/size';
 import { IconButton } from '../ui/IconButton';
 import { JourneyLayer } from './JourneyLayer';
 import { MapMarker } from './MapMarker';
-import { COMPOSITED_LAYER_STYLE, snapToPixel } from './compositing';
+import { COMPOSITED_LAYER_STYLE, snapToPixel } from '../ui/compositing';
 import { TileStack } from './TileStack';
 
 interface MapCanvasProps {

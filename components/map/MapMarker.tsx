@@ -19,7 +19,7 @@ import type { Camera } from '../../types/map';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { FEATURE_STYLES } from './mapStyle';
-import { COMPOSITED_LAYER_STYLE, snapToPixel } from './compositing';
+import { COMPOSITED_LAYER_STYLE, snapToPixel } from '../ui/compositing';
 
 interface MapMarkerProps {
   marker: Marker;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../providers/ServicesContext';
 import { getPixelsPerUnit, listTiles, TILE_PIXEL_HEIGHT, TILE_PIXEL_WIDTH } from '../../rules/map/tiles';
 import type { Bounds, Tile, TileLevel } from '../../types/map';
-import { COMPOSITED_LAYER_STYLE } from './compositing';
+import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 
 interface TileListener {
   /** Called when a tile has loaded, and again when it unmounts. */

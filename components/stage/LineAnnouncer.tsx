@@ -24,12 +24,26 @@ function useFindAnnouncements(): void {
   }, [accessibility, store, t]);
 }
 
-/** Wraps the current line, and tells a screen reader each new line, its reader and its finds. */
-export function LineAnnouncer({ isConcealing, ...viewProps }: ViewProps & { isConcealing?: boolean }): ReactElement {
+interface AnnouncementProps {
+  /** Leaves out the words of a sensitive line. */
+  isConcealing?: boolean;
+}
+
+function Announcements({ isConcealing }: AnnouncementProps): null {
   const { t } = useTranslation('stage');
   const currentLine = useLiveReading(selectCurrentLine);
   const line = isConcealing ? concealSensitiveLine(currentLine) : currentLine;
   useAnnouncement(t('announcement', { speaker: formatSpeaker(t, line), text: line.text }), line.lineIndex);
   useFindAnnouncements();
-  return <View {...viewProps} aria-atomic aria-live={ANNOUNCED_LIVE_REGION} />;
+  return null;
+}
+
+/** Wraps the current line, and tells a screen reader each new line, its reader and its finds. */
+export function LineAnnouncer({ isConcealing, children, ...viewProps }: ViewProps & AnnouncementProps): ReactElement {
+  return (
+    <View {...viewProps} aria-atomic aria-live={ANNOUNCED_LIVE_REGION}>
+      <Announcements isConcealing={isConcealing} />
+      {children}
+    </View>
+  );
 }

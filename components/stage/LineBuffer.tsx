@@ -1,13 +1,19 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { scheduleAfterPaint } from '../../hooks/afterPaint';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useLiveReading } from '../../providers/liveReadingStore';
+import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 
-const IsLineShownContext = createContext(true);
+/** One slot holds the even positions, and the other the odd ones. */
+type Parity = 0 | 1;
+
+const SlotParityContext = createContext<Parity | null>(null);
 
 /** False inside the hidden slot of a `LineBuffer`. */
 export function useIsLineShown(): boolean {
-  return use(IsLineShownContext);
+  const parity = use(SlotParityContext);
+  return useLiveReading(({ position }) => parity === null || position % 2 === parity);
 }
 
 /** Wraps a line's controls, and keeps those of the hidden line out of a browser's tab order. */
@@ -18,11 +24,13 @@ export function LineControls({ style, ...viewProps }: ViewProps): ReactElement {
 interface LineBufferProps {
   /** Renders the line at `position`. Its result must not depend on the store's own position. */
   renderLine: (position: number) => ReactNode;
-  /** The style of each slot. */
-  style?: StyleProp<ViewStyle>;
+  /** The buffer grows past this height only for a line that needs more. */
+  minHeight: number;
 }
 
-function LineSlot({ parity, renderLine, style }: LineBufferProps & { parity: 0 | 1 }): ReactElement {
+type LineSlotProps = LineBufferProps & Pick<ViewProps, 'onLayout'> & { parity: Parity };
+
+function LineSlot({ parity, renderLine, minHeight, onLayout }: LineSlotProps): ReactElement {
   const position = useLiveReading((state) => state.position);
   const lineCount = useLiveReading(({ script }) => script.lines.length);
   const isShown = position % 2 === parity;
@@ -34,38 +42,44 @@ function LineSlot({ parity, renderLine, style }: LineBufferProps & { parity: 0 |
   }, [isShown, position]);
 
   const content = useMemo(
-    () => renderedPosition !== null && renderedPosition < lineCount && renderLine(renderedPosition),
-    [lineCount, renderLine, renderedPosition],
+    () => (
+      <SlotParityContext value={parity}>
+        {renderedPosition !== null && renderedPosition < lineCount && renderLine(renderedPosition)}
+      </SlotParityContext>
+    ),
+    [lineCount, parity, renderLine, renderedPosition],
   );
-  // Without `collapsable`, a device would flatten the shown slot and move its children on every swap.
+  // Without `collapsable`, a device could flatten the shown slot and move its children on every swap.
   return (
-    <View aria-hidden={!isShown} collapsable={false} style={[styles.slot, style, !isShown && styles.hiddenSlot]}>
-      <IsLineShownContext value={isShown}>{content}</IsLineShownContext>
+    <View
+      aria-hidden={!isShown}
+      collapsable={false}
+      onLayout={onLayout}
+      style={[styles.slot, { minHeight, transform: [{ translateX: isShown ? '0%' : '-101%' }] }]}
+    >
+      {content}
     </View>
   );
 }
 
 /**
- * A double buffer: while one slot shows the current line, the other renders the next one out of sight, so that Next
- * only swaps them. The parent must have no padding, and must not render again when the position changes.
+ * A double buffer: while one slot shows the current line, the other renders the next one out of sight. Next then changes
+ * two transforms, with no layout. The parent must not render again when the position changes.
  */
 export function LineBuffer(props: LineBufferProps): ReactElement {
+  const [evenSize, handleEvenLayout] = useMeasuredSize();
+  const [oddSize, handleOddLayout] = useMeasuredSize();
+  const height = useLiveReading(({ position }) => (position % 2 === 0 ? evenSize : oddSize)?.height);
   return (
-    <>
-      <LineSlot parity={0} {...props} />
-      <LineSlot parity={1} {...props} />
-    </>
+    <View style={[styles.buffer, { height, minHeight: props.minHeight }]}>
+      <LineSlot parity={0} onLayout={handleEvenLayout} {...props} />
+      <LineSlot parity={1} onLayout={handleOddLayout} {...props} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { overflow: 'hidden' },
-  // `display: 'none'` would discard the layout. In a browser, an inherited property would restyle every descendant.
-  hiddenSlot: {
-    position: 'absolute',
-    inset: 0,
-    opacity: 0,
-    ...Platform.select<ViewStyle>({ web: { zIndex: -1 }, default: { pointerEvents: 'none' } }),
-  },
+  buffer: { overflow: 'hidden' },
+  slot: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', ...COMPOSITED_LAYER_STYLE },
   hiddenControls: { visibility: 'hidden' },
 });

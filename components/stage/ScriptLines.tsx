@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useEffect, type ReactElement, type RefObject } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { isOpeningPosition, useLiveReading } from '../../providers/liveReadingStore';
@@ -28,20 +28,6 @@ const EdgeFade = memo(function EdgeFade({ edge }: { edge: 'top' | 'bottom' }): R
   return <LinearGradient colors={FADE_COLORS[edge]} style={[styles.fade, { [edge]: 0 }]} />;
 });
 
-interface ScrollAnchorProps {
-  scrollViewRef: RefObject<ScrollView | null>;
-  offset: number;
-}
-
-/** Scrolls to `offset` when its line is shown. */
-function ScrollAnchor({ scrollViewRef, offset }: ScrollAnchorProps): null {
-  const isLineShown = useIsLineShown();
-  useEffect(() => {
-    if (isLineShown) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-  }, [isLineShown, offset, scrollViewRef]);
-  return null;
-}
-
 interface ScriptLinesProps {
   position: number;
   /** The size of the page under a whole picture. */
@@ -49,17 +35,21 @@ interface ScriptLinesProps {
   /** The height of the page without the picture. */
   maxHeight: number;
   hasPastLines: boolean;
-  scrollViewRef: RefObject<ScrollView | null>;
+  /** Called when the line is shown, with the offset to scroll to. */
+  onShow: (scrollOffset: number) => void;
+}
+
+/** A component of its own, so that showing the line does not render it again. */
+function ScrollAnchor({ offset, onShow }: Pick<ScriptLinesProps, 'onShow'> & { offset: number }): null {
+  const isLineShown = useIsLineShown();
+  useEffect(() => {
+    if (isLineShown) onShow(offset);
+  }, [isLineShown, offset, onShow]);
+  return null;
 }
 
 /** The line at `position`, between the past and the coming lines. */
-export function ScriptLines({
-  position,
-  size,
-  maxHeight,
-  hasPastLines,
-  scrollViewRef,
-}: ScriptLinesProps): ReactElement {
+export function ScriptLines({ position, size, maxHeight, hasPastLines, onShow }: ScriptLinesProps): ReactElement {
   const script = useLiveReading((state) => state.script);
   const isOpening = useLiveReading((state) => isOpeningPosition(state, position));
   const [openingSize, handleOpeningLayout] = useMeasuredSize();
@@ -86,7 +76,7 @@ export function ScriptLines({
   return (
     <View style={[styles.page, { paddingHorizontal: padding }]}>
       {/* When the page overflows, the past lines have no height, so only the opening lies above the current line. */}
-      <ScrollAnchor key={position} scrollViewRef={scrollViewRef} offset={isOpening ? (openingSize?.height ?? 0) : 0} />
+      <ScrollAnchor key={position} onShow={onShow} offset={isOpening ? (openingSize?.height ?? 0) : 0} />
       {isOpening && (
         <View onLayout={handleOpeningLayout}>
           <ChapterOpening script={script} position={position} isWide={isWide} />

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { LineAnnouncer } from './LineAnnouncer';
@@ -17,6 +17,12 @@ interface ScriptPageProps {
 export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptPageProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const scrollViewRef = useRef<ScrollView>(null);
+  const lineOffset = useRef(0);
+  const scrollToLine = useCallback((offset: number) => {
+    lineOffset.current = offset;
+    scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+  }, []);
+
   return (
     <View style={styles.page} onLayout={handleLayout}>
       {picture}
@@ -25,21 +31,22 @@ export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptP
           ref={scrollViewRef}
           tabIndex={0}
           alwaysBounceVertical={false}
+          onContentSizeChange={() => scrollToLine(lineOffset.current)}
           testID="script-page"
           style={[styles.lines, { maxHeight: size.height }]}
           contentContainerStyle={styles.grow}
         >
           <TapArea style={styles.grow}>
-            <LineAnnouncer style={styles.grow}>
+            <LineAnnouncer>
               <LineBuffer
-                style={styles.grow}
+                minHeight={size.height - pictureHeight}
                 renderLine={(position) => (
                   <ScriptLines
                     position={position}
                     size={{ ...size, height: size.height - pictureHeight }}
                     maxHeight={size.height}
                     hasPastLines={hasPastLines}
-                    scrollViewRef={scrollViewRef}
+                    onShow={scrollToLine}
                   />
                 )}
               />

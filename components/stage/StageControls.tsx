@@ -65,6 +65,7 @@ export function StageControls({ isTablet, isLarge }: StageControlsProps): ReactE
         {(isTablet || !isLarge) && (
           <View style={styles.strip}>
             <LineBuffer
+              minHeight={CONTROL_HEIGHTS.regular}
               renderLine={(position) => <UpNextReaders position={position} isTablet={isTablet} isLarge={isLarge} />}
             />
           </View>
@@ -86,10 +87,10 @@ const styles = StyleSheet.create({
   progress: { height: 3, marginHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   readers: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: CONTROL_HEIGHTS.regular,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
     borderRadius: radii.full,

@@ -15,7 +15,7 @@ export function TvScript(revealProps: RevealProps): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
         <TapArea style={styles.grow}>
           <LineBuffer
-            style={styles.grow}
+            minHeight={metrics.height - 2 * metrics.frameThickness}
             renderLine={(position) => <TvScriptLines position={position} {...revealProps} />}
           />
         </TapArea>

@@ -43,7 +43,8 @@ function listLayoutViolations() {
   const walker = document.createTreeWalker(document.querySelector('main'), NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const { data: text, parentElement } = walker.currentNode;
-    if (!/[\p{L}\d]/u.test(text)) continue;
+    const isInHiddenLine = parentElement.closest('[aria-hidden="true"]:has([data-testid="up-next"])') !== null;
+    if (isInHiddenLine || !/[\p{L}\d]/u.test(text)) continue;
     const { left, right, top, bottom } = parentElement.getBoundingClientRect();
     const margins = [left / innerWidth, 1 - right / innerWidth, top / innerHeight, 1 - bottom / innerHeight];
     if (Math.min(...margins) < 0.0499) violations.push(`outside the margin: ${text}`);
