@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 /** Lets the external display, which has its own frame clock, paint too. */
 const PAINT_DELAY_MS = 32;
@@ -15,9 +16,9 @@ export function scheduleAfterPaint(callback: () => void): () => void {
   };
 }
 
-/** False until the first render is on screen. A deferred value would start its render before that frame. */
-export function useHasPainted(): boolean {
+/** False until the screen's first frame is painted. A deferred value would start its render before that frame. */
+export function useHasScreenPainted(): boolean {
   const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => scheduleAfterPaint(() => setHasPainted(true)), []);
+  useFocusEffect(useCallback(() => scheduleAfterPaint(() => setHasPainted(true)), []));
   return hasPainted;
 }

@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import libraryPicture from '../../build/app/identity/library-tile.webp';
 import { colors, spacing } from '../../constants/theme';
 import { useGameAvailability } from '../../hooks/useGameQueries';
-import type { HomeTotals } from '../../hooks/useHomeData';
+import { useHomeTotals } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
-import { useDaysRead, useMemberScores } from '../../hooks/useLeaderboard';
+import { useMemberScores } from '../../hooks/useLeaderboard';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { sumBy } from '../../rules/collections';
@@ -15,7 +15,9 @@ import { rankMembers } from '../../rules/leaderboard';
 import type { Standing } from '../../types/achievements';
 import { GameArt } from '../games/art/GameArt';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { TouchableCard } from '../ui/Card';
+import { InlineError } from '../ui/InlineError';
 import { FocusedImage } from '../ui/SceneImage';
 import { SectionHeading } from '../ui/Section';
 import { MapTileArt, PodiumTileArt, TreasureTileArt } from './TileArt';
@@ -37,6 +39,8 @@ function Tile({
 }: PropsWithChildren<TileProps>): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isLargeText, textScale } = useLayout();
+  // `router.navigate` would replace the route's params, which renders the preloaded screen again.
+  const navigation = useNavigation<{ navigate(routeName: string): void }>();
   const title = t(`screens.${screen}`);
   // A tile must not have the same accessible name as its tab.
   const hasTab = screen !== 'leaderboard';
@@ -45,7 +49,7 @@ function Tile({
       role="link"
       aria-label={hasTab ? `${title}, ${caption ?? t('loading')}` : title}
       accessibilityHint={hasTab ? undefined : caption}
-      onPress={() => router.navigate(`/${screen}`)}
+      onPress={() => navigation.navigate(screen)}
       style={isLargeText ? styles.rowTile : [styles.tile, { flexBasis: minWidth * textScale }]}
     >
       <View style={[styles.art, isTablet && styles.tabletArt, isLargeText && styles.rowArt, { backgroundColor }]}>
@@ -61,17 +65,16 @@ function Tile({
   );
 }
 
-export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): ReactElement {
-  const { t } = useTranslation('home');
+export function ExploreTiles(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
   const { isTwoPane, width, isLargeText } = useLayout();
   const { members } = useActiveFamily();
   const chapterTotal = useServiceSnapshot('books', ({ library }) =>
     sumBy(library.listBooks(), (book) => book.chapterCount),
   );
-  const { data: games } = useGameAvailability();
-  const { data: scores } = useMemberScores();
-  // Fills the cache, so that the Leaderboard opens with its calendar marked.
-  useDaysRead(0);
+  const queries = [useHomeTotals(), useGameAvailability(), useMemberScores()] as const;
+  const [{ data: totals }, { data: games }, { data: scores }] = queries;
+  const failedQueries = queries.filter(({ hasError }) => hasError);
   const standings = scores && rankMembers(scores, 'week');
   const rankedMembers = standings?.map(({ member }) => member) ?? members;
   const isPodiumLarge = width > 1000 && !isLargeText;
@@ -90,6 +93,17 @@ export function ExploreTiles({ totals }: { totals: HomeTotals | undefined }): Re
   return (
     <View style={[styles.tiles, isTwoPane && !isLargeText && styles.tile]}>
       <SectionHeading title={t('tiles.title')} />
+      {failedQueries.length > 0 && (
+        <>
+          <InlineError message={t('common:loadFailure.title')} />
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common:retry')}
+            onPress={() => Promise.all(failedQueries.map(({ reload }) => reload()))}
+          />
+        </>
+      )}
       <View style={[styles.row, styles.pictureRow]}>
         <Tile
           screen="library"

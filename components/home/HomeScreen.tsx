@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
-import { useHomeReading, useHomeTotals, type HomeReading } from '../../hooks/useHomeData';
+import { useHomeReading, type HomeReading } from '../../hooks/useHomeData';
 import { useLayout } from '../../hooks/useLayout';
 import type { QueryResult } from '../../hooks/useServiceQuery';
 import { useLocalHour, useToday } from '../../hooks/useToday';
@@ -82,7 +82,6 @@ function ReadingDetails({
 export function HomeScreen(): ReactElement {
   const { isTwoPane, isWide } = useLayout();
   const query = useHomeReading();
-  const { data: totals } = useHomeTotals();
   const halfStyle = isTwoPane && !isWide && styles.half;
   const details = query.data && <ReadingDetails reading={query.data} />;
   const isHomeReady = query.data !== undefined;
@@ -103,7 +102,7 @@ export function HomeScreen(): ReactElement {
             <StreakCard />
           </View>
           <View style={isWide ? styles.grow : halfStyle}>
-            <ExploreTiles totals={totals} />
+            <ExploreTiles />
           </View>
         </View>
       </View>

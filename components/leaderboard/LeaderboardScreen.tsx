@@ -2,10 +2,11 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
-import { useHasPainted } from '../../hooks/afterPaint';
+import { useHasScreenPainted } from '../../hooks/afterPaint';
 import { useAchievements, useMemberScores } from '../../hooks/useLeaderboard';
+import type { QueryResult } from '../../hooks/useServiceQuery';
 import { rankMembers } from '../../rules/leaderboard';
-import type { LeaderboardPeriod, MemberScore } from '../../types/achievements';
+import type { AchievementStatus, LeaderboardPeriod, MemberScore } from '../../types/achievements';
 import { AchievementSections } from '../achievements/AchievementSections';
 import { NextAchievement } from '../achievements/NextAchievement';
 import { ChoicePill } from '../ui/Pill';
@@ -43,33 +44,36 @@ const Ranking = memo(function Ranking({ scores }: { scores: MemberScore[] }): Re
   );
 });
 
+/** The badges are most of the screen's views and lie below the rest, so they are not preloaded. */
+function FamilyBadges({ query }: { query: QueryResult<AchievementStatus[]> }): ReactElement | null {
+  return useHasScreenPainted() ? <AchievementSections query={query} memberId={null} /> : null;
+}
+
 export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: scores, hasError, reload } = useMemberScores();
   const achievements = useAchievements();
-  // The badges are most of the screen's views, and lie below the rest.
-  const areBadgesShown = useHasPainted();
   const header = <TitleBar title={t('screens.leaderboard')} onBack={navigateBack} />;
   if (hasError) {
     return (
-      <Screen header={header}>
+      <Screen hasTabBar header={header}>
         <ErrorMessage onRetry={reload} />
       </Screen>
     );
   }
   return (
-    <Screen header={header}>
+    <Screen hasTabBar header={header}>
       <TwoPane
         startFraction={0.56}
         start={scores ? <Ranking scores={scores} /> : <Skeleton height={300} count={2} radius={radii.lg} />}
         end={
           <>
             <StreakOverview />
-            {areBadgesShown && <NextAchievement achievements={achievements.data ?? []} />}
+            <NextAchievement achievements={achievements.data ?? []} />
           </>
         }
       />
-      {areBadgesShown && <AchievementSections query={achievements} memberId={null} />}
+      <FamilyBadges query={achievements} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,11 +27,12 @@ const VELVET_GRADIENT = [illuminationColors.velvetHighlight, illuminationColors.
 function Step({ step: { rank, points, members }, index }: { step: PodiumStep; index: number }): ReactElement {
   const { t } = useTranslation('leaderboard');
   const formatMemberLabel = useMemberLabel();
+  const isScreenFocused = useIsFocused();
   const isFirst = rank === 1;
   const textColor = isFirst ? colors.night : colors.nightText;
   const names = members.length > 2 ? [t('sharedStep', { count: members.length })] : members.map(formatMemberLabel);
   return (
-    <Entrance delayMs={index * 60} style={styles.step}>
+    <Entrance isPaused={!isScreenFocused} delayMs={index * 60} style={styles.step}>
       {isFirst && <Icon name="star" size={20} color={colors.gold} />}
       <View style={styles.avatars}>
         {members.slice(0, MAX_STEP_AVATAR_COUNT).map((member) => (

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { ANNOUNCED_LIVE_REGION, useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useDaysRead } from '../../hooks/useLeaderboard';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { buildCalendarMonth, getDayOfMonth } from '../../rules/calendar';
-import type { LocalDate } from '../../types/records';
+import type { Family, LocalDate } from '../../types/records';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -28,12 +28,21 @@ function Day({ date, isRead, isToday }: { date: LocalDate; isRead: boolean; isTo
   return <View style={[styles.day, isRead && styles.readDay, isToday && styles.today]}>{label}</View>;
 }
 
-export function ReadingCalendar({ today }: { today: LocalDate }): ReactElement {
+export function ReadingCalendar({ family, today }: { family: Family; today: LocalDate }): ReactElement {
   const { t } = useTranslation(['leaderboard', 'common']);
   const { formatMonth } = useDateFormat();
   const [monthOffset, setMonthOffset] = useState(0);
-  const { firstDate, weeks } = buildCalendarMonth(today, monthOffset);
-  const { data: daysRead, hasError, reload } = useDaysRead(monthOffset);
+  const { firstDate, lastDate, weeks } = buildCalendarMonth(today, monthOffset);
+  const {
+    data: daysRead,
+    hasError,
+    reload,
+  } = useServiceQuery({
+    key: [family.id, firstDate],
+    topics: ['progress'],
+    urgentTopics: ['progress'],
+    load: ({ progress }) => progress.listDaysRead(family.id, firstDate, lastDate),
+  });
   const month = formatMonth(firstDate);
   useChangeAnnouncement(month);
   if (hasError) return <ErrorMessage onRetry={reload} />;

@@ -41,7 +41,7 @@ export function StreakOverview(): ReactElement {
           label={t('streak.longest')}
         />
       </View>
-      <ReadingCalendar today={today} />
+      <ReadingCalendar family={family} today={today} />
     </Section>
   );
 }

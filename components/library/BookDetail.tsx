@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useHasScreenPainted } from '../../hooks/afterPaint';
 import type { LibraryProgress } from '../../hooks/useLibraryProgress';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { BookPack, ChapterSummary } from '../../types/library';
@@ -26,6 +27,8 @@ export function BookDetail({ book, progress, targetChapter }: BookDetailProps): 
   const { t } = useTranslation('library');
   const listRef = useRef<FlatList<ChapterSummary>>(null);
   const hasScrolled = useRef(false);
+  // Rows beyond the viewport would slow both the preload of this tab and its first frame.
+  const hasPainted = useHasScreenPainted();
   const isInstalled = book.status === 'installed';
   const {
     data: chapters = [],
@@ -73,6 +76,7 @@ export function BookDetail({ book, progress, targetChapter }: BookDetailProps): 
       keyExtractor={({ chapter }) => String(chapter)}
       renderItem={renderChapter}
       initialNumToRender={targetIndex + INITIAL_ROW_COUNT}
+      windowSize={hasPainted ? undefined : 1}
       onContentSizeChange={scrollToTarget}
       onScrollToIndexFailed={retryScroll}
       showsVerticalScrollIndicator={false}

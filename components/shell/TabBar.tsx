@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -16,9 +16,35 @@ export const TAB_DEFINITIONS = [
   { routeName: 'games', labelKey: 'games', icon: 'dice' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+type TabProps = (typeof TAB_DEFINITIONS)[number] & { isSelected: boolean; onSelect: (routeName: string) => void };
+
+// Every navigation renders the bar again, more than once.
+const Tab = memo(function Tab({ routeName, labelKey, icon, isSelected, onSelect }: TabProps): ReactElement {
   const { t } = useTranslation();
   const { isTwoPane } = useLayout();
+  const color = isSelected ? colors.accent : colors.secondaryText;
+  const label = t(`screens.${labelKey}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      allowRepeat
+      onPress={() => onSelect(routeName)}
+      style={[styles.tab, isTwoPane ? styles.wideTab : styles.narrowTab, isTwoPane && isSelected && styles.selected]}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+      <AppText variant="label" color={color} maxScale={isTwoPane ? 1.3 : 1.2} style={!isTwoPane && styles.narrowLabel}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  // A screen without a tab of its own belongs to Home.
+  const selectedTab =
+    TAB_DEFINITIONS.find(({ routeName }) => routeName === state.routes[state.index].name) ?? TAB_DEFINITIONS[0];
   const safeAreaStyle = {
     paddingBottom: Math.max(insets.bottom, spacing.xs),
     paddingLeft: insets.left,
@@ -27,36 +53,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View role="tablist" style={[styles.bar, safeAreaStyle]}>
-      {TAB_DEFINITIONS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index].name === routeName;
-        const color = isSelected ? colors.accent : colors.secondaryText;
-        const label = t(`screens.${labelKey}`);
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            allowRepeat
-            onPress={() => navigation.navigate(routeName)}
-            style={[
-              styles.tab,
-              isTwoPane ? styles.wideTab : styles.narrowTab,
-              isTwoPane && isSelected && styles.selected,
-            ]}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText
-              variant="label"
-              color={color}
-              maxScale={isTwoPane ? 1.3 : 1.2}
-              style={!isTwoPane && styles.narrowLabel}
-            >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {TAB_DEFINITIONS.map((tab) => (
+        <Tab key={tab.routeName} {...tab} isSelected={tab === selectedTab} onSelect={navigation.navigate} />
+      ))}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { NearbyLine } from './NearbyLine';
 import { SceneBreak } from './SceneBreak';
 
 const PAST_LINE_COUNT = 2;
-const COMING_LINE_COUNT = 5;
+const COMING_LINE_COUNTS = { withPastLines: 5, withoutPastLines: 8 };
 const TABLET_PAGE_SIZE = 500;
 /** The fractions of the page's height that past lines, and the chapter's opening, take above the current line. */
 const PAST_LINES_FRACTION = 0.24;
@@ -96,7 +96,7 @@ export function ScriptLines({ position, size, maxHeight, hasPastLines, onShow }:
       {hasSceneBreak && <SceneBreak nextScene={scenes[lines[position + 1].sceneIndex]} />}
       <View style={styles.comingSpace}>
         <View aria-hidden style={styles.comingLines}>
-          {renderNearbyLines(position + 1, COMING_LINE_COUNT)}
+          {renderNearbyLines(position + 1, COMING_LINE_COUNTS[hasPastLines ? 'withPastLines' : 'withoutPastLines'])}
         </View>
         <EdgeFade edge="bottom" />
       </View>

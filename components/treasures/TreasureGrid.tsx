@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, spacing } from '../../constants/theme';
+import { useHasScreenPainted } from '../../hooks/afterPaint';
 import { useBookTitleLookup } from '../../hooks/useBookTitle';
 import { useLayout } from '../../hooks/useLayout';
 import { buildTreasureRows, type TreasureEntry, type TreasureRow } from '../../rules/treasureCollection';
@@ -67,6 +68,7 @@ export function TreasureGrid({ entries, width, selectedId, header, onSelect }: T
   const { t } = useTranslation('treasures');
   const { isTablet, textScale } = useLayout();
   const getBookTitle = useBookTitleLookup();
+  const hasPainted = useHasScreenPainted();
   const minTileWidth = MIN_TILE_WIDTHS[isTablet ? 'tablet' : 'phone'] * Math.sqrt(Math.max(1, textScale));
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / minTileWidth));
   const rows = useMemo(() => buildTreasureRows(entries, columnCount), [columnCount, entries]);
@@ -104,7 +106,7 @@ export function TreasureGrid({ entries, width, selectedId, header, onSelect }: T
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={hasPainted ? 5 : 1}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       showsVerticalScrollIndicator={false}

@@ -62,3 +62,9 @@ test('Continue is never shown for a reading that has just been finished', async 
   await expect(page.getByRole('heading', { name: 'Tannous' })).toBeVisible();
   await expect(getButton(page, 'Continue')).toHaveCount(0);
 });
+
+test('the tiles report a failed read', async ({ page }) => {
+  await launchApp(page, { sample: 'new', readFault: { table: 'unlocks', outcome: 'rejected' } });
+  await expect(page.getByRole('alert')).toContainText('This didn’t load');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+});

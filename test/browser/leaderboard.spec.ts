@@ -36,3 +36,17 @@ test('the Curtain celebrates new achievements', async ({ page }) => {
   await closeCurtain(page);
   await expect(page.getByTestId('curtain')).toContainText('First chapter');
 });
+
+test('the Leaderboard shows the points of a chapter that was read while it was hidden', async ({ page }) => {
+  await launchApp(page, { ...buildStageLaunch('RUT', 1, 30), path: '/leaderboard' });
+  const total = page.getByRole('heading', { name: /points together/ });
+  await expect(total).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Continue').click();
+  await advanceToLastLine(page);
+  const resultTexts = await page.getByTestId('reader-result').allTextContents();
+  const expectedTotal = resultTexts.reduce((sum, text) => sum + Number(/\+(\d+)/.exec(text)[1]), 0);
+  await getButton(page, 'Home').click();
+  await page.getByRole('link', { name: 'Leaderboard' }).click();
+  expect(parseInt(await total.textContent())).toBe(expectedTotal);
+});

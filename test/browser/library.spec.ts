@@ -4,6 +4,7 @@ import {
   expectNoSeriousAxeViolations,
   getButton,
   launchApp,
+  openTab,
   test,
   VIEWPORTS,
 } from './support/app';
@@ -70,4 +71,11 @@ test('a chapter leads to Role Assignment', async ({ page }) => {
   await expectNoSeriousAxeViolations(page);
   await getButton(page, /^Chapter 3,/).click();
   await expect(page).toHaveURL('/cast/RUT/3');
+});
+
+test('the chapter list fills without further input once its tab is shown', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tabletLandscape);
+  await launchApp(page, { sample: 'new' });
+  await openTab(page, 'Library');
+  await expect(getButton(page, /^Chapter 50,/)).toBeAttached();
 });

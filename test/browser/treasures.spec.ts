@@ -14,7 +14,7 @@ const getShowcaseTitle = (page) => getShowcase(page).getByRole('heading');
 
 test('a new family sees an invitation, and a total that covers uninstalled books', async ({ page }) => {
   await launchApp(page, { sample: 'new', path: '/treasures' });
-  await expect(page.getByText(`0 / ${treasureCount}`)).toBeVisible();
+  await expect(page.getByRole('status').getByText(`0 / ${treasureCount}`)).toBeVisible();
   await expectNoSeriousAxeViolations(page);
   await getButton(page, 'Choose a chapter').click();
   await expect(page).toHaveURL('/library');

@@ -5,8 +5,11 @@ import { TabScene } from '../../../components/shell/TabScene';
 import { FocusScope } from '../../../components/ui/FocusScope';
 import { usePreloadedTabCount } from '../../../hooks/usePreloadedTabCount';
 
+// The Leaderboard has no tab of its own. It is in this navigator so that it is preloaded too.
+const ROUTE_NAMES = [...TAB_DEFINITIONS.map(({ routeName }) => routeName), 'leaderboard'];
+
 export default function TabsLayout(): ReactElement {
-  const preloadedTabCount = usePreloadedTabCount(TAB_DEFINITIONS.length);
+  const preloadedTabCount = usePreloadedTabCount(ROUTE_NAMES.length);
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
@@ -17,7 +20,7 @@ export default function TabsLayout(): ReactElement {
       )}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {TAB_DEFINITIONS.map(({ routeName }, index) => (
+      {ROUTE_NAMES.map((routeName, index) => (
         <Tabs.Screen key={routeName} name={routeName} options={{ lazy: index >= preloadedTabCount }} />
       ))}
     </Tabs>
