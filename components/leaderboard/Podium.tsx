@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, illuminationColors, radii, spacing } from '../../constants/theme';
-import { returnHome } from '../../hooks/navigation';
 import { sumBy } from '../../rules/collections';
 import { useMemberLabel } from '../../hooks/useMemberLabel';
 import { listEarlyReaders, listPodiumSteps, type PodiumStep } from '../../rules/leaderboard';
@@ -15,6 +14,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Entrance } from '../ui/motion';
 import { NightSky } from '../ui/NightSky';
+import { navigateBack } from '../ui/TitleBar';
 
 const TOP_STEP_HEIGHT = 92;
 /** The same small drop for every step, whatever the gap in points. */
@@ -108,7 +108,7 @@ export function Podium({ standings, period }: { standings: Standing[]; period: L
           <AppText color={colors.nightText} align="center">
             {t('emptyMessage')}
           </AppText>
-          <Button label={t('emptyAction')} onPress={returnHome} />
+          <Button label={t('emptyAction')} onPress={navigateBack} />
         </View>
       )}
       <View style={styles.floor}>

@@ -50,3 +50,10 @@ test('the Leaderboard shows the points of a chapter that was read while it was h
   await page.getByRole('link', { name: 'Leaderboard' }).click();
   expect(parseInt(await total.textContent())).toBe(expectedTotal);
 });
+
+test('an empty Leaderboard leads Home to read', async ({ page }) => {
+  await launchApp(page, { sample: 'new' });
+  await page.getByRole('link', { name: 'Leaderboard' }).click();
+  await getButton(page, 'Read a chapter').click();
+  await expect(getButton(page, 'Start reading')).toBeVisible();
+});
