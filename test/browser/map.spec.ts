@@ -160,3 +160,22 @@ test('only a journey with found stops is drawn', async ({ page }) => {
   await expect(page.getByTestId('journey-ruth')).toBeVisible();
   await expect(page.getByTestId('journey-abraham')).toHaveCount(0);
 });
+
+test('a pinch opens a cluster once the fingers lift', async ({ page }) => {
+  await launchApp(page, { sample: 'new', path: '/map' });
+  const cluster = getButton(page, /^\d+ undiscovered places/i).first();
+  const clusterName = await cluster.getAttribute('aria-label');
+  const { x, y } = await cluster.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x, y: y + offset })),
+    });
+
+  await sendTouches('touchStart', [-40, 40]);
+  for (let spread = 50; spread <= 160; spread += 10) await sendTouches('touchMove', [-spread, spread]);
+  await sendTouches('touchEnd', []);
+
+  await expect(getButton(page, clusterName)).toHaveCount(0);
+});
