@@ -22,7 +22,7 @@ import { getZoomStepIndex } from '../rules/map/markers';
 import type { Bounds, Camera, Position } from '../types/map';
 import type { Size } from '../types/size';
 
-/** What React renders. It changes only when the camera leaves `bounds` or the zoom step of `scale`. */
+/** What React renders. It changes when a pan leaves `bounds`, or a zoom ends outside the zoom step of `scale`. */
 export interface RenderWindow {
   bounds: Bounds;
   scale: number;

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLayout } from '../../hooks/useLayout';
 import { useLibraryProgress } from '../../hooks/useLibraryProgress';
+import { useScrollToSelection } from '../../hooks/useScrollToSelection';
 import { useBooks } from '../../hooks/useServiceSnapshot';
 import type { BookPack } from '../../types/library';
 import { Screen } from '../ui/Screen';
@@ -34,6 +35,7 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
   const currentBook = progress && (books.find((book) => book.bookId === progress.nextChapter?.bookId) ?? books[0]);
   const selectedBook = requestedBook ?? (isTwoPane ? currentBook : undefined);
   const isDetailOnly = !isTwoPane && selectedBook !== undefined;
+  const { scrollViewRef, recordOffset, recordPress } = useScrollToSelection(selectedBook?.bookId);
   useHardwareBack(isDetailOnly ? closeBook : undefined);
 
   function renderDetail(book: BookPack | undefined): ReactElement {
@@ -65,16 +67,20 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
   }
 
   const bookList = (
-    <ScrollView contentContainerStyle={styles.books} showsVerticalScrollIndicator={false}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.books} showsVerticalScrollIndicator={false}>
       {hasError && !isTwoPane && <ErrorMessage onRetry={reload} />}
       {books.map((book) => (
-        <BookCard
-          key={book.bookId}
-          book={book}
-          readCount={progress?.readChapters.filter((read) => read.bookId === book.bookId).length ?? 0}
-          isSelected={book === selectedBook}
-          onPress={() => selectBook(book.bookId)}
-        />
+        <View key={book.bookId} onLayout={({ nativeEvent }) => recordOffset(book.bookId, nativeEvent.layout.y)}>
+          <BookCard
+            book={book}
+            readCount={progress?.readChapters.filter((read) => read.bookId === book.bookId).length ?? 0}
+            isSelected={book === selectedBook}
+            onPress={() => {
+              recordPress(book.bookId);
+              selectBook(book.bookId);
+            }}
+          />
+        </View>
       ))}
       <CatalogActions books={books} />
     </ScrollView>

@@ -67,7 +67,7 @@ export function MapCanvas({
     [places, stepIndex, labelScale, featuredPlaceId],
   );
   const markerBounds = expandBounds(renderWindow.bounds, DRAWING_SIZE / renderWindow.scale);
-  // A fast zoom-out outruns the next layout, so the labels fade before they can overlap.
+  // A zoom-out keeps its layout until it ends, so the labels fade before they can overlap.
   const layoutScale = ZOOM_STEPS[stepIndex];
   const labelOpacity = useDerivedValue(() =>
     interpolate(camera.get().scale / layoutScale, [LABEL_FADE_FRACTION, 1], [0, 1], 'clamp'),

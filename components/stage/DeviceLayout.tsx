@@ -64,7 +64,7 @@ function PortraitPage({ thickness, isPromptBook, hasSmallPicture }: FramedPagePr
         <ScriptPage hasPastLines={!isPromptBook} picture={picture} pictureHeight={pictureHeight} />
       </IlluminatedFrame>
       <View style={[styles.toastArea, { top: thickness + visibleHeight - MIN_PICTURE_HEIGHT }]}>
-        <UnlockToast />
+        <UnlockToast isCompact={visibleHeight < MIN_PICTURE_HEIGHT / 2} />
       </View>
     </>
   );

@@ -8,12 +8,16 @@ import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 /** One slot holds the even positions, and the other the odd ones. */
 type Parity = 0 | 1;
 
+function getParity(position: number): Parity {
+  return position % 2 === 0 ? 0 : 1;
+}
+
 const SlotParityContext = createContext<Parity | null>(null);
 
 /** False inside the hidden slot of a `LineBuffer`. */
 export function useIsLineShown(): boolean {
   const parity = use(SlotParityContext);
-  return useLiveReading(({ position }) => parity === null || position % 2 === parity);
+  return useLiveReading(({ position }) => parity === null || getParity(position) === parity);
 }
 
 /** Wraps a line's controls, and keeps those of the hidden line out of a browser's tab order. */
@@ -33,7 +37,7 @@ type LineSlotProps = LineBufferProps & Pick<ViewProps, 'onLayout'> & { parity: P
 function LineSlot({ parity, renderLine, minHeight, onLayout }: LineSlotProps): ReactElement {
   const position = useLiveReading((state) => state.position);
   const lineCount = useLiveReading(({ script }) => script.lines.length);
-  const isShown = position % 2 === parity;
+  const isShown = getParity(position) === parity;
   const [renderedPosition, setRenderedPosition] = useState(isShown ? position : null);
   if (isShown && renderedPosition !== position) setRenderedPosition(position);
 
@@ -69,7 +73,7 @@ function LineSlot({ parity, renderLine, minHeight, onLayout }: LineSlotProps): R
 export function LineBuffer(props: LineBufferProps): ReactElement {
   const [evenSize, handleEvenLayout] = useMeasuredSize();
   const [oddSize, handleOddLayout] = useMeasuredSize();
-  const height = useLiveReading(({ position }) => (position % 2 === 0 ? evenSize : oddSize)?.height);
+  const height = useLiveReading(({ position }) => [evenSize, oddSize][getParity(position)]?.height);
   return (
     <View style={[styles.buffer, { height, minHeight: props.minHeight }]}>
       <LineSlot parity={0} onLayout={handleEvenLayout} {...props} />

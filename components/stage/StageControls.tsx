@@ -15,17 +15,20 @@ import { PreviousLineButton } from './StageButtons';
 
 const CONTROL_HEIGHTS = { regular: 56, large: 80 };
 const LATER_READER_COUNT = 4;
+/** On a narrower phone, the reader's name needs the avatar's width. */
+const MIN_AVATAR_SCREEN_WIDTH = 380;
 
 function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { position: number }): ReactElement {
   const { t } = useTranslation('stage');
-  const { isLargeText } = useLayout();
+  const { isLargeText, width } = useLayout();
   const { lines } = useLiveReading((state) => state.script);
   const nextLine = lines.at(position + 1);
+  const hasAvatar = isTablet || (!isLargeText && width >= MIN_AVATAR_SCREEN_WIDTH);
   const hasSpareWidth = isTablet && !isLarge && !isLargeText;
   const laterLines = hasSpareWidth ? lines.slice(position + 2, position + 2 + LATER_READER_COUNT) : [];
   return (
     <View testID="up-next" style={styles.readers}>
-      {(isTablet || !isLargeText) && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
+      {hasAvatar && <SpeakerAvatar readers={nextLine?.readers} size={40} />}
       <View style={styles.stripText}>
         <AppText variant="caption" maxScale={1.1}>
           {t('upNext')}

@@ -13,12 +13,12 @@ const MAX_OTHER_NAME_COUNT = 2;
 interface UnlockToastProps {
   /** Sizes the toast for the TV. */
   fixedScale?: number;
-  /** Leaves out the picture, which would squeeze the text into a column. */
-  isNarrow?: boolean;
+  /** Leaves out the picture, for a space that is narrow or short. */
+  isCompact?: boolean;
 }
 
 /** One toast for every recent find. Mount it over the picture, never the script. */
-export function UnlockToast({ fixedScale, isNarrow }: UnlockToastProps): ReactElement | null {
+export function UnlockToast({ fixedScale, isCompact }: UnlockToastProps): ReactElement | null {
   const { t } = useTranslation('stage');
   const finds = useLiveReading((state) => state.toastFinds);
   const { dismissToast } = useLiveActions();
@@ -39,13 +39,13 @@ export function UnlockToast({ fixedScale, isNarrow }: UnlockToastProps): ReactEl
   const toastStyle = {
     gap: spacing.sm * scale,
     padding: 6 * scale,
-    paddingRight: (isNarrow ? 6 : spacing.lg) * scale,
-    borderRadius: (isNarrow ? radii.sm : 28) * scale,
+    paddingRight: (isCompact ? 6 : spacing.lg) * scale,
+    borderRadius: (isCompact ? radii.sm : 28) * scale,
     borderWidth: 1.5 * scale,
   };
   return (
     <Entrance key={find.itemId} effect="zoom" role="alert" testID="unlock-toast" style={[styles.toast, toastStyle]}>
-      {!isNarrow && (
+      {!isCompact && (
         <FindPicture
           find={find}
           iconSize={22 * scale}

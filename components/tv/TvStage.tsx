@@ -48,7 +48,7 @@ export function TvStage(revealProps: RevealProps): ReactElement {
           <View style={[styles.picture, paddingStyle]}>
             <ScenePicture hasDrift />
             <View style={styles.toastArea}>
-              <UnlockToast fixedScale={overlayScale} isNarrow={width < NARROW_STAGE_WIDTH} />
+              <UnlockToast fixedScale={overlayScale} isCompact={width < NARROW_STAGE_WIDTH} />
             </View>
             <CurrentEcho fixedScale={overlayScale * ECHO_ENLARGEMENT} />
           </View>

@@ -79,3 +79,9 @@ test('the chapter list fills without further input once its tab is shown', async
   await openTab(page, 'Library');
   await expect(getButton(page, /^Chapter 50,/)).toBeAttached();
 });
+
+test('a tablet scrolls its book list to the selected book', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tabletLandscape);
+  await launchApp(page, { sample: 'new', path: '/library?bookId=RUT' });
+  await expect(page.getByTestId('book-RUT')).toBeInViewport({ ratio: 1 });
+});
