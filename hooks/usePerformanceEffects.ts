@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useLiveActions, useLiveReadingStore } from '../providers/liveReadingStore';
+import { selectCurrentLine, useLiveActions, useLiveReadingStore } from '../providers/liveReadingStore';
 import { useServices } from '../providers/ServicesContext';
 import { reportWriteFailure } from '../providers/writeFailureStore';
+import { scheduleAfterPaint } from './afterPaint';
 import { useScreenAwake } from './useScreenAwake';
 
 /** Holds the screen awake while it is focused, and pauses the reading however the screen is left. */
@@ -11,6 +12,18 @@ export function useReadingLifecycle(): void {
   const { pauseReading } = useLiveActions();
   useScreenAwake();
   useFocusEffect(useCallback(() => () => void pauseReading(), [pauseReading]));
+}
+
+/** Tells the store when the first line, and then each new line, has been painted. */
+export function usePaintTracking(): void {
+  const store = useLiveReadingStore();
+  const { recordPaint } = useLiveActions();
+  useEffect(() => {
+    scheduleAfterPaint(recordPaint);
+    return store.subscribe((state, previousState) => {
+      if (selectCurrentLine(state) !== selectCurrentLine(previousState)) scheduleAfterPaint(recordPaint);
+    });
+  }, [recordPaint, store]);
 }
 
 /** A connect is not saved, or a reading resumed without its TV would open in the split layout. */

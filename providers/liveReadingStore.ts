@@ -1,5 +1,12 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import {
+  createLineSlots,
+  preloadPosition,
+  showPosition,
+  type LineSlots,
+  type SlotIndex,
+} from '../rules/stage/lineSlots';
 import { buildStageScript, hasSameReaders } from '../rules/stage/stageScript';
 import { hasErrorCode } from '../services/serviceError';
 import type { CastSetup, CurtainSummary, Find, LineResult, Reading } from '../types/reading';
@@ -12,6 +19,8 @@ export interface LiveReadingActions {
   moveForward(): void;
   /** While the curtain is closed, opens it. */
   moveBackward(): void;
+  /** Call it once the current line is on screen. It updates `painted` and preloads the next line. */
+  recordPaint(): void;
   /** The host's choice, which the session remembers. */
   setTvMode(isTvMode: boolean): Promise<void>;
   recastReading(setup: CastSetup): Promise<void>;
@@ -27,6 +36,9 @@ export interface LiveReadingState {
   script: StageScript;
   /** The index of the current line in `script.lines`. */
   position: number;
+  slots: LineSlots;
+  /** Follows `position` and `slots` once a move is on screen. Whatever can wait for that frame reads this instead. */
+  painted: { position: number; slotIndex: SlotIndex };
   /** The position at which the screen opened. */
   initialPosition: number;
   summary: CurtainSummary | null;
@@ -62,7 +74,11 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
     }
 
     function replaceReading(reading: Reading & LineResult): void {
-      set(deriveScriptState(reading));
+      const scriptState = deriveScriptState(reading);
+      const { position } = scriptState;
+      // The hidden slot's position may not exist in the new script.
+      const slots = showPosition(preloadPosition(get().slots, null), position);
+      set({ ...scriptState, slots, painted: { position, slotIndex: slots.shownIndex } });
       applyResult(reading);
     }
 
@@ -93,8 +109,8 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
     }
 
     function moveToPosition(position: number): void {
-      const { script, position: previousPosition } = get();
-      set({ position });
+      const { script, slots, position: previousPosition } = get();
+      set({ position, slots: showPosition(slots, position) });
       if (!hasSameReaders(script.lines[previousPosition], script.lines[position])) services.playHaptic('light');
       queuePositionWrite();
     }
@@ -110,6 +126,11 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
         const { position, isCurtainClosed } = get();
         if (isCurtainClosed) set({ isCurtainClosed: false });
         else if (position > 0) moveToPosition(position - 1);
+      },
+      recordPaint() {
+        const { script, position, slots } = get();
+        const nextPosition = position + 1 < script.lines.length ? position + 1 : null;
+        set({ painted: { position, slotIndex: slots.shownIndex }, slots: preloadPosition(slots, nextPosition) });
       },
       setTvMode(isTvMode) {
         set({ isTvMode });
@@ -137,6 +158,8 @@ export function createLiveReadingStore(services: Services, opened: Reading & Lin
     const scriptState = deriveScriptState(opened);
     return {
       ...scriptState,
+      slots: createLineSlots(scriptState.position),
+      painted: { position: scriptState.position, slotIndex: 0 },
       initialPosition: scriptState.position,
       toastFinds: opened.finds,
       isCurtainClosed: false,
@@ -150,13 +173,12 @@ export function selectCurrentLine({ script, position }: LiveReadingState): Stage
   return script.lines[position];
 }
 
-export function selectSceneIndex(state: LiveReadingState): number {
-  return selectCurrentLine(state).sceneIndex;
+export function selectPaintedLine({ script, painted }: LiveReadingState): StageLine {
+  return script.lines[painted.position];
 }
 
-/** In (0, 1]. */
-export function selectProgress({ script, position }: LiveReadingState): number {
-  return (position + 1) / script.lines.length;
+export function selectPaintedSceneIndex(state: LiveReadingState): number {
+  return selectPaintedLine(state).sceneIndex;
 }
 
 /** True on the first line, and on the line at which an unfinished reading resumed. */

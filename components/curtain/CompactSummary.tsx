@@ -19,7 +19,9 @@ const MAX_SCALE = 1.15;
 
 /** The summary, while the last line of a completed chapter is current. */
 export function useCompactSummary(): CurtainSummary | null {
-  return useLiveReading(({ script, position, summary }) => (position === script.lines.length - 1 ? summary : null));
+  return useLiveReading(({ script, painted, summary }) =>
+    painted.position === script.lines.length - 1 ? summary : null,
+  );
 }
 
 export function CompactSummary({ summary }: { summary: CurtainSummary }): ReactElement {

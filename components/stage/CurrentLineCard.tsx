@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { applyAlpha, colors, fonts, radii, sizes, spacing } from '../../constants/theme';
+import { applyAlpha, colors, fonts, radii, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import {
   CARD_RULE_WIDTH,
@@ -12,20 +12,16 @@ import {
 } from '../../rules/stage/cardLayout';
 import type { StageLine } from '../../types/stage';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { DefinitionChip } from './DefinitionChip';
 import { EchoBubble } from './EchoBubble';
-import { LineControls } from './LineBuffer';
 import { CueText, LineHeading, LineMark } from './LineHeading';
 import { formatNames, formatReaders, getLineColor } from './lineLabels';
-import { useOpenOverlay } from './overlayContext';
 import { CurrentLineText } from './ScriptureText';
 
 /** `fitCardLine` measures these same rows, so the two must change together. */
 export function CurrentLineCard({ line, space }: { line: StageLine; space: CardSpace }): ReactElement {
   const { t } = useTranslation('stage');
   const { textScale } = useLayout();
-  const openOverlay = useOpenOverlay();
   const color = getLineColor(line);
   const detailSize = getDetailFontSize(space.width);
   const text: CardText = {
@@ -63,24 +59,13 @@ export function CurrentLineCard({ line, space }: { line: StageLine; space: CardS
           ))}
         </View>
       )}
-      <EchoBubble key={line.lineIndex} line={line} />
+      {line.echo && <EchoBubble key={line.lineIndex} line={line} echo={line.echo} />}
       {line.definitions.length > 0 && (
-        <LineControls style={styles.chips}>
+        <View key={`definitions-${line.lineIndex}`} style={styles.chips}>
           {line.definitions.map((entry) => (
-            <Touchable
-              key={entry.word}
-              feedback="highlight"
-              aria-label={t('define', { word: entry.word })}
-              onPress={() => openOverlay({ kind: 'definition', entry })}
-              style={styles.chip}
-            >
-              <Icon name="help-circle" size={20} color={colors.goldText} />
-              <AppText variant="label" maxScale={1.5} style={styles.chipLabel}>
-                {entry.word}
-              </AppText>
-            </Touchable>
+            <DefinitionChip key={entry.word} entry={entry} />
           ))}
-        </LineControls>
+        </View>
       )}
     </View>
   );
@@ -91,18 +76,4 @@ const styles = StyleSheet.create({
   pronunciations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   item: { maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.lg,
-    borderRadius: radii.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  chipLabel: { flexShrink: 1 },
 });

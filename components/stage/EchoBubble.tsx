@@ -5,21 +5,21 @@ import { colors, fonts, radii, spacing } from '../../constants/theme';
 import type { StageLine } from '../../types/stage';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/motion';
-import { useIsLineShown } from './LineBuffer';
+import { useIsLinePainted } from './LineBuffer';
 import { formatParticipants, formatReaders } from './lineLabels';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
 interface EchoBubbleProps {
   line: StageLine;
+  echo: NonNullable<StageLine['echo']>;
   /** Sizes the bubble for the TV. Without it, the text follows the text size setting. */
   fixedScale?: number;
 }
 
 /** The words that a child who cannot read says after the reader, as a speech bubble from the child's avatar. */
-export function EchoBubble({ line, fixedScale }: EchoBubbleProps): ReactElement | null {
+export function EchoBubble({ line, echo, fixedScale }: EchoBubbleProps): ReactElement {
   const { t } = useTranslation('stage');
-  const isLineShown = useIsLineShown();
-  if (!line.echo) return null;
+  const isLinePainted = useIsLinePainted();
   const scale = fixedScale ?? 1;
   const bubbleStyle = {
     borderRadius: radii.lg * scale,
@@ -28,14 +28,14 @@ export function EchoBubble({ line, fixedScale }: EchoBubbleProps): ReactElement 
     paddingVertical: spacing.sm * scale,
   };
   return (
-    <Entrance effect="zoom" isPaused={!isLineShown} style={[styles.row, { gap: spacing.xs * scale }]}>
-      <SpeakerAvatar readers={line.echo.readers} size={40 * scale} />
+    <Entrance effect="zoom" isPaused={!isLinePainted} style={[styles.row, { gap: spacing.xs * scale }]}>
+      <SpeakerAvatar readers={echo.readers} size={40 * scale} />
       <View style={[styles.bubble, bubbleStyle]}>
         <AppText variant="label" color={colors.goldText} fixedScale={fixedScale} maxScale={1.4}>
-          {t('echo', { name: formatParticipants(t, line.echo.readers), reader: formatReaders(t, line) })}
+          {t('echo', { name: formatParticipants(t, echo.readers), reader: formatReaders(t, line) })}
         </AppText>
         <AppText variant="title" fixedScale={fixedScale} style={styles.words}>
-          “{line.echo.text}”
+          “{echo.text}”
         </AppText>
       </View>
     </Entrance>

@@ -1,28 +1,34 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { scheduleAfterPaint } from '../../hooks/afterPaint';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useLiveReading } from '../../providers/liveReadingStore';
+import { useLiveReading, useLiveReadingStore, type LiveReadingState } from '../../providers/liveReadingStore';
+import type { SlotIndex } from '../../rules/stage/lineSlots';
 import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 
-/** One slot holds the even positions, and the other the odd ones. */
-type Parity = 0 | 1;
+const SlotIndexContext = createContext<SlotIndex | null>(null);
 
-function getParity(position: number): Parity {
-  return position % 2 === 0 ? 0 : 1;
+/** False inside the hidden slot of a `LineBuffer`, until the swap that shows it is painted. */
+export function useIsLinePainted(): boolean {
+  const slotIndex = use(SlotIndexContext);
+  return useLiveReading(({ painted }) => slotIndex === null || slotIndex === painted.slotIndex);
 }
 
-const SlotParityContext = createContext<Parity | null>(null);
-
-/** False inside the hidden slot of a `LineBuffer`. */
-export function useIsLineShown(): boolean {
-  const parity = use(SlotParityContext);
-  return useLiveReading(({ position }) => parity === null || getParity(position) === parity);
+/** The `tabIndex` of a control in a line, which keeps the hidden line out of the tab order. */
+export function useLineTabIndex(): 0 | -1 {
+  return useIsLinePainted() ? 0 : -1;
 }
 
-/** Wraps a line's controls, and keeps those of the hidden line out of a browser's tab order. */
-export function LineControls({ style, ...viewProps }: ViewProps): ReactElement {
-  return <View {...viewProps} style={[style, !useIsLineShown() && styles.hiddenControls]} />;
+/** Follows the store without a render. */
+function useShownSlotIndex(): SharedValue<SlotIndex> {
+  const store = useLiveReadingStore();
+  const shownIndex = useSharedValue(store.getState().slots.shownIndex);
+  useLayoutEffect(() => {
+    const updateShownIndex = ({ slots }: LiveReadingState): void => shownIndex.set(slots.shownIndex);
+    updateShownIndex(store.getState());
+    return store.subscribe(updateShownIndex);
+  }, [shownIndex, store]);
+  return shownIndex;
 }
 
 interface LineBufferProps {
@@ -32,52 +38,44 @@ interface LineBufferProps {
   minHeight: number;
 }
 
-type LineSlotProps = LineBufferProps & Pick<ViewProps, 'onLayout'> & { parity: Parity };
+interface SlotContentProps extends Pick<LineBufferProps, 'renderLine'> {
+  index: SlotIndex;
+}
 
-function LineSlot({ parity, renderLine, minHeight, onLayout }: LineSlotProps): ReactElement {
-  const position = useLiveReading((state) => state.position);
-  const lineCount = useLiveReading(({ script }) => script.lines.length);
-  const isShown = getParity(position) === parity;
-  const [renderedPosition, setRenderedPosition] = useState(isShown ? position : null);
-  if (isShown && renderedPosition !== position) setRenderedPosition(position);
+const SlotContent = memo(function SlotContent({ index, renderLine }: SlotContentProps): ReactElement {
+  const position = useLiveReading(({ slots }) => slots.positions[index]);
+  return <SlotIndexContext value={index}>{position !== null && renderLine(position)}</SlotIndexContext>;
+});
 
-  useEffect(() => {
-    if (!isShown) return scheduleAfterPaint(() => setRenderedPosition(position + 1));
-  }, [isShown, position]);
+interface LineSlotProps extends LineBufferProps, SlotContentProps, Pick<ViewProps, 'onLayout'> {
+  shownIndex: SharedValue<SlotIndex>;
+}
 
-  const content = useMemo(
-    () => (
-      <SlotParityContext value={parity}>
-        {renderedPosition !== null && renderedPosition < lineCount && renderLine(renderedPosition)}
-      </SlotParityContext>
-    ),
-    [lineCount, parity, renderLine, renderedPosition],
-  );
-  // Without `collapsable`, a device could flatten the shown slot and move its children on every swap.
+function LineSlot({ index, shownIndex, renderLine, minHeight, onLayout }: LineSlotProps): ReactElement {
+  const isPainted = useLiveReading(({ painted }) => painted.slotIndex === index);
+  const swapStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: shownIndex.get() === index ? '0%' : '-101%' }],
+  }));
   return (
-    <View
-      aria-hidden={!isShown}
-      collapsable={false}
-      onLayout={onLayout}
-      style={[styles.slot, { minHeight, transform: [{ translateX: isShown ? '0%' : '-101%' }] }]}
-    >
-      {content}
-    </View>
+    <Animated.View aria-hidden={!isPainted} onLayout={onLayout} style={[styles.slot, { minHeight }, swapStyle]}>
+      <SlotContent index={index} renderLine={renderLine} />
+    </Animated.View>
   );
 }
 
 /**
  * A double buffer: while one slot shows the current line, the other renders the next one out of sight. Next then changes
- * two transforms, with no layout. The parent must not render again when the position changes.
+ * two transforms, with no render and no layout. The parent must not render again when the position changes.
  */
 export function LineBuffer(props: LineBufferProps): ReactElement {
-  const [evenSize, handleEvenLayout] = useMeasuredSize();
-  const [oddSize, handleOddLayout] = useMeasuredSize();
-  const height = useLiveReading(({ position }) => [evenSize, oddSize][getParity(position)]?.height);
+  const shownIndex = useShownSlotIndex();
+  const [firstSize, handleFirstLayout] = useMeasuredSize();
+  const [secondSize, handleSecondLayout] = useMeasuredSize();
+  const height = useLiveReading(({ slots }) => [firstSize, secondSize][slots.shownIndex]?.height);
   return (
     <View style={[styles.buffer, { height, minHeight: props.minHeight }]}>
-      <LineSlot parity={0} onLayout={handleEvenLayout} {...props} />
-      <LineSlot parity={1} onLayout={handleOddLayout} {...props} />
+      <LineSlot index={0} shownIndex={shownIndex} onLayout={handleFirstLayout} {...props} />
+      <LineSlot index={1} shownIndex={shownIndex} onLayout={handleSecondLayout} {...props} />
     </View>
   );
 }
@@ -85,5 +83,4 @@ export function LineBuffer(props: LineBufferProps): ReactElement {
 const styles = StyleSheet.create({
   buffer: { overflow: 'hidden' },
   slot: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', ...COMPOSITED_LAYER_STYLE },
-  hiddenControls: { visibility: 'hidden' },
 });

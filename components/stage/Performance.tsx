@@ -5,6 +5,7 @@ import {
   useAutomaticTvMode,
   useLandscapeLock,
   useLineKeys,
+  usePaintTracking,
   useReadingLifecycle,
 } from '../../hooks/usePerformanceEffects';
 import { useLiveReading, useLiveReadingStore } from '../../providers/liveReadingStore';
@@ -30,6 +31,7 @@ export const Performance = memo(function Performance(): ReactElement {
   const closeOverlay = (): void => setOverlay(null);
 
   useReadingLifecycle();
+  usePaintTracking();
   useAutomaticTvMode();
   useLandscapeLock(isSplit);
   useLineKeys(overlay === null);

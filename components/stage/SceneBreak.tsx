@@ -5,14 +5,15 @@ import { colors, spacing } from '../../constants/theme';
 import type { ChapterScene } from '../../types/library';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { LineControls } from './LineBuffer';
+import { useLineTabIndex } from './LineBuffer';
 import { useOpenOverlay } from './overlayContext';
 
 export function SceneBreak({ nextScene }: { nextScene?: ChapterScene }): ReactElement {
   const { t } = useTranslation('stage');
   const openOverlay = useOpenOverlay();
+  const tabIndex = useLineTabIndex();
   return (
-    <LineControls style={styles.row}>
+    <View style={styles.row}>
       <View style={styles.text}>
         <AppText variant="overline" color={colors.goldText} maxScale={1.4}>
           {t('sceneBreak.title')}
@@ -23,8 +24,14 @@ export function SceneBreak({ nextScene }: { nextScene?: ChapterScene }): ReactEl
           </AppText>
         )}
       </View>
-      <Button variant="text" icon="moon" label={t('sceneBreak.stop')} onPress={() => openOverlay({ kind: 'stop' })} />
-    </LineControls>
+      <Button
+        variant="text"
+        icon="moon"
+        label={t('sceneBreak.stop')}
+        tabIndex={tabIndex}
+        onPress={() => openOverlay({ kind: 'stop' })}
+      />
+    </View>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../../constants/theme';
-import { selectSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
+import { selectPaintedSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
 import { RowGroup } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { SceneImage } from '../ui/SceneImage';
@@ -11,7 +11,7 @@ import { Section } from '../ui/Section';
 export function SceneList(): ReactElement {
   const { t } = useTranslation(['stage', 'common']);
   const { chapter, scenes } = useLiveReading((state) => state.script);
-  const currentIndex = useLiveReading(selectSceneIndex);
+  const currentIndex = useLiveReading(selectPaintedSceneIndex);
 
   function formatStatus(sceneIndex: number, count: number): string {
     if (sceneIndex === currentIndex) return t('menu.sceneNow', { count });

@@ -2,8 +2,7 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
-import { useDeferredReading } from '../../hooks/useDeferredReading';
-import { selectSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
+import { selectPaintedSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
 import { useServices } from '../../providers/ServicesContext';
 import type { ChapterScene } from '../../types/library';
 import { FocusedImage } from '../ui/SceneImage';
@@ -46,7 +45,7 @@ function SceneLayer({ bookId, scene, sceneIndex, currentIndex, shownIndex, onRea
  */
 export const ScenePicture = memo(function ScenePicture({ hasDrift }: { hasDrift?: boolean }): ReactElement {
   const { chapter, scenes } = useLiveReading((state) => state.script);
-  const currentIndex = useDeferredReading(selectSceneIndex);
+  const currentIndex = useLiveReading(selectPaintedSceneIndex);
   const isMotionReduced = useReducedMotion();
   const [shownIndex, setShownIndex] = useState(currentIndex);
 

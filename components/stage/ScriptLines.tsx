@@ -3,12 +3,11 @@ import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors, spacing } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { isOpeningPosition, useLiveReading } from '../../providers/liveReadingStore';
+import { isOpeningPosition, useLiveReading, useLiveReadingStore } from '../../providers/liveReadingStore';
 import { isSceneBreak } from '../../rules/stage/stageScript';
 import type { Size } from '../../types/size';
 import { ChapterOpening } from './ChapterOpening';
 import { CurrentLineCard } from './CurrentLineCard';
-import { useIsLineShown } from './LineBuffer';
 import { NearbyLine } from './NearbyLine';
 import { SceneBreak } from './SceneBreak';
 
@@ -39,13 +38,15 @@ interface ScriptLinesProps {
   onShow: (scrollOffset: number) => void;
 }
 
-/** A component of its own, so that showing the line does not render it again. */
-function ScrollAnchor({ offset, onShow }: Pick<ScriptLinesProps, 'onShow'> & { offset: number }): null {
-  const isLineShown = useIsLineShown();
+/** Calls `onShow` whenever the line at `position` becomes current, without rendering it again. */
+function useScrollAnchor(position: number, scrollOffset: number, onShow: ScriptLinesProps['onShow']): void {
+  const store = useLiveReadingStore();
   useEffect(() => {
-    if (isLineShown) onShow(offset);
-  }, [isLineShown, offset, onShow]);
-  return null;
+    if (store.getState().position === position) onShow(scrollOffset);
+    return store.subscribe((state, previousState) => {
+      if (state.position === position && previousState.position !== position) onShow(scrollOffset);
+    });
+  }, [onShow, position, scrollOffset, store]);
 }
 
 /** The line at `position`, between the past and the coming lines. */
@@ -53,6 +54,8 @@ export function ScriptLines({ position, size, maxHeight, hasPastLines, onShow }:
   const script = useLiveReading((state) => state.script);
   const isOpening = useLiveReading((state) => isOpeningPosition(state, position));
   const [openingSize, handleOpeningLayout] = useMeasuredSize();
+  // When the page overflows, the past lines have no height, so only the opening lies above the current line.
+  useScrollAnchor(position, isOpening ? (openingSize?.height ?? 0) : 0, onShow);
   const { lines, scenes } = script;
   const isWide = Math.min(size.width, size.height) >= TABLET_PAGE_SIZE;
   const padding = isWide ? spacing.xl : spacing.sm;
@@ -75,8 +78,6 @@ export function ScriptLines({ position, size, maxHeight, hasPastLines, onShow }:
 
   return (
     <View style={[styles.page, { paddingHorizontal: padding }]}>
-      {/* When the page overflows, the past lines have no height, so only the opening lies above the current line. */}
-      <ScrollAnchor key={position} onShow={onShow} offset={isOpening ? (openingSize?.height ?? 0) : 0} />
       {isOpening && (
         <View onLayout={handleOpeningLayout}>
           <ChapterOpening script={script} position={position} isWide={isWide} />

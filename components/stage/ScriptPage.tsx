@@ -6,6 +6,8 @@ import { LineBuffer } from './LineBuffer';
 import { TapArea } from './LineGestures';
 import { ScriptLines } from './ScriptLines';
 
+const SCROLL_EVENT_INTERVAL_MS = 1000;
+
 interface ScriptPageProps {
   hasPastLines: boolean;
   /** Lies above the lines, and must shrink when the current line needs its space. */
@@ -18,9 +20,11 @@ export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptP
   const [size, handleLayout] = useMeasuredSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const lineOffset = useRef(0);
+  const hasScrolled = useRef(false);
   const scrollToLine = useCallback((offset: number) => {
     lineOffset.current = offset;
-    scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+    // Most pages never scroll, and a scroll command would delay each of their lines.
+    if (offset > 0 || hasScrolled.current) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
   }, []);
 
   return (
@@ -31,6 +35,8 @@ export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptP
           ref={scrollViewRef}
           tabIndex={0}
           alwaysBounceVertical={false}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={() => (hasScrolled.current = true)}
           onContentSizeChange={() => scrollToLine(lineOffset.current)}
           testID="script-page"
           style={[styles.lines, { maxHeight: size.height }]}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { LINE_HEIGHT_RATIO } from '../../rules/stage/textFit';
 import { AppText, type AppTextProps } from '../ui/AppText';
-import { useIsLineShown } from './LineBuffer';
 
 /** Captures the initial and the rest, so that `split` yields text, initial, rest, text, and so on. */
 const DIVINE_NAME_PATTERN = /\b(L(?=ORD\b)|G(?=OD\b))([A-Z]+)/;
@@ -32,5 +31,5 @@ export function ScriptureText({ text, fontFamily, fontSize, testID, ...textProps
 }
 
 export function CurrentLineText(props: ScriptureTextProps): ReactElement {
-  return <ScriptureText {...props} testID={useIsLineShown() ? 'current-line' : undefined} fixedScale={1} />;
+  return <ScriptureText {...props} testID="current-line" fixedScale={1} />;
 }

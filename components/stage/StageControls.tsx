@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useDeferredReading } from '../../hooks/useDeferredReading';
 import { useLayout } from '../../hooks/useLayout';
-import { selectProgress, useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
+import { useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -46,7 +45,7 @@ function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { p
 
 function ChapterProgress(): ReactElement {
   const { t } = useTranslation('stage');
-  const progress = useDeferredReading(selectProgress);
+  const progress = useLiveReading(({ script, painted }) => (painted.position + 1) / script.lines.length);
   return <ProgressBar progress={progress} label={t('progress')} style={styles.progress} />;
 }
 

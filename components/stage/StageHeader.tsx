@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useDeferredReading } from '../../hooks/useDeferredReading';
-import { selectSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
+import { selectPaintedSceneIndex, useLiveReading } from '../../providers/liveReadingStore';
 import { AppText } from '../ui/AppText';
 import { ExitButton, MenuButton, TvModeButton } from './StageButtons';
 
@@ -15,7 +14,7 @@ const HEADER_HEIGHT = 64;
 function SceneTitle({ isTablet }: { isTablet: boolean }): ReactElement {
   const { t } = useTranslation(['stage', 'common']);
   const { chapter, scenes } = useLiveReading((state) => state.script);
-  const scene = scenes[useDeferredReading(selectSceneIndex)];
+  const scene = scenes[useLiveReading(selectPaintedSceneIndex)];
   const reference = t('common:chapterRef', { book: chapter.bookTitle, chapter: chapter.chapter });
   const title = scene?.title ?? chapter.title;
   const maxScale = isTablet ? 1.5 : 1.1;

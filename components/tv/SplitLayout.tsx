@@ -7,13 +7,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { selectCurrentLine, useLiveActions, useLiveReading } from '../../providers/liveReadingStore';
 import { CompactSummary, useCompactSummary } from '../curtain/CompactSummary';
 import { LineAnnouncer } from '../stage/LineAnnouncer';
-import { LineControls } from '../stage/LineBuffer';
 import { LineGestures } from '../stage/LineGestures';
 import { useOpenOverlay } from '../stage/overlayContext';
 import { ExitButton, MenuButton, PreviousLineButton, TvModeButton } from '../stage/StageButtons';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { RevealControl } from './RevealControl';
 import { TvStage } from './TvStage';
 import { TvSurface } from './TvSurface';
 
@@ -22,23 +21,14 @@ const MIN_PORTRAIT_STAGE_HEIGHT = 420;
 
 /** The device may be mirrored to a TV, so a sensitive passage is concealed until a grown-up reveals it. */
 function RevealableStage(): ReactElement {
-  const { t } = useTranslation('tv');
   const isSensitive = useLiveReading((state) => selectCurrentLine(state).isSensitive);
   const [isRevealed, setIsRevealed] = useState(false);
   if (isRevealed && !isSensitive) setIsRevealed(false);
 
-  const revealControl = (
-    <LineControls style={styles.reveal}>
-      <Button variant="secondary" icon="eye" label={t('concealed.reveal')} onPress={() => setIsRevealed(true)} />
-      <AppText variant="caption" color={colors.nightSecondaryText} maxScale={1.3}>
-        {t('concealed.warning')}
-      </AppText>
-    </LineControls>
-  );
   return (
     <LineAnnouncer isConcealing={!isRevealed} style={styles.fill}>
       <TvSurface>
-        <TvStage isRevealed={isRevealed} revealControl={revealControl} />
+        <TvStage isRevealed={isRevealed} revealControl={<RevealControl onReveal={() => setIsRevealed(true)} />} />
       </TvSurface>
     </LineAnnouncer>
   );
@@ -103,5 +93,4 @@ const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   help: { flexShrink: 1 },
   next: { minWidth: 200 },
-  reveal: { alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/theme';
-import { isOpeningPosition, selectCurrentLine, useLiveReading } from '../../providers/liveReadingStore';
+import { isOpeningPosition, selectPaintedLine, useLiveReading } from '../../providers/liveReadingStore';
 import { EchoBubble } from '../stage/EchoBubble';
 import { IlluminatedFrame } from '../stage/IlluminatedFrame';
 import { TapArea } from '../stage/LineGestures';
@@ -19,13 +19,14 @@ const ECHO_ENLARGEMENT = 1.2;
 /** A narrower stage is a phone that refused the landscape lock. */
 const NARROW_STAGE_WIDTH = 500;
 
-function CurrentEcho({ fixedScale }: { fixedScale: number }): ReactElement {
-  const line = useLiveReading(selectCurrentLine);
-  return <EchoBubble key={line.lineIndex} line={line} fixedScale={fixedScale} />;
+function CurrentEcho({ fixedScale }: { fixedScale: number }): ReactElement | null {
+  const line = useLiveReading(selectPaintedLine);
+  if (!line.echo) return null;
+  return <EchoBubble key={line.lineIndex} line={line} echo={line.echo} fixedScale={fixedScale} />;
 }
 
 function OpeningTitleCard({ style }: { style: ViewStyle }): ReactElement | null {
-  const isOpening = useLiveReading((state) => isOpeningPosition(state, state.position));
+  const isOpening = useLiveReading((state) => isOpeningPosition(state, state.painted.position));
   return isOpening ? <TitleCard style={style} /> : null;
 }
 

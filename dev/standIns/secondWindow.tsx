@@ -3,7 +3,7 @@ import { createRoot, type Root } from 'react-dom/client';
 import { createStore } from 'zustand/vanilla';
 
 import type { DisplayAdapter } from '../../types/display';
-import { mirrorStyleSheets } from './mirrorStyleSheets';
+import { createStyleSheetMirror } from './styleSheetMirror';
 
 const WINDOW_FEATURES = 'popup,width=1280,height=720';
 
@@ -25,13 +25,24 @@ function createContainer(displayWindow: Window): HTMLElement {
 }
 
 /**
- * `onLayout` depends on the opener's ResizeObserver, which delivers entries only when the opener renders a
- * frame. Keeps requesting opener frames until `displayWindow` closes.
+ * react-native-web inserts its CSS rules into the opener, and measures `onLayout` with the opener's ResizeObserver,
+ * which runs only in the opener's frames. Each change to `displayWindow` therefore copies the rules and requests a frame.
  */
-function requestOpenerFrames(displayWindow: Window): void {
-  window.requestAnimationFrame(() => {
-    displayWindow.requestAnimationFrame(() => requestOpenerFrames(displayWindow));
+function synchronizeWithOpener(displayWindow: Window): void {
+  const copyStyleSheets = createStyleSheetMirror(displayWindow);
+  const requestOpenerFrame = (): void => void window.requestAnimationFrame(() => undefined);
+  const { body, fonts } = displayWindow.document;
+
+  copyStyleSheets();
+  new MutationObserver(copyStyleSheets).observe(body, { subtree: true, childList: true });
+  new MutationObserver(requestOpenerFrame).observe(body, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+    characterData: true,
   });
+  displayWindow.addEventListener('resize', requestOpenerFrame);
+  fonts.addEventListener('loadingdone', requestOpenerFrame);
 }
 
 /** A browser window as the external display: opening it is a connect, and closing it a disconnect. */
@@ -61,8 +72,7 @@ export function createSecondWindowDisplay(): DisplayAdapter {
     // The browser tells the user itself when it blocks a pop-up.
     if (!displayWindow) return;
     const reactRoot = createRoot(createContainer(displayWindow));
-    mirrorStyleSheets(displayWindow);
-    requestOpenerFrames(displayWindow);
+    synchronizeWithOpener(displayWindow);
     displayWindow.addEventListener('pagehide', closeDisplay);
     connectionStore.setState({ displayWindow, reactRoot });
     renderRoot();

@@ -253,10 +253,18 @@ test.describe('the next line, rendered ahead', () => {
     expect(await page.getByTestId('script-page').ariaSnapshot()).not.toContain(nextLine.text);
   });
 
-  test('shows its controls only after Next', async ({ page }) => {
+  test('comes into view only after Next', async ({ page }) => {
     await openLineBeforeSceneBreak(page);
-    await expect(page.getByText('End of the scene')).toBeHidden();
+    await expect(page.getByText('End of the scene')).not.toBeInViewport();
     await getButton(page, 'Next').click();
-    await expect(page.getByText('End of the scene')).toBeVisible();
+    await expect(page.getByText('End of the scene')).toBeInViewport();
+  });
+
+  test('adds its controls to the tab order only after Next', async ({ page }) => {
+    await openLineBeforeSceneBreak(page);
+    const stopButton = page.getByTestId('script-page').getByRole('button', { name: /^Stop/, includeHidden: true });
+    await expect(stopButton).toHaveAttribute('tabindex', '-1');
+    await getButton(page, 'Next').click();
+    await expect(stopButton).toHaveAttribute('tabindex', '0');
   });
 });

@@ -9,6 +9,10 @@ async function advanceToVerse(page, bookId, chapter, verse) {
   await expect(getCurrentLine(page)).toHaveText(line.text);
 }
 
+function measureOverflow(page) {
+  return page.getByTestId('script-page').evaluate((node) => node.scrollHeight - node.clientHeight);
+}
+
 test.describe('on a small phone, a long last line with pronunciations', () => {
   test.use({ viewport: VIEWPORTS.smallPhone });
   test.beforeEach(async ({ page }) => {
@@ -17,9 +21,7 @@ test.describe('on a small phone, a long last line with pronunciations', () => {
   });
 
   test('does not scroll', async ({ page }) => {
-    const measureOverflow = () =>
-      page.getByTestId('script-page').evaluate((node) => node.scrollHeight - node.clientHeight);
-    await expect.poll(measureOverflow).toBe(0);
+    await expect.poll(() => measureOverflow(page)).toBe(0);
   });
 
   test('is not covered by its toast', async ({ page }) => {
@@ -29,6 +31,22 @@ test.describe('on a small phone, a long last line with pronunciations', () => {
       expect(toast.y + toast.height).toBeLessThanOrEqual(card.y);
     }).toPass();
   });
+});
+
+test('Next returns a scrolled page to the start of the new line', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
+  const lines = readChapterLines('RUT', 1);
+  const isLongLine = (candidate) => candidate.text.length > 110;
+  const line = lines.slice(2).find((candidate) => isLongLine(candidate) && isLongLine(lines[candidate.index + 1]));
+  await launchApp(page, { ...buildStageLaunch('RUT', 1, line.index - 1), textScale: 2 });
+  await getButton(page, 'Next').click();
+  const getScrollOffset = () => page.getByTestId('script-page').evaluate((node) => node.scrollTop);
+  await getCurrentLine(page).hover();
+  await page.mouse.wheel(0, 1000);
+  await expect.poll(getScrollOffset).toBeGreaterThan(0);
+  await getButton(page, 'Next').click();
+  await expect.poll(getScrollOffset).toBe(0);
+  expect(await measureOverflow(page)).toBeGreaterThan(0);
 });
 
 test('a short line on the TV reaches the lower half of the stage', async ({ page }) => {

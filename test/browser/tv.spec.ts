@@ -96,7 +96,7 @@ test('a render error on the display shows the idle card while the reading goes o
   await tvPage.evaluate(() => {
     const { setAttribute } = Element.prototype;
     Element.prototype.setAttribute = function (name, value) {
-      if (value === 'current-line') throw new Error('Injected render error');
+      if (this.closest('[data-testid="tv-script"]')) throw new Error('Injected render error');
       setAttribute.call(this, name, value);
     };
   });

@@ -3,7 +3,7 @@ import { computeScriptPaneWidth } from '../../rules/stage/tvLayout';
 import { computeTvMetrics } from '../../rules/stage/tvMetrics';
 import { readBuiltPack, readChapterLines, readPackIndex } from '../support/builtPacks';
 import { expect, getButton, launchApp, test } from './support/app';
-import { buildStageLaunch, closeCurtain, getCurrentLine, openTvWindow } from './support/stage';
+import { buildStageLaunch, closeCurtain, CURRENT_LINE_SELECTOR, getCurrentLine, openTvWindow } from './support/stage';
 
 const DISPLAY_SIZES = [
   { width: 1280, height: 720 },
@@ -37,7 +37,7 @@ function findLongestLine(lines, measureLength) {
 }
 
 /** Runs in the display's window. Font sizes are converted to pixels at 1080p. */
-function listLayoutViolations() {
+function listLayoutViolations(currentLineSelector) {
   const violations = [];
   const getFontSize = (element) => (parseFloat(getComputedStyle(element).fontSize) * 1080) / innerHeight + 0.01;
   const walker = document.createTreeWalker(document.querySelector('main'), NodeFilter.SHOW_TEXT);
@@ -50,7 +50,7 @@ function listLayoutViolations() {
     if (Math.min(...margins) < 0.0499) violations.push(`outside the margin: ${text}`);
     if (getFontSize(parentElement) < 24) violations.push(`under 24 px: ${text}`);
   }
-  const currentLine = document.querySelector('[data-testid="current-line"]');
+  const currentLine = document.querySelector(currentLineSelector);
   if (currentLine && getFontSize(currentLine) < 48) violations.push('line under 48 px');
   for (const element of document.querySelectorAll('[data-testid="tv-script"] div')) {
     const isOverflowing =
@@ -76,7 +76,9 @@ async function expectLineToFit(page, line) {
     await tvPage.setViewportSize(size);
     const expectedWidth = `${computeScriptPaneWidth(computeTvMetrics(size))}px`;
     await expect(tvPage.getByTestId('tv-script')).toHaveCSS('width', expectedWidth);
-    expect(await tvPage.evaluate(listLayoutViolations), `${size.width}×${size.height}`).toEqual([]);
+    expect(await tvPage.evaluate(listLayoutViolations, CURRENT_LINE_SELECTOR), `${size.width}×${size.height}`).toEqual(
+      [],
+    );
   }
 }
 
@@ -97,5 +99,5 @@ test('the Curtain with three badges and the longest names fits a 4:3 display', a
   await getButton(page, 'Next').click();
   await closeCurtain(page);
   await expect(tvPage.getByText('First chapter')).toBeVisible();
-  expect(await tvPage.evaluate(listLayoutViolations)).toEqual([]);
+  expect(await tvPage.evaluate(listLayoutViolations, CURRENT_LINE_SELECTOR)).toEqual([]);
 });

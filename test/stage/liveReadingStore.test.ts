@@ -45,6 +45,20 @@ it('moves before the write finishes', async () => {
   expect(store.getState().position).toBe(3);
 });
 
+it('preloads the next line once a move is painted', async () => {
+  const { store, actions } = await createStoreFixture();
+  actions.moveForward();
+  actions.recordPaint();
+  expect(store.getState().slots).toEqual({ positions: { 0: 1, 1: 2 }, shownIndex: 0 });
+});
+
+it('preloads nothing after the last line', async () => {
+  const { store, actions, moveForwardBy } = await createStoreFixture();
+  moveForwardBy(9);
+  actions.recordPaint();
+  expect(store.getState().slots.positions).toEqual({ 0: 9, 1: null });
+});
+
 it('plays a haptic only when the reader changes', async () => {
   const { playEffect, moveForwardBy } = await createStoreFixture();
   moveForwardBy(4);

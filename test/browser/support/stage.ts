@@ -8,13 +8,14 @@ export function buildStageLaunch(bookId: string, chapter: number, lineIndex = 0,
   return { path: '/perform', sample: 'new', readings } satisfies LaunchOptions;
 }
 
-export function getCurrentLine(page: Page) {
-  return page.getByTestId('current-line');
-}
-
 /** Excludes the copy of an element in the next line, which is rendered ahead. */
-const IN_SHOWN_LINE = ':not([aria-hidden="true"] *)';
+const IN_SHOWN_LINE = ':not([style*="translateX(-101%)"] *)';
+export const CURRENT_LINE_SELECTOR = `[data-testid="current-line"]${IN_SHOWN_LINE}`;
 export const CURRENT_CARD_SELECTOR = `[data-testid="current-card"]${IN_SHOWN_LINE}`;
+
+export function getCurrentLine(page: Page) {
+  return page.locator(CURRENT_LINE_SELECTOR);
+}
 
 export function getCurrentCard(page: Page) {
   return page.locator(CURRENT_CARD_SELECTOR);

@@ -3,12 +3,8 @@ interface StyleSheetCopy {
   ruleCount: number;
 }
 
-/**
- * Copies this document's CSS rules, font faces included, into `targetWindow` until that window closes.
- * react-native-web inserts rules through the CSSOM, which no observer reports, so the rule counts are
- * compared before each frame.
- */
-export function mirrorStyleSheets(targetWindow: Window): void {
+/** Returns a function that copies this document's new CSS rules, font faces included, into `targetWindow`. */
+export function createStyleSheetMirror(targetWindow: Window): () => void {
   const copies = new Map<CSSStyleSheet, StyleSheetCopy>();
 
   function createCopy(sheet: CSSStyleSheet): StyleSheetCopy {
@@ -18,7 +14,7 @@ export function mirrorStyleSheets(targetWindow: Window): void {
     return copy;
   }
 
-  function updateCopies(): void {
+  return function updateCopies(): void {
     const sheets = Array.from(document.styleSheets);
     for (const sheet of sheets) {
       const copy = copies.get(sheet) ?? createCopy(sheet);
@@ -31,8 +27,5 @@ export function mirrorStyleSheets(targetWindow: Window): void {
       copy.element.remove();
       copies.delete(sheet);
     }
-    targetWindow.requestAnimationFrame(updateCopies);
-  }
-
-  updateCopies();
+  };
 }
