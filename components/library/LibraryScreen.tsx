@@ -35,7 +35,7 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
   const currentBook = progress && (books.find((book) => book.bookId === progress.nextChapter?.bookId) ?? books[0]);
   const selectedBook = requestedBook ?? (isTwoPane ? currentBook : undefined);
   const isDetailOnly = !isTwoPane && selectedBook !== undefined;
-  const { scrollViewRef, recordOffset, recordPress } = useScrollToSelection(selectedBook?.bookId);
+  const { scrollViewRef, scrollProps, recordOffset, recordPress } = useScrollToSelection(selectedBook?.bookId);
   useHardwareBack(isDetailOnly ? closeBook : undefined);
 
   function renderDetail(book: BookPack | undefined): ReactElement {
@@ -67,7 +67,12 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
   }
 
   const bookList = (
-    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.books} showsVerticalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollViewRef}
+      {...scrollProps}
+      contentContainerStyle={styles.books}
+      showsVerticalScrollIndicator={false}
+    >
       {hasError && !isTwoPane && <ErrorMessage onRetry={reload} />}
       {books.map((book) => (
         <View key={book.bookId} onLayout={({ nativeEvent }) => recordOffset(book.bookId, nativeEvent.layout.y)}>

@@ -1,12 +1,11 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useScrollDetection } from '../../hooks/useScrollDetection';
 import { LineAnnouncer } from './LineAnnouncer';
 import { LineBuffer } from './LineBuffer';
 import { TapArea } from './LineGestures';
 import { ScriptLines } from './ScriptLines';
-
-const SCROLL_EVENT_INTERVAL_MS = 1000;
 
 interface ScriptPageProps {
   hasPastLines: boolean;
@@ -20,12 +19,15 @@ export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptP
   const [size, handleLayout] = useMeasuredSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const lineOffset = useRef(0);
-  const hasScrolled = useRef(false);
-  const scrollToLine = useCallback((offset: number) => {
-    lineOffset.current = offset;
-    // Most pages never scroll, and a scroll command would delay each of their lines.
-    if (offset > 0 || hasScrolled.current) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-  }, []);
+  const [hasScrolledRef, scrollProps] = useScrollDetection();
+  const scrollToLine = useCallback(
+    (offset: number) => {
+      lineOffset.current = offset;
+      // Most pages never scroll, and a scroll command would delay each of their lines.
+      if (offset > 0 || hasScrolledRef.current) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+    },
+    [hasScrolledRef],
+  );
 
   return (
     <View style={styles.page} onLayout={handleLayout}>
@@ -35,8 +37,7 @@ export function ScriptPage({ hasPastLines, picture, pictureHeight = 0 }: ScriptP
           ref={scrollViewRef}
           tabIndex={0}
           alwaysBounceVertical={false}
-          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-          onScroll={() => (hasScrolled.current = true)}
+          {...scrollProps}
           onContentSizeChange={() => scrollToLine(lineOffset.current)}
           testID="script-page"
           style={[styles.lines, { maxHeight: size.height }]}

@@ -85,3 +85,24 @@ test('a tablet scrolls its book list to the selected book', async ({ page }) => 
   await launchApp(page, { sample: 'new', path: '/library?bookId=RUT' });
   await expect(page.getByTestId('book-RUT')).toBeInViewport({ ratio: 1 });
 });
+
+/** Runs in the page. Delays the query for read chapters until `releaseProgressQuery` is called. */
+function delayProgressQuery() {
+  const release = new Promise((resolve) => (window.releaseProgressQuery = resolve));
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = async function (message) {
+    if (message.data?.source?.includes('FROM chapter_progress')) await release;
+    postMessage.call(this, message);
+  };
+}
+
+test('a book list that was scrolled stays there when the current book loads', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tabletLandscape);
+  await launchApp(page, { sample: 'new' });
+  await page.addInitScript(delayProgressQuery);
+  await page.goto('/library');
+  await getButton(page, /^Get all/).hover();
+  await page.evaluate(() => window.releaseProgressQuery());
+  await expect(getButton(page, /^Chapter 1,/)).toBeVisible();
+  await expect(getButton(page, /^Get all/)).toBeInViewport();
+});
