@@ -4,6 +4,7 @@ import { replaceWithPerformance } from '../../hooks/navigation';
 import type { CastEditor } from '../../hooks/useCastEditor';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
+import { setStartedReading } from '../../providers/startedReading';
 import type { ChapterText } from '../../types/library';
 import type { CastSetup } from '../../types/reading';
 import type { Session } from '../../types/records';
@@ -26,12 +27,10 @@ export function StartActions({ text, editor }: { text: ChapterText; editor: Cast
   const clearConflict = (): void => setConflict(null);
 
   async function startReading(setup: CastSetup): Promise<void> {
-    const { session } = await reading.startReading(
-      { familyId, bookId, chapter, ...setup },
-      { abandonOpenSession: true },
-    );
+    const started = await reading.startReading({ familyId, bookId, chapter, ...setup }, { abandonOpenSession: true });
     clearConflict();
-    replaceWithPerformance(session.id);
+    setStartedReading(started);
+    replaceWithPerformance(started.session.id);
   }
 
   async function requestStart(setup: CastSetup): Promise<void> {

@@ -8,6 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useServiceSnapshot } from '../../hooks/useServiceSnapshot';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
+import { setStartedReading } from '../../providers/startedReading';
 import { computeReadAloudMinutes } from '../../rules/readingTime';
 import type { CastSetup } from '../../types/reading';
 import { AppText } from '../ui/AppText';
@@ -30,6 +31,7 @@ export function ReadingHero({ reading }: { reading: HomeReading }): ReactElement
 
   async function startReading(setup: CastSetup): Promise<void> {
     const started = await services.reading.startReading({ familyId: family.id, bookId, chapter, ...setup });
+    setStartedReading(started);
     openPerformance(started.session.id);
   }
 

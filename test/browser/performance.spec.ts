@@ -139,6 +139,14 @@ test('one toast gathers the finds of a line, clear of the line', async ({ page }
   expect(toastBox.y + toastBox.height).toBeLessThan((await getCurrentCard(page).boundingBox()).y);
 });
 
+test('a find on the first line has its toast', async ({ page }) => {
+  const { chapter } = readBuiltPack('GEN').lines.find(({ index, unlockIds }) => index === 0 && unlockIds.length > 0);
+  await launchApp(page, { sample: 'new', path: `/cast/GEN/${chapter}` });
+  await autoAssignRoles(page);
+  await startReading(page);
+  await expect(page.getByTestId('unlock-toast')).toBeVisible();
+});
+
 test('acceptance 6: a line unlocks a place with a toast and a named pin, and only once', async ({ page }) => {
   const lineIndex = ruthLines.findIndex((line) => line.unlockIds.includes('bethlehem'));
   const toast = page.getByTestId('unlock-toast');
