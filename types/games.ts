@@ -63,6 +63,8 @@ export interface GameService {
   getAvailability(familyId: string): Promise<GameAvailability>;
   /** At most one of each type. A stored game that is invalid, or whose pictures were deleted, is left out. */
   listGamesInProgress(familyId: string): Promise<Game[]>;
+  /** Reads the family's history ahead of `startGame`, while the teams are being chosen. */
+  preloadDeal(familyId: string, gameType: GameType): void;
   /** Deals a game, which replaces any in progress of its type. Rejects with `gameUnavailable` or `invalidInput`. */
   startGame(input: StartGameInput): Promise<Game>;
   /** Does nothing when `game` has ended or was replaced. */

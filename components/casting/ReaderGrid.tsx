@@ -39,11 +39,16 @@ export function ReaderOption({ isSelected, role = 'button', ...rowProps }: Reade
 
 interface ReaderGridProps<Person> {
   people: readonly Person[];
+  maxCount?: number;
   getOptionProps: (person: Person) => Omit<ReaderOptionProps, 'title'>;
 }
 
 /** One control per person, named by the person's name alone. */
-export function ReaderGrid<Person extends Guest>({ people, getOptionProps }: ReaderGridProps<Person>): ReactElement {
+export function ReaderGrid<Person extends Guest>({
+  people,
+  maxCount,
+  getOptionProps,
+}: ReaderGridProps<Person>): ReactElement {
   const { isLargeText, isTwoPane } = useLayout();
   const hasLongName = people.some(({ name }) => name.length > MAX_HALF_WIDTH_NAME_LENGTH);
   const width = isLargeText || (hasLongName && !isTwoPane) ? '100%' : '50%';
@@ -53,7 +58,7 @@ export function ReaderGrid<Person extends Guest>({ people, getOptionProps }: Rea
       : people;
   return (
     <View style={styles.grid}>
-      {orderedPeople.map((person) => (
+      {orderedPeople.slice(0, maxCount).map((person) => (
         <View key={person.id} style={[styles.cell, { width }]}>
           <ReaderOption
             title={person.name}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useGameOverview, type GameOverview } from '../../hooks/useGameQueries';
 import { useActiveFamily } from '../../providers/FamilyContext';
 import { useServices } from '../../providers/ServicesContext';
@@ -36,6 +36,11 @@ function LoadedGameScreen({ gameType, overview }: { gameType: GameType; overview
   const [game, setGame] = useState(gamesInProgress.find((candidate) => candidate.gameType === gameType));
   const [previousTeams, setPreviousTeams] = useState<string[][]>();
   const teamLimit = availability.teamLimits[gameType];
+
+  const isSettingUp = !game && teamLimit > 0;
+  useEffect(() => {
+    if (isSettingUp) games.preloadDeal(familyId, gameType);
+  }, [familyId, games, gameType, isSettingUp]);
 
   function returnToSetup(): void {
     setPreviousTeams(game?.teams);

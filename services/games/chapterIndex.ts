@@ -1,4 +1,5 @@
 import type { ChapterIndexEntry } from '../../types/games';
+import { createCachedLoader } from '../cachedLoader';
 import type { ServiceContext } from '../serviceContext';
 
 const SELECT_INDEX_ENTRIES = `
@@ -16,13 +17,8 @@ SELECT json_object(
 
 /** Returns a loader of the index of every installed chapter, which is cached until `content` is emitted. */
 export function createChapterIndexLoader({ database, events }: ServiceContext): () => Promise<ChapterIndexEntry[]> {
-  let cachedIndex: ChapterIndexEntry[] | null = null;
-  events.subscribe(['content'], () => (cachedIndex = null));
-
-  return async () => {
-    if (cachedIndex) return cachedIndex;
+  return createCachedLoader(events, ['content'], async () => {
     const rows = await database.query<{ entry: string }>(SELECT_INDEX_ENTRIES);
-    cachedIndex = rows.map(({ entry }): ChapterIndexEntry => JSON.parse(entry));
-    return cachedIndex;
-  };
+    return rows.map(({ entry }): ChapterIndexEntry => JSON.parse(entry));
+  });
 }

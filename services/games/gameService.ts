@@ -5,9 +5,10 @@ import { areTeamsValid, findLowestLevel } from '../../rules/games/teams';
 import { countChaptersUntilGames } from '../../rules/games/unlock';
 import { POINTS_PER_QUIZ_WIN } from '../../rules/points';
 import { createChapterKey } from '../../rules/verseRef';
-import type { ChapterIndexEntry, Game, GameAvailability, GameService, StartGameInput } from '../../types/games';
-import type { ChapterRef } from '../../types/records';
+import type { ChapterIndexEntry, Game, GameAvailability, GameService } from '../../types/games';
+import type { ChapterRef, GameType, Member } from '../../types/records';
 import type { CollectionService, ContentService } from '../../types/services';
+import { createCachedLoader } from '../cachedLoader';
 import { awardPoints, selectActiveMembers } from '../family/memberStore';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
@@ -18,6 +19,12 @@ import { insertResult, selectBestScore, selectLatestResults, selectResult } from
 interface FinishedChapters extends Omit<GameAvailability, 'teamLimits'> {
   /** The installed ones. Empty while the games are locked. */
   entries: ChapterIndexEntry[];
+}
+
+/** What a deal reads before its teams are known. */
+interface DealInputs extends Pick<DealContext, 'askedTimes' | 'listedWords'> {
+  entries: ChapterIndexEntry[];
+  members: Pick<Member, 'id' | 'level'>[];
 }
 
 /** Story order is the only game that cannot continue without its book's pictures. */
@@ -32,7 +39,7 @@ export function createGameService(
   content: ContentService,
   collection: CollectionService,
 ): GameService {
-  const { adapters, database } = context;
+  const { adapters, database, events } = context;
   const loadChapterIndex = createChapterIndexLoader(context);
 
   async function loadFinishedChapters(familyId: string): Promise<FinishedChapters> {
@@ -56,8 +63,18 @@ export function createGameService(
     return [...index.flatMap(({ words }) => words), ...places.flatMap(({ name }) => name.split(' '))];
   }
 
-  async function createDealContext({ familyId, gameType, teams }: StartGameInput): Promise<DealContext> {
-    const members = await selectActiveMembers(database, familyId);
+  const loadDealInputs = createCachedLoader(
+    events,
+    ['family', 'progress', 'content', 'games'],
+    async (familyId: string, gameType: GameType): Promise<DealInputs> => ({
+      entries: (await loadFinishedChapters(familyId)).entries,
+      members: (await selectActiveMembers(database, familyId)).map(({ id, level }) => ({ id, level })),
+      askedTimes: await selectAskedTimes(database, familyId, gameType),
+      listedWords: await loadListedWords(),
+    }),
+  );
+
+  function createDealContext(teams: string[][], { members, askedTimes, listedWords }: DealInputs): DealContext {
     const memberIds = members.map((member) => member.id);
     if (!areTeamsValid(teams, memberIds)) {
       throw new ServiceError('invalidInput', 'teams must be non-empty lists of distinct active member ids');
@@ -66,8 +83,8 @@ export function createGameService(
     return {
       header: { id, startedAt: adapters.clock.getNow().toISOString(), teams },
       teamLevels: teams.map((team) => findLowestLevel(members.filter((member) => team.includes(member.id)))),
-      askedTimes: await selectAskedTimes(database, familyId, gameType),
-      listedWords: await loadListedWords(),
+      askedTimes,
+      listedWords,
       random: createSeededRandom(id),
     };
   }
@@ -83,10 +100,14 @@ export function createGameService(
       return games.filter((game) => hasRequiredPictures(game, index));
     },
 
-    async startGame(input) {
-      const { familyId, gameType, teams } = input;
+    // `startGame` loads again after a failure, and reports it.
+    preloadDeal: (familyId, gameType) => void loadDealInputs(familyId, gameType).catch(() => undefined),
+
+    async startGame({ familyId, gameType, teams }) {
       const dealer = DEALERS[gameType];
-      const [{ entries }, dealContext] = await Promise.all([loadFinishedChapters(familyId), createDealContext(input)]);
+      const dealInputs = await loadDealInputs(familyId, gameType);
+      const { entries } = dealInputs;
+      const dealContext = createDealContext(teams, dealInputs);
       const teamLimit = dealer.computeTeamLimit(entries);
       if (teams.length > teamLimit) {
         throw new ServiceError(

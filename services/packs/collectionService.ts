@@ -1,8 +1,9 @@
 import { buildCollectionCatalog } from '../../rules/collectionCatalog';
-import type { BookCollection, CollectionCatalog } from '../../types/library';
+import type { BookCollection } from '../../types/library';
 import type { Unlock } from '../../types/records';
 import type { CollectionService, LibraryService } from '../../types/services';
 import type { SqlReader } from '../database/database';
+import { createCachedLoader } from '../cachedLoader';
 import type { ServiceContext } from '../serviceContext';
 import type { BookStore } from './bookStore';
 import { findCollectionPicture, isStoredBookCurrent } from './pictures';
@@ -33,17 +34,10 @@ export function createCollectionService(
   bookStore: BookStore,
   loadBookCollections: BookCollectionLoader,
 ): CollectionService {
-  let cachedCatalog: Promise<CollectionCatalog> | null = null;
-  events.subscribe(['content'], () => (cachedCatalog = null));
-
   return {
-    loadCatalog() {
-      cachedCatalog ??= loadBookCollections(database).then(buildCollectionCatalog, (error) => {
-        cachedCatalog = null;
-        throw error;
-      });
-      return cachedCatalog;
-    },
+    loadCatalog: createCachedLoader(events, ['content'], async () =>
+      buildCollectionCatalog(await loadBookCollections(database)),
+    ),
     listUnlocks: (familyId) =>
       database.query<Unlock>('SELECT * FROM unlocks WHERE familyId = ? ORDER BY rowid', [familyId]),
     getPicture: (artId, variant = 'full') => findCollectionPicture(adapters, bookStore, artId, variant),

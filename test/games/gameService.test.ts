@@ -3,7 +3,7 @@ import { GAME_TYPES } from '../../rules/games/catalog';
 import { closeClue, listClues, markAnswer, selectClue } from '../../rules/games/quiz';
 import { chooseSpeaker } from '../../rules/games/quotation';
 import { readBuiltPack } from '../support/builtPacks';
-import { listMemberPoints } from '../support/readingActions';
+import { buildMemberInput, listMemberPoints } from '../support/readingActions';
 import { interceptWrites } from '../support/writeFaults';
 import { createGameFixture, listChapters, playClue, readBuiltArchive } from './fixtures';
 
@@ -55,6 +55,15 @@ describe('starting', () => {
       askedKeys.reduce((game, key) => closeClue(markAnswer(selectClue(game, key), 'pass')), first),
     );
     expect(listClues(await startGame('jeopardy')).filter(({ key }) => askedKeys.includes(key))).toEqual([]);
+  });
+
+  it('deals to a member who joined after the deal was preloaded', async () => {
+    const { services, games, familyId, startGame } = await createGameFixture();
+    games.preloadDeal(familyId, 'word');
+    // Queued behind the preload's own queries.
+    await games.getAvailability(familyId);
+    const { id } = await services.members.addMember(familyId, buildMemberInput('Yusuf'));
+    expect((await startGame('word', [[id]])).teams).toEqual([[id]]);
   });
 
   it('accepts a place of a book that is not installed as an anagram', async () => {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
+import { useHasScreenPainted } from '../../../hooks/afterPaint';
 import { useActiveFamily } from '../../../providers/FamilyContext';
 import { createSoloTeams } from '../../../rules/games/teams';
 import { ReaderGrid } from '../../casting/ReaderGrid';
@@ -12,10 +13,14 @@ import { ChoicePill } from '../../ui/Pill';
 import { Section } from '../../ui/Section';
 import { SetupLayout, type SetupProps } from './SetupLayout';
 
+/** The options that fill a screen. A larger class gets the rest after the first paint. */
+const INITIAL_MEMBER_COUNT = 18;
+
 /** Chooses who plays the word game, Who said it? or Story order, and whether they take turns. */
 export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: SetupProps): ReactElement {
   const { t } = useTranslation('games');
   const { members } = useActiveFamily();
+  const hasPainted = useHasScreenPainted();
   const memberIds = members.map(({ id }) => id);
   const [selectedIds, setSelectedIds] = useState(previousTeams?.flat() ?? memberIds);
   // A child who cannot read cannot take a turn at unscrambling alone.
@@ -50,6 +55,7 @@ export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: Set
         {playerIds.length === 0 && <InlineError message={t('setup.noPlayers')} />}
         <ReaderGrid
           people={members}
+          maxCount={hasPainted ? undefined : INITIAL_MEMBER_COUNT}
           getOptionProps={({ id }) => ({
             role: 'checkbox',
             isSelected: playerIds.includes(id),

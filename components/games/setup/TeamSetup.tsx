@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QUIZ_TEAMS } from '../../../constants/gameTheme';
 import { colors, getMemberColor, radii, sizes, spacing } from '../../../constants/theme';
+import { useHasScreenPainted } from '../../../hooks/afterPaint';
 import { useActiveFamily } from '../../../providers/FamilyContext';
 import { assignToTeam, balanceTeams } from '../../../rules/games/teams';
 import type { Member } from '../../../types/records';
@@ -19,6 +20,8 @@ import { Touchable, type TouchableProps } from '../../ui/Touchable';
 import { SetupLayout, type SetupProps } from './SetupLayout';
 
 const TEAM_COUNTS = [2, 3, 4];
+/** The rows that fill a screen. A larger class gets the rest after the first paint. */
+const INITIAL_MEMBER_COUNT = 10;
 
 function TeamRadio({
   isChecked,
@@ -93,6 +96,7 @@ export function TeamSetup({ gameType, teamLimit, previousTeams, onStart }: Setup
       previousTeams?.map((team) => team.filter((id) => members.some((member) => member.id === id))) ??
       balanceTeams(members, teamCounts[0] ?? 1, Math.random),
   );
+  const renderedMembers = useHasScreenPainted() ? members : members.slice(0, INITIAL_MEMBER_COUNT);
   const hasEmptyTeam = teams.some((team) => team.length === 0);
 
   function rebalanceTeams(teamCount: number): void {
@@ -130,7 +134,7 @@ export function TeamSetup({ gameType, teamLimit, previousTeams, onStart }: Setup
         )}
         {hasEmptyTeam && <InlineError message={t('setup.emptyTeam')} />}
         <RowGroup>
-          {members.map((member) => (
+          {renderedMembers.map((member) => (
             <MemberRow
               key={member.id}
               member={member}
