@@ -62,6 +62,10 @@ export function useMapSelection(
 
   const journey = journeys.find(({ id }) => id === filter.journeyId);
   const place = places.find(({ id }) => id === placeId);
+  const visibleJourneys = useMemo(
+    () => (journey ? [journey] : filterByBook(journeys, filter.bookId)),
+    [journey, journeys, filter],
+  );
   const visiblePlaces = useMemo(() => journey?.stops ?? filterByBook(places, filter.bookId), [journey, places, filter]);
 
   // A link to a place, or a new find, moves the camera and clears a filter that would hide the place.
@@ -93,7 +97,7 @@ export function useMapSelection(
     journey,
     place,
     visiblePlaces,
-    visibleJourneys: journey ? [journey] : filterByBook(journeys, filter.bookId),
+    visibleJourneys,
     target,
     selectPlace,
     pressMarker,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useMapCamera, ZOOM_FACTOR } from '../../hooks/useMapCamera';
 import { useMapDesktopInput } from '../../hooks/useMapDesktopInput';
@@ -16,7 +16,8 @@ import { clampValue } from '../../rules/numbers';
 import type { Bounds } from '../../types/map';
 import type { Size } from '../../types/size';
 import { IconButton } from '../ui/IconButton';
-import { JourneyLayer } from './JourneyLayer';
+import { JourneyDots } from './JourneyDots';
+import { JourneyTrace } from './JourneyTrace';
 import { MapMarker } from './MapMarker';
 import { COMPOSITED_LAYER_STYLE, snapToPixel } from '../ui/compositing';
 import { TileStack } from './TileStack';
@@ -31,7 +32,7 @@ interface MapCanvasProps {
   places: MapPlace[];
   journeys: MapJourney[];
   selectedPlaceId?: string;
-  selectedJourneyId?: string;
+  selectedJourney?: MapJourney;
   latestPlaceId?: string;
   onPressMarker: (marker: Marker, currentScale: number) => void;
 }
@@ -49,7 +50,7 @@ export function MapCanvas({
   places,
   journeys,
   selectedPlaceId,
-  selectedJourneyId,
+  selectedJourney,
   latestPlaceId,
   onPressMarker,
 }: MapCanvasProps): ReactElement {
@@ -98,29 +99,35 @@ export function MapCanvas({
         tabIndex={isCovered ? -1 : 0}
         style={styles.canvas}
       >
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.canvas}>
-            <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
-              <Animated.View style={[styles.art, COMPOSITED_LAYER_STYLE, zoomStyle]}>
-                <TileStack camera={camera} viewportBounds={viewportBounds} renderWindow={renderWindow} />
-                <JourneyLayer journeys={journeys} selectedJourneyId={selectedJourneyId} renderWindow={renderWindow} />
+        {/* Clips the map at the filter bar, which then needs no redrawing, and keeps the viewport's coordinates. */}
+        <View style={[styles.canvas, { top: area.top }]}>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={[styles.canvas, styles.backdrop, { top: -area.top }]}>
+              <Animated.View aria-hidden style={[styles.art, COMPOSITED_LAYER_STYLE, panStyle]}>
+                <Animated.View style={[styles.art, COMPOSITED_LAYER_STYLE, zoomStyle]}>
+                  <TileStack camera={camera} viewportBounds={viewportBounds} renderWindow={renderWindow} />
+                  <JourneyDots journeys={journeys} renderWindow={renderWindow} />
+                  {selectedJourney && (
+                    <JourneyTrace key={selectedJourney.id} journey={selectedJourney} renderWindow={renderWindow} />
+                  )}
+                </Animated.View>
               </Animated.View>
-            </Animated.View>
-            {markers
-              .filter((marker) => containsPosition(markerBounds, marker.place.position))
-              .map((marker) => (
-                <MapMarker
-                  key={marker.place.id}
-                  marker={marker}
-                  camera={camera}
-                  labelScale={labelScale}
-                  labelOpacity={labelOpacity}
-                  isSelected={marker.place.id === selectedPlaceId}
-                  onPress={handlePressMarker}
-                />
-              ))}
-          </View>
-        </GestureDetector>
+              {markers
+                .filter((marker) => containsPosition(markerBounds, marker.place.position))
+                .map((marker) => (
+                  <MapMarker
+                    key={marker.place.id}
+                    marker={marker}
+                    camera={camera}
+                    labelScale={labelScale}
+                    labelOpacity={labelOpacity}
+                    isSelected={marker.place.id === selectedPlaceId}
+                    onPress={handlePressMarker}
+                  />
+                ))}
+            </View>
+          </GestureDetector>
+        </View>
       </View>
       <View
         style={[
@@ -138,6 +145,8 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, overflow: 'hidden', outlineOffset: -3 },
+  // An opaque layer, so that the screens under it are not drawn in every frame.
+  backdrop: { backgroundColor: colors.page, ...COMPOSITED_LAYER_STYLE },
   art: { position: 'absolute', width: 1, height: 1, transformOrigin: 'left top', pointerEvents: 'none' },
-  zoomButtons: { position: 'absolute', gap: spacing.sm, margin: spacing.md },
+  zoomButtons: { position: 'absolute', gap: spacing.sm, margin: spacing.md, ...COMPOSITED_LAYER_STYLE },
 });

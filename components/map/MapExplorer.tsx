@@ -10,6 +10,7 @@ import { useMapSelection } from '../../hooks/useMapSelection';
 import type { MapJourney } from '../../rules/map/journeys';
 import type { Size } from '../../types/size';
 import { Button } from '../ui/Button';
+import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
 import { BookFilter } from './BookFilter';
 import { JourneyList } from './JourneyList';
 import { MapCanvas } from './MapCanvas';
@@ -119,7 +120,7 @@ export function MapExplorer({
         places={visiblePlaces}
         journeys={selection.visibleJourneys}
         selectedPlaceId={place?.id}
-        selectedJourneyId={journey?.id}
+        selectedJourney={journey}
         latestPlaceId={data.latestPlaceId}
         onPressMarker={selection.pressMarker}
       />
@@ -136,7 +137,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  filterBar: { backgroundColor: colors.page, borderBottomWidth: 1, borderColor: colors.hairline },
+  filterBar: {
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    ...COMPOSITED_LAYER_STYLE,
+  },
   panel: { margin: spacing.md },
   sidePanel: { alignSelf: 'flex-end' },
   hidden: { display: 'none' },
@@ -147,5 +153,6 @@ const styles = StyleSheet.create({
     margin: spacing.md,
     marginRight: sizes.touchTarget + spacing.xl,
     pointerEvents: 'box-none',
+    ...COMPOSITED_LAYER_STYLE,
   },
 });

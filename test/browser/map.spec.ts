@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { readBuiltPack } from '../support/builtPacks';
 import { expect, expectNoSeriousAxeViolations, getButton, launchApp, openTab, test, VIEWPORTS } from './support/app';
 
 test.use({ viewport: VIEWPORTS.tabletLandscape, hasTouch: true });
@@ -157,7 +158,7 @@ test('with motion on, choosing a journey flies to it and traces it to the end', 
 
 test('only a journey with found stops is drawn', async ({ page }) => {
   await launchApp(page, { sample: 'paused', path: '/map' });
-  await expect(page.getByTestId('journey-ruth')).toBeVisible();
+  await expect(page.getByTestId('journey-ruth')).not.toHaveCount(0);
   await expect(page.getByTestId('journey-abraham')).toHaveCount(0);
 });
 
@@ -178,4 +179,14 @@ test('a pinch opens a cluster once the fingers lift', async ({ page }) => {
   await sendTouches('touchEnd', []);
 
   await expect(getButton(page, clusterName)).toHaveCount(0);
+});
+
+test('a pin stands at its position on the art', async ({ page }) => {
+  await openSparseMap(page);
+  const place = readBuiltPack('LEV').places.find(({ name }) => name === 'Mount Sinai');
+  // The overview has two tiles a side.
+  const firstTile = await getCanvas(page).locator('img').first().boundingBox();
+  const pin = await getCenter(getPin(page, place.name));
+  expect((pin.x - firstTile.x) / (2 * firstTile.width)).toBeCloseTo(place.x);
+  expect((pin.y - firstTile.y) / (2 * firstTile.height)).toBeCloseTo(place.y);
 });

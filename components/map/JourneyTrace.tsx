@@ -4,6 +4,7 @@ import Animated, { Easing, useAnimatedProps, useSharedValue, withDelay, withTimi
 import Svg, { G, Path } from 'react-native-svg';
 import type { RenderWindow } from '../../hooks/useMapCamera';
 import { getDistance, traceOpenCurve } from '../../rules/map/geometry';
+import { DOT_SIZE } from '../../rules/map/journeyDots';
 import type { MapJourney } from '../../rules/map/journeys';
 import type { Position } from '../../types/map';
 import { COMPOSITED_LAYER_STYLE } from '../ui/compositing';
@@ -11,9 +12,6 @@ import { getJourneyColor } from './mapStyle';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const LINE_WIDTH = 4;
-const DOT_LENGTH = 0.1;
-const DOT_SPACING = 9;
 const TRACE_DURATION_MS = 3000;
 
 /** A solid line that grows along one leg once the legs before it are complete. */
@@ -28,47 +26,24 @@ function TracedLeg({ points, index, legCount }: { points: Position[]; index: num
   return <AnimatedPath d={traceOpenCurve(points)} strokeDasharray={[length, length]} animatedProps={animatedProps} />;
 }
 
-interface JourneyLayerProps {
-  journeys: MapJourney[];
-  selectedJourneyId?: string;
+interface JourneyTraceProps {
+  journey: MapJourney;
   renderWindow: RenderWindow;
 }
 
 /** Covers only the render window: a device rasterizes an SVG view whole, and the zoomed map is too large for that. */
-export function JourneyLayer({
-  journeys,
-  selectedJourneyId,
-  renderWindow: { bounds, scale },
-}: JourneyLayerProps): ReactElement | null {
-  const startedJourneys = journeys.filter((journey) => journey.foundLegs.length > 0);
-  if (startedJourneys.length === 0) return null;
-
+export function JourneyTrace({ journey, renderWindow: { bounds, scale } }: JourneyTraceProps): ReactElement {
   const width = bounds.right - bounds.left;
   const height = bounds.bottom - bounds.top;
   const transform = [{ translateX: bounds.left }, { translateY: bounds.top }, { scale: 1 / scale }];
   return (
     <View style={[styles.layer, COMPOSITED_LAYER_STYLE, { width: width * scale, height: height * scale, transform }]}>
       <Svg width="100%" height="100%" viewBox={`${bounds.left} ${bounds.top} ${width} ${height}`}>
-        {startedJourneys.map((journey) => (
-          <G
-            key={journey.id}
-            fill="none"
-            stroke={getJourneyColor(journey)}
-            strokeWidth={LINE_WIDTH / scale}
-            strokeLinecap="round"
-          >
-            <Path
-              testID={`journey-${journey.id}`}
-              d={journey.foundLegs.map(traceOpenCurve).join('')}
-              strokeOpacity={0.7}
-              strokeDasharray={[DOT_LENGTH / scale, DOT_SPACING / scale]}
-            />
-            {journey.id === selectedJourneyId &&
-              journey.foundLegs.map((points, index, legs) => (
-                <TracedLeg key={index} points={points} index={index} legCount={legs.length} />
-              ))}
-          </G>
-        ))}
+        <G fill="none" stroke={getJourneyColor(journey)} strokeWidth={DOT_SIZE / scale} strokeLinecap="round">
+          {journey.foundLegs.map((points, index, legs) => (
+            <TracedLeg key={index} points={points} index={index} legCount={legs.length} />
+          ))}
+        </G>
       </Svg>
     </View>
   );
