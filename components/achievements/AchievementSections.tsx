@@ -39,7 +39,7 @@ export function AchievementSections({ query, memberId }: AchievementSectionsProp
   const { t } = useTranslation('achievements');
   const { data, hasError, reload } = query;
   if (hasError) return <ErrorMessage onRetry={reload} />;
-  if (!data) return <Skeleton height={190} count={2} />;
+  if (!data) return <Skeleton shape="card" height={190} count={2} />;
   const achievements = data.filter((achievement) => achievement.memberId === memberId);
   return (
     <>

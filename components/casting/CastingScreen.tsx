@@ -25,8 +25,8 @@ export function CastingScreen({ bookId, chapter }: ChapterRef): ReactElement {
   if (!hasError && (data === undefined || book?.progress)) {
     return (
       <CastingLayout
-        hero={<Skeleton height={height * 0.38} radius={radii.lg} style={styles.grow} />}
-        cast={<Skeleton height={64} count={6} />}
+        hero={<Skeleton shape="card" height={height * 0.38} radius={radii.lg} style={styles.grow} />}
+        cast={<Skeleton shape="row" height={64} count={6} />}
         options={<Skeleton height={200} />}
         actions={<Skeleton height={56} radius={radii.full} />}
       />

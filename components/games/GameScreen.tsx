@@ -72,7 +72,7 @@ export function GameScreen({ gameType }: { gameType: GameType }): ReactElement {
   if (overview) return <LoadedGameScreen gameType={gameType} overview={overview} />;
   return (
     <SetupLayout gameType={gameType}>
-      {hasError ? <ErrorMessage onRetry={reload} /> : <Skeleton height={56} count={4} />}
+      {hasError ? <ErrorMessage onRetry={reload} /> : <Skeleton shape="row" height={56} count={4} />}
     </SetupLayout>
   );
 }

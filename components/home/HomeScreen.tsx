@@ -51,7 +51,7 @@ function Greeting(): ReactElement {
 function HeroSlot({ query }: { query: QueryResult<HomeReading | null> }): ReactElement {
   const { t } = useTranslation('home');
   if (query.hasError) return <ErrorMessage onRetry={query.reload} />;
-  if (query.data === undefined) return <Skeleton height={260} radius={radii.lg} style={styles.grow} />;
+  if (query.data === undefined) return <Skeleton shape="card" height={260} radius={radii.lg} style={styles.grow} />;
   if (query.data) return <ReadingHero reading={query.data} />;
   return (
     <EmptyMessage

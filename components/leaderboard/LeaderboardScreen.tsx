@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { radii, sizes, spacing } from '../../constants/theme';
 import { useHasScreenPainted } from '../../hooks/afterPaint';
 import { useAchievements, useMemberScores } from '../../hooks/useLeaderboard';
 import type { QueryResult } from '../../hooks/useServiceQuery';
@@ -44,6 +44,16 @@ const Ranking = memo(function Ranking({ scores }: { scores: MemberScore[] }): Re
   );
 });
 
+function RankingSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={sizes.touchTarget} radius={radii.full} />
+      <Skeleton shape="card" height={300} radius={radii.lg} />
+      <Skeleton shape="row" height={56} count={4} />
+    </>
+  );
+}
+
 /** The badges are most of the screen's views and lie below the rest, so they are not preloaded. */
 function FamilyBadges({ query }: { query: QueryResult<AchievementStatus[]> }): ReactElement | null {
   return useHasScreenPainted() ? <AchievementSections query={query} memberId={null} /> : null;
@@ -65,7 +75,7 @@ export function LeaderboardScreen(): ReactElement {
     <Screen hasTabBar header={header}>
       <TwoPane
         startFraction={0.56}
-        start={scores ? <Ranking scores={scores} /> : <Skeleton height={300} count={2} radius={radii.lg} />}
+        start={scores ? <Ranking scores={scores} /> : <RankingSkeleton />}
         end={
           <>
             <StreakOverview />

@@ -46,7 +46,6 @@ function Step({ step: { rank, points, members }, index }: { step: PodiumStep; in
           color={colors.nightText}
           maxScale={1.2}
           align="center"
-          numberOfLines={2}
           style={styles.name}
         >
           {name}

@@ -94,7 +94,7 @@ export function BookDetail({ book, progress, targetChapter }: BookDetailProps): 
           )}
         </View>
       }
-      ListEmptyComponent={isInstalled ? <Skeleton height={88} count={4} /> : undefined}
+      ListEmptyComponent={isInstalled ? <Skeleton shape="row" height={88} count={4} /> : undefined}
     />
   );
 }

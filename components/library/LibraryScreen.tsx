@@ -43,8 +43,8 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
     if (!book || !progress) {
       return (
         <>
-          <Skeleton height={260} radius={radii.lg} />
-          <Skeleton height={88} count={3} />
+          <Skeleton shape="card" height={260} radius={radii.lg} />
+          <Skeleton shape="row" height={88} count={3} />
         </>
       );
     }
@@ -69,7 +69,7 @@ export function LibraryScreen({ bookId, chapter }: LibraryScreenProps): ReactEle
   const bookList = (
     <ScrollView
       ref={scrollViewRef}
-      {...scrollProps}
+      {...(isTwoPane && scrollProps)}
       contentContainerStyle={styles.books}
       showsVerticalScrollIndicator={false}
     >

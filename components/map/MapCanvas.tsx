@@ -107,7 +107,7 @@ export function MapCanvas({
                 <Animated.View style={[styles.art, COMPOSITED_LAYER_STYLE, zoomStyle]}>
                   <TileStack camera={camera} viewportBounds={viewportBounds} renderWindow={renderWindow} />
                   <JourneyDots journeys={journeys} renderWindow={renderWindow} />
-                  {selectedJourney && (
+                  {selectedJourney && selectedJourney.foundLegs.length > 0 && (
                     <JourneyTrace key={selectedJourney.id} journey={selectedJourney} renderWindow={renderWindow} />
                   )}
                 </Animated.View>

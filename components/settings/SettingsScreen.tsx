@@ -20,7 +20,7 @@ function AllGroupsSections(): ReactElement {
     reload,
   } = useServiceQuery({ key: [], topics: ['family'], load: (services) => services.families.listFamilies() });
   if (hasError) return <ErrorMessage onRetry={reload} />;
-  if (!families) return <Skeleton height={180} count={2} />;
+  if (!families) return <Skeleton shape="row" height={64} count={5} />;
   return (
     <>
       <GroupsSection families={families} />

@@ -50,9 +50,10 @@ function PortraitPage({ thickness, isPromptBook, hasSmallPicture }: FramedPagePr
   const { height } = useLayout();
   const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, (height - RESERVED_HEIGHT) * (hasSmallPicture ? 0.28 : 0.5));
   const [visibleHeight, setVisibleHeight] = useState(pictureHeight);
+  const isPictureTooShort = visibleHeight < MIN_PICTURE_HEIGHT / 2;
   const picture = (
     <View
-      style={[styles.shrinkingPicture, { height: pictureHeight }]}
+      style={[styles.shrinkingPicture, { height: pictureHeight, opacity: isPictureTooShort ? 0 : 1 }]}
       onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
     >
       <PicturePane isPromptBook={isPromptBook} style={styles.topPicture} />
@@ -64,7 +65,7 @@ function PortraitPage({ thickness, isPromptBook, hasSmallPicture }: FramedPagePr
         <ScriptPage hasPastLines={!isPromptBook} picture={picture} pictureHeight={pictureHeight} />
       </IlluminatedFrame>
       <View style={[styles.toastArea, { top: thickness + visibleHeight - MIN_PICTURE_HEIGHT }]}>
-        <UnlockToast isCompact={visibleHeight < MIN_PICTURE_HEIGHT / 2} />
+        <UnlockToast isCompact={isPictureTooShort} />
       </View>
     </>
   );

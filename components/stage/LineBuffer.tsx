@@ -65,7 +65,7 @@ function LineSlot({ index, shownIndex, renderLine, minHeight, onLayout }: LineSl
 
 /**
  * A double buffer: while one slot shows the current line, the other renders the next one out of sight. Next then changes
- * two transforms, with no render and no layout. The parent must not render again when the position changes.
+ * two transforms, and renders only if the slots differ in height. The parent must not render when the position changes.
  */
 export function LineBuffer(props: LineBufferProps): ReactElement {
   const shownIndex = useShownSlotIndex();

@@ -27,8 +27,8 @@ export function PerformanceScreen({ sessionId }: { sessionId?: string }): ReactE
   if (!data && !hasError) {
     return (
       <Screen isScrollable={false}>
-        <Skeleton height={sizes.touchTarget} />
-        <Skeleton height={height * 0.7} />
+        <Skeleton shape="row" height={sizes.touchTarget} />
+        <Skeleton shape="card" height={height * 0.7} />
       </Screen>
     );
   }

@@ -32,7 +32,12 @@ function UpNextReaders({ position, isTablet, isLarge }: StageControlsProps & { p
         <AppText variant="caption" maxScale={1.1}>
           {t('upNext')}
         </AppText>
-        <AppText variant={isTablet ? 'strong' : 'label'} numberOfLines={1} maxScale={isTablet ? 1.5 : 1.1}>
+        <AppText
+          variant={isTablet ? 'strong' : 'label'}
+          numberOfLines={isTablet ? 1 : 2}
+          maxScale={isTablet ? 1.5 : 1}
+          style={!isTablet && styles.phoneSpeaker}
+        >
           {formatSpeaker(t, nextLine)}
         </AppText>
       </View>
@@ -102,6 +107,8 @@ const styles = StyleSheet.create({
   },
   strip: { flex: 1 },
   stripText: { flex: 1, paddingLeft: spacing.xs },
+  // Two rows fit the strip, so a long name does not move the page.
+  phoneSpeaker: { lineHeight: 16 },
   tabletNext: { minWidth: 220 },
   largeNext: { flex: 1 },
 });

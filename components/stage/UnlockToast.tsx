@@ -30,6 +30,7 @@ export function UnlockToast({ fixedScale, isCompact }: UnlockToastProps): ReactE
   if (finds.length === 0) return null;
 
   const scale = fixedScale ?? 1;
+  const maxTextScale = isCompact ? 1 : 1.15;
   const [find, ...otherFinds] = finds;
   const names = otherFinds
     .slice(0, MAX_OTHER_NAME_COUNT)
@@ -53,11 +54,11 @@ export function UnlockToast({ fixedScale, isCompact }: UnlockToastProps): ReactE
         />
       )}
       <View style={styles.text}>
-        <AppText variant="label" fixedScale={fixedScale} maxScale={1.15}>
+        <AppText variant="label" fixedScale={fixedScale} maxScale={maxTextScale}>
           {t(`toast.${find.itemType}`, { name: find.name })}
         </AppText>
         {otherFinds.length > 0 && (
-          <AppText variant="caption" fixedScale={fixedScale} maxScale={1.15}>
+          <AppText variant="caption" fixedScale={fixedScale} maxScale={maxTextScale}>
             {unnamedCount > 0 ? t('toast.manyOthers', { names, count: unnamedCount }) : t('toast.others', { names })}
           </AppText>
         )}

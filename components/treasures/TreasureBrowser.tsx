@@ -93,8 +93,15 @@ export function TreasureBrowserSkeleton(): ReactElement {
     <TwoPane
       isStacked={!(isTablet && isWide)}
       startFraction={SHOWCASE_WIDTH_FRACTION}
-      start={<Skeleton height={height * SHOWCASE_HEIGHT_FRACTIONS.regularText} radius={radii.lg} style={styles.grow} />}
-      end={<Skeleton height={200} count={3} />}
+      start={
+        <Skeleton
+          shape="card"
+          height={height * SHOWCASE_HEIGHT_FRACTIONS.regularText}
+          radius={radii.lg}
+          style={styles.grow}
+        />
+      }
+      end={<Skeleton shape="card" height={200} count={3} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { createExternalDisplay } from '../../services/device/externalDisplay';
 vi.mock('expo', () => ({ requireOptionalNativeModule: vi.fn() }));
 vi.mock('react-native', () => ({ AppRegistry: { registerComponent: vi.fn() } }));
 vi.mock('react-dom/client', () => ({ createRoot: () => ({ render() {}, unmount() {} }) }));
-vi.mock('../../dev/standIns/mirrorStyleSheets', () => ({ mirrorStyleSheets() {} }));
+vi.mock('../../dev/standIns/styleSheetMirror', () => ({ createStyleSheetMirror: () => () => {} }));
 
 const Stage = () => null;
 let nativeModule;
@@ -33,11 +33,18 @@ function createBrowserFixture() {
     write() {},
     close() {},
     documentElement: {},
+    fonts: new EventTarget(),
     body: { append() {} },
     createElement: () => ({ style: {} }),
   };
   const displayWindow = Object.assign(new EventTarget(), { document, focus() {}, close() {} });
   vi.stubGlobal('document', document);
+  vi.stubGlobal(
+    'MutationObserver',
+    class {
+      observe() {}
+    },
+  );
   vi.stubGlobal('window', { open: () => displayWindow, addEventListener() {}, requestAnimationFrame() {} });
   const display = createSecondWindowDisplay();
   const setConnected = (isConnected) =>

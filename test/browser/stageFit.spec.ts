@@ -1,6 +1,6 @@
 import { readChapterLines } from '../support/builtPacks';
 import { expect, getButton, launchApp, test, VIEWPORTS } from './support/app';
-import { buildStageLaunch, getCurrentCard, getCurrentLine } from './support/stage';
+import { buildStageLaunch, getCurrentCard, getCurrentLine, getUpNext } from './support/stage';
 
 async function advanceToVerse(page, bookId, chapter, verse) {
   const line = readChapterLines(bookId, chapter).find(({ verseRef }) => verseRef === `${bookId} ${chapter}:${verse}`);
@@ -45,6 +45,15 @@ test('Next returns a scrolled page to the start of the new line', async ({ page 
   await getButton(page, 'Next').click();
   await expect.poll(getScrollOffset).toBe(0);
   expect(await measureOverflow(page)).toBeGreaterThan(0);
+});
+
+test('Up next shows a long name whole on a small phone', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.smallPhone);
+  await launchApp(page, { ...buildStageLaunch('RUT', 1), sample: 'longNames' });
+  const speaker = getUpNext(page).getByText('Grandmother Konstantinia');
+  const measureClippedSize = (node) =>
+    Math.max(node.scrollWidth - node.clientWidth, node.scrollHeight - node.clientHeight);
+  expect(await speaker.evaluate(measureClippedSize)).toBeLessThanOrEqual(1);
 });
 
 test('a short line on the TV reaches the lower half of the stage', async ({ page }) => {

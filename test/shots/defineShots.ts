@@ -53,8 +53,10 @@ export function defineShots(feature: string, shots: Shot[]) {
     test(`${feature}-${name}`, async ({ page }) => {
       await page.setViewportSize(VIEWPORTS[selectedSizes[0]]);
       await launchApp(page, launchOptions);
-      if (launchOptions.readFault?.outcome !== 'pending') await expect(getSkeletons(page)).toHaveCount(0);
+      const isLoadingShot = launchOptions.readFault?.outcome === 'pending';
+      if (!isLoadingShot) await expect(getSkeletons(page)).toHaveCount(0);
       const targetPage = (await preparePage?.(page)) ?? page;
+      if (!isLoadingShot) await expect(getSkeletons(page)).toHaveCount(0);
       for (const size of selectedSizes)
         await captureShot(targetPage, size, `build/shots/${feature}-${name}-${size}.png`);
     });

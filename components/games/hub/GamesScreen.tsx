@@ -79,8 +79,8 @@ function HubSkeleton(): ReactElement {
     <TwoPane
       isStacked={!(isWide && isTablet)}
       startFraction={CARD_PANE_FRACTION}
-      start={<Skeleton height={isTablet ? 310 : 240} count={2} radius={radii.lg} />}
-      end={<Skeleton height={260} />}
+      start={<Skeleton shape="card" height={isTablet ? 310 : 240} count={2} radius={radii.lg} />}
+      end={<Skeleton shape="row" height={56} count={4} />}
     />
   );
 }

@@ -27,7 +27,7 @@ function ResultPages({ members, offset }: { members: Member[]; offset: number })
   const { data: results, hasError, reload } = useGameResults(PAGE_SIZE + 1, offset);
   const [isNextPageShown, setIsNextPageShown] = useState(false);
   if (hasError) return <ErrorMessage onRetry={reload} />;
-  if (!results) return <Skeleton height={120} />;
+  if (!results) return <Skeleton shape="row" height={56} count={2} />;
   if (results.length === 0) return <EmptyResults />;
   return (
     <>
