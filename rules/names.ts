@@ -54,8 +54,9 @@ export function isNameConfirmed(typedName: string, name: string): boolean {
 
 function validateName(input: string, maxLength: number, otherNames: readonly string[]): NameErrorReason | null {
   if (input.trim().length > maxLength * MAX_CODE_UNITS_PER_GRAPHEME) return 'tooLong';
-  if (toComparisonKey(input) === '') return 'empty';
-  if (splitGraphemes(normalizeName(input)).length > maxLength) return 'tooLong';
+  const name = normalizeName(input);
+  if (toComparisonKey(name) === '') return 'empty';
+  if (splitGraphemes(name).length > maxLength) return 'tooLong';
   return otherNames.some((otherName) => areNamesEqual(input, otherName)) ? 'duplicate' : null;
 }
 

@@ -65,8 +65,11 @@ export interface GameService {
   listGamesInProgress(familyId: string): Promise<Game[]>;
   /** Reads the family's history ahead of `startGame`, while the teams are being chosen. */
   preloadDeal(familyId: string, gameType: GameType): void;
-  /** Deals a game, which replaces any in progress of its type. Rejects with `gameUnavailable` or `invalidInput`. */
-  startGame(input: StartGameInput): Promise<Game>;
+  /**
+   * Deals and saves a game, which replaces any in progress of its type. `onDealt` receives it before it is saved.
+   * Rejects with `gameUnavailable` or `invalidInput`.
+   */
+  startGame(input: StartGameInput, onDealt?: (game: Game) => void): Promise<Game>;
   /** Does nothing when `game` has ended or was replaced. */
   saveGame(familyId: string, game: Game): Promise<void>;
   /** Stores the result of `game` and awards its points. Idempotent. */

@@ -42,12 +42,23 @@ function LoadedGameScreen({ gameType, overview }: { gameType: GameType; overview
     if (isSettingUp) games.preloadDeal(familyId, gameType);
   }, [familyId, games, gameType, isSettingUp]);
 
-  function returnToSetup(): void {
-    setPreviousTeams(game?.teams);
+  /** Shows the game while it is being saved, and returns to the same teams if that fails. */
+  async function startGame(teams: string[][]): Promise<void> {
+    try {
+      await games.startGame({ familyId, gameType, teams }, setGame);
+    } catch (error) {
+      returnToSetup(teams);
+      throw error;
+    }
+  }
+
+  function returnToSetup(teams: string[][]): void {
+    setPreviousTeams(teams);
     setGame(undefined);
   }
 
-  if (game) return <ActiveGame key={game.id} game={game} members={members} onPlayAgain={returnToSetup} />;
+  if (game)
+    return <ActiveGame key={game.id} game={game} members={members} onPlayAgain={() => returnToSetup(game.teams)} />;
   if (teamLimit === 0) {
     return (
       <SetupLayout gameType={gameType}>
@@ -56,14 +67,7 @@ function LoadedGameScreen({ gameType, overview }: { gameType: GameType; overview
     );
   }
   const Setup = gameType === 'jeopardy' ? TeamSetup : PlayerSetup;
-  return (
-    <Setup
-      gameType={gameType}
-      teamLimit={teamLimit}
-      previousTeams={previousTeams}
-      onStart={async (teams) => setGame(await games.startGame({ familyId, gameType, teams }))}
-    />
-  );
+  return <Setup gameType={gameType} teamLimit={teamLimit} previousTeams={previousTeams} onStart={startGame} />;
 }
 
 /** Resumes the game of `gameType` that is in progress, or else sets one up. */

@@ -103,7 +103,7 @@ export function createGameService(
     // `startGame` loads again after a failure, and reports it.
     preloadDeal: (familyId, gameType) => void loadDealInputs(familyId, gameType).catch(() => undefined),
 
-    async startGame({ familyId, gameType, teams }) {
+    async startGame({ familyId, gameType, teams }, onDealt) {
       const dealer = DEALERS[gameType];
       const dealInputs = await loadDealInputs(familyId, gameType);
       const { entries } = dealInputs;
@@ -117,6 +117,7 @@ export function createGameService(
       }
       const chapters = await content.loadGameContent(dealer.chooseChapters(entries, dealContext));
       const game = dealer.dealGame(chapters, dealContext);
+      onDealt?.(game);
       await database.runTransaction(async (transaction) => {
         await replaceGame(transaction, familyId, game);
         transaction.emitOnCommit('games');

@@ -14,6 +14,7 @@ import {
   pressButtons,
   typeRemainingWords,
 } from './support/games';
+import { failNextStatement } from './support/sqlFaults';
 
 /** The all-time points of Mom, Dad, Mira and Sam. */
 async function readLeaderboardPoints(page: Page) {
@@ -32,6 +33,16 @@ test('under three chapters, the hub explains and leads to the Library', async ({
   await expect(page.getByRole('heading', { name: 'Story order' })).toBeVisible();
   await pressButtons(page, 'Go to the Library');
   await expect(page.getByRole('tab', { name: 'Library' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a dealt game that cannot be saved returns to its teams', async ({ page }) => {
+  await launchApp(page, buildGameLaunch('jeopardy'));
+  const sitOutRadio = page.getByRole('radio', { name: 'Dad sits out' });
+  await sitOutRadio.click();
+  await failNextStatement(page, 'COMMIT');
+  await pressButtons(page, 'Start');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(sitOutRadio).toBeChecked();
 });
 
 test('acceptance check 10 and field case "Wrong mark": a 300 answer wins the game and 25 points', async ({ page }) => {

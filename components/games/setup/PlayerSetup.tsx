@@ -13,8 +13,8 @@ import { ChoicePill } from '../../ui/Pill';
 import { Section } from '../../ui/Section';
 import { SetupLayout, type SetupProps } from './SetupLayout';
 
-/** The options that fill a screen. A larger class gets the rest after the first paint. */
-const INITIAL_MEMBER_COUNT = 18;
+/** About a screenful. A larger class gets the rest after the first paint. */
+const INITIAL_MEMBER_COUNT = 16;
 
 /** Chooses who plays the word game, Who said it? or Story order, and whether they take turns. */
 export function PlayerSetup({ gameType, teamLimit, previousTeams, onStart }: SetupProps): ReactElement {
