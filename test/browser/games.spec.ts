@@ -121,6 +121,8 @@ test('a player who is removed during a game is "(former)" in its result', async 
   await expectNoSeriousAxeViolations(page);
   await pressButtons(page, 'Start');
   await expect(page.getByTestId('quotation')).toBeVisible();
+  await pressButtons(page, 'Back');
+  await expect(getButton(page, 'Who said it?, Resume')).toBeVisible();
   await launchApp(page, { path: '/settings' });
   await pressButtons(page, 'Edit Sam', 'Remove member', 'Remove');
   await expect(getButton(page, 'Edit Sam')).toHaveCount(0);
