@@ -13,7 +13,7 @@ const MAX_OTHER_NAME_COUNT = 2;
 interface UnlockToastProps {
   /** Sizes the toast for the TV. */
   fixedScale?: number;
-  /** Leaves out the picture, for a space that is narrow or short. */
+  /** Leaves out the picture and does not enlarge the text, for a space that is narrow or short. */
   isCompact?: boolean;
 }
 

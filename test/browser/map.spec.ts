@@ -158,7 +158,7 @@ test('with motion on, choosing a journey flies to it and traces it to the end', 
 
 test('only a journey with found stops is drawn', async ({ page }) => {
   await launchApp(page, { sample: 'paused', path: '/map' });
-  await expect(page.getByTestId('journey-ruth')).not.toHaveCount(0);
+  await expect(page.locator('svg', { has: page.getByTestId('journey-ruth') }).first()).toBeVisible();
   await expect(page.getByTestId('journey-abraham')).toHaveCount(0);
 });
 
